@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { defineContract, noOutput } from './defineContract';
+import { documentDetailsSchema } from '../schemas/document';
+import {
+  allowAbsent,
+  allowEmpty,
+  commentTextSchema,
+  idSchema,
+  optionalCommentSchema,
+  sha256Schema,
+  timestampSchema,
+} from '../schemas/fields';
+import { routeActionSchema, routePlanSchema } from '../schemas/route';
+import { deviceSignatureSchema } from '../schemas/signature';
+
+const planFields = { steps: routePlanSchema, deadline: allowAbsent(timestampSchema) };
+
+function defineDocumentMutation<Shape extends z.ZodRawShape>(inputShape: Shape) {
+  return defineContract('mutation', { documentId: idSchema, ...inputShape }, noOutput);
+}
+
+export const documentContracts = {
+  createDraft: defineContract(
+    'mutation',
+    { workspaceId: idSchema, ...documentDetailsSchema.shape },
+    z.object({ documentId: idSchema }),
+  ),
+  updateDocument: defineDocumentMutation(documentDetailsSchema.shape),
+  saveRoutePlan: defineDocumentMutation(planFields),
+  deleteDraft: defineDocumentMutation({}),
+  moveDocument: defineDocumentMutation({ folderId: allowAbsent(idSchema) }),
+  sendDocument: defineDocumentMutation(planFields),
+  act: defineDocumentMutation({
+    round: z.int().nonnegative(),
+    sha256: sha256Schema,
+    action: routeActionSchema,
+    comment: allowEmpty(optionalCommentSchema),
+    signature: allowAbsent(deviceSignatureSchema),
+    /** Actions that share a batch id make one mail per reader, after `finishBatch`. */
+    batchId: allowAbsent(idSchema),
+  }),
+  completeDocument: defineDocumentMutation({}),
+  recallDocument: defineDocumentMutation({ comment: commentTextSchema }),
+  nudgeDocument: defineDocumentMutation({}),
+  archiveDocument: defineDocumentMutation({ isArchived: z.boolean() }),
+  addComment: defineDocumentMutation({
+    text: commentTextSchema,
+    page: allowAbsent(z.int().positive()),
+  }),
+  shareDocument: defineDocumentMutation({ userId: idSchema }),
+  unshareDocument: defineDocumentMutation({ userId: idSchema }),
+  logView: defineDocumentMutation({}),
+  logDownload: defineDocumentMutation({}),
+};

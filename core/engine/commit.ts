@@ -1,0 +1,60 @@
+import { appendAuditEvent } from '../audit/chain';
+import type { CollectionRecord } from '../collections';
+import { type Command, getNextRecordId, type Transition } from './transition';
+import type { AuditEvent } from '../schemas/auditEvent';
+import type { DocumentState } from '../schemas/document';
+import type { Notice } from '../schemas/notice';
+
+export interface Commit {
+  state: DocumentState;
+  events: AuditEvent[];
+  notices: Notice[];
+  records: CollectionRecord[];
+}
+
+/** Turns a transition's drafts into records: links the events into the chain and addresses the notices. */
+export function prepareCommit(transition: Transition, command: Command): Commit {
+  const { state } = transition;
+  const events: AuditEvent[] = [];
+  let auditHead = state.auditHead;
+
+  for (const { action, detail = null, actor = command.actor } of transition.events) {
+    const event = appendAuditEvent(auditHead, {
+      documentId: state.id,
+      userId: actor.userId,
+      userName: actor.fullName,
+      action,
+      detail,
+      at: command.at,
+      round: state.round,
+      sha256: state.file?.sha256 ?? null,
+    });
+    events.push(event);
+    auditHead = { sequence: event.sequence, hash: event.hash };
+  }
+
+  return {
+    state: { ...state, auditHead, revision: state.revision + 1 },
+    events,
+    notices: createNotices(transition, command),
+    records: transition.records,
+  };
+}
+
+function createNotices({ state, notices }: Transition, command: Command): Notice[] {
+  return notices.flatMap(({ type, userIds, detail = null, actor = command.actor }) =>
+    userIds.map((userId) => ({
+      id: `${getNextRecordId(state)}_${type}_${userId}`,
+      userId,
+      workspaceId: state.workspaceId,
+      documentId: state.id,
+      documentTitle: state.title,
+      type,
+      actorName: actor.fullName,
+      detail,
+      deadline: state.deadline,
+      createdAt: command.at,
+      readAt: null,
+    })),
+  );
+}

@@ -1,0 +1,118 @@
+import { AppError, type ErrorCode } from '../errors';
+import {
+  findPendingParticipant,
+  getContributorIds,
+  getReaderIds,
+  isAwaitingAction,
+} from './selectors';
+import type { DocumentState } from '../schemas/document';
+import type { RouteRole } from '../schemas/route';
+
+interface Requirement {
+  isMet: (state: DocumentState, userId: string) => boolean;
+  errorCode: ErrorCode;
+}
+
+const READER: Requirement = {
+  isMet: (state, userId) => getReaderIds(state).includes(userId),
+  errorCode: 'document_access_denied',
+};
+const INITIATOR: Requirement = {
+  isMet: (state, userId) => state.initiator.userId === userId,
+  errorCode: 'initiator_required',
+};
+const CONTRIBUTOR: Requirement = {
+  isMet: (state, userId) => getContributorIds(state).includes(userId),
+  errorCode: 'observer_read_only',
+};
+const PENDING: Requirement = {
+  isMet: (state, userId) => findPendingParticipant(state, userId) !== undefined,
+  errorCode: 'not_your_turn',
+};
+const FILE_INTACT: Requirement = {
+  isMet: (state) => state.file?.fileId !== state.corruptFileId,
+  errorCode: 'file_changed',
+};
+const AWAITING_ACTION: Requirement = {
+  isMet: isAwaitingAction,
+  errorCode: 'document_not_under_review',
+};
+const ROUTE_FINISHED: Requirement = {
+  isMet: (state) => ['signed', 'completed'].includes(state.status) && !isAwaitingAction(state),
+  errorCode: 'document_not_signed',
+};
+const SENT: Requirement = {
+  isMet: (state) => state.status !== 'draft',
+  errorCode: 'document_not_sent',
+};
+const COMMENTS_OPEN: Requirement = {
+  isMet: (state) => state.status !== 'completed',
+  errorCode: 'comments_closed',
+};
+
+function requireStatus(statuses: DocumentState['status'][], errorCode: ErrorCode): Requirement {
+  return { isMet: (state) => statuses.includes(state.status), errorCode };
+}
+
+function requireFilingStatus(statuses: DocumentState['filingStatus'][]): Requirement {
+  return {
+    isMet: (state) => statuses.includes(state.filingStatus),
+    errorCode: 'filing_not_allowed',
+  };
+}
+
+function requirePendingRole(role: RouteRole): Requirement {
+  return {
+    isMet: (state, userId) => findPendingParticipant(state, userId)?.role === role,
+    errorCode: 'wrong_role',
+  };
+}
+
+/** The server enforces this table, and the app reads it to choose which buttons to show. */
+const REQUIREMENTS = {
+  open: [READER],
+  edit: [INITIATOR, requireStatus(['draft', 'returned'], 'document_not_editable')],
+  delete: [INITIATOR, requireStatus(['draft'], 'document_already_sent')],
+  move: [INITIATOR],
+  approve: [PENDING, requirePendingRole('coordinator'), FILE_INTACT],
+  return: [PENDING, requirePendingRole('coordinator')],
+  sign: [PENDING, requirePendingRole('signer'), FILE_INTACT],
+  decline: [PENDING, requirePendingRole('signer')],
+  complete: [INITIATOR, requireStatus(['signed'], 'document_not_signed')],
+  recall: [INITIATOR, requireStatus(['under_review'], 'document_not_under_review')],
+  nudge: [INITIATOR, AWAITING_ACTION],
+  archive: [INITIATOR, requireStatus(['returned'], 'document_not_returned')],
+  comment: [CONTRIBUTOR, COMMENTS_OPEN],
+  share: [CONTRIBUTOR, SENT],
+  export: [READER, ROUTE_FINISHED, FILE_INTACT],
+  recordFiling: [CONTRIBUTOR, requireFilingStatus(['awaiting', 'rejected'])],
+  recordFilingOutcome: [CONTRIBUTOR, requireFilingStatus(['filed'])],
+} satisfies Record<string, Requirement[]>;
+
+export type DocumentOperation = keyof typeof REQUIREMENTS;
+
+/** The reason why `userId` may not perform `operation`, or null if it is allowed. */
+export function findDenialCode(
+  state: DocumentState,
+  userId: string,
+  operation: DocumentOperation,
+): ErrorCode | null {
+  return REQUIREMENTS[operation].find(({ isMet }) => !isMet(state, userId))?.errorCode ?? null;
+}
+
+export function isAllowed(
+  state: DocumentState,
+  userId: string,
+  operation: DocumentOperation,
+): boolean {
+  return findDenialCode(state, userId, operation) === null;
+}
+
+export function assertAllowed(
+  state: DocumentState,
+  userId: string,
+  operation: DocumentOperation,
+): void {
+  const denialCode = findDenialCode(state, userId, operation);
+  if (denialCode) throw new AppError(denialCode);
+}

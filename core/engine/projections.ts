@@ -1,0 +1,91 @@
+import type { CollectionRecord } from '../collections';
+import {
+  getReaderIds,
+  getUniqueUserIds,
+  listOutstandingParticipants,
+  listPendingParticipants,
+} from './selectors';
+import type { DocumentRow, DocumentState } from '../schemas/document';
+import { TIMESTAMP_BOUND } from '../schemas/fields';
+import { toSearchEntry } from '../search/searchEntry';
+
+/** Every record that is derived from the state. A commit writes those that changed. */
+export function projectState(state: DocumentState): CollectionRecord[] {
+  return [
+    { collection: 'documents', record: toDocumentRow(state) },
+    { collection: 'searchEntries', record: toSearchEntry(state) },
+    ...projectRoute(state),
+  ];
+}
+
+export function toDocumentRow(state: DocumentState): DocumentRow {
+  const pending = listPendingParticipants(state);
+  const readerIds = getReaderIds(state);
+  return {
+    id: state.id,
+    workspaceId: state.workspaceId,
+    folderId: state.folderId,
+    title: state.title,
+    kind: state.kind,
+    counterparty: state.counterparty,
+    status: state.status,
+    round: state.round,
+    currentStep: state.currentStep,
+    deadline: state.deadline,
+    pendingSince: state.pendingSince,
+    filingStatus: state.filingStatus,
+    isArchived: state.isArchived,
+    createdAt: state.createdAt,
+    updatedAt: state.updatedAt,
+    initiatorId: state.initiator.userId,
+    initiatorName: state.initiator.fullName,
+    fileId: state.file?.fileId ?? null,
+    sha256: state.file?.sha256 ?? null,
+    pageCount: state.file?.pageCount ?? 0,
+    readerIds,
+    watcherIds: readerIds.filter((userId) => userId !== state.initiator.userId),
+    pendingIds: getUniqueUserIds(pending),
+    pendingSignerIds: getUniqueUserIds(pending.filter(({ role }) => role === 'signer')),
+    pendingNames: pending.map(({ fullName }) => fullName),
+    outstandingIds: getUniqueUserIds(listOutstandingParticipants(state)),
+    urgencyKey: getUrgencyKey(state),
+    dueAt: state.completesAt ?? state.nextReminderAt,
+  };
+}
+
+/**
+ * Four ranges, in order: pending with a deadline (earliest first), editable (newest first),
+ * pending without a deadline (longest wait first), and finished (newest first).
+ */
+function getUrgencyKey({
+  status,
+  isArchived,
+  deadline,
+  pendingSince,
+  updatedAt,
+}: DocumentState): number {
+  const newestFirst = TIMESTAMP_BOUND - updatedAt;
+  if (pendingSince !== null) return deadline ?? 2 * TIMESTAMP_BOUND + pendingSince;
+  if (status === 'draft' || (status === 'returned' && !isArchived))
+    return TIMESTAMP_BOUND + newestFirst;
+  return 3 * TIMESTAMP_BOUND + newestFirst;
+}
+
+function projectRoute({ id: documentId, steps }: DocumentState): CollectionRecord[] {
+  return steps.flatMap(({ mode, participants }, stepIndex): CollectionRecord[] => {
+    const stepId = `${documentId}_${stepIndex + 1}`;
+    return [
+      { collection: 'routeSteps', record: { id: stepId, documentId, order: stepIndex + 1, mode } },
+      ...participants.map((participant, index): CollectionRecord => ({
+        collection: 'participants',
+        record: {
+          ...participant,
+          id: `${stepId}_${index + 1}`,
+          stepId,
+          documentId,
+          order: index + 1,
+        },
+      })),
+    ];
+  });
+}

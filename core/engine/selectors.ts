@@ -1,0 +1,62 @@
+import type { DocumentRow, DocumentState } from '../schemas/document';
+import type { FileInfo } from '../schemas/file';
+import type { Participant, Step } from '../schemas/route';
+
+export function getUniqueUserIds(people: { userId: string }[]): string[] {
+  return [...new Set(people.map((person) => person.userId))];
+}
+
+export function listParticipants({ steps }: { steps: Step[] }): Participant[] {
+  return steps.flatMap((step) => step.participants);
+}
+
+export function listPendingParticipants(state: DocumentState): Participant[] {
+  return listParticipants(state).filter((participant) => participant.state === 'pending');
+}
+
+export function findPendingParticipant(
+  state: DocumentState,
+  userId: string,
+): Participant | undefined {
+  return listPendingParticipants(state).find((participant) => participant.userId === userId);
+}
+
+export function getPendingIds(state: DocumentState): string[] {
+  return getUniqueUserIds(listPendingParticipants(state));
+}
+
+export function isAwaitingAction(state: DocumentState): boolean {
+  return listPendingParticipants(state).length > 0;
+}
+
+/** Whether the route needs this participant's action, now or later. Observers never block. */
+export function isOutstanding(participant: Participant): boolean {
+  return participant.role !== 'observer' && participant.actedAt === null;
+}
+
+export function listOutstandingParticipants(state: DocumentState): Participant[] {
+  return isAwaitingAction(state) ? listParticipants(state).filter(isOutstanding) : [];
+}
+
+/** Users who may open the document, for as long as they are active members of its workspace. */
+export function getReaderIds(state: DocumentState): string[] {
+  return getUniqueUserIds([state.initiator, ...listParticipants(state), ...state.shares]);
+}
+
+/** The initiator, coordinators and signers: the readers who are more than observers. */
+export function getContributorIds(state: DocumentState): string[] {
+  const reviewers = listParticipants(state).filter(({ role }) => role !== 'observer');
+  return getUniqueUserIds([state.initiator, ...reviewers]);
+}
+
+/** A replacement file stays private to the initiator until it is sent. */
+export function getVisibleFile(state: DocumentState, userId: string): FileInfo | null {
+  return userId === state.initiator.userId ? state.file : state.sentFile;
+}
+
+export function isOverdue(
+  row: Pick<DocumentRow, 'deadline' | 'pendingSince'>,
+  now: number,
+): boolean {
+  return row.pendingSince !== null && row.deadline !== null && row.deadline <= now;
+}

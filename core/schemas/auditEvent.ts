@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { idSchema, sha256Schema, timestampSchema } from './fields';
+
+const auditActionSchema = z.enum([
+  'created',
+  'edited',
+  'file_uploaded',
+  'moved',
+  'sent',
+  'approved',
+  'returned',
+  'signed',
+  'declined',
+  'recalled',
+  'nudged',
+  'commented',
+  'viewed',
+  'downloaded',
+  'exported',
+  'shared',
+  'unshared',
+  'completed',
+  'archived',
+  'restored',
+  'integrity_failed',
+  'filed',
+  'filing_accepted',
+  'filing_rejected',
+]);
+export type AuditAction = z.infer<typeof auditActionSchema>;
+
+/** The `userId` of events that the server raises by itself. */
+export const SYSTEM_USER_ID = 'system';
+
+export const auditHeadSchema = z.object({ sequence: z.int().nonnegative(), hash: sha256Schema });
+export type AuditHead = z.infer<typeof auditHeadSchema>;
+
+export const auditEventSchema = auditHeadSchema.extend({
+  id: idSchema,
+  documentId: idSchema,
+  userId: idSchema,
+  userName: z.string(),
+  action: auditActionSchema,
+  at: timestampSchema,
+  detail: z.string().nullable(),
+  round: z.int().nonnegative(),
+  /** Hash of the document's file after the event. */
+  sha256: sha256Schema.nullable(),
+  previousHash: sha256Schema,
+});
+export type AuditEvent = z.infer<typeof auditEventSchema>;
+
+export const auditCollections = { auditEvents: auditEventSchema };

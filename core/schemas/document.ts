@@ -1,0 +1,154 @@
+import { z } from 'zod';
+
+import { auditHeadSchema } from './auditEvent';
+import {
+  allowAbsent,
+  allowEmpty,
+  commentTextSchema,
+  idSchema,
+  optionalTitleSchema,
+  sha256Schema,
+  timestampSchema,
+  titleSchema,
+} from './fields';
+import { fileInfoSchema } from './file';
+import { routePlanSchema, stepSchema } from './route';
+import { personSchema } from './user';
+
+/** Version of the stored records. A change to their shape needs a new version and a migration. */
+export const FORMAT_VERSION = 1;
+
+export const documentKindSchema = z.enum([
+  'contract',
+  'reconciliation',
+  'invoice',
+  'government',
+  'other',
+]);
+export type DocumentKind = z.infer<typeof documentKindSchema>;
+
+export const documentStatusSchema = z.enum([
+  'draft',
+  'under_review',
+  'signed',
+  'completed',
+  'returned',
+  'declined',
+]);
+export type DocumentStatus = z.infer<typeof documentStatusSchema>;
+
+export const filingStatusSchema = z.enum(['awaiting', 'filed', 'accepted', 'rejected']);
+export type FilingStatus = z.infer<typeof filingStatusSchema>;
+
+export const documentDetailsSchema = z.object({
+  title: titleSchema,
+  kind: documentKindSchema,
+  folderId: allowAbsent(idSchema),
+  counterparty: allowEmpty(optionalTitleSchema),
+});
+export type DocumentDetails = z.infer<typeof documentDetailsSchema>;
+
+/** Why a round ended before its last step. For `member_removed`, `person` is the one who left. */
+const interruptionSchema = z.object({
+  cause: z.enum(['returned', 'declined', 'recalled', 'member_removed']),
+  person: personSchema,
+  comment: z.string().nullable(),
+  at: timestampSchema,
+});
+export type Interruption = z.infer<typeof interruptionSchema>;
+
+const documentBaseSchema = documentDetailsSchema.extend({
+  id: idSchema,
+  workspaceId: idSchema,
+  status: documentStatusSchema,
+  /** 0 for a draft; each Send increments it. */
+  round: z.int().nonnegative(),
+  /** 1-based position in the route; 0 for a draft. */
+  currentStep: z.int().nonnegative(),
+  deadline: timestampSchema.nullable(),
+  pendingSince: timestampSchema.nullable(),
+  filingStatus: filingStatusSchema.nullable(),
+  isArchived: z.boolean(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+/** The route engine's state: the one source of truth for a document. */
+const documentStateSchema = documentBaseSchema.extend({
+  formatVersion: z.literal(FORMAT_VERSION),
+  /** Number of commits so far. Child records derive their ids from it. */
+  revision: z.int().nonnegative(),
+  initiator: personSchema,
+  file: fileInfoSchema.nullable(),
+  /** The current round's file. Differs from `file` between a replacement and the next Send. */
+  sentFile: fileInfoSchema.nullable(),
+  /** The id of a stored file whose bytes no longer match its hash. */
+  corruptFileId: idSchema.nullable(),
+  /** What the route editor shows: the unsent edits, or the route last sent. */
+  plan: z.object({ steps: routePlanSchema, deadline: timestampSchema.nullable() }),
+  steps: z.array(stepSchema),
+  shares: z.array(personSchema.extend({ sharedBy: idSchema })),
+  interruption: interruptionSchema.nullable(),
+  sentAt: timestampSchema.nullable(),
+  completesAt: timestampSchema.nullable(),
+  nextReminderAt: timestampSchema.nullable(),
+  nudgedAt: timestampSchema.nullable(),
+  auditHead: auditHeadSchema,
+});
+export type DocumentState = z.infer<typeof documentStateSchema>;
+
+/** What lists show and rules check, projected from the state. */
+const documentRowSchema = documentBaseSchema.extend({
+  initiatorId: idSchema,
+  initiatorName: z.string(),
+  fileId: idSchema.nullable(),
+  sha256: sha256Schema.nullable(),
+  pageCount: z.int().nonnegative(),
+  readerIds: z.array(idSchema),
+  /** Readers other than the initiator. */
+  watcherIds: z.array(idSchema),
+  pendingIds: z.array(idSchema),
+  pendingSignerIds: z.array(idSchema),
+  pendingNames: z.array(z.string()),
+  /** Users whose action the route still needs, now or in a later step. */
+  outstandingIds: z.array(idSchema),
+  /** Ascending order puts the most urgent document first. */
+  urgencyKey: z.number(),
+  /** When the schedule next has work on this document. */
+  dueAt: timestampSchema.nullable(),
+});
+export type DocumentRow = z.infer<typeof documentRowSchema>;
+
+/** An earlier round, stored when the document is sent again. */
+const roundSchema = z.object({
+  id: idSchema,
+  documentId: idSchema,
+  round: z.int().positive(),
+  file: fileInfoSchema,
+  steps: z.array(stepSchema),
+  readerIds: z.array(idSchema),
+  interruption: interruptionSchema,
+  sentAt: timestampSchema,
+});
+export type Round = z.infer<typeof roundSchema>;
+
+export function getRoundId(documentId: string, round: number): string {
+  return `${documentId}_${round}`;
+}
+
+const commentSchema = personSchema.extend({
+  id: idSchema,
+  documentId: idSchema,
+  round: z.int().nonnegative(),
+  page: z.int().positive().nullable(),
+  text: commentTextSchema,
+  createdAt: timestampSchema,
+});
+export type Comment = z.infer<typeof commentSchema>;
+
+export const documentCollections = {
+  documents: documentRowSchema,
+  documentStates: documentStateSchema,
+  rounds: roundSchema,
+  comments: commentSchema,
+};

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from './fields';
+import { personSchema } from './user';
+
+export const stepModeSchema = z.enum(['sequential', 'parallel']);
+export type StepMode = z.infer<typeof stepModeSchema>;
+
+export const routeRoleSchema = z.enum(['coordinator', 'signer', 'observer']);
+export type RouteRole = z.infer<typeof routeRoleSchema>;
+
+/** A route as the initiator edits it. `findRouteErrors` decides whether it can be sent. */
+export const routePlanSchema = z.array(
+  z.object({
+    mode: stepModeSchema,
+    participants: z.array(z.object({ userId: idSchema, role: routeRoleSchema })),
+  }),
+);
+export type RoutePlan = z.infer<typeof routePlanSchema>;
+
+export const participantSchema = personSchema.extend({
+  role: routeRoleSchema,
+  state: z.enum(['waiting', 'pending', 'approved', 'signed', 'returned', 'declined']),
+  actedAt: timestampSchema.nullable(),
+});
+export type Participant = z.infer<typeof participantSchema>;
+
+/** A step of a route that has been sent. */
+export const stepSchema = z.object({
+  mode: stepModeSchema,
+  participants: z.array(participantSchema),
+});
+export type Step = z.infer<typeof stepSchema>;
+
+export const routeActionSchema = z.enum(['approve', 'return', 'sign', 'decline']);
+export type RouteAction = z.infer<typeof routeActionSchema>;
+
+const orderedRecordFields = { id: idSchema, documentId: idSchema, order: z.int().positive() };
+
+export const routeCollections = {
+  routeSteps: z.object({ ...orderedRecordFields, mode: stepModeSchema }),
+  participants: participantSchema.extend({ ...orderedRecordFields, stepId: idSchema }),
+};

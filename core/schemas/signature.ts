@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { idSchema, nameSchema, sha256Schema, timestampSchema } from './fields';
+import { personSchema } from './user';
+
+// Canonical base64 of 32 and 64 bytes. The decoder itself accepts malformed input silently.
+export const publicKeySchema = z.string().regex(/^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/);
+export const signatureValueSchema = z.string().regex(/^[A-Za-z0-9+/]{85}[AQgw]==$/);
+
+/** What a device produces when it signs. */
+export const deviceSignatureSchema = z.object({
+  signature: signatureValueSchema,
+  publicKey: publicKeySchema,
+  signedAt: timestampSchema,
+});
+export type DeviceSignature = z.infer<typeof deviceSignatureSchema>;
+
+export const signatureSchema = personSchema.extend({
+  ...deviceSignatureSchema.shape,
+  id: idSchema,
+  documentId: idSchema,
+  round: z.int().positive(),
+  sha256: sha256Schema,
+});
+export type Signature = z.infer<typeof signatureSchema>;
+
+export const signingKeySchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  publicKey: publicKeySchema,
+  deviceName: nameSchema,
+  createdAt: timestampSchema,
+  /** When the user agreed to sign electronically with this key. */
+  consentedAt: timestampSchema,
+  revokedAt: timestampSchema.nullable(),
+});
+export type SigningKey = z.infer<typeof signingKeySchema>;
+
+export const signingCollections = { signatures: signatureSchema, signingKeys: signingKeySchema };
