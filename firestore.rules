@@ -1,0 +1,158 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. A client writes only its own profile, private details,
+// push tokens, read marks and saved routes. Everything else is written by the server.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getRecord(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    // Only the server's custom tokens count. Signing out everywhere increments the user's epoch.
+    function isSignedIn() {
+      return request.auth != null
+        && request.auth.token.firebase.sign_in_provider == 'custom'
+        && request.auth.token.get('sessionEpoch', 0) == getRecord('users', request.auth.uid).sessionEpoch;
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function isMember(workspaceId) {
+      return isSignedIn() && getRecord('memberships', workspaceId + '_' + request.auth.uid).status == 'active';
+    }
+
+    function mayOpen(documentId) {
+      let row = getRecord('documents', documentId);
+      return isMember(row.workspaceId) && request.auth.uid in row.readerIds;
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function hasExactly(fields) {
+      return request.resource.data.keys().toSet() == fields.toSet();
+    }
+
+    // One non-blank line, with no control character and no bidirectional override.
+    function isLine(value, maxLength) {
+      return value is string && value.trim().size() > 0 && value.size() <= maxLength
+        && value.matches('[^\\p{Cc}\\x{202A}-\\x{202E}\\x{2066}-\\x{2069}]*');
+    }
+
+    match /users/{userId} {
+      function isValidProfile(user) {
+        return changesOnly(['fullName', 'position', 'phone', 'language', 'emailNoticesEnabled'])
+          && (user.fullName == resource.data.fullName || isLine(user.fullName, 120))
+          && (user.position == null || isLine(user.position, 120))
+          && (user.phone == null || user.phone.matches('[+]?[0-9 ().-]{5,24}'))
+          && user.language in ['en', 'ru']
+          && user.emailNoticesEnabled is bool;
+      }
+
+      function isValidBankDetails(bank) {
+        return hasExactly(['userId', 'bankName', 'accountNumber', 'bankCode', 'updatedAt'])
+          && isLine(bank.bankName, 200)
+          && bank.accountNumber.matches('[0-9]{20}')
+          && bank.bankCode.matches('[0-9]{9}');
+      }
+
+      function isValidCompanyDetails(company) {
+        return hasExactly(['userId', 'legalName', 'taxId', 'address', 'updatedAt'])
+          && isLine(company.legalName, 200)
+          && company.taxId.matches('[0-9]{10}|[0-9]{12}')
+          && isLine(company.address, 500);
+      }
+
+      allow get: if isUser(userId);
+      allow update: if isUser(userId) && isValidProfile(request.resource.data);
+
+      match /private/{section} {
+        allow get, delete: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && request.resource.data.userId == userId
+          && request.resource.data.updatedAt is int
+          && ((section == 'bank' && isValidBankDetails(request.resource.data))
+            || (section == 'company' && isValidCompanyDetails(request.resource.data)));
+      }
+    }
+
+    match /workspaces/{workspaceId} {
+      allow get: if isMember(workspaceId);
+    }
+
+    match /memberships/{id} {
+      allow read: if isUser(resource.data.userId);
+      allow read: if isMember(resource.data.workspaceId);
+    }
+
+    match /folders/{id} {
+      allow read: if isMember(resource.data.workspaceId);
+    }
+
+    // A draft has no pending or watching user. Naming those fields makes the Inbox queries provable.
+    match /documents/{id} {
+      allow read: if isMember(resource.data.workspaceId)
+        && (resource.data.status != 'draft'
+          || resource.data.initiatorId == request.auth.uid
+          || request.auth.uid in resource.data.pendingIds
+          || request.auth.uid in resource.data.watcherIds);
+    }
+
+    match /documentStates/{documentId} {
+      allow get: if mayOpen(documentId);
+    }
+
+    match /{collection}/{id} {
+      allow read: if collection in ['routeSteps', 'participants', 'rounds', 'signatures', 'comments', 'auditEvents', 'filings']
+        && mayOpen(resource.data.documentId);
+    }
+
+    match /signingKeys/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    // A notice quotes a title and a comment, so it closes with the membership.
+    match /notices/{id} {
+      function isRecipient() {
+        return isUser(resource.data.userId) && isMember(resource.data.workspaceId);
+      }
+
+      allow read: if isRecipient();
+      allow update: if isRecipient() && changesOnly(['readAt']) && request.resource.data.readAt is int;
+    }
+
+    // The id starts with its owner's user id, so nobody can occupy another user's record.
+    function isOwnRecord(id) {
+      return isUser(request.resource.data.userId)
+        && request.resource.data.id == id
+        && id.size() <= 200
+        && id.split('_')[0] == request.auth.uid;
+    }
+
+    match /pushTokens/{id} {
+      allow read, delete: if isUser(resource.data.userId);
+      allow create, update: if isOwnRecord(id)
+        && hasExactly(['id', 'userId', 'token', 'platform'])
+        && isLine(request.resource.data.token, 4096)
+        && request.resource.data.platform in ['ios', 'android', 'web'];
+    }
+
+    // Rules cannot iterate over the steps. Send validates them, and only their owner reads them.
+    match /savedRoutes/{id} {
+      function isValidSavedRoute(route) {
+        return hasExactly(['id', 'userId', 'workspaceId', 'name', 'kind', 'steps', 'usedAt'])
+          && isMember(route.workspaceId)
+          && isLine(route.name, 120)
+          && route.kind in ['contract', 'reconciliation', 'invoice', 'government', 'other']
+          && route.steps is list && route.steps.size() > 0 && route.steps.size() <= 20
+          && route.usedAt is int;
+      }
+
+      allow read, delete: if isUser(resource.data.userId);
+      allow create, update: if isOwnRecord(id) && isValidSavedRoute(request.resource.data);
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import { hashText } from '../../../core/hashing';
+import type { Language } from '../../../core/schemas/fields';
+import type { User } from '../../../core/schemas/user';
+import type { StoreContext } from '../server/context';
+import type { ServerParts } from '../server/parts';
+
+/** The user id of a normalized address. An invitation reserves it before the first sign-in. */
+export async function reserveUserId({ store }: StoreContext, email: string): Promise<string> {
+  const id = hashText(email);
+  const account = await store.get('accounts', id);
+  if (account) return account.userId;
+
+  const userId = store.createId('users');
+  store.save('accounts', { id, userId });
+  return userId;
+}
+
+/** Call this only for an address whose owner has proved control of it. */
+export async function getOrCreateUser(
+  context: StoreContext,
+  email: string,
+  language: Language,
+): Promise<User> {
+  const id = await reserveUserId(context, email);
+  const existing = await context.store.get('users', id);
+  if (existing) return existing;
+
+  const user: User = {
+    id,
+    authId: id,
+    email,
+    fullName: '',
+    position: null,
+    phone: null,
+    publicKey: '',
+    language,
+    emailNoticesEnabled: true,
+    sessionEpoch: 0,
+    createdAt: context.clock.now(),
+  };
+  context.store.save('users', user);
+  return user;
+}
+
+export function createSignInToken({ auth }: ServerParts, user: User): Promise<string> {
+  return auth.createCustomToken(user.id, { sessionEpoch: user.sessionEpoch });
+}

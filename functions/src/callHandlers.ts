@@ -1,0 +1,24 @@
+import { accountHandlers } from './accounts';
+import { documentHandlers } from './documents';
+import { exportHandlers } from './exports';
+import { fileHandlers } from './files';
+import { filingHandlers } from './filings';
+import { folderHandlers } from './folders';
+import { outboxHandlers } from './outbox';
+import { searchHandlers } from './search';
+import type { CallHandlers } from './server/context';
+import { signingHandlers } from './signing';
+import { workspaceHandlers } from './workspaces';
+
+export const callHandlers: CallHandlers = {
+  ...accountHandlers,
+  ...documentHandlers,
+  ...exportHandlers,
+  ...fileHandlers,
+  ...filingHandlers,
+  ...folderHandlers,
+  ...outboxHandlers,
+  ...searchHandlers,
+  ...signingHandlers,
+  ...workspaceHandlers,
+};

@@ -1,0 +1,44 @@
+import { type CallableRequest, onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { createAccountTriggers } from './accounts';
+import { createOutboxTriggers } from './outbox';
+import { runScheduledJobs } from './scheduledJobs';
+import { executeCall } from './server/executeCall';
+import type { ServerParts } from './server/parts';
+import { serveFileRequest } from './server/serveFileRequest';
+import { toHttpsError } from './server/toHttpsError';
+import { STANDALONE_CALLS } from '../../core/contracts';
+
+/** `getParts` is called per invocation, because secrets do not exist while the functions are deployed. */
+export function createFunctions(getParts: () => ServerParts) {
+  async function serveCall(name: string, request: CallableRequest<unknown>): Promise<unknown> {
+    try {
+      return await executeCall(getParts(), {
+        name,
+        token: request.auth?.token,
+        data: request.data,
+      });
+    } catch (error) {
+      throw toHttpsError(error);
+    }
+  }
+
+  return {
+    ...Object.fromEntries(
+      STANDALONE_CALLS.map((name) => [name, onCall((request) => serveCall(name, request))]),
+    ),
+    api: onCall({ timeoutSeconds: 300 }, (request) =>
+      serveCall(request.rawRequest.path.split('/').at(-1) ?? '', request),
+    ),
+    files: onRequest(
+      { cors: true, memory: '2GiB', concurrency: 4, timeoutSeconds: 300 },
+      (request, response) => serveFileRequest(getParts(), request, response),
+    ),
+    runSchedule: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: 300 }, () =>
+      runScheduledJobs(getParts()),
+    ),
+    ...createAccountTriggers(getParts),
+    ...createOutboxTriggers(getParts),
+  };
+}

@@ -1,0 +1,37 @@
+import { act } from './act';
+import { addComment } from './addComment';
+import { archiveDocument } from './archiveDocument';
+import { completeDocument } from './completeDocument';
+import { createDraft } from './createDraft';
+import { deleteDraft } from './deleteDraft';
+import { logDownload } from './logDownload';
+import { logView } from './logView';
+import { moveDocument } from './moveDocument';
+import { nudgeDocument } from './nudgeDocument';
+import { processDueDocuments } from './processDueDocuments';
+import { recallDocument } from './recallDocument';
+import { saveRoutePlan } from './saveRoutePlan';
+import { sendDocument } from './sendDocument';
+import { shareDocument } from './shareDocument';
+import { unshareDocument } from './unshareDocument';
+import { updateDocument } from './updateDocument';
+
+export const documentHandlers = {
+  act,
+  addComment,
+  archiveDocument,
+  completeDocument,
+  createDraft,
+  deleteDraft,
+  logDownload,
+  logView,
+  moveDocument,
+  nudgeDocument,
+  recallDocument,
+  saveRoutePlan,
+  sendDocument,
+  shareDocument,
+  unshareDocument,
+  updateDocument,
+};
+export const documentJobs = [processDueDocuments];

@@ -1,0 +1,38 @@
+import { loadDocument, stageTransition } from './changeDocument';
+import { editPlan } from '../../../core/engine/drafting';
+import { getUniqueUserIds } from '../../../core/engine/selectors';
+import { startRound } from '../../../core/engine/sending';
+import { chainTransitions } from '../../../core/engine/transition';
+import { LIMITS } from '../../../core/limits';
+import type { CallHandler } from '../server/context';
+import { lockActiveMembers } from '../workspaces/memberships';
+
+export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
+  const { documentId, steps, deadline } = context.input;
+  const state = await loadDocument(context, documentId);
+  const { workspaceId, kind } = state;
+  // The engine refuses a longer route, so the ids past the limit need not be read.
+  const userIds = getUniqueUserIds(steps.flatMap((step) => step.participants)).slice(
+    0,
+    LIMITS.routeParticipants,
+  );
+  const members = await lockActiveMembers(context, workspaceId, userIds);
+
+  stageTransition(context, state, (command) =>
+    chainTransitions(editPlan(state, command, { steps, deadline }), (planned) =>
+      startRound(planned, command, members),
+    ),
+  );
+
+  const userId = context.caller.id;
+  const id = `${userId}_${workspaceId}_${kind}`;
+  context.store.save('savedRoutes', {
+    id,
+    userId,
+    workspaceId,
+    kind,
+    steps,
+    name: null,
+    usedAt: context.clock.now(),
+  });
+};

@@ -1,0 +1,2 @@
+export const exportHandlers = {};
+export const exportFileRoutes = [];

@@ -1,0 +1,79 @@
+import { HOUR_MS } from '../../../core/durations';
+import type { FileInfo, StoredFile } from '../../../core/schemas/file';
+import type { StoreContext } from '../server/context';
+import type { ServerParts } from '../server/parts';
+
+/** Stays below Firestore's limit of 1 MiB per record. */
+const CHUNK_BYTES = 900 * 1024;
+/** Longer than any request can run, so the sweep never meets an upload in progress. */
+const UNATTACHED_FILE_LIFETIME_MS = HOUR_MS;
+
+export function listChunkIds(fileId: string, chunkCount: number): string[] {
+  return Array.from({ length: chunkCount }, (_, index) => `${fileId}_${index}`);
+}
+
+function countChunks(byteCount: number): number {
+  return Math.ceil(byteCount / CHUNK_BYTES);
+}
+
+/** Stores `bytes` under a new id. The schedule deletes the file unless a commit calls `retainFile`. */
+export async function writeFile(
+  { db, clock }: ServerParts,
+  documentId: string,
+  bytes: Buffer,
+): Promise<string> {
+  const reference = db.collection('files').doc();
+  const fileId = reference.id;
+  const chunkCount = countChunks(bytes.length);
+  const header: StoredFile = {
+    id: fileId,
+    documentId,
+    chunkCount,
+    sweepAt: clock.now() + UNATTACHED_FILE_LIFETIME_MS,
+  };
+
+  // The header comes first, so that an interrupted upload leaves no chunk that the sweep cannot find.
+  await reference.set(header);
+  await Promise.all(
+    listChunkIds(fileId, chunkCount).map((id, index) => {
+      const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
+      return db.collection('fileChunks').doc(id).set({ id, fileId, bytes: chunk });
+    }),
+  );
+  return fileId;
+}
+
+/** The bytes as they are stored now. A missing chunk is left out, which the hash check then exposes. */
+export async function readFile(
+  { db }: ServerParts,
+  { fileId, byteCount }: FileInfo,
+): Promise<Buffer> {
+  const snapshots = await Promise.all(
+    listChunkIds(fileId, countChunks(byteCount)).map((id) =>
+      db.collection('fileChunks').doc(id).get(),
+    ),
+  );
+  return Buffer.concat(
+    snapshots.filter(({ exists }) => exists).map((snapshot) => snapshot.get('bytes') as Buffer),
+  );
+}
+
+async function setSweepTime(
+  { store }: StoreContext,
+  fileId: string,
+  sweepAt: number | null,
+): Promise<void> {
+  const header = await store.get('files', fileId);
+  if (!header) throw new Error(`No stored file has fileId ${fileId}`);
+  store.save('files', { ...header, sweepAt });
+}
+
+/** Keeps the file for good, as part of the commit that attaches it. */
+export function retainFile(context: StoreContext, fileId: string): Promise<void> {
+  return setSweepTime(context, fileId, null);
+}
+
+/** Hands the file to the next sweep, as part of the commit that detaches it. */
+export function releaseFile(context: StoreContext, fileId: string): Promise<void> {
+  return setSweepTime(context, fileId, context.clock.now());
+}

@@ -1,0 +1,37 @@
+import { releaseFile, retainFile } from './fileStore';
+import { storePdf, type UploadParams } from './storePdf';
+import { attachFile } from '../../../core/engine/drafting';
+import { assertAllowed } from '../../../core/engine/permissions';
+import { loadDocument, stageTransition } from '../documents/changeDocument';
+import type { CallerContext, CallHandler } from '../server/context';
+import { createFileUrl, type FileRoute } from '../server/fileUrl';
+import { runUnitOfWork } from '../store/runUnitOfWork';
+
+async function assertEditable(context: CallerContext, documentId: string): Promise<void> {
+  assertAllowed(await loadDocument(context, documentId), context.caller.id, 'edit');
+}
+
+export const uploadRoute: FileRoute<UploadParams> = {
+  name: 'upload',
+  method: 'PUT',
+  async handle(requestContext, params, body) {
+    await assertEditable(requestContext, params.documentId);
+    const file = await storePdf(requestContext, params, body);
+
+    // The engine checks owner and status again, because a Send may have committed during the upload.
+    await runUnitOfWork(requestContext, async ({ store }) => {
+      const context = { ...requestContext, store };
+      const state = await loadDocument(context, params.documentId);
+      stageTransition(context, state, (command) => attachFile(state, command, file));
+      await retainFile(context, file.fileId);
+      if (state.file && state.file.fileId !== state.sentFile?.fileId)
+        await releaseFile(context, state.file.fileId);
+    });
+    return { json: { sha256: file.sha256, pageCount: file.pageCount } };
+  },
+};
+
+export const getUploadUrl: CallHandler<'getUploadUrl'> = async (context) => {
+  await assertEditable(context, context.input.documentId);
+  return { url: createFileUrl(context, uploadRoute, context.input) };
+};

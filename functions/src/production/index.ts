@@ -1,0 +1,40 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { setGlobalOptions } from 'firebase-functions/options';
+
+import { createFunctions } from '../createFunctions';
+import { readEnvironment, SECRET_NAMES } from './settings';
+import { createSmtpMailer } from '../mail/smtpMailer';
+import type { ServerParts } from '../server/parts';
+
+initializeApp();
+setGlobalOptions({ memory: '512MiB', secrets: SECRET_NAMES });
+
+function createProductionParts(): ServerParts {
+  const environment = readEnvironment(process.env);
+  return {
+    db: getFirestore(),
+    auth: getAuth(),
+    clock: Date,
+    mailer: createSmtpMailer({
+      host: environment.SMTP_HOST,
+      port: environment.SMTP_PORT,
+      auth: { user: environment.SMTP_USER, pass: environment.SMTP_PASSWORD },
+      requireTLS: true,
+      from: environment.MAIL_FROM,
+    }),
+    settings: {
+      appUrl: environment.APP_URL,
+      filesUrl: environment.FILES_URL,
+      fileUrlSecret: environment.FILE_URL_SECRET,
+      signInCodeSecret: environment.SIGN_IN_CODE_SECRET,
+    },
+    getSealCredentials: () => ({
+      pkcs12: Buffer.from(environment.SEAL_PKCS12_BASE64, 'base64'),
+      password: environment.SEAL_PASSWORD,
+    }),
+  };
+}
+
+export const functions = createFunctions(createProductionParts);

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+const hmacKeySchema = z.string().min(32);
+const httpsUrlSchema = z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/+$/, ''));
+
+const secretsSchema = z.object({
+  FILE_URL_SECRET: hmacKeySchema,
+  SIGN_IN_CODE_SECRET: hmacKeySchema,
+  SMTP_PASSWORD: z.string().min(1),
+  SEAL_PKCS12_BASE64: z.string().min(1),
+  SEAL_PASSWORD: z.string().min(1),
+});
+
+const environmentSchema = secretsSchema.extend({
+  APP_URL: httpsUrlSchema,
+  FILES_URL: httpsUrlSchema,
+  SMTP_HOST: z.string().min(1),
+  SMTP_PORT: z.coerce.number().int().positive().default(587),
+  SMTP_USER: z.string().min(1),
+  MAIL_FROM: z.string().min(1),
+});
+
+export const SECRET_NAMES = Object.keys(secretsSchema.shape);
+
+/** Throws an error that names each missing or invalid setting, and never its value. */
+export function readEnvironment(environment: Record<string, string | undefined>) {
+  const parsed = environmentSchema.safeParse(environment);
+  if (parsed.success) return parsed.data;
+  const problems = parsed.error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
+  throw new Error(`Missing or invalid server settings: ${problems.join('; ')}`);
+}

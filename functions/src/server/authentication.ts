@@ -1,0 +1,24 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+
+import type { CallerContext, Session, StoreContext } from './context';
+import { SECOND_MS } from '../../../core/durations';
+import { assertThat } from '../../../core/errors';
+
+/** Accepts only our own custom tokens: anyone can register any address with another provider. */
+export function readSession(token: DecodedIdToken | undefined): Session {
+  assertThat(token?.firebase.sign_in_provider === 'custom', 'unauthenticated');
+  return {
+    userId: token.uid,
+    sessionEpoch: Number(token.sessionEpoch ?? 0),
+    signedInAt: token.auth_time * SECOND_MS,
+  };
+}
+
+export async function authenticateSession(
+  context: StoreContext,
+  session: Session,
+): Promise<CallerContext> {
+  const caller = await context.store.get('users', session.userId);
+  assertThat(caller?.sessionEpoch === session.sessionEpoch, 'unauthenticated');
+  return { ...context, caller, session };
+}

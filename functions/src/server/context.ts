@@ -1,0 +1,36 @@
+import type { ServerParts } from './parts';
+import type { CallKind, CallName, CallOutput, ParsedCallInput } from '../../../core/contracts';
+import type { User } from '../../../core/schemas/user';
+import type { UnitOfWork } from '../store/UnitOfWork';
+
+/** One attempt at one atomic commit. */
+export interface StoreContext extends ServerParts {
+  store: UnitOfWork;
+  /** Set while an action of a batch runs: the outbox holds its messages until the batch ends. */
+  outboxBatchKey?: string;
+}
+
+/** What a verified token says about its bearer. */
+export interface Session {
+  userId: string;
+  sessionEpoch: number;
+  signedInAt: number;
+}
+
+export interface CallerContext extends StoreContext {
+  caller: User;
+  session: Session;
+}
+
+export type CallContext<Name extends CallName> = (CallKind<Name> extends 'public'
+  ? StoreContext
+  : CallerContext) & {
+  input: ParsedCallInput<Name>;
+};
+
+/** Reads through `store` and stages its writes there. It runs again after a write conflict. */
+export type CallHandler<Name extends CallName> = (
+  context: CallContext<Name>,
+) => Promise<CallOutput<Name>>;
+
+export type CallHandlers = { [Name in CallName]: CallHandler<Name> };

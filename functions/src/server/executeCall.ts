@@ -1,0 +1,59 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import type { z } from 'zod';
+
+import { authenticateSession, readSession } from './authentication';
+import type { StoreContext } from './context';
+import type { ServerParts } from './parts';
+import { runMutation } from './runMutation';
+import { contracts, isCallName } from '../../../core/contracts';
+import { type Contract, requestEnvelopeSchema } from '../../../core/contracts/defineContract';
+import { AppError, assertThat } from '../../../core/errors';
+import { callHandlers } from '../callHandlers';
+import { runUnitOfWork } from '../store/runUnitOfWork';
+
+interface CallRequest {
+  name: string;
+  token: DecodedIdToken | undefined;
+  data: unknown;
+}
+
+type UntypedHandler = (context: StoreContext & { input: unknown }) => Promise<unknown>;
+
+/** Authenticates, validates and runs one call, and commits what its handler staged. */
+export async function executeCall(
+  parts: ServerParts,
+  { name, token, data }: CallRequest,
+): Promise<unknown> {
+  assertThat(isCallName(name), 'not_found');
+  const contract: Contract = contracts[name];
+  // TypeScript cannot correlate the two look-ups by `name`; `CallHandlers` checks each pair.
+  const handler = callHandlers[name] as UntypedHandler;
+
+  if (contract.kind === 'public') {
+    const input = parseInput(contract.input, data);
+    return runUnitOfWork(parts, (context) => handler({ ...context, input }));
+  }
+
+  const session = readSession(token);
+  const input = parseInput(contract.input, data);
+  if (contract.kind === 'query') {
+    return runUnitOfWork(parts, async (context) =>
+      handler({ ...(await authenticateSession(context, session)), input }),
+    );
+  }
+
+  const { requestId } = parseInput(requestEnvelopeSchema, data);
+  return runMutation(parts, session, `${name}/${requestId}`, (context) =>
+    handler({ ...context, input }),
+  );
+}
+
+function parseInput<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
+  const parsed = schema.safeParse(data);
+  if (parsed.success) return parsed.data;
+  const [issue] = parsed.error.issues;
+  throw new AppError(
+    'invalid_input',
+    `Invalid parameter "${issue?.path.join('.')}": ${issue?.message}`,
+  );
+}

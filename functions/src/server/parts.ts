@@ -1,0 +1,47 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { PushGateway } from '../../../core/pushGateway';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export interface Clock {
+  now(): number;
+}
+
+export interface ServerSettings {
+  /** The browser app's origin, for links in mail. */
+  appUrl: string;
+  /** The public URL of the `files` function. */
+  filesUrl: string;
+  /** HMAC key of file URLs. */
+  fileUrlSecret: string;
+  /** HMAC key of stored sign-in codes. */
+  signInCodeSecret: string;
+}
+
+/** The operator's certificate and private key, which seal signed copies. */
+export interface SealCredentials {
+  pkcs12: Uint8Array;
+  password: string;
+}
+
+/** Everything that an entry point hands to the server. */
+export interface ServerParts {
+  db: Firestore;
+  auth: Auth;
+  clock: Clock;
+  mailer: Mailer;
+  pushGateway?: Pick<PushGateway, 'send'>;
+  settings: ServerSettings;
+  getSealCredentials(): SealCredentials;
+}

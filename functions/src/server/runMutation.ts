@@ -1,0 +1,41 @@
+import { authenticateSession } from './authentication';
+import type { CallerContext, Session } from './context';
+import type { ServerParts } from './parts';
+import { DAY_MS } from '../../../core/durations';
+import { AppError } from '../../../core/errors';
+import { hashText } from '../../../core/hashing';
+import { runUnitOfWork } from '../store/runUnitOfWork';
+
+const REQUEST_RESULT_TTL_MS = 30 * DAY_MS;
+
+/** Runs `mutate` at most once for the caller's `requestKey`. A repeat gives the first result. */
+export async function runMutation<Result>(
+  parts: ServerParts,
+  session: Session,
+  requestKey: string,
+  mutate: (context: CallerContext) => Promise<Result>,
+): Promise<Result> {
+  const { userId } = session;
+  const id = `${userId}_${hashText(requestKey)}`;
+
+  try {
+    return await runUnitOfWork(parts, async (context) => {
+      const [callerContext, previous] = await Promise.all([
+        authenticateSession(context, session),
+        context.store.get('requestResults', id),
+      ]);
+      if (previous) return previous.result as Result;
+
+      const result = await mutate(callerContext);
+      const deleteAt = parts.clock.now() + REQUEST_RESULT_TTL_MS;
+      context.store.save('requestResults', { id, userId, result: result ?? null }, { deleteAt });
+      return result;
+    });
+  } catch (error) {
+    if (!(error instanceof AppError) || error.code === 'unauthenticated') throw error;
+    // A concurrent repeat can commit between this attempt's reads, which makes this one look out of turn.
+    const previous = await runUnitOfWork(parts, ({ store }) => store.get('requestResults', id));
+    if (!previous) throw error;
+    return previous.result as Result;
+  }
+}

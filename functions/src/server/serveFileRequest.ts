@@ -1,0 +1,63 @@
+import { create as createContentDisposition } from 'content-disposition';
+import type { HttpsFunction } from 'firebase-functions/https';
+
+import { assertThat } from '../../../core/errors';
+import { fileRoutes } from '../fileRoutes';
+import { authenticateSession } from './authentication';
+import { type FileResponse, verifyFileUrl } from './fileUrl';
+import type { ServerParts } from './parts';
+import { toHttpsError } from './toHttpsError';
+import { UnitOfWork } from '../store/UnitOfWork';
+
+type Request = Parameters<HttpsFunction>[0];
+type Response = Parameters<HttpsFunction>[1];
+
+export async function serveFileRequest(
+  parts: ServerParts,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+  // The app's connectivity check polls this path.
+  if (request.path.endsWith('/health')) {
+    response.status(204).end();
+    return;
+  }
+
+  try {
+    sendResult(response, await executeFileRoute(parts, request));
+  } catch (error) {
+    const { httpErrorCode, details } = toHttpsError(error);
+    response.status(httpErrorCode.status).json(details);
+  }
+}
+
+/** The route's `store` is never committed. It writes through `runUnitOfWork`, so a retry moves no bytes. */
+async function executeFileRoute(parts: ServerParts, request: Request): Promise<FileResponse> {
+  const { routeName, params, session } = verifyFileUrl(parts, request.method, request.path);
+  const route = fileRoutes.find(({ name }) => name === routeName);
+  assertThat(route, 'file_url_invalid');
+
+  const context = await authenticateSession({ ...parts, store: new UnitOfWork(parts.db) }, session);
+  // The URL's signature proves that `params` are the ones that `createFileUrl` type-checked.
+  return route.handle(context, params as never, await readBody(request));
+}
+
+/** The runtime buffers a body into `rawBody` only if the request states a Content-Type. */
+async function readBody(request: Request): Promise<Buffer> {
+  return (request.rawBody as Buffer | undefined) ?? Buffer.concat(await request.toArray());
+}
+
+function sendResult(response: Response, result: FileResponse): void {
+  if ('json' in result) {
+    response.json(result.json);
+    return;
+  }
+  // One raw body with a length: a streamed response is limited to 10 MB.
+  response.set({
+    'Content-Type': result.contentType,
+    'Content-Length': String(result.bytes.length),
+    'Content-Disposition': createContentDisposition(result.fileName),
+  });
+  response.end(result.bytes);
+}

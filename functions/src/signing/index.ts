@@ -1,0 +1,3 @@
+import { registerKey } from './registerKey';
+
+export const signingHandlers = { registerKey };

@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '../../../core/durations';
+import { assertThat } from '../../../core/errors';
+import { getKeyFingerprint, getSigningKeyId } from '../../../core/signing/ed25519';
+import { enqueueMessages } from '../outbox/enqueueMessages';
+import type { CallHandler } from '../server/context';
+
+const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;
+
+export const registerKey: CallHandler<'registerKey'> = async (context) => {
+  const { store, caller, session, clock } = context;
+  const { publicKey, deviceName } = context.input;
+  const id = getSigningKeyId(caller.id, publicKey);
+  const existing = await store.get('signingKeys', id);
+  if (existing) {
+    assertThat(existing.revokedAt === null, 'key_revoked');
+    return;
+  }
+
+  // A stolen session alone must not be enough to sign in the owner's name.
+  const now = clock.now();
+  const isFirstKey = caller.publicKey === '';
+  assertThat(
+    isFirstKey || now - session.signedInAt <= RECENT_SIGN_IN_MS,
+    'recent_sign_in_required',
+  );
+
+  const key = { userId: caller.id, deviceName, createdAt: now };
+  store.save('signingKeys', { ...key, id, publicKey, consentedAt: now, revokedAt: null });
+  store.save('users', { ...caller, publicKey });
+  enqueueMessages(context, [
+    { kind: 'new_key', ...key, fingerprint: getKeyFingerprint(publicKey) },
+  ]);
+};

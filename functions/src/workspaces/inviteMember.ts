@@ -1,0 +1,46 @@
+import { requireAdmin } from './memberships';
+import { DAY_MS } from '../../../core/durations';
+import { assertThat } from '../../../core/errors';
+import { LIMITS } from '../../../core/limits';
+import { queryWorkspaceMemberships } from '../../../core/queries/workspaces';
+import { getMembershipId } from '../../../core/schemas/workspace';
+import { reserveUserId } from '../accounts/accounts';
+import { enqueueMessages } from '../outbox/enqueueMessages';
+import type { CallHandler } from '../server/context';
+import { consumeRateLimit, type RateLimit } from '../server/rateLimit';
+
+const INVITATION_LIMIT: RateLimit = {
+  name: 'invitations',
+  maxCount: LIMITS.invitationsPerDay,
+  windowMs: DAY_MS,
+  errorCode: 'invitation_limit',
+};
+
+/** Inviting an address again updates its role and repeats the mail. */
+export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
+  const { store, caller, clock } = context;
+  const { workspaceId, email, role } = context.input;
+  const { workspaceName, fullName: inviterName } = await requireAdmin(context, workspaceId);
+  await consumeRateLimit(context, INVITATION_LIMIT, caller.id);
+
+  const userId = await reserveUserId(context, email);
+  const id = getMembershipId(workspaceId, userId);
+  const existing = await store.get('memberships', id);
+  assertThat(existing?.status !== 'active', 'already_member');
+  const memberCount = await store.count(queryWorkspaceMemberships({ workspaceId }));
+  assertThat(existing || memberCount < LIMITS.workspaceMembers, 'member_limit');
+
+  // The name stays the address until the invitation is accepted, so inviting reveals no account.
+  const person = { userId, fullName: email, position: null };
+  const invitation = { email, workspaceName, inviterName };
+  store.save('memberships', {
+    ...person,
+    ...invitation,
+    id,
+    workspaceId,
+    role,
+    status: 'invited',
+    createdAt: clock.now(),
+  });
+  enqueueMessages(context, [{ kind: 'invitation', ...invitation, language: caller.language }]);
+};

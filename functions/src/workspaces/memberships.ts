@@ -1,0 +1,36 @@
+import { assertThat } from '../../../core/errors';
+import { getMembershipId, type Membership } from '../../../core/schemas/workspace';
+import type { CallerContext, StoreContext } from '../server/context';
+
+/** To anyone but an active member, a workspace and all that it holds do not exist. */
+export async function requireMembership(
+  { store, caller }: CallerContext,
+  workspaceId: string,
+): Promise<Membership> {
+  const membership = await store.get('memberships', getMembershipId(workspaceId, caller.id));
+  assertThat(membership?.status === 'active', 'not_found');
+  return membership;
+}
+
+export async function requireAdmin(
+  context: CallerContext,
+  workspaceId: string,
+): Promise<Membership> {
+  const membership = await requireMembership(context, workspaceId);
+  assertThat(membership.role === 'admin', 'admin_required');
+  return membership;
+}
+
+/** The active members among `userIds`. The commit fails if one of them is removed before it. */
+export async function lockActiveMembers(
+  { store }: StoreContext,
+  workspaceId: string,
+  userIds: string[],
+): Promise<Membership[]> {
+  const ids = userIds.map((userId) => getMembershipId(workspaceId, userId));
+  const members = (await store.getMany('memberships', ids)).filter(
+    ({ status }) => status === 'active',
+  );
+  for (const { id } of members) store.requireExists('memberships', id);
+  return members;
+}
