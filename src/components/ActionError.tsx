@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from './Button';
+import { Callout } from './Callout';
+import { isTransientError } from '../../core/errors';
+import type { Action } from '../hooks/useAction';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+
+/** The cause of an action's failure, with Retry where another attempt can succeed. */
+export function ActionError({ action }: { action: Pick<Action, 'error' | 'retry'> }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  if (!action.error) return null;
+  return (
+    <Callout tone="danger" icon="alert-circle-outline" message={getErrorMessage(action.error)}>
+      {isTransientError(action.error) && (
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          isCompact
+          onPress={action.retry}
+          style={styles.retry}
+        />
+      )}
+    </Callout>
+  );
+}
+
+const styles = StyleSheet.create({ retry: { alignSelf: 'flex-start' } });

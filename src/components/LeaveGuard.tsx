@@ -1,0 +1,39 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from './ConfirmSheet';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+
+/** Asks before the user leaves a screen with unsaved work. After a save, leave by `replace` or `popTo`. */
+export function LeaveGuard({
+  hasUnsavedWork,
+  title,
+  message,
+}: {
+  hasUnsavedWork: boolean;
+  title?: string;
+  message?: string;
+}) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
+    if (action.type === 'REPLACE' || action.type === 'POP_TO') navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmSheet
+      title={title ?? t('common.discard.title')}
+      message={message ?? t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

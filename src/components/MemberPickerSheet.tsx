@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from './Avatar';
+import { EmptyState } from './EmptyState';
+import { ListRow } from './ListRow';
+import { PagedList } from './PagedList';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+import type { Membership } from '../../core/schemas/workspace';
+import { foldForSearch } from '../../core/text';
+import { SPACE } from '../constants/theme';
+import { useMembers } from '../hooks/useMembers';
+
+interface MemberPickerSheetProps {
+  title: string;
+  excludedUserIds: string[];
+  onPick: (member: Membership) => void;
+  onClose: () => void;
+}
+
+export function MemberPickerSheet({
+  title,
+  excludedUserIds,
+  onPick,
+  onClose,
+}: MemberPickerSheetProps) {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const [searchText, setSearchText] = useState('');
+  const searchTerm = foldForSearch(searchText.trim());
+  const candidates = members.data
+    ?.filter(({ status, userId }) => status === 'active' && !excludedUserIds.includes(userId))
+    .filter(({ fullName, position, email }) =>
+      foldForSearch(`${fullName} ${position ?? ''} ${email}`).includes(searchTerm),
+    );
+
+  return (
+    <Sheet title={title} onClose={onClose} isScrollable={false}>
+      <View style={styles.search}>
+        <TextField
+          label={t('common.memberPicker.search')}
+          placeholder={t('common.memberPicker.search')}
+          isLabelHidden
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <PagedList
+        source={{ ...members, data: candidates }}
+        rowGap={0}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t('common.memberPicker.emptyTitle')}
+            message={t('common.memberPicker.emptyMessage')}
+          />
+        }
+        renderItem={(member) => (
+          <View style={styles.row}>
+            <ListRow
+              title={member.fullName}
+              subtitle={member.position ?? member.email}
+              leading={<Avatar name={member.fullName} />}
+              onPress={() => onPick(member)}
+            />
+          </View>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.gutter },
+  row: { marginHorizontal: -SPACE.lg },
+});

@@ -1,0 +1,115 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ScreenBody } from './ScreenBody';
+import { LAYOUT, SPACE } from '../constants/theme';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useTopInset } from '../hooks/useLayout';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
+
+const MAX_WIDTHS = { form: LAYOUT.formWidth, content: LAYOUT.contentWidth, full: undefined };
+
+interface ScreenLayoutProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** The main action. It stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, as a list or a PDF does. */
+  isScrollable?: boolean;
+  width?: keyof typeof MAX_WIDTHS;
+  children: ReactNode;
+}
+
+/** The frame of a stacked screen: a header with Back, the content, and an optional footer. */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  footer,
+  isScrollable = true,
+  width = 'form',
+  children,
+}: ScreenLayoutProps) {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const topInset = useTopInset();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const maxWidth = MAX_WIDTHS[width];
+
+  function goBack(): void {
+    const [firstScreenName] = navigation.getState().routeNames;
+    // A screen that was opened by its link has nothing beneath it.
+    if (navigation.canGoBack()) navigation.goBack();
+    else if (firstScreenName) navigation.reset({ routes: [{ name: firstScreenName }] });
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
+      <View style={[styles.header, { paddingTop: topInset + SPACE.sm }]}>
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            variant={subtitle === undefined ? 'title' : 'section'}
+            numberOfLines={subtitle === undefined ? 2 : 1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" isSecondary numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {actions}
+      </View>
+      <ScreenBody isScrollable={isScrollable} maxWidth={maxWidth}>
+        {children}
+      </ScreenBody>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset + SPACE.md }]}>
+          <View style={[styles.footerContent, { maxWidth }]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  titles: { flex: 1 },
+  footer: {
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  footerContent: {
+    width: '100%',
+    alignSelf: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.gutter,
+  },
+}));

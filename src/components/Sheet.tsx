@@ -1,0 +1,123 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { FIXED_COLORS, RADIUS, SPACE } from '../constants/theme';
+import { IsTabScreenContext, useIsWide } from '../hooks/useLayout';
+import { createStylesHook } from '../hooks/useTheme';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** The sheet's buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
+  /** False gives the sheet a fixed height and no padding, for content that scrolls by itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet, or a centred dialog in a wide window. It is open for as long as it is mounted. */
+export function Sheet({ title, onClose, footer, isScrollable = true, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.wideScrim, { paddingTop: insets.top + SPACE.xl }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            !isScrollable && styles.tallSheet,
+            isWide && styles.wideSheet,
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          {!isWide && <View style={styles.handle} />}
+          <View style={styles.header}>
+            <AppText role="heading" variant="section" numberOfLines={3} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <IsTabScreenContext value={false}>
+            {isScrollable ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </IsTabScreenContext>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: FIXED_COLORS.scrim,
+  },
+  wideScrim: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 540,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    backgroundColor: colors.surface,
+  },
+  tallSheet: { height: 640 },
+  wideSheet: { marginBottom: SPACE.xl, paddingTop: SPACE.md, borderRadius: RADIUS.xl },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.gutter,
+  },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+}));

@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import type { Theme } from './theme';
+
+export function toPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
+  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  const fonts = Object.entries(base.fonts).map(([name, font]) => [
+    name,
+    { ...font, fontFamily: 'System' },
+  ]);
+  return {
+    ...base,
+    fonts: Object.fromEntries(fonts) as MD3Theme['fonts'],
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      primaryContainer: tones.primary.fill,
+      background: colors.background,
+      surface: colors.surface,
+      surfaceVariant: colors.surfaceVariant,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textSecondary,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.background,
+      outline: colors.outline,
+      outlineVariant: colors.outline,
+      error: colors.danger,
+    },
+  };
+}
+
+export function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  const base = isDark ? DarkTheme : DefaultTheme;
+  const { primary, background, text } = colors;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary,
+      background,
+      text,
+      card: colors.surface,
+      border: colors.outline,
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { DateTimeFieldProps } from '../dateTimeField';
+
+export function DateTimeField(_props: DateTimeFieldProps) {
+  return null;
+}

@@ -1,0 +1,59 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { MINUTE_MS } from '../../../core/durations';
+import type { FileAccess, LocalFile } from '../fileAccess';
+
+function toLocalFile(file: File): LocalFile {
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    // XMLHttpRequest, because fetch reports no upload progress.
+    upload: (url, onProgress) =>
+      new Promise((resolve, reject) => {
+        const request = new XMLHttpRequest();
+        request.open('PUT', url);
+        request.setRequestHeader('Content-Type', 'application/pdf');
+        request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+        request.onload = () => resolve({ status: request.status, body: request.responseText });
+        request.onerror = () => reject(new Error('The upload received no response'));
+        request.send(file);
+      }),
+    release: () => undefined,
+  };
+}
+
+export const browserFileAccess: FileAccess = {
+  async pickPdf() {
+    const { assets } = await getDocumentAsync({ type: 'application/pdf', base64: false });
+    const file = assets?.[0]?.file;
+    return file ? toLocalFile(file) : null;
+  },
+
+  createPdf: (name, bytes) => toLocalFile(new File([bytes], name)),
+
+  async saveFile({ name, mimeType, bytes }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    link.download = name;
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
+  },
+
+  subscribeToDrops({ onDragChange, onDrop }) {
+    function handleDragEvent(event: DragEvent): void {
+      if (!event.dataTransfer?.types.includes('Files')) return;
+      event.preventDefault();
+      const hasLeftWindow = event.type === 'dragleave' && event.relatedTarget === null;
+      onDragChange(event.type !== 'drop' && !hasLeftWindow);
+      const file = event.dataTransfer.files[0];
+      if (event.type === 'drop' && file) onDrop(toLocalFile(file));
+    }
+
+    const listeners = new AbortController();
+    for (const type of ['dragover', 'dragleave', 'drop'] as const) {
+      window.addEventListener(type, handleDragEvent, { signal: listeners.signal });
+    }
+    return () => listeners.abort();
+  },
+};

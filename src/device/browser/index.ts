@@ -1,0 +1,24 @@
+import i18next from 'i18next';
+
+import type { Device } from '../device';
+import { DateTimeField } from './DateTimeField';
+import { browserFileAccess } from './fileAccess';
+import { browserKeyVault } from './keyVault';
+import { browserPdfRenderer } from './pdfRenderer';
+import { browserScanTools } from './scanTools';
+
+export { authPersistence } from './authPersistence';
+
+export function createDevice(): Device {
+  // Screen readers choose their voice by the page's language.
+  i18next.on('languageChanged', (language) =>
+    document.documentElement.setAttribute('lang', language),
+  );
+  return {
+    files: browserFileAccess,
+    keyVault: browserKeyVault,
+    pdfRenderer: browserPdfRenderer,
+    scanTools: browserScanTools,
+    DateTimeField,
+  };
+}

@@ -1,0 +1,3 @@
+import type { KeyVault } from '../keyVault';
+
+export const browserKeyVault: KeyVault = {};

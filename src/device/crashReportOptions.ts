@@ -1,0 +1,36 @@
+import type { Event } from '@bugsnag/browser';
+
+/** A machine-readable code such as `not_found` or `auth/internal-error`. */
+const ERROR_CODE_PATTERN = /^[a-z]+([/_-][a-z]+)*$/i;
+const SCRIPT_PATH_PATTERN = /\.(m?js|(js)?bundle|hbc)$/;
+
+/** Keeps an error's class, code and stack frames. Any free text could quote a document, so all of it is removed. */
+function scrubEvent(event: Event): void {
+  const code = (event.originalError as { code?: unknown } | undefined)?.code;
+  for (const error of event.errors) {
+    error.errorMessage =
+      typeof code === 'string' && ERROR_CODE_PATTERN.test(code) ? code : '[removed]';
+    // A line of a multi-line message can be parsed as a frame.
+    error.stacktrace = error.stacktrace.filter(
+      ({ file, lineNumber }) => lineNumber !== undefined && SCRIPT_PATH_PATTERN.test(file),
+    );
+  }
+  event.context = undefined;
+  event.request = {};
+  event.breadcrumbs = [];
+  event.setUser();
+
+  // Plugins attach the thrown value as metadata, and only the serialized event lists the sections.
+  const { metaData = {} } = JSON.parse(JSON.stringify(event)) as { metaData?: object };
+  for (const section of Object.keys(metaData)) event.clearMetadata(section);
+}
+
+export function createCrashReportOptions(apiKey: string) {
+  return {
+    apiKey,
+    onError: scrubEvent,
+    enabledBreadcrumbTypes: [],
+    autoTrackSessions: false,
+    logger: null,
+  };
+}

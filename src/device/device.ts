@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import type { DateTimeFieldProps } from './dateTimeField';
+import type { FileAccess } from './fileAccess';
+import type { KeyVault } from './keyVault';
+import type { PdfRenderer } from './pdfRenderer';
+import type { ScanTools } from './scanTools';
+
+/** What differs between a phone and a browser. */
+export interface Device {
+  files: FileAccess;
+  keyVault: KeyVault;
+  pdfRenderer: PdfRenderer;
+  scanTools: ScanTools;
+  DateTimeField: ComponentType<DateTimeFieldProps>;
+}

@@ -1,0 +1,34 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** A file on this device that has been picked or scanned. */
+export interface LocalFile {
+  name: string;
+  byteCount: number;
+  readBytes(): Promise<Bytes>;
+  /** Sends the raw bytes by PUT. Resolves for every HTTP status, and rejects if no response arrives. */
+  upload(
+    url: string,
+    onProgress: (fraction: number) => void,
+  ): Promise<{ status: number; body: string }>;
+  /** Deletes the app's temporary copy, if it made one. */
+  release(): void;
+}
+
+export interface SavableFile {
+  name: string;
+  mimeType: string;
+  bytes: Bytes;
+}
+
+export interface FileAccess {
+  /** Resolves to null if the user cancels. */
+  pickPdf(): Promise<LocalFile | null>;
+  createPdf(name: string, bytes: Bytes): LocalFile;
+  /** Opens the share sheet on a phone, and starts a download in a browser. */
+  saveFile(file: SavableFile): Promise<void>;
+  /** Present where files can be dropped on the window. Returns the function that unsubscribes. */
+  subscribeToDrops?(handlers: {
+    onDragChange: (isDragging: boolean) => void;
+    onDrop: (file: LocalFile) => void;
+  }): () => void;
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { Bytes, FileAccess, LocalFile } from '../fileAccess';
+
+const TEMPORARY_DIRECTORY_NAME = 'documents';
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+
+/** Each file gets a directory of its own, so it keeps its name in the share sheet. */
+export function writeTemporaryFile(name: string, bytes: Bytes): File {
+  const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), name);
+  file.create({ intermediates: true });
+  file.write(bytes);
+  return file;
+}
+
+/** Deletes the copies that a crash or a share left behind. */
+export function deleteTemporaryFiles(): void {
+  for (const name of [TEMPORARY_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}
+
+function toLocalFile(file: File, name: string): LocalFile {
+  return {
+    name,
+    byteCount: file.size,
+    readBytes: () => file.bytes(),
+    upload: (url, onProgress) =>
+      file.upload(url, {
+        httpMethod: 'PUT',
+        headers: { 'Content-Type': 'application/pdf' },
+        sessionType: 'foreground',
+        onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+      }),
+    release() {
+      if (file.exists) file.delete();
+    },
+  };
+}
+
+export const phoneFileAccess: FileAccess = {
+  async pickPdf() {
+    const { assets } = await getDocumentAsync({
+      type: 'application/pdf',
+      copyToCacheDirectory: true,
+    });
+    const asset = assets?.[0];
+    // The picker's own `size` can be null, so the size comes from the cached copy.
+    return asset ? toLocalFile(new File(asset.uri), asset.name) : null;
+  },
+  createPdf: (name, bytes) => toLocalFile(writeTemporaryFile('scan.pdf', bytes), name),
+  // On Android the receiving app reads the file after the sheet has closed, so it stays until the next launch.
+  saveFile: ({ name, mimeType, bytes }) =>
+    shareAsync(writeTemporaryFile(name, bytes).uri, { mimeType }),
+};

@@ -1,0 +1,19 @@
+import type { Device } from '../device';
+import { DateTimeField } from './DateTimeField';
+import { deleteTemporaryFiles, phoneFileAccess } from './fileAccess';
+import { phoneKeyVault } from './keyVault';
+import { phonePdfRenderer } from './pdfRenderer';
+import { phoneScanTools } from './scanTools';
+
+export { authPersistence } from './authPersistence';
+
+export function createDevice(): Device {
+  deleteTemporaryFiles();
+  return {
+    files: phoneFileAccess,
+    keyVault: phoneKeyVault,
+    pdfRenderer: phonePdfRenderer,
+    scanTools: phoneScanTools,
+    DateTimeField,
+  };
+}

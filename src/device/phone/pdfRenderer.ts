@@ -1,0 +1,3 @@
+import type { PdfRenderer } from '../pdfRenderer';
+
+export const phonePdfRenderer: PdfRenderer = {};

@@ -1,0 +1,3 @@
+import type { ScanTools } from '../scanTools';
+
+export const phoneScanTools: ScanTools = {};

@@ -1,0 +1,26 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { onlineManager } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { applyLanguage } from '../locales/i18n';
+import { subscribeToNetwork } from '../services/networkService';
+import { useIsOffline } from '../stores/networkStore';
+import { usePreferencesStore } from '../stores/preferencesStore';
+
+/** Starts what every screen relies on. Returns true once the stored preferences are loaded. */
+export function useAppStartup(): boolean {
+  const [isReady, setIsReady] = useState(false);
+  const language = usePreferencesStore((store) => store.language);
+  const isOffline = useIsOffline();
+
+  useFonts(Ionicons.font);
+  useEffect(() => subscribeToNetwork(), []);
+  useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
+  useEffect(() => applyLanguage(language), [language]);
+  useEffect(() => {
+    void Promise.resolve(usePreferencesStore.persist.rehydrate()).then(() => setIsReady(true));
+  }, []);
+
+  return isReady;
+}

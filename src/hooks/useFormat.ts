@@ -1,0 +1,33 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enGB } from 'date-fns/locale/en-GB';
+import { ru } from 'date-fns/locale/ru';
+import { useTranslation } from 'react-i18next';
+
+import { MINUTE_MS } from '../../core/durations';
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+/** Formatters for the current language, in the device's time zone. */
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  const locale = i18n.language === 'ru' ? ru : enGB;
+  return {
+    formatDate: (time: number) => format(time, 'd MMM yyyy', { locale }),
+    /** Always names the zone, because the reader and the signer may be in different ones. */
+    formatDateTime: (time: number) => format(time, 'd MMM yyyy, HH:mm O', { locale }),
+    formatRelativeTime: (time: number, now: number) =>
+      Math.abs(time - now) < MINUTE_MS
+        ? t('common.justNow')
+        : formatDistanceStrict(time, now, { locale, addSuffix: true }),
+    formatFileSize: (byteCount: number) =>
+      byteCount < MEGABYTE
+        ? t('common.kilobytes', { size: Math.ceil(byteCount / KILOBYTE) })
+        : t('common.megabytes', {
+            size: (byteCount / MEGABYTE).toLocaleString(i18n.language, {
+              maximumFractionDigits: 1,
+            }),
+          }),
+  };
+}

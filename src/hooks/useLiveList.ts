@@ -1,0 +1,35 @@
+import { useRef } from 'react';
+
+import { useSubscription } from './useSubscription';
+import type { CollectionName, RecordOf } from '../../core/collections';
+import type { QuerySpec } from '../../core/queries/querySpec';
+import { type ListSnapshot, subscribeToList } from '../services/listService';
+import type { PagedLoadable } from '../types/loadable';
+
+const DEFAULT_PAGE_SIZE = 20;
+const OFFLINE_PAGE_COUNT = 5;
+
+/** A live, paged list. With `keepOffline`, its first pages stay readable without a connection. */
+export function useLiveList<Name extends CollectionName>(
+  spec: QuerySpec<Name>,
+  { pageSize = DEFAULT_PAGE_SIZE, keepOffline = false } = {},
+): PagedLoadable<RecordOf<Name>> {
+  const loadMoreRef = useRef<() => void>(undefined);
+  const { data, ...state } = useSubscription<ListSnapshot<RecordOf<Name>>>({
+    key: JSON.stringify([spec, pageSize]),
+    subscribe(observer) {
+      const { loadMore, unsubscribe } = subscribeToList(spec, pageSize, observer);
+      loadMoreRef.current = loadMore;
+      return unsubscribe;
+    },
+    toOfflineCopy: keepOffline
+      ? ({ items }) => ({ items: items.slice(0, pageSize * OFFLINE_PAGE_COUNT), hasMore: false })
+      : undefined,
+  });
+  return {
+    ...state,
+    data: data?.items,
+    hasMore: data?.hasMore ?? false,
+    loadMore: () => loadMoreRef.current?.(),
+  };
+}

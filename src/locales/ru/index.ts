@@ -1,0 +1,43 @@
+import { account } from './account';
+import { auth } from './auth';
+import { common } from './common';
+import { compose } from './compose';
+import { document } from './document';
+import { errors } from './errors';
+import { exporting } from './exporting';
+import { filing } from './filing';
+import { folders } from './folders';
+import { inbox } from './inbox';
+import { info } from './info';
+import { notices } from './notices';
+import { route } from './route';
+import { scanner } from './scanner';
+import { search } from './search';
+import { signing } from './signing';
+import { validation } from './validation';
+import { verify } from './verify';
+import { viewer } from './viewer';
+import { workspaces } from './workspaces';
+
+export const ru = {
+  account,
+  auth,
+  common,
+  compose,
+  document,
+  errors,
+  exporting,
+  filing,
+  folders,
+  inbox,
+  info,
+  notices,
+  route,
+  scanner,
+  search,
+  signing,
+  validation,
+  verify,
+  viewer,
+  workspaces,
+};

@@ -1,0 +1,76 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, Suspense, use, useEffect, useMemo, useState } from 'react';
+
+import { createLinking } from './linking';
+import { type Stage, STAGE_SCREENS } from './stageScreens';
+import type { RootParams, ScreenName } from './types';
+import { WorkspaceLayout } from './WorkspaceLayout';
+import { BRAND } from '../../core/brand';
+import { toNavigationTheme } from '../constants/libraryThemes';
+import { type Session, SessionContext } from '../hooks/useSession';
+import { useTheme } from '../hooks/useTheme';
+import { LaunchScreen } from '../screens/system/LaunchScreen';
+import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+function getStage(session: Session | null): Stage {
+  if (!session) return 'signedOut';
+  if (!session.user.fullName) return 'newUser';
+  return session.membership ? 'inWorkspace' : 'noWorkspace';
+}
+
+export function RootNavigator() {
+  const session = use(SessionContext);
+  const stage = getStage(session);
+  const theme = useTheme();
+  const navigationRef = useNavigationContainerRef<RootParams>();
+  const [readyStage, setReadyStage] = useState<Stage>();
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const linking = useMemo(() => createLinking(stage === 'inWorkspace'), [stage]);
+
+  // A stored link skips Workspace select. The document's screen then switches to its own workspace.
+  const pendingDocumentId = usePreferencesStore((store) => store.pendingDocumentId);
+  const firstWorkspaceId = session?.memberships.find(
+    ({ status }) => status === 'active',
+  )?.workspaceId;
+  useEffect(() => {
+    if (!pendingDocumentId || readyStage !== stage) return;
+    if (stage === 'noWorkspace' && firstWorkspaceId) selectWorkspace(firstWorkspaceId);
+    if (stage === 'inWorkspace') {
+      usePreferencesStore.setState({ pendingDocumentId: null });
+      navigationRef.navigate('Document', { documentId: pendingDocumentId });
+    }
+  }, [pendingDocumentId, readyStage, stage, firstWorkspaceId, navigationRef]);
+
+  const markStageReady = () => setReadyStage(stage);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ formatter: () => BRAND.name }}
+      onReady={markStageReady}
+      onStateChange={markStageReady}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+        layout={({ state, children }) => (
+          <WorkspaceLayout state={state}>{children}</WorkspaceLayout>
+        )}
+        screenLayout={({ children }) => <Suspense fallback={<LaunchScreen />}>{children}</Suspense>}
+      >
+        <Stack.Group navigationKey={stage}>
+          {Object.entries(STAGE_SCREENS[stage]).map(([name, component]) => (
+            <Stack.Screen
+              key={name}
+              name={name as ScreenName}
+              component={component as ComponentType}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TAB_NAMES, TabButton } from './TabButton';
+import { Button } from '../components/Button';
+import { ListRow } from '../components/ListRow';
+import { Wordmark } from '../components/Wordmark';
+import { SPACE } from '../constants/theme';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useTopInset } from '../hooks/useLayout';
+import { useMembership } from '../hooks/useSession';
+import { createStylesHook } from '../hooks/useTheme';
+import { useUnreadBadge } from '../hooks/useUnreadBadge';
+
+export function SideRail({ activeTab }: { activeTab: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const topInset = useTopInset();
+  const unreadBadge = useUnreadBadge();
+  const { workspaceName } = useMembership();
+
+  return (
+    <View role="navigation" style={[styles.rail, { paddingTop: topInset }]}>
+      <View style={styles.main}>
+        <Wordmark />
+        <Button
+          label={t('common.newDocument')}
+          icon="add"
+          needsConnection
+          onPress={() => navigation.navigate('NewDocument')}
+        />
+        <View role="tablist" style={styles.tabs}>
+          {TAB_NAMES.map((name) => (
+            <TabButton
+              key={name}
+              name={name}
+              layout="rail"
+              isActive={name === activeTab}
+              unreadBadge={unreadBadge}
+              onPress={() => navigation.navigate('Tabs', { screen: name }, { pop: true })}
+            />
+          ))}
+        </View>
+      </View>
+      <ListRow
+        title={workspaceName}
+        subtitle={t('common.switchWorkspace')}
+        onPress={() => navigation.navigate('Workspaces')}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  rail: {
+    width: 240,
+    borderRightWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  main: { flex: 1, gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.xl },
+  tabs: { gap: SPACE.xs },
+}));

@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TabParams } from './types';
+import { AppText } from '../components/AppText';
+import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { FIXED_COLORS, RADIUS, SPACE } from '../constants/theme';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
+
+type TabName = keyof TabParams;
+
+const TAB_ICONS = {
+  Inbox: 'file-tray',
+  Folders: 'folder',
+  Search: 'search',
+  Notices: 'notifications',
+  Account: 'person',
+} as const satisfies Record<TabName, IconName>;
+export const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
+
+interface TabButtonProps {
+  name: TabName;
+  layout: 'bar' | 'rail';
+  isActive: boolean;
+  unreadBadge: string | null;
+  onPress: () => void;
+}
+
+export function TabButton({ name, layout, isActive, unreadBadge, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const label = t(`common.tabs.${name}`);
+  const badge = name === 'Notices' ? unreadBadge : null;
+  const color = isActive ? colors.primary : colors.textSecondary;
+  const isRail = layout === 'rail';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={badge ? t('common.unreadTab', { label, unreadCount: badge }) : label}
+      onPress={onPress}
+      style={[styles[layout], isRail && isActive && styles.active]}
+    >
+      <View style={!isRail && [styles.barIcon, isActive && styles.active]}>
+        <View>
+          <Icon
+            name={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+            size={22}
+            color={color}
+          />
+          {badge !== null && (
+            <View style={styles.badge}>
+              <AppText
+                variant="badge"
+                color={FIXED_COLORS.onAccent}
+                allowFontScaling={false}
+                numberOfLines={1}
+              >
+                {badge}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </View>
+      <AppText
+        variant={isRail ? 'strong' : 'caption'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ tones }) => ({
+  bar: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.xl,
+  },
+  barIcon: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
+  rail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    padding: SPACE.md,
+    borderRadius: RADIUS.md,
+  },
+  active: { backgroundColor: tones.primary.fill },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    left: 11,
+    width: 22,
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: FIXED_COLORS.accent,
+  },
+}));

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomBar } from './BottomBar';
+import type { TabParams } from './types';
+import { IsTabScreenContext, useIsWide } from '../hooks/useLayout';
+import { useMembership } from '../hooks/useSession';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { FoldersScreen } from '../screens/folders/FoldersScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { NoticesScreen } from '../screens/notices/NoticesScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+  const isWide = useIsWide();
+  const { workspaceId } = useMembership();
+  return (
+    <IsTabScreenContext value>
+      <Tab.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => !isWide && <BottomBar {...props} />}
+        screenLayout={({ children }) => <TabContent key={workspaceId}>{children}</TabContent>}
+      >
+        <Tab.Screen name="Inbox" component={InboxScreen} />
+        <Tab.Screen name="Folders" component={FoldersScreen} />
+        <Tab.Screen name="Search" component={SearchScreen} />
+        <Tab.Screen name="Notices" component={NoticesScreen} />
+        <Tab.Screen name="Account" component={AccountScreen} />
+      </Tab.Navigator>
+    </IsTabScreenContext>
+  );
+}
+
+/** An inactive tab stays mounted. Hiding it keeps its controls out of the keyboard's focus order. */
+function TabContent({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  return (
+    <View style={styles.content} {...{ inert: !isFocused }}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

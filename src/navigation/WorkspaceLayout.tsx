@@ -1,0 +1,35 @@
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SideRail } from './SideRail';
+import { useIsWide } from '../hooks/useLayout';
+import { SessionContext } from '../hooks/useSession';
+import { FileDropTarget } from '../screens/compose/FileDropTarget';
+
+/** What surrounds every screen inside a workspace: the side rail of a wide window, and the drop target. */
+export function WorkspaceLayout({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}) {
+  const isWide = useIsWide();
+  const isInWorkspace = use(SessionContext)?.membership !== undefined;
+  const tabsRoute = state.routes.find(({ name }) => name === 'Tabs');
+  const activeTab = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Inbox';
+
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.row}>
+      {isInWorkspace && isWide && <SideRail activeTab={activeTab} />}
+      <View role="main" style={styles.content}>
+        {children}
+      </View>
+      {isInWorkspace && <FileDropTarget />}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, content: { flex: 1 } });

@@ -1,0 +1,59 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { RootParams } from './types';
+import { getBackend } from '../services/backend';
+import { usePreferencesStore } from '../stores/preferencesStore';
+
+const config: LinkingOptions<RootParams>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Welcome: 'welcome',
+    SignIn: 'sign-in',
+    SignInLink: 'sign-in/link',
+    ProfileSetup: 'setup',
+    Workspaces: 'workspaces',
+    Tabs: {
+      screens: {
+        Inbox: '',
+        Folders: 'folders',
+        Search: 'search',
+        Notices: 'notices',
+        Account: 'account',
+      },
+    },
+    Folder: 'folders/:folderId',
+    NewDocument: 'new',
+    Scanner: 'scan',
+    Document: 'documents/:documentId',
+    EditDocument: 'documents/:documentId/edit',
+    RouteEditor: 'documents/:documentId/route',
+    File: { path: 'documents/:documentId/file', parse: { round: Number } },
+    Verify: 'documents/:documentId/verify',
+    Share: 'documents/:documentId/share',
+    Filing: 'documents/:documentId/filing',
+    CheckFile: 'check',
+    Profile: 'profile',
+    Members: 'members',
+    Devices: 'devices',
+    Security: 'security',
+    Help: 'help',
+    About: 'about',
+    Privacy: 'privacy',
+  },
+};
+
+/** While `canOpenDocuments` is false, a link to a document is stored for after sign-in. */
+export function createLinking(canOpenDocuments: boolean): LinkingOptions<RootParams> {
+  return {
+    prefixes: [createURL('/'), getBackend().settings.appUrl],
+    config,
+    getStateFromPath(path, options) {
+      const documentId = /^\/?documents\/([\w-]+)/.exec(path)?.[1];
+      if (!documentId || canOpenDocuments) return getStateFromPath(path, options);
+      // The first link is parsed during a render, in which a store must not be updated.
+      queueMicrotask(() => usePreferencesStore.setState({ pendingDocumentId: documentId }));
+      return undefined;
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { DocumentKind } from '../../core/schemas/document';
+
+export type TabParams = {
+  Inbox: { tab?: 'action' | 'sent' | 'watching' } | undefined;
+  Folders: undefined;
+  Search: undefined;
+  Notices: undefined;
+  Account: undefined;
+};
+
+type DocumentParams = { documentId: string };
+
+export type RootParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignInLink: { token?: string; email?: string } | undefined;
+  ProfileSetup: undefined;
+  Workspaces: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Folder: { folderId: string };
+  NewDocument: { folderId?: string } | undefined;
+  EditDocument: DocumentParams;
+  /** With `documentId` the scan replaces that document's file; otherwise it becomes a new draft. */
+  Scanner:
+    | {
+        documentId?: string;
+        folderId?: string;
+        title?: string;
+        kind?: DocumentKind;
+        counterparty?: string;
+      }
+    | undefined;
+  RouteEditor: DocumentParams;
+  Document: DocumentParams;
+  File: DocumentParams & { round?: number };
+  Verify: DocumentParams;
+  Share: DocumentParams;
+  Filing: DocumentParams;
+  CheckFile: undefined;
+  Profile: undefined;
+  Members: undefined;
+  Devices: undefined;
+  Security: undefined;
+  Help: undefined;
+  About: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenName = keyof RootParams;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootParams, Name>;

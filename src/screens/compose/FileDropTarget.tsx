@@ -1,0 +1,3 @@
+export function FileDropTarget() {
+  return null;
+}

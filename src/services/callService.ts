@@ -1,0 +1,38 @@
+import { type FunctionsError, httpsCallableFromURL } from 'firebase/functions';
+
+import { getBackend } from './backend';
+import { createConnectionError } from './networkService';
+import {
+  type CallInput,
+  type CallKind,
+  type CallName,
+  type CallOutput,
+  getCallPath,
+} from '../../core/contracts';
+import { AppError, isErrorCode } from '../../core/errors';
+
+type CallRequest<Name extends CallName> = CallInput<Name> &
+  (CallKind<Name> extends 'mutation' ? { requestId: string } : unknown);
+
+/** Each refusal by our server carries a code. A failure without one means that no reply of ours arrived. */
+export function toServerError(details: unknown): AppError {
+  const code = (details as { code?: unknown } | null | undefined)?.code;
+  return isErrorCode(code) ? new AppError(code) : createConnectionError();
+}
+
+/** Rejects only with an `AppError`. */
+export async function callServer<Name extends CallName>(
+  name: Name,
+  request: CallRequest<Name>,
+): Promise<CallOutput<Name>> {
+  const { functions, settings } = getBackend();
+  const callable = httpsCallableFromURL<unknown, CallOutput<Name>>(
+    functions,
+    `${settings.functionsUrl}/${getCallPath(name)}`,
+  );
+  try {
+    return (await callable(request)).data;
+  } catch (error) {
+    throw toServerError((error as FunctionsError).details);
+  }
+}

@@ -1,0 +1,83 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { fetch } from 'expo/fetch';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+
+import { callServer, toServerError } from './callService';
+import { createConnectionError } from './networkService';
+import { recordServerTime } from './serverClock';
+import { AppError } from '../../core/errors';
+import type { Bytes, LocalFile } from '../device/fileAccess';
+
+export interface FileReference {
+  documentId: string;
+  /** The hash that the file must have. */
+  sha256: string;
+  /** Absent for the document's current file. */
+  round?: number;
+}
+
+export interface CheckedFile {
+  bytes: Bytes;
+  /** Computed on this device, from `bytes`. */
+  sha256: string;
+  isIntact: boolean;
+}
+
+export async function hashFileBytes(bytes: Bytes): Promise<string> {
+  return bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
+}
+
+/** A transfer that broke off, or a reply that is not ours, is a connection failure. */
+async function runTransfer<Result>(transfer: () => Promise<Result>): Promise<Result> {
+  try {
+    return await transfer();
+  } catch (error) {
+    throw error instanceof AppError ? error : createConnectionError();
+  }
+}
+
+/** `expo/fetch` yields raw bytes, where React Native's own fetch would pass them through base64. */
+export function downloadBytes(url: string): Promise<Bytes> {
+  return runTransfer(async () => {
+    const response = await fetch(url);
+    if (!response.ok) throw toServerError(await response.json());
+    return new Uint8Array(await response.arrayBuffer());
+  });
+}
+
+/** Resolves to the server's JSON reply. */
+export function uploadFile(
+  url: string,
+  file: LocalFile,
+  onProgress: (fraction: number) => void,
+): Promise<unknown> {
+  return runTransfer(async () => {
+    const { status, body } = await file.upload(url, onProgress);
+    const reply: unknown = JSON.parse(body);
+    if (status !== 200) throw toServerError(reply);
+    return reply;
+  });
+}
+
+/** Fetches the stored bytes and hashes them. A mismatch is reported to the server, which logs it. */
+export async function fetchCheckedFile({
+  documentId,
+  round,
+  sha256: expectedSha256,
+}: FileReference): Promise<CheckedFile> {
+  const {
+    url,
+    sha256: recordedSha256,
+    serverTime,
+  } = await callServer('getFileUrl', { documentId, round });
+  recordServerTime(serverTime);
+  // A file that its initiator has just replaced is not a tampered one.
+  if (recordedSha256 !== expectedSha256) throw new AppError('document_out_of_date');
+
+  const bytes = await downloadBytes(url);
+  const sha256 = await hashFileBytes(bytes);
+  const isIntact = sha256 === expectedSha256;
+  if (!isIntact)
+    await callServer('reportIntegrityFailure', { requestId: randomUUID(), documentId, round });
+  return { bytes, sha256, isIntact };
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { getBackend } from './backend';
+
+const KEY_PREFIX = 'offline:';
+
+function getStorageKey(key: string): string {
+  return `${KEY_PREFIX}${getBackend().auth.currentUser?.uid}:${key}`;
+}
+
+export async function loadOfflineCopy<Data>(key: string): Promise<Data | null> {
+  return JSON.parse((await AsyncStorage.getItem(getStorageKey(key))) ?? 'null') as Data | null;
+}
+
+export async function saveOfflineCopy(key: string, data: unknown): Promise<void> {
+  if (!getBackend().auth.currentUser) return;
+  // Storage holds about 5 MB. When it is full, the cache starts again from the lists in use.
+  await AsyncStorage.setItem(getStorageKey(key), JSON.stringify(data)).catch(() =>
+    clearOfflineCache(),
+  );
+}
+
+/** With `keyFragment`, such as a workspace id, deletes only the copies whose key contains it. */
+export async function clearOfflineCache(keyFragment = ''): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(KEY_PREFIX) && key.includes(keyFragment)),
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  and,
+  collection,
+  deleteDoc,
+  doc,
+  type FirestoreError,
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  or,
+  orderBy,
+  query,
+  type Query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+import { getBackend } from './backend';
+import { createConnectionError } from './networkService';
+import type { CollectionName, RecordOf } from '../../core/collections';
+import { AppError } from '../../core/errors';
+import type { QuerySpec } from '../../core/queries/querySpec';
+
+export interface Observer<Data> {
+  onData: (data: Data) => void;
+  onError: (error: unknown) => void;
+}
+
+export function toClientQuery(spec: QuerySpec): Query {
+  const filters = spec.filters.map((filter) => where(...filter));
+  const alternatives = spec.anyOf ? [or(...spec.anyOf.map((filter) => where(...filter)))] : [];
+  const order = spec.orderBy ? [orderBy(...spec.orderBy)] : [];
+  return query(
+    collection(getBackend().db, spec.collection),
+    and(...filters, ...alternatives),
+    ...order,
+  );
+}
+
+/** The rules give the same answer for a missing record and a hidden one. */
+export function toRecordError(error: FirestoreError): Error {
+  if (error.code === 'permission-denied') return new AppError('not_found');
+  return error.code === 'unavailable' ? createConnectionError() : error;
+}
+
+function rethrowRecordError(error: FirestoreError): never {
+  throw toRecordError(error);
+}
+
+/** Reports only what the server has confirmed. `onData` receives null for a record that does not exist. */
+export function subscribeToRecord<Data>(
+  path: string,
+  { onData, onError }: Observer<Data | null>,
+): () => void {
+  return onSnapshot(
+    doc(getBackend().db, path),
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      if (!snapshot.metadata.fromCache) onData((snapshot.data() as Data | undefined) ?? null);
+      else if (!snapshot.exists()) onError(new AppError('connection_needed'));
+    },
+    (error) => onError(toRecordError(error)),
+  );
+}
+
+export async function fetchRecords<Name extends CollectionName>(
+  spec: QuerySpec<Name>,
+): Promise<RecordOf<Name>[]> {
+  const { docs } = await getDocsFromServer(toClientQuery(spec)).catch(rethrowRecordError);
+  return docs.map((snapshot) => snapshot.data() as RecordOf<Name>);
+}
+
+/** Stops counting at `maxCount`. Up to 1,000, a count is billed as one read. */
+export async function countRecords(spec: QuerySpec, maxCount: number): Promise<number> {
+  const snapshot = await getCountFromServer(query(toClientQuery(spec), limit(maxCount))).catch(
+    rethrowRecordError,
+  );
+  return snapshot.data().count;
+}
+
+export function saveRecord(path: string, record: object): Promise<void> {
+  return setDoc(doc(getBackend().db, path), record).catch(rethrowRecordError);
+}
+
+export function updateRecord(path: string, changes: object): Promise<void> {
+  return updateDoc(doc(getBackend().db, path), changes).catch(rethrowRecordError);
+}
+
+export function deleteRecord(path: string): Promise<void> {
+  return deleteDoc(doc(getBackend().db, path)).catch(rethrowRecordError);
+}

@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Language } from '../../core/schemas/fields';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+interface Preferences {
+  theme: ThemePreference;
+  /** Null follows the device's language. */
+  language: Language | null;
+  workspaceId: string | null;
+  /** A document whose link was opened before sign-in was complete. */
+  pendingDocumentId: string | null;
+}
+
+export const usePreferencesStore = create<Preferences>()(
+  persist(
+    (): Preferences => ({
+      theme: 'system',
+      language: null,
+      workspaceId: null,
+      pendingDocumentId: null,
+    }),
+    {
+      name: 'preferences',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      // `useAppStartup` hydrates the store before the first screen.
+      skipHydration: true,
+    },
+  ),
+);
+
+export function selectWorkspace(workspaceId: string | null): void {
+  usePreferencesStore.setState({ workspaceId });
+}

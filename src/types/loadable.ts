@@ -1,0 +1,12 @@
+/** Data from the server. It is loading while `data` is undefined and `error` is null. */
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+export interface PagedLoadable<Item> extends Loadable<Item[]> {
+  hasMore: boolean;
+  loadMore: () => unknown;
+  isRefetching: boolean;
+}

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '../src/App';
+import { authPersistence, createDevice } from '../src/device/browser';
+import { startCrashReporter } from '../src/device/browser/crashReporter';
+import { initializeBackend } from '../src/services/backend';
+import { readReleaseSettings } from '../src/services/releaseSettings';
+
+const settings = readReleaseSettings();
+const parts = { crashReporter: startCrashReporter(settings.bugsnagApiKey), device: createDevice() };
+initializeBackend(settings, authPersistence);
+registerRootComponent(() => createElement(App, { parts }));
