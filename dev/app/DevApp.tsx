@@ -1,0 +1,49 @@
+import Constants from 'expo-constants';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '../../src/App';
+import { initializeBackend } from '../../src/services/backend';
+import type { AppParts } from '../../src/types/appParts';
+import { DEFAULT_PORTS, getAddresses, HOST, PROJECT_ID } from '../addresses';
+import { localPushGateway } from './localPushGateway';
+import { signInFromUrl } from './testLogin';
+import { TestLoginPanel } from './TestLoginPanel';
+
+const isBrowser = Platform.OS === 'web';
+
+async function createDevAppParts(): Promise<AppParts> {
+  const { authPersistence, createDevice } = await (Platform.OS === 'web'
+    ? import('../../src/device/browser')
+    : import('../../src/device/phone'));
+
+  // The port that serves the app tells which stack it belongs to.
+  const appHost = isBrowser ? location.host : Constants.expoConfig?.hostUri;
+  const appPort = Number(appHost?.split(':')[1] ?? DEFAULT_PORTS.app);
+  const { ports, appUrl, authUrl, functionsUrl } = getAddresses(appPort - DEFAULT_PORTS.app);
+
+  const { auth, db } = initializeBackend(
+    { projectId: PROJECT_ID, apiKey: 'demo', functionsUrl, appUrl },
+    authPersistence,
+  );
+  connectAuthEmulator(auth, authUrl, { disableWarnings: true });
+  connectFirestoreEmulator(db, HOST, ports.firestore);
+  if (isBrowser) await signInFromUrl();
+
+  return {
+    device: createDevice(),
+    crashReporter: { reportError: console.error },
+    pushGateway: localPushGateway,
+    Overlay: TestLoginPanel,
+  };
+}
+
+const partsPromise = createDevAppParts();
+
+export function DevApp() {
+  const [parts, setParts] = useState<AppParts>();
+  useEffect(() => void partsPromise.then(setParts), []);
+  return parts ? <App parts={parts} /> : null;
+}

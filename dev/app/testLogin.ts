@@ -1,0 +1,25 @@
+import { httpsCallableFromURL } from 'firebase/functions';
+
+import { signInWithToken } from '../../src/services/authService';
+import { getBackend } from '../../src/services/backend';
+import { selectWorkspace } from '../../src/stores/preferencesStore';
+import type { DevProfile } from '../server/createDevFunctions';
+
+export async function signInAsTestUser(profile: DevProfile): Promise<void> {
+  const { functions, settings } = getBackend();
+  const requestToken = httpsCallableFromURL<DevProfile, { token: string }>(
+    functions,
+    `${settings.functionsUrl}/devSignIn`,
+  );
+  await signInWithToken((await requestToken(profile)).data.token);
+}
+
+/** Lets a browser test start signed in, at any path followed by `#testToken=…&workspaceId=…`. */
+export async function signInFromUrl(): Promise<void> {
+  const parameters = new URLSearchParams(location.hash.slice(1));
+  const token = parameters.get('testToken');
+  if (!token) return;
+  history.replaceState(null, '', location.pathname + location.search);
+  await signInWithToken(token);
+  selectWorkspace(parameters.get('workspaceId'));
+}

@@ -1,0 +1,30 @@
+import { getAuth } from 'firebase-admin/auth';
+
+import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
+import type { ServerParts } from '../../functions/src/server/parts';
+import { HOST } from '../addresses';
+import { getDevSealCredentials } from './devSeal';
+import { getAdminApp, getAdminDb } from '../stack/adminApp';
+import { getStackAddresses } from '../stack/environment';
+
+export function createDevParts(): ServerParts {
+  const { ports, appUrl, functionsUrl } = getStackAddresses();
+  return {
+    db: getAdminDb(),
+    auth: getAuth(getAdminApp()),
+    clock: Date,
+    mailer: createSmtpMailer({
+      host: HOST,
+      port: ports.smtp,
+      requireTLS: false,
+      from: 'Quillane <no-reply@quillane.test>',
+    }),
+    settings: {
+      appUrl,
+      filesUrl: `${functionsUrl}/files`,
+      fileUrlSecret: 'development-file-url-secret',
+      signInCodeSecret: 'development-sign-in-code-secret',
+    },
+    getSealCredentials: getDevSealCredentials,
+  };
+}

@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+
+import { getStackAddresses } from './dev/stack/environment';
+import { getChromiumLaunchOptions } from './tests/support/chromium';
+
+export default defineConfig({
+  workers: 2,
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: getStackAddresses().appUrl,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Lisbon',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'screenshots', testDir: 'tests/screenshots' },
+  ],
+});

@@ -1,0 +1,50 @@
+import { execa } from 'execa';
+
+import { getChromiumLaunchOptions } from './support/chromium';
+import { ensureStack, selectTestPorts, serveDevApp } from './support/testStack';
+import { runCommand } from '../dev/stack/runCommand';
+
+// Usage: npm test [-- <suite> [arguments for its test runner]]
+const SUITES = {
+  unit: { command: ['vitest', 'run', '--project', 'unit'], needsStack: false, needsApp: false },
+  phone: { command: ['jest'], needsStack: false, needsApp: false },
+  server: { command: ['vitest', 'run', '--project', 'server'], needsStack: true, needsApp: false },
+  e2e: { command: ['playwright', 'test', '--project=e2e'], needsStack: true, needsApp: true },
+  screenshots: {
+    command: ['playwright', 'test', '--project=screenshots'],
+    needsStack: true,
+    needsApp: true,
+  },
+};
+const DEFAULT_SUITES = ['unit', 'phone', 'server', 'e2e'];
+
+runCommand(async (registerCleanup) => {
+  const [suiteName, ...runnerArguments] = process.argv.slice(2);
+  const suites = (suiteName ? [suiteName] : DEFAULT_SUITES).map((name) => {
+    if (!(name in SUITES))
+      throw new Error(`Unknown suite "${name}"; expected one of ${Object.keys(SUITES).join(', ')}`);
+    return { name, ...SUITES[name as keyof typeof SUITES] };
+  });
+
+  selectTestPorts();
+  const needsApp = suites.some((suite) => suite.needsApp);
+  // Fails before the slow steps if Chromium is missing.
+  if (needsApp) getChromiumLaunchOptions();
+  await Promise.all([
+    suites.some((suite) => suite.needsStack) && ensureStack(registerCleanup),
+    needsApp && serveDevApp(registerCleanup),
+  ]);
+
+  for (const { name, command } of suites) {
+    const [program, ...programArguments] = command;
+    const { failed, durationMs } = await execa(program, [...programArguments, ...runnerArguments], {
+      preferLocal: true,
+      stdio: 'inherit',
+      reject: false,
+    });
+    console.log(
+      `Suite ${name} ${failed ? 'FAILED' : 'passed'} in ${Math.round(durationMs / 1000)} s\n`,
+    );
+    if (failed) process.exitCode = 1;
+  }
+});

@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
+import { HOST } from '../../dev/addresses';
+import { getStackAddresses } from '../../dev/stack/environment';
+import { isStackRunning } from '../../dev/stack/isStackRunning';
+import { assertPortFree } from '../../dev/stack/prerequisites';
+import type { RegisterCleanup } from '../../dev/stack/runCommand';
+import { startStack } from '../../dev/stack/startStack';
+import { copyPdfjsAssets, exportApp } from '../../scripts/expo';
+import { resolveFromRoot } from '../../scripts/paths';
+
+/** Moves this process and its children off the ports of `npm run dev`, unless an offset is already set. */
+export function selectTestPorts(): void {
+  process.env.QUILLANE_PORT_OFFSET ??= '10000';
+}
+
+/** Starts an empty stack, unless one is already running at the selected ports. */
+export async function ensureStack(registerCleanup: RegisterCleanup): Promise<void> {
+  if (!(await isStackRunning())) await startStack(registerCleanup);
+}
+
+/** Exports the dev entry as an optimized browser build, and serves it on the stack's app port. */
+export async function serveDevApp(registerCleanup: RegisterCleanup): Promise<void> {
+  const { ports } = getStackAddresses();
+  await assertPortFree('app', ports.app);
+  const outputDirectory = resolveFromRoot('dev/dist');
+  await copyPdfjsAssets(resolveFromRoot('dev'));
+  await exportApp(resolveFromRoot('dev'), outputDirectory, ['--platform', 'web']);
+
+  const server = createServer(sirv(outputDirectory, { single: true, etag: true })).listen(
+    ports.app,
+    HOST,
+  );
+  await once(server, 'listening');
+  registerCleanup(() => server.close());
+}

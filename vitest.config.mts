@@ -1,0 +1,28 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{core,src,functions,scripts,tests/unit}/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['tests/{server,rules}/**/*.test.ts'],
+          // The files share no state, and loading the Firebase SDKs once per worker saves seconds per file.
+          isolate: false,
+          // The emulator starts a process for each concurrent call, which takes seconds on a small machine.
+          testTimeout: 90_000,
+          hookTimeout: 90_000,
+          expect: { poll: { timeout: 30_000, interval: 100 } },
+        },
+      },
+    ],
+  },
+});
