@@ -36,4 +36,8 @@ export const signingKeySchema = z.object({
 });
 export type SigningKey = z.infer<typeof signingKeySchema>;
 
+/** What a document's readers may know of a signer's key: no device name. */
+export const keyValiditySchema = signingKeySchema.omit({ id: true, deviceName: true });
+export type KeyValidity = z.infer<typeof keyValiditySchema>;
+
 export const signingCollections = { signatures: signatureSchema, signingKeys: signingKeySchema };

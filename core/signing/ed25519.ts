@@ -35,6 +35,17 @@ export function verifyMessage(message: Uint8Array, signature: string, publicKey:
   });
 }
 
+/** Whether `publicKey` is a point of the prime-order subgroup, as every derived key is. */
+export function isValidPublicKey(publicKey: string): boolean {
+  try {
+    const point = ed25519.Point.fromBytes(decodeBase64(publicKey));
+    return !point.isSmallOrder() && point.isTorsionFree();
+  } catch {
+    // `fromBytes` throws for bytes that encode no point of the curve.
+    return false;
+  }
+}
+
 /** Hex SHA-256 of the 32 raw key bytes. */
 export function getKeyFingerprint(publicKey: string): string {
   return bytesToHex(sha256(decodeBase64(publicKey)));

@@ -1,3 +1,5 @@
+import { getSignerKeys } from './getSignerKeys';
 import { registerKey } from './registerKey';
+import { revokeKey } from './revokeKey';
 
-export const signingHandlers = { registerKey };
+export const signingHandlers = { getSignerKeys, registerKey, revokeKey };

@@ -1,6 +1,10 @@
 import { MINUTE_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
-import { getKeyFingerprint, getSigningKeyId } from '../../../core/signing/ed25519';
+import {
+  getKeyFingerprint,
+  getSigningKeyId,
+  isValidPublicKey,
+} from '../../../core/signing/ed25519';
 import { enqueueMessages } from '../outbox/enqueueMessages';
 import type { CallHandler } from '../server/context';
 
@@ -9,6 +13,7 @@ const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;
 export const registerKey: CallHandler<'registerKey'> = async (context) => {
   const { store, caller, session, clock } = context;
   const { publicKey, deviceName } = context.input;
+  assertThat(isValidPublicKey(publicKey), 'key_invalid');
   const id = getSigningKeyId(caller.id, publicKey);
   const existing = await store.get('signingKeys', id);
   if (existing) {
