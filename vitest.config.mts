@@ -3,6 +3,9 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    // The Functions SDK logs a line for each call that an isolated server serves.
+    onConsoleLog: (line) => !line.includes('callable-request-verification'),
+    silent: 'passed-only',
     projects: [
       {
         test: {
