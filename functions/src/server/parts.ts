@@ -8,6 +8,8 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  /** The same on each attempt, so that a mailbox can drop a copy that was sent again after a crash. */
+  messageId?: string;
 }
 
 export interface Mailer {
