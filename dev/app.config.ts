@@ -1,0 +1,9 @@
+import 'tsx/cjs';
+
+import { createAppConfig } from '../scripts/appConfig';
+
+export default createAppConfig({
+  platforms: ['ios', 'android', 'web'],
+  assetsPath: '../assets',
+  settings: {},
+});
