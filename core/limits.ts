@@ -7,6 +7,7 @@ export const LIMITS = {
   nameLength: 120,
   addressLength: 500,
   commentLength: 4000,
+  passphraseMinLength: 8,
   routeSteps: 20,
   routeParticipants: 50,
   sharedObservers: 100,
