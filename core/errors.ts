@@ -50,6 +50,8 @@ export const ERROR_STATUSES = {
   sharer_required: 'permission-denied',
   nudge_too_soon: 'resource-exhausted',
   filing_not_allowed: 'failed-precondition',
+  filing_date_in_future: 'invalid-argument',
+  receipt_changed: 'failed-precondition',
   register_too_large: 'resource-exhausted',
 
   route_no_signer: 'invalid-argument',

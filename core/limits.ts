@@ -14,5 +14,6 @@ export const LIMITS = {
   folderDepth: 10,
   workspaceMembers: 1000,
   batchDocuments: 50,
+  registerRows: 10_000,
   invitationsPerDay: 100,
 } as const;

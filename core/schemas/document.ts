@@ -98,7 +98,7 @@ const documentStateSchema = documentBaseSchema.extend({
 export type DocumentState = z.infer<typeof documentStateSchema>;
 
 /** What lists show and rules check, projected from the state. */
-const documentRowSchema = documentBaseSchema.extend({
+export const documentRowSchema = documentBaseSchema.extend({
   initiatorId: idSchema,
   initiatorName: z.string(),
   fileId: idSchema.nullable(),

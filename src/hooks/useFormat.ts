@@ -21,6 +21,8 @@ export function useFormat() {
       Math.abs(time - now) < MINUTE_MS
         ? t('common.justNow')
         : formatDistanceStrict(time, now, { locale, addSuffix: true }),
+    formatDuration: (durationMs: number) =>
+      formatDistanceStrict(0, Math.max(durationMs, MINUTE_MS), { locale }),
     formatFileSize: (byteCount: number) =>
       byteCount < MEGABYTE
         ? t('common.kilobytes', { size: Math.ceil(byteCount / KILOBYTE) })

@@ -47,8 +47,10 @@ export const errors = {
   sharer_required: 'Only the initiator, or whoever added this observer, can remove them.',
   nudge_too_soon: 'You have already sent a nudge in the last 24 hours.',
   filing_not_allowed: 'This entry does not fit the current state of the filing.',
+  filing_date_in_future: 'The filing date cannot be in the future.',
+  receipt_changed: 'The stored receipt no longer matches the one that was uploaded.',
   register_too_large:
-    'Too many documents match for one register. Narrow the dates and export it in parts.',
+    'A register holds at most {{limits.registerRows}} documents. Narrow the dates and export it in parts.',
   route_no_signer: 'Add at least one signer.',
   route_empty_step: 'Add someone to this step, or remove it.',
   route_duplicate_user: 'A person can be in a step only once.',
