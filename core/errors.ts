@@ -52,6 +52,7 @@ export const ERROR_STATUSES = {
   filing_not_allowed: 'failed-precondition',
   filing_date_in_future: 'invalid-argument',
   receipt_changed: 'failed-precondition',
+  evidence_invalid: 'failed-precondition',
   register_too_large: 'resource-exhausted',
 
   route_no_signer: 'invalid-argument',

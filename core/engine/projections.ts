@@ -41,6 +41,7 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     initiatorName: state.initiator.fullName,
     fileId: state.file?.fileId ?? null,
     sha256: state.file?.sha256 ?? null,
+    sentSha256: state.sentFile?.sha256 ?? null,
     pageCount: state.file?.pageCount ?? 0,
     readerIds,
     watcherIds: readerIds.filter((userId) => userId !== state.initiator.userId),

@@ -103,6 +103,8 @@ export const documentRowSchema = documentBaseSchema.extend({
   initiatorName: z.string(),
   fileId: idSchema.nullable(),
   sha256: sha256Schema.nullable(),
+  /** Hash of the current round's file, by which a received file is looked up. */
+  sentSha256: sha256Schema.nullable(),
   pageCount: z.int().nonnegative(),
   readerIds: z.array(idSchema),
   /** Readers other than the initiator. */

@@ -49,6 +49,8 @@ export const errors = {
   filing_not_allowed: 'This entry does not fit the current state of the filing.',
   filing_date_in_future: 'The filing date cannot be in the future.',
   receipt_changed: 'The stored receipt no longer matches the one that was uploaded.',
+  evidence_invalid:
+    'The signatures or the history of this document fail their check, so it cannot be exported. Open Verify for details.',
   register_too_large:
     'A register holds at most {{limits.registerRows}} documents. Narrow the dates and export it in parts.',
   route_no_signer: 'Add at least one signer.',
