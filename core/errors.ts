@@ -14,7 +14,7 @@ export const ERROR_STATUSES = {
   code_hourly_limit: 'resource-exhausted',
   code_link_required: 'failed-precondition',
   sign_in_link_invalid: 'permission-denied',
-  sign_in_rate_limited: 'resource-exhausted',
+  mail_unavailable: 'unavailable',
   recent_sign_in_required: 'failed-precondition',
 
   admin_required: 'permission-denied',
@@ -109,6 +109,7 @@ const TRANSIENT_CODES: ErrorCode[] = [
   'connection_needed',
   'server_busy',
   'server_error',
+  'mail_unavailable',
   'file_url_invalid',
 ];
 

@@ -20,6 +20,7 @@ export class UnitOfWork {
   private readonly batch: WriteBatch;
   /** The update time of each record at its first read, by path; null if it did not exist. */
   private readonly readVersions = new Map<string, Timestamp | null>();
+  private readonly afterCommitTasks: (() => Promise<void>)[] = [];
   private hasWrites = false;
 
   constructor(db: Firestore) {
@@ -86,6 +87,15 @@ export class UnitOfWork {
   /** Makes the commit fail if the record has been deleted. The write changes nothing and wakes no listener. */
   requireExists(collection: CollectionName, id: string): void {
     this.batch.update(this.getReference(collection, id), { id });
+  }
+
+  /** Defers `task` until the commit has succeeded. The call waits for it, and a repeated call skips it. */
+  runAfterCommit(task: () => Promise<void>): void {
+    this.afterCommitTasks.push(task);
+  }
+
+  async runDeferredTasks(): Promise<void> {
+    for (const task of this.afterCommitTasks) await task();
   }
 
   async commit(): Promise<void> {

@@ -21,20 +21,20 @@ class WriteConflictError extends AppError {
 }
 
 /** Runs `work` and commits its writes. After a conflict it runs again, so it must send nothing itself. */
-export function runUnitOfWork<Result>(
+export async function runUnitOfWork<Result>(
   parts: ServerParts,
   work: (context: StoreContext) => Promise<Result>,
 ): Promise<Result> {
-  async function runAttempt(): Promise<Result> {
+  async function runAttempt() {
     const store = new UnitOfWork(parts.db);
     const result = await work({ ...parts, store });
     await store.commit().catch((error: Error & { code?: unknown }) => {
       throw CONFLICT_CODES.includes(error.code) ? new WriteConflictError() : error;
     });
-    return result;
+    return { store, result };
   }
 
-  return pRetry(runAttempt, {
+  const { store, result } = await pRetry(runAttempt, {
     retries: Infinity,
     maxRetryTime: 30 * SECOND_MS,
     minTimeout: 8,
@@ -43,4 +43,6 @@ export function runUnitOfWork<Result>(
     randomize: true,
     shouldRetry: ({ error }) => error instanceof WriteConflictError,
   });
+  await store.runDeferredTasks();
+  return result;
 }

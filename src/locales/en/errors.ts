@@ -13,7 +13,7 @@ export const errors = {
   code_hourly_limit: 'This address has had 5 codes in the last hour. Try again later.',
   code_link_required: 'After too many wrong codes, only the link in our e-mail can sign you in.',
   sign_in_link_invalid: 'This sign-in link has expired or has been used. Ask for a new one.',
-  sign_in_rate_limited: 'Too many people are signing in right now. Try again in a few minutes.',
+  mail_unavailable: 'We could not send the e-mail. Check the address, or try again in a moment.',
   recent_sign_in_required: 'Confirm that it is you with a new e-mail code.',
   admin_required: 'Only a workspace admin can do this.',
   already_member: 'This person is already a member.',
