@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 
 import type { RootParams } from './types';
 import { getBackend } from '../services/backend';
@@ -43,11 +43,21 @@ const config: LinkingOptions<RootParams>['config'] = {
   },
 };
 
+let hasReadLaunchUrl = false;
+
+/** The navigator remounts at each sign-in and sign-out, and a phone would give it the launch URL again. */
+async function readLaunchUrlOnce(): Promise<string | null> {
+  if (hasReadLaunchUrl) return null;
+  hasReadLaunchUrl = true;
+  return getInitialURL();
+}
+
 /** While `canOpenDocuments` is false, a link to a document is stored for after sign-in. */
 export function createLinking(canOpenDocuments: boolean): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL('/'), getBackend().settings.appUrl],
     config,
+    getInitialURL: readLaunchUrlOnce,
     getStateFromPath(path, options) {
       const documentId = /^\/?documents\/([\w-]+)/.exec(path)?.[1];
       if (!documentId || canOpenDocuments) return getStateFromPath(path, options);
