@@ -8,6 +8,8 @@ import { publicKeySchema, signatureValueSchema } from '../schemas/signature';
 // Hermes has no WebCrypto, so the synchronous API needs a JavaScript SHA-512.
 ed25519.hashes.sha512 = sha512;
 
+export const SECRET_KEY_BYTES = 32;
+
 export function encodeBase64(bytes: Uint8Array): string {
   return encode(Uint8Array.from(bytes).buffer);
 }

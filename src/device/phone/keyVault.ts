@@ -1,3 +1,94 @@
+import { getRandomValues } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  type LocalAuthenticationError,
+  SecurityLevel,
+} from 'expo-local-authentication';
+import { getItemAsync, setItemAsync, WHEN_PASSCODE_SET_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import { t } from 'i18next';
+import { z } from 'zod';
+
+import { publicKeySchema } from '../../../core/schemas/signature';
+import {
+  decodeBase64,
+  derivePublicKey,
+  encodeBase64,
+  SECRET_KEY_BYTES,
+} from '../../../core/signing/ed25519';
+import { DeviceError } from '../DeviceError';
 import type { KeyVault } from '../keyVault';
 
-export const phoneKeyVault: KeyVault = {};
+// `requireAuthentication` would exclude phones that have a passcode and no biometrics.
+const STORE_OPTIONS = { keychainAccessible: WHEN_PASSCODE_SET_THIS_DEVICE_ONLY };
+const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
+  'user_cancel',
+  'system_cancel',
+  'app_cancel',
+];
+
+// Both keys are 32 bytes in base64. One item holds the pair, so a write cannot leave half of it.
+const keyPairSchema = z.object({ publicKey: publicKeySchema, secretKey: publicKeySchema });
+
+function getItemName(userId: string): string {
+  return `signingKey.${userId}`;
+}
+
+async function readKeyPair(userId: string) {
+  try {
+    const item = await getItemAsync(getItemName(userId), STORE_OPTIONS);
+    return item === null ? null : keyPairSchema.parse(JSON.parse(item));
+  } catch (cause) {
+    throw new DeviceError('signing.errors.keyUnreadable', { cause });
+  }
+}
+
+/** Asks for biometrics or the passcode. Resolves to false if the prompt is cancelled. */
+async function authenticateOwner(): Promise<boolean> {
+  // `isEnrolledAsync` reports biometrics only; the level also counts a passcode.
+  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) {
+    throw new DeviceError('signing.errors.screenLockMissing');
+  }
+  const result = await authenticateAsync({
+    promptMessage: t('signing.key.prompt'),
+    cancelLabel: t('common.cancel'),
+  });
+  if (result.success) return true;
+  if (CANCELLATION_ERRORS.includes(result.error)) return false;
+  throw new DeviceError(
+    result.error === 'lockout' ? 'signing.errors.lockedOut' : 'signing.errors.ownerUnconfirmed',
+  );
+}
+
+export const phoneKeyVault: KeyVault = {
+  protection: 'screenLock',
+
+  getDeviceName: () => modelName || t('signing.devices.phone'),
+
+  async getPublicKey(userId) {
+    return (await readKeyPair(userId))?.publicKey ?? null;
+  },
+
+  async unlockKey(userId) {
+    if (!(await authenticateOwner())) return null;
+    const keyPair = await readKeyPair(userId);
+    if (!keyPair) throw new DeviceError('signing.errors.keyUnreadable');
+    return decodeBase64(keyPair.secretKey);
+  },
+
+  async generateKey() {
+    if (!(await authenticateOwner())) return null;
+    // `getRandomBytes` can fall back to `Math.random` in a development build.
+    return getRandomValues(new Uint8Array(SECRET_KEY_BYTES));
+  },
+
+  async saveKey(userId, secretKey) {
+    const keyPair = { publicKey: derivePublicKey(secretKey), secretKey: encodeBase64(secretKey) };
+    try {
+      await setItemAsync(getItemName(userId), JSON.stringify(keyPair), STORE_OPTIONS);
+    } catch (cause) {
+      throw new DeviceError('signing.errors.keyUnsaved', { cause });
+    }
+  },
+};

@@ -1,4 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConsentField } from './ConsentField';
+import { ReauthenticationStep } from './ReauthenticationStep';
+import { SigningSubject } from './SigningSubject';
+import { UnlockFields } from './UnlockFields';
 import type { DocumentState } from '../../../core/schemas/document';
+import { ActionError } from '../../components/ActionError';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useDocumentSigning } from '../../hooks/signing/useDocumentSigning';
+import { useSession } from '../../hooks/useSession';
 import type { CheckedFile } from '../../services/fileService';
 
 interface SignSheetProps {
@@ -8,6 +20,47 @@ interface SignSheetProps {
   onClose: () => void;
 }
 
-export function SignSheet(_props: SignSheetProps) {
-  return null;
+export function SignSheet({ state: currentState, file, onSigned, onClose }: SignSheetProps) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const { state, fileHash, flow } = useDocumentSigning(currentState, file, onSigned);
+  const title = t('signing.sheet.title');
+
+  if (flow.needsReauthentication) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <ReauthenticationStep onConfirmed={flow.submit} />
+      </Sheet>
+    );
+  }
+
+  // Closing cannot call back a signature that is on its way, and would hide its outcome.
+  function closeUnlessBusy(): void {
+    if (!flow.isBusy) onClose();
+  }
+
+  const footer = (
+    <>
+      <ActionError action={{ error: fileHash.error ?? flow.error, retry: flow.submit }} />
+      {flow.requirements.needsConsent && <ConsentField control={flow.control} />}
+      <Button
+        label={t('signing.sheet.confirm')}
+        icon="finger-print"
+        needsConnection
+        disabled={!fileHash.isSuccess || flow.deviceKey.isLoading}
+        isBusy={flow.isBusy}
+        onPress={flow.submit}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={title} onClose={closeUnlessBusy} footer={footer}>
+      <SigningSubject state={state} isHashConfirmed={fileHash.isSuccess} />
+      <AppText variant="small" isSecondary>
+        {t('signing.sheet.meaning', { name: user.fullName })}
+      </AppText>
+      {!fileHash.isError && <UnlockFields flow={flow} />}
+    </Sheet>
+  );
 }

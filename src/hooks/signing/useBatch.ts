@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react';
+
+import { useUnlockFlow } from './useUnlockFlow';
+import { AppError, hasErrorCode, isTransientError } from '../../../core/errors';
+import type { DocumentRow } from '../../../core/schemas/document';
+import type { Bytes } from '../../device/fileAccess';
+import { type BatchEntry, createBatchSender } from '../../services/batchService';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { useAction } from '../useAction';
+import { useAppParts } from '../useAppParts';
+import { useSession } from '../useSession';
+
+interface BatchResult {
+  status: 'queued' | 'running' | 'succeeded' | 'failed';
+  error?: unknown;
+}
+
+export type BatchItem = BatchEntry & BatchResult;
+export type Batch = ReturnType<typeof useBatch>;
+
+/** A document that has changed needs a fresh look, so the batch does not offer it again. */
+function isRunnable({ status, error }: BatchItem): boolean {
+  return status === 'queued' || isTransientError(error) || hasErrorCode(error, 'key_revoked');
+}
+
+/** Approves or signs `rows` after one confirmation. Another `submit` continues with what is left. */
+export function useBatch(rows: DocumentRow[]) {
+  const { crashReporter } = useAppParts();
+  const userId = useSession().user.id;
+  const [sender] = useState(createBatchSender);
+  const [items, setItems] = useState(() =>
+    rows.map((row): BatchItem => ({
+      row,
+      action: row.pendingSignerIds.includes(userId) ? 'sign' : 'approve',
+      status: 'queued',
+    })),
+  );
+  const [phase, setPhase] = useState<'review' | 'running' | 'finished'>('review');
+  const isStopRequestedRef = useRef(false);
+  const runnableItems = items.filter(isRunnable);
+  const needsKey = runnableItems.some(({ action }) => action === 'sign');
+
+  function setResult({ row, action }: BatchEntry, result: BatchResult): void {
+    setItems((current) =>
+      current.map((item) => (item.row === row ? { row, action, ...result } : item)),
+    );
+  }
+
+  async function runEntry(entry: BatchEntry, secretKey: Bytes | null): Promise<BatchResult> {
+    try {
+      await sender.sendEntry(entry, secretKey);
+      return { status: 'succeeded' };
+    } catch (error) {
+      if (!(error instanceof AppError)) crashReporter.reportError(error);
+      return { status: 'failed', error };
+    }
+  }
+
+  async function runBatch(secretKey: Bytes | null): Promise<void> {
+    isStopRequestedRef.current = false;
+    setPhase('running');
+    let succeededCount = 0;
+    // Sequential, so that one file is in memory at a time.
+    for (const item of runnableItems) {
+      if (isStopRequestedRef.current) break;
+      setResult(item, { status: 'running' });
+      const result = await runEntry(item, secretKey);
+      setResult(item, result);
+      if (result.status === 'succeeded') succeededCount += 1;
+    }
+    if (succeededCount === runnableItems.length) playSuccessHaptic();
+    await sender.finishBatch().finally(() => setPhase('finished'));
+  }
+
+  const flow = useUnlockFlow(runBatch);
+  const approval = useAction(() => runBatch(null));
+
+  return {
+    items,
+    runnableItems,
+    phase,
+    needsKey,
+    flow,
+    isBusy: flow.isBusy || approval.isBusy,
+    error: flow.error ?? approval.error,
+    submit() {
+      if (needsKey) return flow.submit();
+      flow.clearError();
+      approval.run();
+    },
+    /** The document in progress still finishes. */
+    requestStop() {
+      isStopRequestedRef.current = true;
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { useSigningKeys } from './useSigningKeys';
+import type { Bytes } from '../../device/fileAccess';
+import { createKeyEnroller, registerKey, revokeKey } from '../../services/signingService';
+import { useDevice } from '../useAppParts';
+import { useSession } from '../useSession';
+
+/** `discarded`: the user has asked for a new key in place of the stored one. */
+type NewKeyReason = 'missing' | 'revoked' | 'discarded';
+
+/** This device's signing key: whether a new one is needed, and how to get at its secret. */
+export function useDeviceKey() {
+  const { keyVault } = useDevice();
+  const userId = useSession().user.id;
+  const { registeredKeys, storedPublicKey } = useSigningKeys();
+  const [enrollKey] = useState(() => createKeyEnroller(keyVault, userId));
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const registration = registeredKeys.data?.find((key) => key.publicKey === storedPublicKey.data);
+  const newKeyReason = getNewKeyReason();
+
+  function getNewKeyReason(): NewKeyReason | null {
+    if (isDiscarded) return 'discarded';
+    // A read error says nothing about the key, and must never lead to its replacement.
+    if (storedPublicKey.isError) return null;
+    if (storedPublicKey.data === null) return 'missing';
+    return registration?.revokedAt ? 'revoked' : null;
+  }
+
+  async function unlockStoredKey(passphrase: string): Promise<Bytes | null> {
+    const secretKey = await keyVault.unlockKey(userId, passphrase);
+    if (secretKey && registeredKeys.data && !registration) await registerKey(keyVault, secretKey);
+    return secretKey;
+  }
+
+  async function replaceStoredKey(passphrase: string): Promise<Bytes | null> {
+    const secretKey = await enrollKey(passphrase);
+    if (!secretKey) return null;
+    setIsDiscarded(false);
+    // The previous key no longer exists on this device, so it must not stay listed as active.
+    if (registration?.revokedAt === null) await revokeKey(registration.publicKey);
+    return secretKey;
+  }
+
+  return {
+    protection: keyVault.protection,
+    isLoading: storedPublicKey.isPending,
+    isUnreadable: storedPublicKey.isError && !isDiscarded,
+    newKeyReason,
+    /** Resolves to null if the user cancels. */
+    getSecretKey: newKeyReason ? replaceStoredKey : unlockStoredKey,
+    setIsDiscarded,
+    refetch: () => storedPublicKey.refetch(),
+  };
+}

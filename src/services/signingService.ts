@@ -1,0 +1,75 @@
+import { randomUUID } from 'expo-crypto';
+
+import { callServer } from './callService';
+import { createRetrySafeCaller } from './retrySafeCaller';
+import { getServerTime } from './serverClock';
+import { isTransientError } from '../../core/errors';
+import type { DeviceSignature } from '../../core/schemas/signature';
+import { signDocument } from '../../core/signing/documentSignature';
+import { derivePublicKey } from '../../core/signing/ed25519';
+import type { Bytes } from '../device/fileAccess';
+import type { KeyVault } from '../device/keyVault';
+
+/** The round and file hash that the signer saw. */
+interface SignatureTarget {
+  documentId: string;
+  round: number;
+  sha256: string;
+  batchId?: string;
+}
+
+/**
+ * Returns a function that signs and sends. While a request's outcome is unknown, the same target
+ * gets the same signature and `requestId`, so a retry after a lost reply stores one signature.
+ */
+export function createSignatureSender() {
+  const sendCall = createRetrySafeCaller();
+  const unresolvedSignatures = new Map<string, DeviceSignature>();
+
+  return async function sendSignature(target: SignatureTarget, secretKey: Bytes): Promise<void> {
+    const targetKey = JSON.stringify(target);
+    const signature =
+      unresolvedSignatures.get(targetKey) ??
+      signDocument({ ...target, signedAt: getServerTime() }, secretKey);
+    unresolvedSignatures.delete(targetKey);
+    try {
+      await sendCall('act', { ...target, action: 'sign', signature });
+    } catch (error) {
+      if (isTransientError(error)) unresolvedSignatures.set(targetKey, signature);
+      throw error;
+    }
+  };
+}
+
+/** The server ignores a key that it already has. */
+export function registerKey(vault: KeyVault, secretKey: Bytes): Promise<void> {
+  return callServer('registerKey', {
+    requestId: randomUUID(),
+    publicKey: derivePublicKey(secretKey),
+    deviceName: vault.getDeviceName(),
+  });
+}
+
+export function revokeKey(publicKey: string): Promise<void> {
+  return callServer('revokeKey', { requestId: randomUUID(), publicKey });
+}
+
+/**
+ * Returns a function that gives the user a new key on this device, or null if they cancel. The key
+ * replaces the stored one only after the server has accepted it.
+ */
+export function createKeyEnroller(vault: KeyVault, userId: string) {
+  // A failed attempt may have registered its key, so the next attempt continues with that key.
+  let unsavedKey: Bytes | null = null;
+
+  return async function enrollKey(passphrase: string): Promise<Bytes | null> {
+    const generatedKey = await vault.generateKey();
+    if (!generatedKey) return null;
+    const secretKey = unsavedKey ?? generatedKey;
+    unsavedKey = secretKey;
+    await registerKey(vault, secretKey);
+    await vault.saveKey(userId, secretKey, passphrase);
+    unsavedKey = null;
+    return secretKey;
+  };
+}
