@@ -61,3 +61,8 @@ export async function confirmBatch(page: Page): Promise<void> {
   await confirmButton.click();
   await expect(sheet.getByText(/^\d+ of \d+ done$/)).toBeVisible({ timeout: 90_000 });
 }
+
+/** A signer's card on the Verify screen. It holds the exact text "Valid" or "Invalid". */
+export function getSignatureCard(page: Page, fullName: string): Locator {
+  return page.getByRole('group', { name: `Signature of ${fullName}`, exact: true });
+}

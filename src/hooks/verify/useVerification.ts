@@ -1,0 +1,26 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useId, useState } from 'react';
+
+import { listParticipants } from '../../../core/engine/selectors';
+import type { DocumentState } from '../../../core/schemas/document';
+import type { FileInfo } from '../../../core/schemas/file';
+import { verifyDocument } from '../../services/verificationService';
+import { useSession } from '../useSession';
+
+/** Verifies at each mount, and again when a signature arrives or a new round starts. */
+export function useVerification(state: DocumentState, sentFile: FileInfo) {
+  const readerId = useSession().user.id;
+  const [progress, setProgress] = useState(0);
+  const signedCount = listParticipants(state).filter(
+    (participant) => participant.state === 'signed',
+  ).length;
+
+  const report = useQuery({
+    queryKey: ['verification', useId(), state.id, state.round, signedCount],
+    queryFn: ({ signal }) =>
+      verifyDocument({ state, sentFile, readerId, signal, onProgress: setProgress }),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
+  return { report, progress };
+}

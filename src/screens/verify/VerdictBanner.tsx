@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { countInvalidSignatures, hasFileChanged } from '../../../core/signing/roundReport';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import type { Appearance } from '../../constants/documentAppearance';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import type { VerificationReport } from '../../services/verificationService';
+
+const VERDICT_APPEARANCE = {
+  valid: { tone: 'success', icon: 'shield-checkmark' },
+  partlySigned: { tone: 'info', icon: 'shield-half' },
+  unsigned: { tone: 'primary', icon: 'shield-outline' },
+  invalid: { tone: 'danger', icon: 'warning' },
+} satisfies Record<string, Appearance>;
+
+function getVerdict({ currentRound, history }: VerificationReport) {
+  const hasInvalidSignature = countInvalidSignatures(currentRound) > 0;
+  if (hasInvalidSignature || hasFileChanged(currentRound) || !history.verdict.isIntact) {
+    return 'invalid';
+  }
+  if (currentRound.verdicts.length === 0) return 'unsigned';
+  return currentRound.unsignedNames.length > 0 ? 'partlySigned' : 'valid';
+}
+
+/** The answer in one line, for the current round. */
+export function VerdictBanner({ report }: { report: VerificationReport }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const styles = useStyles();
+  const { currentRound, history, checkedAt } = report;
+  const verdict = getVerdict(report);
+  const { tone, icon } = VERDICT_APPEARANCE[verdict];
+  const { text: color, fill } = useTheme().tones[tone];
+
+  const invalidCount = countInvalidSignatures(currentRound);
+  const problems = [
+    hasFileChanged(currentRound) && t('verify.problems.file'),
+    invalidCount > 0 && t('verify.problems.signatures', { count: invalidCount }),
+    !history.verdict.isIntact &&
+      t('verify.problems.history', { sequence: history.verdict.sequence }),
+  ].filter(Boolean);
+
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: fill }]}>
+      <View style={styles.emblem}>
+        <Icon name={icon} size={32} color={color} />
+      </View>
+      <AppText role="heading" variant="title" color={color} style={styles.centered}>
+        {t(`verify.verdict.${verdict}`)}
+      </AppText>
+      <AppText variant="small" color={color} style={styles.centered}>
+        {problems.length > 0 ? problems.join(' ') : t('verify.unchanged')}
+      </AppText>
+      <AppText variant="caption" color={color} style={styles.centered}>
+        {t('verify.checkedAt', { time: formatDateTime(checkedAt) })}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  banner: { gap: SPACE.sm, padding: SPACE.gutter, borderRadius: RADIUS.lg },
+  emblem: {
+    width: 64,
+    height: 64,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  centered: { textAlign: 'center' },
+}));

@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IntegrityCard } from './IntegrityCard';
+import { SignatureList } from './SignatureList';
+import { VerdictBanner } from './VerdictBanner';
+import type { DocumentState } from '../../../core/schemas/document';
+import type { FileInfo } from '../../../core/schemas/file';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Loaded } from '../../components/Loaded';
+import { Progress } from '../../components/Progress';
+import { Section } from '../../components/Section';
+import { Skeleton } from '../../components/Skeleton';
+import { SPACE } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useLayout';
+import { useVerification } from '../../hooks/verify/useVerification';
+import type { VerificationReport } from '../../services/verificationService';
+
+function RoundSections({
+  report: { currentRound, earlierRounds },
+}: {
+  report: VerificationReport;
+}) {
+  const { t } = useTranslation();
+  const { unsignedNames } = currentRound;
+  return (
+    <>
+      <Section title={t('verify.signatures')}>
+        <SignatureList round={currentRound} />
+        {unsignedNames.length > 0 && (
+          <Callout
+            tone="neutral"
+            icon="hourglass-outline"
+            title={t('verify.unsigned')}
+            message={unsignedNames.join(', ')}
+          />
+        )}
+      </Section>
+      {earlierRounds.map((round) => (
+        <Section
+          key={round.round}
+          title={t('verify.earlierRound.title', { round: round.round })}
+          description={t('verify.earlierRound.description')}
+        >
+          <SignatureList round={round} />
+        </Section>
+      ))}
+    </>
+  );
+}
+
+export function VerificationResult({
+  state,
+  sentFile,
+}: {
+  state: DocumentState;
+  sentFile: FileInfo;
+}) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { report: source, progress } = useVerification(state, sentFile);
+
+  function renderReport(report: VerificationReport) {
+    const integritySection = (
+      <Section title={t('verify.integrity')}>
+        <IntegrityCard report={report} />
+        <Button
+          label={t('verify.checkAgain')}
+          icon="refresh"
+          variant="secondary"
+          needsConnection
+          isBusy={source.isFetching}
+          onPress={() => void source.refetch()}
+        />
+      </Section>
+    );
+    return (
+      <View style={[styles.layout, isWide && styles.wideLayout]}>
+        <View style={[styles.layout, isWide && styles.wideColumn]}>
+          <VerdictBanner report={report} />
+          {isWide && integritySection}
+        </View>
+        <View style={[styles.layout, isWide && styles.wideColumn]}>
+          <RoundSections report={report} />
+          {!isWide && integritySection}
+        </View>
+      </View>
+    );
+  }
+
+  const skeleton = (
+    <>
+      <Progress label={t('verify.checking')} fraction={progress} />
+      <Skeleton />
+    </>
+  );
+  return (
+    <Loaded source={source} skeleton={skeleton}>
+      {renderReport}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { gap: SPACE.xl },
+  wideLayout: { flexDirection: 'row' },
+  wideColumn: { flex: 1 },
+});
