@@ -24,6 +24,8 @@ interface ScreenLayoutProps {
   footer?: ReactNode;
   /** False when the content scrolls by itself, as a list or a PDF does. */
   isScrollable?: boolean;
+  /** For full-screen content, which still stays clear of the status bar. */
+  isHeaderHidden?: boolean;
   width?: keyof typeof MAX_WIDTHS;
   children: ReactNode;
 }
@@ -35,6 +37,7 @@ export function Screen({
   actions,
   footer,
   isScrollable = true,
+  isHeaderHidden,
   width = 'form',
   children,
 }: ScreenLayoutProps) {
@@ -57,7 +60,14 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
-      <View style={[styles.header, { paddingTop: topInset + SPACE.sm }]}>
+      {isHeaderHidden && <View style={{ height: topInset }} />}
+      <View
+        style={[
+          styles.header,
+          { paddingTop: topInset + SPACE.sm },
+          isHeaderHidden && styles.hidden,
+        ]}
+      >
         <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
         <View style={styles.titles}>
           <AppText
@@ -99,6 +109,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  hidden: { display: 'none' },
   titles: { flex: 1 },
   footer: {
     paddingTop: SPACE.md,

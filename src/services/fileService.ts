@@ -10,8 +10,8 @@ import type { Bytes, LocalFile } from '../device/fileAccess';
 
 export interface FileReference {
   documentId: string;
-  /** The hash that the file must have. */
-  sha256: string;
+  /** The hash that the file must have, if the caller knows it yet. */
+  sha256?: string;
   /** Absent for the document's current file. */
   round?: number;
 }
@@ -59,7 +59,10 @@ export function uploadFile(
   });
 }
 
-/** Fetches the stored bytes and hashes them. A mismatch is reported to the server, which logs it. */
+/**
+ * Fetches the stored bytes and hashes them. A mismatch is reported to the server, which logs it.
+ * Without `sha256`, the bytes are checked against the hash that the server has on record.
+ */
 export async function fetchCheckedFile({
   documentId,
   round,
@@ -72,11 +75,12 @@ export async function fetchCheckedFile({
   } = await callServer('getFileUrl', { documentId, round });
   recordServerTime(serverTime);
   // A file that its initiator has just replaced is not a tampered one.
-  if (recordedSha256 !== expectedSha256) throw new AppError('document_out_of_date');
+  if (expectedSha256 && recordedSha256 !== expectedSha256)
+    throw new AppError('document_out_of_date');
 
   const bytes = await downloadBytes(url);
   const sha256 = await hashFileBytes(bytes);
-  const isIntact = sha256 === expectedSha256;
+  const isIntact = sha256 === recordedSha256;
   if (!isIntact)
     await callServer('reportIntegrityFailure', { requestId: randomUUID(), documentId, round });
   return { bytes, sha256, isIntact };
