@@ -20,6 +20,16 @@ const noticeTypeSchema = z.enum([
 ]);
 export type NoticeType = z.infer<typeof noticeTypeSchema>;
 
+/** Notices about a document that waits on someone, for which its deadline matters. */
+export const ACTION_NOTICE_TYPES: readonly NoticeType[] = [
+  'approval_required',
+  'signature_required',
+  'nudged',
+  'deadline_soon',
+  'deadline_reached',
+  'overdue',
+];
+
 export const noticeSchema = z.object({
   id: idSchema,
   userId: idSchema,

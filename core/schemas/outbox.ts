@@ -27,13 +27,33 @@ const outboxMessageSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 export type OutboxMessage = z.infer<typeof outboxMessageSchema>;
+export type MessageOfKind<Kind extends OutboxMessage['kind']> = Extract<
+  OutboxMessage,
+  { kind: Kind }
+>;
 
-/** The mail and push messages of one commit, kept until they are delivered. */
+/** The messages of one commit, kept until they are split into deliveries. */
 const outboxEntrySchema = z.object({
   id: idSchema,
   messages: z.array(outboxMessageSchema),
-  attemptCount: z.int().nonnegative(),
+  /** Entries that share a key are dispatched together. */
+  batchKey: z.string().nullable(),
+  /** A held entry waits for the end of its batch, or for `dueAt` if the batch never ends. */
+  isHeld: z.boolean(),
   dueAt: timestampSchema,
 });
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 
-export const outboxCollections = { outbox: outboxEntrySchema };
+/** One mail or one push to one recipient, kept until it is sent. */
+const deliverySchema = z.object({
+  id: idSchema,
+  channel: z.enum(['mail', 'push']),
+  /** Only notices share a delivery. */
+  messages: z.tuple([outboxMessageSchema], outboxMessageSchema),
+  attemptCount: z.int().positive(),
+  /** The end of the lease while an attempt runs; after a failure, the time of the next attempt. */
+  dueAt: timestampSchema,
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+export const outboxCollections = { outbox: outboxEntrySchema, deliveries: deliverySchema };

@@ -4,6 +4,7 @@ import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import type { ServerParts } from '../../functions/src/server/parts';
 import { HOST } from '../addresses';
 import { getDevSealCredentials } from './devSeal';
+import { createLocalPushSender } from './localPushSender';
 import { getAdminApp, getAdminDb } from '../stack/adminApp';
 import { getStackAddresses } from '../stack/environment';
 
@@ -19,6 +20,7 @@ export function createDevParts(): ServerParts {
       requireTLS: false,
       from: 'Quillane <no-reply@quillane.test>',
     }),
+    pushGateway: createLocalPushSender(getAdminDb()),
     settings: {
       appUrl,
       filesUrl: `${functionsUrl}/files`,

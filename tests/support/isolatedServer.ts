@@ -42,6 +42,7 @@ export async function startIsolatedServer(overrides: Partial<ServerParts> = {}) 
     db: getAdminDb(projectId),
     clock,
     settings,
+    pushGateway: undefined,
     ...overrides,
   };
 

@@ -9,10 +9,12 @@ export function changeDocumentAsSystem(
   parts: ServerParts,
   documentId: string,
   decide: (state: DocumentState, command: Command) => Transition,
+  outboxBatchKey?: string,
 ): Promise<void> {
   return runUnitOfWork(parts, async (context) => {
     const state = await context.store.get('documentStates', documentId);
     const command = { actor: SYSTEM_ACTOR, at: parts.clock.now() };
-    if (state) storeTransition(context, state, decide(state, command), command);
+    if (state)
+      storeTransition({ ...context, outboxBatchKey }, state, decide(state, command), command);
   });
 }

@@ -1,8 +1,22 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
+import { retryDueDeliveries } from './attemptDelivery';
+import { dispatchDueEntries, dispatchEntry } from './dispatchEntry';
+import { finishBatch } from './finishBatch';
+import type { OutboxEntry } from '../../../core/schemas/outbox';
 import type { ServerParts } from '../server/parts';
 
-export const outboxHandlers = { finishBatch: async () => {} };
-export const outboxJobs = [];
+export const outboxHandlers = { finishBatch };
+export const outboxJobs = [dispatchDueEntries, retryDueDeliveries];
 
-export function createOutboxTriggers(_getParts: () => ServerParts) {
-  return {};
+export function createOutboxTriggers(getParts: () => ServerParts) {
+  return {
+    dispatchOutbox: onDocumentCreated(
+      { document: 'outbox/{entryId}', timeoutSeconds: 300 },
+      async ({ data }) => {
+        const entry = data?.data() as OutboxEntry | undefined;
+        if (entry && !entry.isHeld) await dispatchEntry(getParts(), entry.id);
+      },
+    ),
+  };
 }

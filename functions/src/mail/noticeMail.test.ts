@@ -1,0 +1,122 @@
+import { describe, expect, test } from 'vitest';
+
+import { renderNoticeMail } from './noticeMail';
+import type { Language } from '../../../core/schemas/fields';
+import { type Notice, noticeSchema } from '../../../core/schemas/notice';
+import type { MessageOfKind } from '../../../core/schemas/outbox';
+import type { User } from '../../../core/schemas/user';
+
+const READER: User = {
+  id: 'reader',
+  authId: 'reader',
+  email: 'reader@example.com',
+  fullName: 'Rita Reader',
+  position: null,
+  phone: null,
+  publicKey: '',
+  language: 'en',
+  emailNoticesEnabled: true,
+  sessionEpoch: 0,
+  createdAt: 0,
+};
+
+function createMessage(overrides: Partial<Notice>): MessageOfKind<'notice'> {
+  const notice: Notice = {
+    id: 'notice',
+    userId: READER.id,
+    workspaceId: 'workspace',
+    documentId: 'contract',
+    documentTitle: 'Supply contract',
+    type: 'returned',
+    actorName: 'Cora Coordinator',
+    detail: null,
+    deadline: null,
+    createdAt: 0,
+    readAt: null,
+    ...overrides,
+  };
+  const auditHead = { sequence: 5, hash: 'b'.repeat(64) };
+  return { kind: 'notice', notice, sha256: 'a'.repeat(64), auditHead };
+}
+
+function renderNotices(notices: Partial<Notice>[], language: Language = 'en') {
+  return renderNoticeMail('https://app.test', { ...READER, language }, notices.map(createMessage));
+}
+
+test('both parts quote the reason and link to the document', () => {
+  const { text, html } = renderNotices([{ detail: 'Clause 4 names the old price.' }]);
+
+  for (const body of [text, html]) {
+    expect(body).toContain('Clause 4 names the old price.');
+    expect(body).toContain('https://app.test/documents/contract');
+  }
+});
+
+test.each([
+  ['en', /Deadline: 5 March 2027.+14:30 UTC/],
+  ['ru', /Срок: 5 марта 2027.+14:30 UTC/],
+] as const)('a deadline names its time zone in %s', (language, expected) => {
+  const deadline = Date.UTC(2027, 2, 5, 14, 30);
+
+  expect(renderNotices([{ type: 'deadline_soon', deadline }], language).text).toMatch(expected);
+});
+
+test.each(noticeSchema.shape.type.options)(
+  '%s is written in the language of its reader',
+  (type) => {
+    const { subject, text } = renderNotices([{ type, actorName: 'Ирина' }], 'ru');
+
+    expect(subject).toMatch(/^[а-яё ]+: Supply contract$/i);
+    expect(text).toMatch(/^Supply contract\n\n[а-яё ,.]+\n/i);
+  },
+);
+
+test.each([
+  [2, 'Подписано: 2 документа'],
+  [5, 'Подписано: 5 документов'],
+  [21, 'Подписано: 21 документ'],
+])('a list of %i documents has the right Russian plural', (length, expected) => {
+  const notices = Array.from({ length }, (_, index) => ({
+    type: 'signed' as const,
+    documentId: `d${index}`,
+  }));
+
+  expect(renderNotices(notices, 'ru').subject).toBe(expected);
+});
+
+describe("users' text stays text", () => {
+  function renderWithText(text: string) {
+    return renderNotices([{ documentTitle: text, actorName: text, detail: text }]);
+  }
+
+  test('markup is escaped in the HTML part', () => {
+    const markup = '<img src=x onerror="alert(1)">';
+    const listMail = renderNotices([{ documentTitle: markup }, { documentId: 'invoice' }]);
+
+    for (const { html } of [renderWithText(markup), listMail]) {
+      expect(html).toContain('&lt;img src=x onerror=&quot;alert(1)&quot;&gt;');
+      expect(html).not.toContain('<img');
+    }
+  });
+
+  test('a line break adds no header', () => {
+    const { subject } = renderWithText('Invoice\r\nBcc: eve@example.com');
+
+    expect(subject).toBe('Returned: Invoice Bcc: eve@example.com');
+  });
+
+  test('placeholders are not expanded', () => {
+    const placeholders = '{{name}} {{- name}} $t(footer) $&';
+
+    const { subject, text } = renderWithText(placeholders);
+
+    expect(subject).toBe(`Returned: ${placeholders}`);
+    expect(text).toContain(`${placeholders} returned this document`);
+  });
+
+  test('direction overrides are removed', () => {
+    const { subject, text, html } = renderWithText('Invoice\u202Efdp.exe\u2066');
+
+    expect(subject + text + html).not.toMatch(/[\u202E\u2066]/);
+  });
+});

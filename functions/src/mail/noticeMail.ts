@@ -1,0 +1,81 @@
+import { NOTICE_STRINGS } from './noticeStrings';
+import { type MailBlock, renderMail } from './renderMail';
+import { getDocumentLink } from '../../../core/links';
+import type { PushMessage } from '../../../core/pushGateway';
+import type { Language } from '../../../core/schemas/fields';
+import { ACTION_NOTICE_TYPES } from '../../../core/schemas/notice';
+import type { MessageOfKind } from '../../../core/schemas/outbox';
+import { toPerson, type User } from '../../../core/schemas/user';
+import { createTranslator, type Translate } from '../i18n/createTranslator';
+import { formatUtcTime } from '../i18n/formatUtcTime';
+import type { Mail } from '../server/parts';
+
+type NoticeMessage = MessageOfKind<'notice'>;
+/** One reader's notices, oldest first. */
+export type NoticeMessages = [NoticeMessage, ...NoticeMessage[]];
+
+/** What happened, and to which document or to how many. It serves as a push and as a mail's subject. */
+export function summarizeNotices(language: Language, messages: NoticeMessages): PushMessage {
+  const t = createTranslator(NOTICE_STRINGS, language);
+  const notices = messages.map(({ notice }) => notice);
+  const latest = notices.at(-1) ?? messages[0].notice;
+  const count = new Set(notices.map(({ documentId }) => documentId)).size;
+  if (count === 1) return { title: t(`label.${latest.type}`), body: latest.documentTitle };
+
+  const isOneType = notices.every(({ type }) => type === latest.type);
+  return {
+    title: t(`label.${isOneType ? latest.type : 'mixed'}`),
+    body: t('documents', { count }),
+  };
+}
+
+/** One notice is a letter with a button. Several are a list, with a link for each. */
+export function renderNoticeMail(appUrl: string, user: User, messages: NoticeMessages): Mail {
+  const { email, language } = user;
+  const t = createTranslator(NOTICE_STRINGS, language);
+  const { title, body } = summarizeNotices(language, messages);
+  const subject = `${title}: ${body}`;
+  const blocks: MailBlock[] = [];
+
+  if (messages.length === 1) {
+    const [message] = messages;
+    const url = getDocumentLink(appUrl, message.notice.documentId);
+    blocks.push({ type: 'heading', text: body }, ...describeNotice(t, language, message));
+    blocks.push({ type: 'link', text: t('openDocument'), url });
+  } else {
+    blocks.push({ type: 'heading', text: subject });
+    for (const message of messages) {
+      const { documentId, documentTitle } = message.notice;
+      blocks.push({ type: 'item', text: documentTitle, url: getDocumentLink(appUrl, documentId) });
+      blocks.push(...describeNotice(t, language, message));
+    }
+    blocks.push({ type: 'link', text: t('openApp'), url: appUrl });
+  }
+
+  if (messages.some(({ notice }) => notice.type === 'completed'))
+    blocks.push({ type: 'footnote', text: t('keepHashes') });
+  blocks.push({ type: 'footnote', text: t('footer', { name: toPerson(user).fullName }) });
+  return renderMail({ to: email, language, subject, blocks });
+}
+
+function describeNotice(
+  t: Translate<typeof NOTICE_STRINGS.en>,
+  language: Language,
+  { notice, sha256, auditHead }: NoticeMessage,
+): MailBlock[] {
+  const { type, actorName, detail, deadline } = notice;
+  const blocks: MailBlock[] = [
+    { type: 'paragraph', text: t(`sentence.${type}`, { name: actorName }) },
+  ];
+  if (detail) blocks.push({ type: 'quote', text: detail });
+  if (deadline !== null && ACTION_NOTICE_TYPES.includes(type))
+    blocks.push({
+      type: 'paragraph',
+      text: t('deadline', { time: formatUtcTime(deadline, language) }),
+    });
+  if (type === 'completed' && sha256) {
+    blocks.push({ type: 'hash', text: t('fileHash', { hash: sha256 }) });
+    blocks.push({ type: 'hash', text: t('chainHash', auditHead) });
+  }
+  return blocks;
+}
