@@ -1,1 +1,27 @@
-export const accountContracts = {};
+import { z } from 'zod';
+
+import { defineContract, noOutput } from './defineContract';
+import { allowAbsent, digitsSchema, emailSchema, languageSchema } from '../schemas/fields';
+import { SIGN_IN } from '../signIn';
+
+const email = emailSchema;
+const code = digitsSchema.regex(/^\d+$/).length(SIGN_IN.codeLength);
+/** A Firebase custom token. */
+const signInOutput = z.object({ token: z.string() });
+
+/** What the URL of `getPersonalDataUrl` serves. */
+export const PERSONAL_DATA_FILE = { name: 'quillane-my-data.json', mimeType: 'application/json' };
+
+export const accountContracts = {
+  /** `language` applies to an address that has no profile yet. */
+  requestCode: defineContract('public', { email, language: allowAbsent(languageSchema) }, noOutput),
+  verifyCode: defineContract('public', { email, code }, signInOutput),
+  verifySignInLink: defineContract(
+    'public',
+    { email, linkToken: z.string().max(200) },
+    signInOutput,
+  ),
+  getPersonalDataUrl: defineContract('query', {}, z.object({ url: z.string() })),
+  signOutEverywhere: defineContract('mutation', {}, noOutput),
+  deleteAccount: defineContract('mutation', {}, noOutput),
+};

@@ -14,4 +14,12 @@ export const workspaceContracts = {
     noOutput,
   ),
   answerInvitation: defineContract('mutation', { workspaceId, accept: z.boolean() }, noOutput),
+  changeMemberRole: defineContract(
+    'mutation',
+    { workspaceId, userId: idSchema, role: workspaceRoleSchema },
+    noOutput,
+  ),
+  /** Also revokes an invitation. */
+  removeMember: defineContract('mutation', { workspaceId, userId: idSchema }, noOutput),
+  leaveWorkspace: defineContract('mutation', { workspaceId }, noOutput),
 };

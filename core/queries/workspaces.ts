@@ -1,3 +1,4 @@
+import type { MemberScope } from './inbox';
 import type { QuerySpec } from './querySpec';
 
 export function queryUserMemberships({ userId }: { userId: string }): QuerySpec<'memberships'> {
@@ -10,4 +11,52 @@ export function queryWorkspaceMemberships({
   workspaceId: string;
 }): QuerySpec<'memberships'> {
   return { collection: 'memberships', filters: [['workspaceId', '==', workspaceId]] };
+}
+
+export function queryActiveAdmins({
+  workspaceId,
+}: {
+  workspaceId: string;
+}): QuerySpec<'memberships'> {
+  return {
+    collection: 'memberships',
+    filters: [
+      ['workspaceId', '==', workspaceId],
+      ['status', '==', 'active'],
+      ['role', '==', 'admin'],
+    ],
+  };
+}
+
+/** Documents whose route still needs the member's action, now or in a later step. */
+export function queryOutstandingDocuments({
+  workspaceId,
+  userId,
+}: MemberScope): QuerySpec<'documents'> {
+  return {
+    collection: 'documents',
+    filters: [
+      ['workspaceId', '==', workspaceId],
+      ['outstandingIds', 'array-contains', userId],
+    ],
+  };
+}
+
+export function queryMemberDrafts({ workspaceId, userId }: MemberScope): QuerySpec<'documents'> {
+  return {
+    collection: 'documents',
+    filters: [
+      ['workspaceId', '==', workspaceId],
+      ['initiatorId', '==', userId],
+      ['status', '==', 'draft'],
+    ],
+  };
+}
+
+export function queryDueMemberRemovals({ now }: { now: number }): QuerySpec<'memberRemovals'> {
+  return {
+    collection: 'memberRemovals',
+    filters: [['dueAt', '<=', now]],
+    orderBy: ['dueAt', 'asc'],
+  };
 }

@@ -1,9 +1,34 @@
 import { z } from 'zod';
 
-import { idSchema, sha256Schema } from './fields';
+import { idSchema, languageSchema, sha256Schema, timestampSchema } from './fields';
 import { userSchema } from './user';
 
-/** Maps an e-mail address, by its SHA-256, to a user id. */
-const accountSchema = z.object({ id: sha256Schema, userId: idSchema });
+/** The SHA-256 of a normalized e-mail address. */
+const accountIdSchema = sha256Schema;
 
-export const accountCollections = { users: userSchema, accounts: accountSchema };
+const accountSchema = z.object({ id: accountIdSchema, userId: idSchema });
+
+/** The keyed hashes of the code and the link in an address's latest sign-in mail. */
+const signInCodeSchema = z.object({
+  id: accountIdSchema,
+  codeHash: sha256Schema,
+  linkTokenHash: sha256Schema,
+  attemptCount: z.int().nonnegative(),
+  language: languageSchema,
+  expiresAt: timestampSchema,
+});
+export type SignInCode = z.infer<typeof signInCodeSchema>;
+
+/** The wrong codes of an address since its last sign-in. It has no TTL, so slow guessing adds up. */
+const signInFailuresSchema = z.object({ id: accountIdSchema, failureCount: z.int().positive() });
+
+/** A deleted user whose remaining records are still to be erased. The id is the user id. */
+const accountDeletionSchema = z.object({ id: idSchema, dueAt: timestampSchema });
+
+export const accountCollections = {
+  users: userSchema,
+  accounts: accountSchema,
+  signInCodes: signInCodeSchema,
+  signInFailures: signInFailuresSchema,
+  accountDeletions: accountDeletionSchema,
+};

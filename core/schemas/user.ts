@@ -18,7 +18,7 @@ const phoneSchema = digitsSchema
   .overwrite((phone) => phone.replace(/[().]/g, ''))
   .regex(/^(\+?\d{5,15})?$/, 'phone');
 
-export const personalDetailsSchema = z.object({
+const personalDetailsSchema = z.object({
   fullName: nameSchema,
   position: allowEmpty(optionalNameSchema),
   phone: allowEmpty(phoneSchema),
@@ -40,27 +40,44 @@ export const userSchema = personalDetailsSchema.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const bankDetailsInputSchema = z.object({
+const bankDetailsSchema = z.object({
   bankName: titleSchema,
   accountNumber: digitsSchema.regex(/^\d{20}$/, 'accountNumber'),
   bankCode: digitsSchema.regex(/^\d{9}$/, 'bankCode'),
 });
 
-export const companyDetailsInputSchema = z.object({
+const companyDetailsSchema = z.object({
   legalName: titleSchema,
   taxId: digitsSchema.regex(/^(\d{10}|\d{12})$/, 'taxId'),
   address: singleLineSchema.min(1, 'required').max(LIMITS.addressLength, 'addressTooLong'),
 });
 
-const privateRecordFields = { userId: idSchema, updatedAt: timestampSchema };
+/** A section of a form that parses to null when all of its fields are blank. */
+function allowBlankSection<Schema extends z.ZodObject<Record<string, z.ZodString>>>(
+  schema: Schema,
+) {
+  return z.preprocess(
+    (fields: z.input<Schema>) =>
+      Object.values<string>(fields).some((text) => text.trim()) ? fields : null,
+    schema.nullable(),
+  );
+}
 
-/** Stored at `users/{userId}/private/bank`. */
-export const bankDetailsSchema = bankDetailsInputSchema.extend(privateRecordFields);
-export type BankDetails = z.infer<typeof bankDetailsSchema>;
+export const profileSchema = z.object({
+  personal: personalDetailsSchema,
+  bank: allowBlankSection(bankDetailsSchema),
+  company: allowBlankSection(companyDetailsSchema),
+});
+export type ProfileInput = z.input<typeof profileSchema>;
+export type Profile = z.output<typeof profileSchema>;
 
-/** Stored at `users/{userId}/private/company`. */
-export const companyDetailsSchema = companyDetailsInputSchema.extend(privateRecordFields);
-export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
+/** The sections that only their owner can read. Each is stored with `userId` and `updatedAt`. */
+export const PRIVATE_SECTIONS = ['bank', 'company'] as const;
+export type PrivateSection = (typeof PRIVATE_SECTIONS)[number];
+
+export function getPrivateSectionPath(userId: string, section: PrivateSection): string {
+  return `users/${userId}/private/${section}`;
+}
 
 /** A user's name and position, copied into a record at the time of writing. */
 export const personSchema = z.object({

@@ -9,10 +9,11 @@ export type WorkspaceRole = z.infer<typeof workspaceRoleSchema>;
 const workspaceSchema = z.object({
   id: idSchema,
   name: nameSchema,
+  /** Incremented by each invitation, role change and removal, so that concurrent ones conflict. */
+  revision: z.int().nonnegative(),
   createdBy: idSchema,
   createdAt: timestampSchema,
 });
-export type Workspace = z.infer<typeof workspaceSchema>;
 
 const membershipSchema = personSchema.extend({
   id: idSchema,
@@ -30,4 +31,17 @@ export function getMembershipId(workspaceId: string, userId: string): string {
   return `${workspaceId}_${userId}`;
 }
 
-export const workspaceCollections = { workspaces: workspaceSchema, memberships: membershipSchema };
+/** A removal whose documents are still to be returned or deleted. The id is the membership's. */
+const memberRemovalSchema = z.object({
+  id: idSchema,
+  workspaceId: idSchema,
+  userId: idSchema,
+  dueAt: timestampSchema,
+});
+export type MemberRemoval = z.infer<typeof memberRemovalSchema>;
+
+export const workspaceCollections = {
+  workspaces: workspaceSchema,
+  memberships: membershipSchema,
+  memberRemovals: memberRemovalSchema,
+};

@@ -4,9 +4,14 @@ import type { User } from '../../../core/schemas/user';
 import type { StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
 
+/** The id of the records that belong to a normalized address. */
+export function getAccountId(email: string): string {
+  return hashText(email);
+}
+
 /** The user id of a normalized address. An invitation reserves it before the first sign-in. */
 export async function reserveUserId({ store }: StoreContext, email: string): Promise<string> {
-  const id = hashText(email);
+  const id = getAccountId(email);
   const account = await store.get('accounts', id);
   if (account) return account.userId;
 
@@ -40,6 +45,11 @@ export async function getOrCreateUser(
   };
   context.store.save('users', user);
   return user;
+}
+
+/** Makes the commit fail if `user` has changed since it was read. The write itself changes nothing. */
+export function requireUnchangedUser({ store }: StoreContext, user: User): void {
+  store.save('users', user);
 }
 
 export function createSignInToken({ auth }: ServerParts, user: User): Promise<string> {

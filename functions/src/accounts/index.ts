@@ -1,8 +1,38 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+
+import { copyProfileToMemberships } from './copyProfileToMemberships';
+import { deleteAccount } from './deleteAccount';
+import { getPersonalDataUrl, personalDataRoute } from './exportPersonalData';
+import { finishDueAccountDeletions } from './finishAccountDeletion';
+import { requestCode } from './requestCode';
+import { signOutEverywhere } from './signOutEverywhere';
+import { verifyCode } from './verifyCode';
+import { verifySignInLink } from './verifySignInLink';
 import type { ServerParts } from '../server/parts';
 
-export const accountHandlers = {};
-export const accountFileRoutes = [];
+export const accountHandlers = {
+  deleteAccount,
+  getPersonalDataUrl,
+  requestCode,
+  signOutEverywhere,
+  verifyCode,
+  verifySignInLink,
+};
+export const accountFileRoutes = [personalDataRoute];
+export const accountJobs = [finishDueAccountDeletions];
 
-export function createAccountTriggers(_getParts: () => ServerParts) {
-  return {};
+const COPIED_PROFILE_FIELDS = ['fullName', 'position'];
+
+export function createAccountTriggers(getParts: () => ServerParts) {
+  return {
+    syncProfile: onDocumentUpdated(
+      { document: 'users/{userId}', retry: true },
+      async ({ data, params }) => {
+        const hasChanged = COPIED_PROFILE_FIELDS.some(
+          (field) => data?.before.get(field) !== data?.after.get(field),
+        );
+        if (hasChanged) await copyProfileToMemberships(getParts(), params.userId);
+      },
+    ),
+  };
 }

@@ -1,23 +1,62 @@
 import type { StoreContext } from './context';
 import { assertThat, type ErrorCode } from '../../../core/errors';
 
-export interface RateLimit {
+/** At most `maxCount` uses by one subject in any period of `windowMs`. */
+export interface Quota {
   name: string;
   maxCount: number;
   windowMs: number;
+}
+
+export interface RateLimit extends Quota {
   errorCode: ErrorCode;
 }
 
-/** Counts one use by `subjectId` in a sliding window. The commit's precondition serializes parallel uses. */
+async function loadRecentUses({ store, clock }: StoreContext, quota: Quota, subjectId: string) {
+  const id = `${quota.name}_${subjectId}`;
+  const record = await store.get('rateLimits', id);
+  const windowStart = clock.now() - quota.windowMs;
+  return { id, usedAt: record?.usedAt.filter((time) => time > windowStart) ?? [] };
+}
+
+export async function hasQuotaLeft(
+  context: StoreContext,
+  quota: Quota,
+  subjectId: string,
+): Promise<boolean> {
+  const { usedAt } = await loadRecentUses(context, quota, subjectId);
+  return usedAt.length < quota.maxCount;
+}
+
+/** Counts one use, or returns false if none is left. The commit's precondition serializes parallel uses. */
+export async function tryConsumeQuota(
+  context: StoreContext,
+  quota: Quota,
+  subjectId: string,
+): Promise<boolean> {
+  const { id, usedAt } = await loadRecentUses(context, quota, subjectId);
+  if (usedAt.length >= quota.maxCount) return false;
+  const now = context.clock.now();
+  const deleteAt = now + quota.windowMs;
+  context.store.save('rateLimits', { id, usedAt: [...usedAt, now] }, { deleteAt });
+  return true;
+}
+
+/** Counts one use, or refuses the call. */
 export async function consumeRateLimit(
-  { store, clock }: StoreContext,
+  context: StoreContext,
   limit: RateLimit,
   subjectId: string,
 ): Promise<void> {
-  const id = `${limit.name}_${subjectId}`;
-  const record = await store.get('rateLimits', id);
-  const now = clock.now();
-  const usedAt = record?.usedAt.filter((time) => time > now - limit.windowMs) ?? [];
-  assertThat(usedAt.length < limit.maxCount, limit.errorCode);
-  store.save('rateLimits', { id, usedAt: [...usedAt, now] }, { deleteAt: now + limit.windowMs });
+  assertThat(await tryConsumeQuota(context, limit, subjectId), limit.errorCode);
+}
+
+/** Takes back the latest use. */
+export async function refundQuota(
+  context: StoreContext,
+  quota: Quota,
+  subjectId: string,
+): Promise<void> {
+  const { id, usedAt } = await loadRecentUses(context, quota, subjectId);
+  if (usedAt.length > 0) context.store.save('rateLimits', { id, usedAt: usedAt.slice(0, -1) });
 }

@@ -1,16 +1,24 @@
+import { finishMemberRemoval } from './memberRemoval';
 import { assertThat } from '../../../core/errors';
 import { toPerson } from '../../../core/schemas/user';
 import { getMembershipId } from '../../../core/schemas/workspace';
+import { requireUnchangedUser } from '../accounts/accounts';
 import type { CallHandler } from '../server/context';
 
-export const answerInvitation: CallHandler<'answerInvitation'> = async ({
-  input,
-  caller,
-  store,
-}) => {
-  const invitation = await store.get('memberships', getMembershipId(input.workspaceId, caller.id));
+export const answerInvitation: CallHandler<'answerInvitation'> = async (context) => {
+  const { input, caller, store } = context;
+  const id = getMembershipId(input.workspaceId, caller.id);
+  const invitation = await store.get('memberships', id);
   assertThat(invitation?.status === 'invited', 'not_found');
-  if (input.accept)
-    store.save('memberships', { ...invitation, ...toPerson(caller), status: 'active' });
-  else store.delete('memberships', invitation.id);
+  if (!input.accept) {
+    store.delete('memberships', id);
+    return;
+  }
+
+  // Left to the schedule, an unfinished removal would delete the drafts that the member creates from now on.
+  const unfinishedRemoval = await store.get('memberRemovals', id);
+  if (unfinishedRemoval) await finishMemberRemoval(context, unfinishedRemoval);
+
+  requireUnchangedUser(context, caller);
+  store.save('memberships', { ...invitation, ...toPerson(caller), status: 'active' });
 };

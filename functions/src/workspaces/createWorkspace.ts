@@ -1,16 +1,20 @@
 import { toPerson } from '../../../core/schemas/user';
 import { getMembershipId } from '../../../core/schemas/workspace';
+import { requireUnchangedUser } from '../accounts/accounts';
 import type { CallHandler } from '../server/context';
 
-export const createWorkspace: CallHandler<'createWorkspace'> = async ({
-  input,
-  caller,
-  store,
-  clock,
-}) => {
+export const createWorkspace: CallHandler<'createWorkspace'> = async (context) => {
+  const { input, caller, store, clock } = context;
   const workspaceId = store.createId('workspaces');
   const createdAt = clock.now();
-  store.save('workspaces', { id: workspaceId, name: input.name, createdBy: caller.id, createdAt });
+  requireUnchangedUser(context, caller);
+  store.save('workspaces', {
+    id: workspaceId,
+    name: input.name,
+    revision: 0,
+    createdBy: caller.id,
+    createdAt,
+  });
   store.save('memberships', {
     ...toPerson(caller),
     id: getMembershipId(workspaceId, caller.id),

@@ -1,4 +1,4 @@
-import { requireAdmin } from './memberships';
+import { lockWorkspace, requireAdmin } from './memberships';
 import { DAY_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
@@ -20,6 +20,7 @@ const INVITATION_LIMIT: RateLimit = {
 export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
   const { store, caller, clock } = context;
   const { workspaceId, email, role } = context.input;
+  await lockWorkspace(context, workspaceId);
   const { workspaceName, fullName: inviterName } = await requireAdmin(context, workspaceId);
   await consumeRateLimit(context, INVITATION_LIMIT, caller.id);
 

@@ -1,4 +1,5 @@
 import { assertThat } from '../../../core/errors';
+import { queryActiveAdmins } from '../../../core/queries/workspaces';
 import { getMembershipId, type Membership } from '../../../core/schemas/workspace';
 import type { CallerContext, StoreContext } from '../server/context';
 
@@ -33,4 +34,20 @@ export async function lockActiveMembers(
   );
   for (const { id } of members) store.requireExists('memberships', id);
   return members;
+}
+
+/**
+ * Serializes the changes to a workspace's members, because a count has no commit precondition.
+ * Call it before reading any membership that the decision depends on.
+ */
+export async function lockWorkspace({ store }: StoreContext, workspaceId: string): Promise<void> {
+  const workspace = await store.get('workspaces', workspaceId);
+  assertThat(workspace, 'not_found');
+  store.save('workspaces', { ...workspace, revision: workspace.revision + 1 });
+}
+
+/** Requires `lockWorkspace`. */
+export async function isLastAdmin({ store }: StoreContext, member: Membership): Promise<boolean> {
+  if (member.status !== 'active' || member.role !== 'admin') return false;
+  return (await store.count(queryActiveAdmins(member))) <= 1;
 }

@@ -1,0 +1,69 @@
+import { PERSONAL_DATA_FILE } from '../../../core/contracts/accounts';
+import {
+  queryUserAuditEvents,
+  queryUserComments,
+  queryUserDocuments,
+  queryUserNotices,
+  queryUserPushTokens,
+  queryUserSavedRoutes,
+  queryUserSignatures,
+  queryUserSigningKeys,
+} from '../../../core/queries/accounts';
+import { queryUserMemberships } from '../../../core/queries/workspaces';
+import { getPrivateSectionPath, type PrivateSection } from '../../../core/schemas/user';
+import type { CallerContext, CallHandler } from '../server/context';
+import { createFileUrl, type FileRoute } from '../server/fileUrl';
+import { fetchAllRecords } from '../store/fetchAllRecords';
+
+async function readPrivateSection({ db, caller }: CallerContext, section: PrivateSection) {
+  return (await db.doc(getPrivateSectionPath(caller.id, section)).get()).data() ?? null;
+}
+
+async function collectPersonalData(context: CallerContext) {
+  const owner = { userId: context.caller.id };
+  const memberships = await fetchAllRecords(context, queryUserMemberships(owner));
+  const documents = await fetchAllRecords(context, queryUserDocuments(owner));
+  const notices = await fetchAllRecords(context, queryUserNotices(owner));
+  const events = await fetchAllRecords(context, queryUserAuditEvents(owner));
+
+  // Rows and notices quote a workspace's content, which a former member may no longer read.
+  function isInActiveWorkspace(record: { workspaceId: string }): boolean {
+    return memberships.some(
+      ({ workspaceId, status }) => workspaceId === record.workspaceId && status === 'active',
+    );
+  }
+
+  return {
+    exportedAt: context.clock.now(),
+    profile: context.caller,
+    bankDetails: await readPrivateSection(context, 'bank'),
+    companyDetails: await readPrivateSection(context, 'company'),
+    memberships,
+    signingKeys: await fetchAllRecords(context, queryUserSigningKeys(owner)),
+    pushTokens: await fetchAllRecords(context, queryUserPushTokens(owner)),
+    savedRoutes: await fetchAllRecords(context, queryUserSavedRoutes(owner)),
+    documents: documents.filter(isInActiveWorkspace),
+    signatures: await fetchAllRecords(context, queryUserSignatures(owner)),
+    comments: await fetchAllRecords(context, queryUserComments(owner)),
+    notices: notices.filter(isInActiveWorkspace),
+    history: events
+      .map(({ at, documentId, action, detail }) => ({ at, documentId, action, detail }))
+      .sort((first, second) => first.at - second.at),
+  };
+}
+
+export const personalDataRoute: FileRoute<null> = {
+  name: 'personalData',
+  method: 'GET',
+  async handle(context) {
+    return {
+      bytes: Buffer.from(JSON.stringify(await collectPersonalData(context), null, 2)),
+      contentType: PERSONAL_DATA_FILE.mimeType,
+      fileName: PERSONAL_DATA_FILE.name,
+    };
+  },
+};
+
+export const getPersonalDataUrl: CallHandler<'getPersonalDataUrl'> = async (context) => ({
+  url: createFileUrl(context, personalDataRoute, null),
+});

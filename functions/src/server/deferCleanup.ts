@@ -1,0 +1,15 @@
+import * as logger from 'firebase-functions/logger';
+
+import type { StoreContext } from './context';
+
+/**
+ * Runs `cleanUp` after the commit and before the call returns. Its failure does not fail the call,
+ * so the same commit must store a record from which a scheduled job repeats it.
+ */
+export function deferCleanup({ store }: StoreContext, cleanUp: () => Promise<void>): void {
+  store.runAfterCommit(() =>
+    cleanUp().catch((error: unknown) => {
+      logger.error('Cleanup failed; the schedule will repeat it', error);
+    }),
+  );
+}

@@ -1,0 +1,56 @@
+import { returnForRemovedMember } from '../../../core/engine/closing';
+import {
+  queryDueMemberRemovals,
+  queryMemberDrafts,
+  queryOutstandingDocuments,
+} from '../../../core/queries/workspaces';
+import type { MemberRemoval, Membership } from '../../../core/schemas/workspace';
+import { changeDocumentAsSystem } from '../documents/changeDocumentAsSystem';
+import { stageDraftDeletion } from '../documents/deleteDraft';
+import type { StoreContext } from '../server/context';
+import { deferCleanup } from '../server/deferCleanup';
+import type { ServerParts } from '../server/parts';
+import { forEachRecord } from '../store/forEachRecord';
+import { runUnitOfWork } from '../store/runUnitOfWork';
+
+/**
+ * Access ends with the commit, and the documents are handled after it. A concurrent Send or new
+ * draft requires the membership to exist, so it either fails or is visible to the cleanup's queries.
+ */
+export function stageMemberRemoval(context: StoreContext, membership: Membership): void {
+  const { id, workspaceId, userId, status } = membership;
+  context.store.delete('memberships', id);
+  if (status === 'invited') return;
+
+  const removal = { id, workspaceId, userId, dueAt: context.clock.now() };
+  context.store.save('memberRemovals', removal);
+  deferCleanup(context, () => finishMemberRemoval(context, removal));
+}
+
+/** Returns the documents that still need the member, and deletes the member's drafts. It is idempotent. */
+export async function finishMemberRemoval(
+  parts: ServerParts,
+  removal: MemberRemoval,
+): Promise<void> {
+  await forEachRecord(parts, queryOutstandingDocuments(removal), ({ id }) =>
+    changeDocumentAsSystem(parts, id, (state, command) =>
+      returnForRemovedMember(state, command, removal.userId),
+    ),
+  );
+  await forEachRecord(parts, queryMemberDrafts(removal), ({ id }) => deleteUnsentDraft(parts, id));
+  await parts.db.collection('memberRemovals').doc(removal.id).delete();
+}
+
+/** Finishes the removals whose call broke off after its commit. */
+export function finishDueMemberRemovals(parts: ServerParts): Promise<void> {
+  return forEachRecord(parts, queryDueMemberRemovals({ now: parts.clock.now() }), (removal) =>
+    finishMemberRemoval(parts, removal),
+  );
+}
+
+function deleteUnsentDraft(parts: ServerParts, documentId: string): Promise<void> {
+  return runUnitOfWork(parts, async (context) => {
+    const state = await context.store.get('documentStates', documentId);
+    if (state?.status === 'draft') await stageDraftDeletion(context, state);
+  });
+}
