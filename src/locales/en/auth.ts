@@ -1,1 +1,49 @@
-export const auth = {};
+export const auth = {
+  signIn: 'Sign in',
+  welcome: {
+    title: 'From draft to signed, together',
+    message: 'Approve and sign contracts, invoices and statements with your team, from anywhere.',
+    continue: 'Continue with e-mail',
+    hint: 'Sign in or sign up. No password needed.',
+    documentHint: 'Sign in to open the document from your link.',
+    features: {
+      upload: { title: 'Upload or scan', text: 'Start from a PDF or from paper.' },
+      route: { title: 'Send it for approval', text: 'See who has it, and since when.' },
+      sign: { title: 'Sign with your own key', text: 'It never leaves your device.' },
+      verify: { title: 'Keep the proof', text: 'Anyone can check a signed copy.' },
+    },
+  },
+  email: {
+    title: 'What’s your e-mail?',
+    message:
+      'We will send you a six-digit code. If you are new here, it also creates your account.',
+    label: 'E-mail',
+    placeholder: 'name@company.com',
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Check your e-mail',
+    message: 'Enter the six-digit code that we sent to {{email}}.',
+    label: 'Six-digit code',
+    paste: 'Paste',
+    confirm: 'Confirm',
+    incomplete: 'Enter all six digits.',
+    clipboardEmpty: 'There is no code to paste. Copy it from the e-mail, or type it.',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way',
+    hint: 'A code works for 10 minutes. No e-mail? Look in your spam folder, or ask for a new code a little later.',
+    changeEmail: 'Use another address',
+  },
+  link: {
+    title: 'One more tap',
+    message: 'This link signs you in as {{email}}. Go on only if that is your address.',
+    submit: 'Sign in',
+    invalidTitle: 'This link does not work',
+    requestNew: 'Get a new link',
+    label: 'Sign-in link',
+    hint: 'Copy the link “Sign in without the code” from the latest e-mail, and paste it here.',
+    malformed: 'Paste the whole link from the e-mail.',
+  },
+  reauthentication: 'To confirm that it is you, we will send a six-digit code to {{email}}.',
+};

@@ -1,1 +1,132 @@
-export const info = {};
+export const info = {
+  help: {
+    title: 'Help',
+    groups: { documents: 'Documents', signing: 'Signing', account: 'Account and team' },
+    topics: {
+      send: {
+        question: 'How do I send a document?',
+        answer:
+          'Choose New document, then upload a PDF or scan paper. Add the people who must approve and sign it, set a deadline if you need one, and press Send. You can follow it in the Inbox, under “Sent by me”.',
+      },
+      roles: {
+        question: 'Who does what on a route?',
+        answer:
+          'A coordinator approves the document or returns it for changes. A signer signs it or declines it, which is final. An observer only reads. In a sequential step people act one after another; in a parallel step they act in any order.',
+      },
+      stuck: {
+        question: 'What if a document is stuck?',
+        answer:
+          'Its route shows who has it. As its initiator, you can nudge them once a day, or recall the document, change its file or route, and send it again. With a deadline, reminders go out 24 hours before it and when it arrives.',
+      },
+      files: {
+        question: 'Which files can I upload?',
+        answer:
+          'PDFs of up to 25 MB and {{limits.filePages}} pages, and scans of up to {{limits.scanPages}} pages. A PDF that needs a password is refused, because signers could not read it.',
+      },
+      government: {
+        question: 'Does Quillane file with authorities?',
+        answer:
+          'No. You submit a government document yourself. Quillane tracks the filing: the authority, date, reference number, receipt and outcome.',
+      },
+      sign: {
+        question: 'What happens when I sign?',
+        answer:
+          'Your device checks that the file is unchanged, then signs its hash with a key that only this device holds. A phone unlocks the key with biometrics or its passcode. A browser asks for the passphrase that you chose.',
+      },
+      lostDevice: {
+        question: 'What if I lose my phone or passphrase?',
+        answer:
+          'Open Account, then My devices, and revoke that key. For a lost phone, also choose “Sign out everywhere” under Security and data. You get a new key the next time you sign, and your earlier signatures stay valid.',
+      },
+      proof: {
+        question: 'How do I prove a signature to others?',
+        answer:
+          'Export the signed copy or the evidence pack from a signed document. The copy is a sealed PDF with a certificate. The pack lets anyone check each signature with standard tools, without Quillane.',
+      },
+      fileChanged: {
+        question: 'Why does it say that the file changed?',
+        answer:
+          'The file no longer matches the hash taken when it was uploaded, so signing is blocked and the failure goes into the history. Ask the initiator to recall the document and upload the file again.',
+      },
+      code: {
+        question: 'Why has my code not arrived?',
+        answer:
+          'Check the address and your spam folder. You can ask again after 30 seconds, up to 5 times an hour, and only the latest code works. After 10 wrong codes, use the link in the e-mail.',
+      },
+      invite: {
+        question: 'How do I add colleagues?',
+        answer:
+          'An admin opens Account, then Members, and invites them by e-mail. They sign in with that address and accept the invitation.',
+      },
+      access: {
+        question: 'Who can see my documents?',
+        answer:
+          'A draft is yours alone. Once it is sent, members of the workspace see its title, counterparty, status and who is on it. Only you, the people on its route and those it is shared with can open it. Admins have no extra access.',
+      },
+      offline: {
+        question: 'Can I work offline?',
+        answer:
+          'Lists that you have opened stay readable. Opening a file, approving and signing need a connection.',
+      },
+    },
+  },
+  about: {
+    title: 'About',
+    summary:
+      'Approval routes and electronic signatures for a team’s contracts, invoices and statements.',
+    version: 'Version {{version}}',
+    topics: {
+      keys: {
+        title: 'Only you hold your key',
+        text: 'Each of your devices makes its own Ed25519 signing key. The private half never reaches the server.',
+      },
+      proof: {
+        title: 'Proof that you can take along',
+        text: 'A signature is bound to the exact bytes of the file. Each entry in a document’s history is linked to the one before it, so a change shows. Both can be checked without Quillane.',
+      },
+      limits: {
+        title: 'What Quillane is not',
+        text: 'Its signatures are not qualified electronic signatures. It confirms a signer’s e-mail address, not their identity papers. Whether that is enough for a document depends on the law and your agreements.',
+      },
+    },
+  },
+  privacy: {
+    title: 'Privacy',
+    summary:
+      'Quillane collects what it needs to route and sign your documents. It shows no advertising and has no analytics or tracking.',
+    topics: {
+      contact: {
+        title: 'Contact information',
+        text: 'Your e-mail address and name, and your position and phone number if you give them, are linked to your account. Members of your workspaces see your name, position and address, but not your phone number.',
+      },
+      details: {
+        title: 'Banking and company details',
+        text: 'These are optional. No colleague or workspace admin can see them. They never appear in e-mail, on a certificate, in a crash report or in the offline lists.',
+      },
+      documents: {
+        title: 'Documents and history',
+        text: 'The server stores your files, routes and comments. Each action on a document, and each time you open it, is recorded with your name and the time. Everyone who may open that document can read this history.',
+      },
+      signatures: {
+        title: 'Signatures and devices',
+        text: 'The server stores your signatures, and each device’s name and public key. Where push notices are set up, it also stores the device’s push token. Your private key, passphrase, fingerprint and face are never sent to it.',
+      },
+      device: {
+        title: 'On this device',
+        text: 'The app keeps your sign-in, settings and signing key, and a copy of your personal details and lists for offline reading. Signing out erases that copy. The camera is used only when you scan, and photos are processed on the device.',
+      },
+      crashes: {
+        title: 'Crash reports',
+        text: 'When the app fails, it sends Bugsnag the type of error, its place in the code, the app’s version and technical details of the device. A report holds no document, title, name or e-mail address.',
+      },
+      processors: {
+        title: 'Where your data is kept',
+        text: 'Data is kept in Google Firebase by the organisation that runs this service, whose technical staff can access it. It is encrypted in transit and at rest, but not end to end. E-mail goes through that organisation’s mail server. Google and Bugsnag see your IP address.',
+      },
+      rights: {
+        title: 'Your choices',
+        text: 'Under Account, in Security and data, you can export your data, sign out everywhere or delete your account. Your signatures, public keys, comments and history on sent documents stay, so that those documents remain verifiable.',
+      },
+    },
+  },
+};

@@ -1,5 +1,55 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function SignInLinkScreen() {
-  return <Screen title="SignInLink">{null}</Screen>;
+import { SignInStep } from './SignInStep';
+import { hasErrorCode } from '../../../core/errors';
+import { emailSchema } from '../../../core/schemas/fields';
+import { ActionError } from '../../components/ActionError';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useLinkSignIn } from '../../hooks/auth/useSignIn';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { ScreenProps } from '../../navigation/types';
+
+export function SignInLinkScreen({ route: { params } }: ScreenProps<'SignInLink'>) {
+  const { t } = useTranslation();
+  const email = emailSchema.safeParse(params?.email).data;
+  return (
+    <Screen title={t('auth.signIn')}>
+      <LinkConfirmation key={params?.token} email={email} linkToken={params?.token} />
+    </Screen>
+  );
+}
+
+/** The link is used only after a tap, so a mail scanner that opens it does not consume it. */
+function LinkConfirmation({ email, linkToken }: { email?: string; linkToken?: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const signIn = useLinkSignIn();
+
+  if (!email || !linkToken || hasErrorCode(signIn.error, 'sign_in_link_invalid')) {
+    return (
+      <SignInStep
+        icon="unlink-outline"
+        title={t('auth.link.invalidTitle')}
+        message={t('errors.sign_in_link_invalid')}
+      >
+        <Button label={t('auth.link.requestNew')} onPress={() => navigation.replace('SignIn')} />
+      </SignInStep>
+    );
+  }
+  return (
+    <SignInStep
+      icon="link-outline"
+      title={t('auth.link.title')}
+      message={t('auth.link.message', { email })}
+    >
+      <ActionError action={signIn} />
+      <Button
+        label={t('auth.link.submit')}
+        needsConnection
+        isBusy={signIn.isBusy}
+        onPress={() => signIn.run({ email, linkToken })}
+      />
+    </SignInStep>
+  );
 }

@@ -1,5 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CodeForm } from './CodeForm';
+import { SignInStep } from './SignInStep';
+import { accountContracts } from '../../../core/contracts/accounts';
+import { ActionError } from '../../components/ActionError';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
+import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
+import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
+
+const emailFormSchema = accountContracts.requestCode.input.pick({ email: true });
 
 export function SignInScreen() {
-  return <Screen title="SignIn">{null}</Screen>;
+  const { t } = useTranslation();
+  const [recipient, setRecipient] = useState<string | null>(null);
+  const request = useCodeRequest(setRecipient);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: '' },
+  });
+  const submitEmail = handleSubmit(({ email }) => request.run(email));
+
+  return (
+    <Screen title={t('auth.signIn')}>
+      {recipient === null ? (
+        <SignInStep
+          icon="mail-outline"
+          title={t('auth.email.title')}
+          message={t('auth.email.message')}
+        >
+          <FormTextField
+            {...EMAIL_INPUT_PROPS}
+            control={control}
+            name="email"
+            label={t('auth.email.label')}
+            placeholder={t('auth.email.placeholder')}
+            autoComplete="email"
+            autoFocus
+            onSubmitEditing={() => submitEmail()}
+          />
+          <ActionError action={{ error: request.error, retry: submitEmail }} />
+          <Button
+            label={t('auth.email.submit')}
+            needsConnection
+            isBusy={request.isBusy}
+            onPress={submitEmail}
+          />
+        </SignInStep>
+      ) : (
+        <SignInStep
+          icon="mail-unread-outline"
+          title={t('auth.code.title')}
+          message={t('auth.code.message', { email: recipient })}
+        >
+          <CodeForm email={recipient} />
+          <Callout tone="neutral" message={t('auth.code.hint')} />
+          <Button
+            label={t('auth.code.changeEmail')}
+            variant="text"
+            isCompact
+            onPress={() => setRecipient(null)}
+          />
+        </SignInStep>
+      )}
+    </Screen>
+  );
 }

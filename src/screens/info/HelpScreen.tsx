@@ -1,5 +1,64 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { SPACE } from '../../constants/theme';
+
+const GROUPS = [
+  { name: 'documents', topics: ['send', 'roles', 'stuck', 'files', 'government'] },
+  { name: 'signing', topics: ['sign', 'lostDevice', 'proof', 'fileChanged'] },
+  { name: 'account', topics: ['code', 'invite', 'access', 'offline'] },
+] as const;
 
 export function HelpScreen() {
-  return <Screen title="Help">{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('info.help.title')}>
+      {GROUPS.map(({ name, topics }) => (
+        <Section key={name} title={t(`info.help.groups.${name}`)}>
+          <Card isList>
+            {topics.map((topic, index) => (
+              <Fragment key={topic}>
+                {index > 0 && <Divider horizontalInset />}
+                <HelpTopic
+                  question={t(`info.help.topics.${topic}.question`)}
+                  answer={t(`info.help.topics.${topic}.answer`)}
+                />
+              </Fragment>
+            ))}
+          </Card>
+        </Section>
+      ))}
+    </Screen>
+  );
 }
+
+function HelpTopic({ question, answer }: { question: string; answer: string }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={question}
+        aria-expanded={isExpanded}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <AppText isSecondary style={styles.answer}>
+          {answer}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+});

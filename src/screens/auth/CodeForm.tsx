@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CodeEntry, type CodeEntryProps } from './CodeEntry';
+import { SIGN_IN } from '../../../core/signIn';
+import { ActionError } from '../../components/ActionError';
+import { Button } from '../../components/Button';
+import { SPACE } from '../../constants/theme';
+import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
+import { useCountdown } from '../../hooks/auth/useCountdown';
+import { showToast } from '../../stores/toastStore';
+
+/** Takes the code that has just been mailed to `email`, and offers to mail another. */
+export function CodeForm({ email, onSignedIn }: CodeEntryProps) {
+  const { t } = useTranslation();
+  const [resendCount, setResendCount] = useState(0);
+  const resend = useCodeRequest(() => {
+    setResendCount((count) => count + 1);
+    showToast(t('auth.code.resent'));
+  });
+
+  // The key resets the field and the countdown for each new code.
+  return (
+    <View key={resendCount} style={styles.form}>
+      <CodeEntry email={email} onSignedIn={onSignedIn} />
+      <ResendButton isBusy={resend.isBusy} onPress={() => resend.run(email)} />
+      <ActionError action={resend} />
+    </View>
+  );
+}
+
+function ResendButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }) {
+  const { t } = useTranslation();
+  const seconds = useCountdown(SIGN_IN.resendDelayMs);
+  return (
+    <Button
+      label={seconds > 0 ? t('auth.code.resendIn', { seconds }) : t('auth.code.resend')}
+      variant="text"
+      isCompact
+      needsConnection
+      disabled={seconds > 0}
+      isBusy={isBusy}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: SPACE.lg } });

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Touchable } from '../../components/Touchable';
+import { LANGUAGE_NAMES } from '../../constants/languages';
+import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../../constants/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePreferencesStore } from '../../stores/preferencesStore';
+import { INFO_PAGES } from '../info/infoPages';
+
+export function WelcomeLinks() {
+  const { t, i18n } = useTranslation();
+  const navigation = useAppNavigation();
+  const otherLanguage = i18n.language === 'ru' ? 'en' : 'ru';
+  return (
+    <View style={styles.links}>
+      {INFO_PAGES.map(({ screen, titleKey }) => (
+        <Touchable key={screen} onPress={() => navigation.navigate(screen)} style={styles.link}>
+          <AppText variant="label" color={FIXED_COLORS.onDarkSecondary}>
+            {t(titleKey)}
+          </AppText>
+        </Touchable>
+      ))}
+      <Button
+        label={LANGUAGE_NAMES[otherLanguage]}
+        icon="globe-outline"
+        variant="onDark"
+        isCompact
+        onPress={() => usePreferencesStore.setState({ language: otherLanguage })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.xs },
+  link: {
+    minHeight: LAYOUT.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.md,
+  },
+});
