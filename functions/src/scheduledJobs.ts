@@ -1,3 +1,4 @@
+import { accountJobs } from './accounts';
 import { documentJobs } from './documents';
 import { fileJobs } from './files';
 import { outboxJobs } from './outbox';
@@ -6,6 +7,7 @@ import { workspaceJobs } from './workspaces';
 
 /** Each job queries only what is due, and is safe to run concurrently with itself. */
 const scheduledJobs: ((parts: ServerParts) => Promise<void>)[] = [
+  ...accountJobs,
   ...documentJobs,
   ...fileJobs,
   ...outboxJobs,
