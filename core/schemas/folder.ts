@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { idSchema, nameSchema, timestampSchema } from './fields';
 
-const folderSchema = z.object({
+export const folderDetailsSchema = z.object({ name: nameSchema });
+
+const folderSchema = folderDetailsSchema.extend({
   id: idSchema,
   workspaceId: idSchema,
   parentId: idSchema.nullable(),
-  name: nameSchema,
   /** 1 for a top-level folder. */
   depth: z.int().positive(),
   /** Incremented whenever an item is added, so that a concurrent delete fails its precondition. */
@@ -16,4 +17,7 @@ const folderSchema = z.object({
 });
 export type Folder = z.infer<typeof folderSchema>;
 
-export const folderCollections = { folders: folderSchema };
+/** A unique index on the names of sibling folders. The id is a hash of the parent and the name. */
+const folderNameSchema = z.object({ id: idSchema, workspaceId: idSchema });
+
+export const folderCollections = { folders: folderSchema, folderNames: folderNameSchema };
