@@ -4,65 +4,99 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Chip, StatusChip } from './Chip';
+import { StatusChip } from './Chip';
+import { DocumentCardFacts } from './DocumentCardFacts';
+import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { isOverdue } from '../../core/engine/selectors';
 import type { DocumentRow } from '../../core/schemas/document';
-import { FILING_APPEARANCE, KIND_ICONS } from '../constants/documentAppearance';
+import { KIND_ICONS } from '../constants/documentAppearance';
 import { SPACE } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useFormat } from '../hooks/useFormat';
 import { useNow } from '../hooks/useNow';
-import { createStylesHook } from '../hooks/useTheme';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
 
-export const DocumentCard = memo(function DocumentCard({ row }: { row: DocumentRow }) {
+interface DocumentCardProps {
+  row: DocumentRow;
+  /** With this handler the card is a checkbox. Without it, a press opens the document. */
+  onToggle?: (documentId: string) => void;
+  isSelected?: boolean;
+  onLongPress?: (documentId: string) => void;
+}
+
+const BORDER_WIDTH = 2;
+
+export const DocumentCard = memo(function DocumentCard({
+  row,
+  onToggle,
+  isSelected = false,
+  onLongPress,
+}: DocumentCardProps) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const now = useNow();
+
+  function handlePress(): void {
+    if (onToggle) onToggle(row.id);
+    else navigation.navigate('Document', { documentId: row.id });
+  }
+
   return (
-    <Card onPress={() => navigation.navigate('Document', { documentId: row.id })}>
+    <Card
+      role={onToggle ? 'checkbox' : 'button'}
+      aria-checked={onToggle && isSelected}
+      onPress={handlePress}
+      onLongPress={onLongPress && (() => onLongPress(row.id))}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
       <View style={styles.header}>
-        <IconTile icon={KIND_ICONS[row.kind]} />
+        {onToggle ? (
+          <View style={styles.checkbox}>
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              size={32}
+              color={isSelected ? colors.primary : colors.textSecondary}
+            />
+          </View>
+        ) : (
+          <IconTile icon={KIND_ICONS[row.kind]} tone={isOverdue(row, now) ? 'danger' : 'primary'} />
+        )}
         <View style={styles.titles}>
           <AppText variant="strong" numberOfLines={2}>
             {row.title}
           </AppText>
-          <AppText variant="small" isSecondary numberOfLines={1}>
-            {t(`common.kind.${row.kind}`)}
-          </AppText>
+          <View style={styles.subtitleRow}>
+            <AppText variant="small" isSecondary numberOfLines={2} style={styles.subtitle}>
+              {[t(`common.kind.${row.kind}`), row.counterparty].filter(Boolean).join(' · ')}
+            </AppText>
+            <StatusChip status={row.status} />
+          </View>
         </View>
       </View>
-      <View style={styles.facts}>
-        <StatusChip status={row.status} />
-        {row.filingStatus && (
-          <Chip
-            {...FILING_APPEARANCE[row.filingStatus]}
-            label={t(`common.filingStatus.${row.filingStatus}`)}
-          />
-        )}
-        {row.deadline !== null && (
-          <Chip
-            icon="calendar-outline"
-            tone={isOverdue(row, now) ? 'danger' : 'neutral'}
-            label={formatDateTime(row.deadline)}
-          />
-        )}
-      </View>
+      <DocumentCardFacts row={row} now={now} />
     </Card>
   );
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  header: { flexDirection: 'row', gap: SPACE.md },
-  titles: { flex: 1 },
-  facts: {
+  card: {
+    flexGrow: 1,
+    padding: SPACE.lg - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.surface,
+  },
+  selectedCard: { borderColor: colors.primary },
+  header: { flexGrow: 1, flexDirection: 'row', gap: SPACE.md },
+  checkbox: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center' },
+  titles: { flex: 1, gap: 2 },
+  subtitleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACE.sm,
-    paddingTop: SPACE.md,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
   },
+  subtitle: { flexGrow: 1, flexBasis: 110 },
 }));

@@ -7,6 +7,7 @@ import { Loaded } from './Loaded';
 import { SPACE } from '../constants/theme';
 import { useBottomPadding, useIsWide } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
+import { useIsOffline } from '../stores/networkStore';
 import type { PagedLoadable } from '../types/loadable';
 
 interface PagedListProps<Item> {
@@ -33,6 +34,7 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isWide = useIsWide();
+  const isOffline = useIsOffline();
   const paddingBottom = useBottomPadding();
 
   return (
@@ -50,7 +52,7 @@ export function PagedList<Item extends { id: string }>({
         </View>
       }
       ListFooterComponent={
-        source.hasMore ? (
+        source.hasMore && !source.error && !isOffline ? (
           <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
         ) : null
       }

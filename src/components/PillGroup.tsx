@@ -1,26 +1,18 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
-import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../constants/theme';
-import { createStylesHook, useTheme } from '../hooks/useTheme';
-
-interface PillOption<Value> {
-  value: Value;
-  label: string;
-  icon?: IconName;
-  count?: number | string;
-}
+import { Pill, type PillContent } from './Pill';
+import { SPACE } from '../constants/theme';
 
 interface PillGroupProps<Value> {
   /** Names the group for screen readers. */
   label: string;
-  options: PillOption<Value>[];
+  options: (PillContent & { value: Value })[];
   value: Value;
   onChange: (value: Value) => void;
   /** Tabs scroll sideways from edge to edge of the screen. Radio pills wrap. */
   role?: 'radio' | 'tab';
+  /** Fits more pills into a phone's width, and spreads them over it. */
+  isDense?: boolean;
 }
 
 export function PillGroup<Value>({
@@ -29,82 +21,57 @@ export function PillGroup<Value>({
   value,
   onChange,
   role = 'radio',
+  isDense,
 }: PillGroupProps<Value>) {
-  const { colors } = useTheme();
-  const styles = useStyles();
-
   const pills = options.map((option) => {
     const isSelected = option.value === value;
-    const color = isSelected ? FIXED_COLORS.onDark : colors.textSecondary;
     const selection =
       role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
     return (
-      <Touchable
+      <Pill
         key={option.label}
         role={role}
         {...selection}
+        label={option.label}
+        icon={option.icon}
+        count={option.count}
+        isSelected={isSelected}
+        isDense={isDense}
         onPress={() => onChange(option.value)}
-        style={[styles.pill, isSelected && styles.selectedPill]}
-      >
-        {option.icon && <Icon name={option.icon} size={16} color={color} />}
-        <AppText variant="label" color={color}>
-          {option.label}
-        </AppText>
-        {option.count !== undefined && (
-          <View style={[styles.count, isSelected && styles.selectedCount]}>
-            <AppText variant="badge" color={isSelected ? colors.primaryFill : color}>
-              {option.count}
-            </AppText>
-          </View>
-        )}
-      </Touchable>
+      />
     );
   });
 
-  if (role === 'radio')
-    return (
-      <View role="radiogroup" aria-label={label} style={[styles.row, styles.wrapped]}>
-        {pills}
-      </View>
-    );
+  return role === 'radio' ? (
+    <View role="radiogroup" aria-label={label} style={[styles.row, styles.wrapped]}>
+      {pills}
+    </View>
+  ) : (
+    <PillScroller role="tablist" aria-label={label}>
+      {pills}
+    </PillScroller>
+  );
+}
+
+/** One row of pills that scrolls sideways when it does not fit. */
+export function PillScroller(props: ViewProps) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
     >
-      <View role="tablist" aria-label={label} style={[styles.row, styles.scrolled]}>
-        {pills}
-      </View>
+      <View {...props} style={[styles.row, styles.scrolled]} />
     </ScrollView>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
+  scrollerContent: { flexGrow: 1 },
   row: { flexDirection: 'row', gap: SPACE.sm },
   wrapped: { flexWrap: 'wrap' },
-  scrolled: { paddingHorizontal: SPACE.gutter },
-  pill: {
-    minHeight: LAYOUT.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  selectedPill: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
-  count: {
-    minWidth: 20,
-    alignItems: 'center',
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surfaceVariant,
-  },
-  selectedCount: { backgroundColor: FIXED_COLORS.onDark },
-}));
+  scrolled: { flexGrow: 1, paddingHorizontal: SPACE.gutter },
+});

@@ -15,6 +15,7 @@ export function useLiveList<Name extends CollectionName>(
   { pageSize = DEFAULT_PAGE_SIZE, keepOffline = false } = {},
 ): PagedLoadable<RecordOf<Name>> {
   const loadMoreRef = useRef<() => void>(undefined);
+  const offlineItemCount = pageSize * OFFLINE_PAGE_COUNT;
   const { data, ...state } = useSubscription<ListSnapshot<RecordOf<Name>>>({
     key: JSON.stringify([spec, pageSize]),
     subscribe(observer) {
@@ -23,7 +24,10 @@ export function useLiveList<Name extends CollectionName>(
       return unsubscribe;
     },
     toOfflineCopy: keepOffline
-      ? ({ items }) => ({ items: items.slice(0, pageSize * OFFLINE_PAGE_COUNT), hasMore: false })
+      ? ({ items, hasMore }) => ({
+          items: items.slice(0, offlineItemCount),
+          hasMore: hasMore || items.length > offlineItemCount,
+        })
       : undefined,
   });
   return {

@@ -1,1 +1,64 @@
-export const inbox = {};
+export const inbox = {
+  tabsLabel: 'Document lists',
+  tabs: { action: 'Needs my action', sent: 'Sent by me', watching: 'Watching' },
+  sentFilters: { sent: 'All', drafts: 'Drafts', returned: 'Returned', archived: 'Put away' },
+  summary: { overdue: 'Overdue', dueSoon: 'Due in 24 h', returned: 'To rework' },
+  sortOrder: 'Most urgent first',
+  selection: {
+    start: 'Select',
+    end: 'Stop selecting',
+    all: 'Select all',
+    clear: 'Clear',
+    confirm: 'Continue ({{selectedCount}})',
+    empty: 'Select at least one document to approve or sign.',
+    limit: 'You can select at most {{limits.batchDocuments}} documents at once.',
+  },
+  empty: {
+    action: {
+      title: 'Nothing needs your action',
+      message: 'When it is your turn to approve or sign, the document appears here.',
+    },
+    sent: {
+      title: 'You have not sent anything yet',
+      message: 'Your drafts and the documents that you send appear here, with who holds each one.',
+    },
+    drafts: {
+      title: 'No drafts',
+      message: 'A document stays here, visible only to you, until you send it.',
+    },
+    returned: {
+      title: 'Nothing has come back',
+      message: 'A returned or recalled document waits here for you to edit it and send it again.',
+    },
+    archived: {
+      title: 'Nothing is put away',
+      message: 'If you will not send a returned document again, open it and put it away.',
+    },
+    watching: {
+      title: 'Nothing to watch yet',
+      message: 'When a colleague adds you to a route or shares a document, you can follow it here.',
+    },
+  },
+  firstRun: {
+    title: 'Get your first signature',
+    stepDone: 'Done',
+    invite: { title: 'Bring in your colleagues', message: 'Invite them by e-mail' },
+    upload: { title: 'Add a document', message: 'From a PDF or from paper' },
+    route: { title: 'Choose who signs', message: 'A colleague, or you yourself' },
+  },
+  card: {
+    heldByMe: {
+      coordinator: 'Yours to approve · {{duration}}',
+      signer: 'Yours to sign · {{duration}}',
+    },
+    heldByOne: 'With {{name}} · {{duration}}',
+    heldByMany: 'With {{name}} and {{otherCount}} more · {{duration}}',
+    from: 'From {{name}}',
+    due: 'Due {{time}}',
+    overdue: 'Overdue since {{time}}',
+    updated: 'Updated {{time}}',
+    noFile: 'No file yet',
+    archived: 'Put away',
+    noAccess: 'Not shared with you',
+  },
+};

@@ -1,0 +1,73 @@
+import { type AccessibilityProps, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../constants/theme';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
+
+export interface PillContent {
+  label: string;
+  icon?: IconName;
+  count?: number | string;
+}
+
+interface PillProps extends PillContent, AccessibilityProps {
+  isSelected?: boolean;
+  /** Smaller type and padding. The pill then grows to take its share of the row. */
+  isDense?: boolean;
+  /** Adds a chevron, for a pill that opens a sheet of choices. */
+  hasMenu?: boolean;
+  onPress: () => void;
+}
+
+export function Pill({ label, icon, count, isSelected, isDense, hasMenu, ...props }: PillProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const color = isSelected ? FIXED_COLORS.onDark : colors.textSecondary;
+  return (
+    <Touchable
+      {...props}
+      style={[styles.pill, isDense && styles.densePill, isSelected && styles.selectedPill]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <AppText variant={isDense ? 'badge' : 'label'} color={color}>
+        {label}
+      </AppText>
+      {count !== undefined && (
+        <View style={[styles.count, isSelected && styles.selectedCount]}>
+          <AppText variant="badge" color={isSelected ? colors.primaryFill : color}>
+            {count}
+          </AppText>
+        </View>
+      )}
+      {hasMenu && <Icon name="chevron-down" size={14} color={color} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  pill: {
+    minHeight: LAYOUT.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  densePill: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: 6 },
+  selectedPill: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
+  count: {
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
+  selectedCount: { backgroundColor: FIXED_COLORS.onDark },
+}));

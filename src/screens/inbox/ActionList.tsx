@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionEmptyState } from './ActionEmptyState';
+import { SelectionBar } from './SelectionBar';
+import type { DocumentRow } from '../../../core/schemas/document';
+import { DocumentCard } from '../../components/DocumentCard';
+import { PagedList } from '../../components/PagedList';
+import { useBatchSelection } from '../../hooks/inbox/useBatchSelection';
+import type { Inbox } from '../../hooks/inbox/useInbox';
+import { showToast } from '../../stores/toastStore';
+import { BatchSheet } from '../signing/BatchSheet';
+
+/** "Needs my action", where several documents can be selected for one confirmation. */
+export function ActionList({ inbox }: { inbox: Inbox }) {
+  const { t } = useTranslation();
+  const { action: source, sent } = inbox.lists;
+  const selection = useBatchSelection(source);
+  // A copy, because each row leaves the live list as soon as it has been acted on.
+  const [batchRows, setBatchRows] = useState<DocumentRow[] | null>(null);
+
+  function openBatch(): void {
+    if (selection.selectedRows.length === 0) showToast(t('inbox.selection.empty'));
+    else setBatchRows(selection.selectedRows);
+  }
+
+  function closeBatch(): void {
+    setBatchRows(null);
+    if (selection.selectedRows.length === 0) selection.endSelection();
+  }
+
+  return (
+    <>
+      {Boolean(source.data?.length) && <SelectionBar selection={selection} onConfirm={openBatch} />}
+      <PagedList
+        isGrid
+        source={source}
+        empty={<ActionEmptyState sent={sent} />}
+        renderItem={(row) => (
+          <DocumentCard
+            row={row}
+            isSelected={selection.selectedRows.includes(row)}
+            onToggle={selection.isActive ? selection.toggleRow : undefined}
+            onLongPress={selection.startSelection}
+          />
+        )}
+      />
+      {batchRows && <BatchSheet rows={batchRows} onClose={closeBatch} />}
+    </>
+  );
+}
