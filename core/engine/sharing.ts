@@ -18,7 +18,7 @@ export function addShare(
   assertThat(state.shares.length < LIMITS.sharedObservers, 'observer_limit');
   const share = { userId, fullName, position, sharedBy: command.actor.userId };
   return createTransition(
-    { ...state, shares: [...state.shares, share] },
+    { ...state, shares: [...state.shares, share], updatedAt: command.at },
     {
       events: [{ action: 'shared', detail: fullName }],
       notices: [{ type: 'shared', userIds: [userId] }],
