@@ -32,7 +32,8 @@ export async function startStack(registerCleanup: RegisterCleanup, options: Stac
   }
 
   const runDirectory = resolveFromRoot('.cache', `stack-${portOffset}`);
-  const functionsDirectory = path.join(runDirectory, 'functions');
+  // Not below `.cache`: the emulator's watcher ignores every path that has a dot directory.
+  const functionsDirectory = resolveFromRoot('dev/stack/dist', `functions-${portOffset}`);
   const bundler = await createBundler({
     ...(await prepareServerBundle(serverEntry, functionsDirectory)),
     logLevel: 'error',
