@@ -15,7 +15,6 @@ export const queryUserNotices = defineUserQuery('notices');
 export const queryUserPushTokens = defineUserQuery('pushTokens');
 export const queryUserSavedRoutes = defineUserQuery('savedRoutes');
 export const queryUserSignatures = defineUserQuery('signatures');
-export const queryUserSigningKeys = defineUserQuery('signingKeys');
 
 export function queryDueAccountDeletions({ now }: { now: number }): QuerySpec<'accountDeletions'> {
   return {

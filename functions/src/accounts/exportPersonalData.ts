@@ -7,8 +7,8 @@ import {
   queryUserPushTokens,
   queryUserSavedRoutes,
   queryUserSignatures,
-  queryUserSigningKeys,
 } from '../../../core/queries/accounts';
+import { querySigningKeys } from '../../../core/queries/signing';
 import { queryUserMemberships } from '../../../core/queries/workspaces';
 import { getPrivateSectionPath, type PrivateSection } from '../../../core/schemas/user';
 import type { CallerContext, CallHandler } from '../server/context';
@@ -39,7 +39,7 @@ async function collectPersonalData(context: CallerContext) {
     bankDetails: await readPrivateSection(context, 'bank'),
     companyDetails: await readPrivateSection(context, 'company'),
     memberships,
-    signingKeys: await fetchAllRecords(context, queryUserSigningKeys(owner)),
+    signingKeys: await fetchAllRecords(context, querySigningKeys(owner)),
     pushTokens: await fetchAllRecords(context, queryUserPushTokens(owner)),
     savedRoutes: await fetchAllRecords(context, queryUserSavedRoutes(owner)),
     documents: documents.filter(isInActiveWorkspace),

@@ -1,1 +1,81 @@
-export const workspaces = {};
+export const workspaces = {
+  title: 'Workspaces',
+  section: 'Choose a workspace',
+  current: '{{role}} · open now',
+  accessEnded: 'You are no longer a member of the workspace that you had open.',
+  role: 'Role',
+  roles: { admin: 'Admin', member: 'Member' },
+  roleHints: {
+    member: 'Sends, approves and signs documents.',
+    admin: 'Also manages members. Has no extra access to documents.',
+  },
+  empty: {
+    title: 'Start a workspace',
+    text: 'A workspace holds your team’s documents. To join one that exists, ask its admin to invite {{email}}. The invitation will appear here.',
+  },
+  create: {
+    action: 'Create workspace',
+    title: 'New workspace',
+    message: 'You will be its admin, and can invite colleagues.',
+    name: 'Workspace name',
+    placeholder: 'Your company or team',
+    submit: 'Create',
+  },
+  invitation: {
+    section: 'Invitations',
+    waiting_one: '{{count}} invitation is waiting',
+    waiting_other: '{{count}} invitations are waiting',
+    as: {
+      member: '{{inviterName}} invites you to join as a member.',
+      admin: '{{inviterName}} invites you to join as an admin.',
+    },
+    accept: 'Accept',
+    acceptLabel: 'Accept the invitation to {{workspaceName}}',
+    decline: 'Decline',
+    declineLabel: 'Decline the invitation to {{workspaceName}}',
+    declined: 'Invitation declined',
+  },
+  leave: {
+    action: 'Leave workspace',
+    question: 'Leave {{workspaceName}}?',
+    message:
+      'You lose access at once, and your drafts here are deleted. Documents that still need you go back to their initiators. To return, you need a new invitation.',
+  },
+  members: {
+    title: 'Members',
+    summary: 'Invite people and set roles',
+    filters: { all: 'All', admins: 'Admins', invited: 'Invited' },
+    invitedBy: 'Invited by {{inviterName}}',
+    invitedOn: 'Invited on {{date}}. No answer yet.',
+    changeRole: 'Change role',
+    roleChanged: 'Role changed',
+    emptyTitle: 'Nobody found',
+    emptyMessage: 'Try another name or filter, or invite a colleague.',
+    adminOnlyTitle: 'Only admins manage members',
+    adminOnlyMessage: 'To add or remove someone, ask an admin of this workspace.',
+  },
+  invite: {
+    action: 'Invite a colleague',
+    hint: 'They join by signing in with this address.',
+    submit: 'Send invitation',
+    resend: 'Send the invitation again',
+    sent: 'Invitation sent to {{email}}',
+  },
+  removal: {
+    active: {
+      action: 'Remove from workspace',
+      question: 'Remove {{fullName}}?',
+      message:
+        'They lose access at once, and their drafts are deleted. Documents that still need them go back to their initiators. What they have sent or signed stays.',
+      confirm: 'Remove member',
+      done: 'Member removed',
+    },
+    invited: {
+      action: 'Revoke invitation',
+      question: 'Revoke the invitation to {{fullName}}?',
+      message: 'They will no longer be able to join. You can invite them again at any time.',
+      confirm: 'Revoke',
+      done: 'Invitation revoked',
+    },
+  },
+};

@@ -1,5 +1,36 @@
-import { Screen } from '../../components/Screen';
+import { AccountLinks } from './AccountLinks';
+import { PreferencesSection } from './PreferencesSection';
+import { SignOutButton } from './SignOutButton';
+import { WorkspaceLinks } from './WorkspaceLinks';
+import { Avatar } from '../../components/Avatar';
+import { HeroScreen } from '../../components/HeroScreen';
+import { TwoColumns } from '../../components/TwoColumns';
+import { useSession } from '../../hooks/useSession';
+import { InfoLinks } from '../info/InfoLinks';
 
 export function AccountScreen() {
-  return <Screen title="Account">{null}</Screen>;
+  const { fullName, position, email } = useSession().user;
+  return (
+    <HeroScreen
+      title={fullName}
+      subtitle={position ? `${position}\n${email}` : email}
+      actions={<Avatar name={fullName} size={60} />}
+    >
+      <TwoColumns
+        first={
+          <>
+            <AccountLinks />
+            <WorkspaceLinks />
+          </>
+        }
+        second={
+          <>
+            <PreferencesSection />
+            <InfoLinks />
+            <SignOutButton />
+          </>
+        }
+      />
+    </HeroScreen>
+  );
 }

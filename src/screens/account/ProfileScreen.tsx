@@ -1,5 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { BankSection } from './BankSection';
+import { CompanySection } from './CompanySection';
+import { PersonalSection } from './PersonalSection';
+import type { Profile } from '../../../core/schemas/user';
+import { ActionError } from '../../components/ActionError';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { TwoColumns } from '../../components/TwoColumns';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useProfileForm } from '../../hooks/account/useProfileForm';
+import { showToast } from '../../stores/toastStore';
 
 export function ProfileScreen() {
-  return <Screen title="Profile">{null}</Screen>;
+  const { t } = useTranslation();
+  const profile = useProfile();
+  if (profile.data) return <ProfileEditor initialProfile={profile.data} />;
+  return (
+    <Screen title={t('account.profile.title')} width="content">
+      <Loaded source={profile}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function ProfileEditor({ initialProfile }: { initialProfile: Profile }) {
+  const { t } = useTranslation();
+  const form = useProfileForm(initialProfile, () => showToast(t('account.profile.saved')));
+  const footer = (
+    <>
+      {form.hasErrors && <FieldError message={t('account.profile.hasErrors')} />}
+      <ActionError action={{ error: form.save.error, retry: form.submit }} />
+      <Button
+        label={t('common.save')}
+        needsConnection
+        isBusy={form.save.isBusy}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('account.profile.title')} width="content" footer={footer}>
+      <PersonalSection form={form} />
+      <TwoColumns first={<BankSection form={form} />} second={<CompanySection form={form} />} />
+      <LeaveGuard hasUnsavedWork={form.isDirty} />
+    </Screen>
+  );
 }

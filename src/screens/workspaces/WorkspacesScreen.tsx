@@ -1,5 +1,40 @@
-import { Screen } from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
 
+import { WorkspaceChooser } from './WorkspaceChooser';
+import { Callout } from '../../components/Callout';
+import { HeroScreen } from '../../components/HeroScreen';
+import { Screen } from '../../components/Screen';
+import { LAYOUT } from '../../constants/theme';
+import { useSession } from '../../hooks/useSession';
+import { usePreferencesStore } from '../../stores/preferencesStore';
+import { AccountLinks } from '../account/AccountLinks';
+import { SignOutButton } from '../account/SignOutButton';
+import { InfoLinks } from '../info/InfoLinks';
+
+/** A stacked screen inside a workspace. Outside one it is the top screen, and also links to the account's screens. */
 export function WorkspacesScreen() {
-  return <Screen title="Workspaces">{null}</Screen>;
+  const { t } = useTranslation();
+  const { user, membership } = useSession();
+  const hasSelectedWorkspace = usePreferencesStore((store) => store.workspaceId !== null);
+
+  if (membership) {
+    return (
+      <Screen title={t('workspaces.title')}>
+        <WorkspaceChooser />
+      </Screen>
+    );
+  }
+  return (
+    <HeroScreen
+      title={t('workspaces.title')}
+      subtitle={t('account.signedInAs', { email: user.email })}
+      maxWidth={LAYOUT.formWidth}
+    >
+      {hasSelectedWorkspace && <Callout tone="warning" message={t('workspaces.accessEnded')} />}
+      <WorkspaceChooser />
+      <AccountLinks />
+      <InfoLinks />
+      <SignOutButton />
+    </HeroScreen>
+  );
 }

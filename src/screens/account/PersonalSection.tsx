@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '../../components/FormTextField';
+import { InfoCard } from '../../components/InfoCard';
+import type { ProfileForm } from '../../hooks/account/useProfileForm';
+
+export function PersonalSection({ form: { control } }: { form: ProfileForm }) {
+  const { t } = useTranslation();
+  return (
+    <InfoCard
+      icon="person-outline"
+      title={t('account.personal.title')}
+      text={t('account.personal.text')}
+    >
+      <FormTextField
+        control={control}
+        name="personal.fullName"
+        label={t('account.personal.fullName')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="personal.position"
+        label={t('account.personal.position')}
+        isOptional
+        autoComplete="organization-title"
+      />
+      <FormTextField
+        control={control}
+        name="personal.phone"
+        label={t('account.personal.phone')}
+        isOptional
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </InfoCard>
+  );
+}

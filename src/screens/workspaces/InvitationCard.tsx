@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Membership } from '../../../core/schemas/workspace';
+import { ActionError } from '../../components/ActionError';
+import { Button } from '../../components/Button';
+import { InfoCard } from '../../components/InfoCard';
+import { SPACE } from '../../constants/theme';
+import { useCall } from '../../hooks/useCall';
+import { showToast } from '../../stores/toastStore';
+
+export function InvitationCard({
+  invitation,
+  onAccepted,
+}: {
+  invitation: Membership;
+  onAccepted: () => void;
+}) {
+  const { t } = useTranslation();
+  const { workspaceId, workspaceName, inviterName, role } = invitation;
+  const accept = useCall('answerInvitation', { onSuccess: onAccepted });
+  const decline = useCall('answerInvitation', {
+    onSuccess: () => showToast(t('workspaces.invitation.declined')),
+  });
+
+  return (
+    <InfoCard
+      icon="mail-unread-outline"
+      tone="warning"
+      title={workspaceName}
+      text={t(`workspaces.invitation.as.${role}`, { inviterName })}
+    >
+      <ActionError action={accept.error ? accept : decline} />
+      <View style={styles.buttons}>
+        <Button
+          label={t('workspaces.invitation.decline')}
+          aria-label={t('workspaces.invitation.declineLabel', { workspaceName })}
+          variant="secondary"
+          needsConnection
+          isBusy={decline.isBusy}
+          disabled={accept.isBusy}
+          onPress={() => decline.run({ workspaceId, accept: false })}
+          style={styles.button}
+        />
+        <Button
+          label={t('workspaces.invitation.accept')}
+          aria-label={t('workspaces.invitation.acceptLabel', { workspaceName })}
+          needsConnection
+          isBusy={accept.isBusy}
+          disabled={decline.isBusy}
+          onPress={() => accept.run({ workspaceId, accept: true })}
+          style={styles.button}
+        />
+      </View>
+    </InfoCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1 },
+});

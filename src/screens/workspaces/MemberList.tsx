@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MemberCard } from './MemberCard';
+import { MemberSheet } from './MemberSheet';
+import type { Membership } from '../../../core/schemas/workspace';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { PillGroup } from '../../components/PillGroup';
+import { TextField } from '../../components/TextField';
+import { SPACE } from '../../constants/theme';
+import { useMembers } from '../../hooks/useMembers';
+import { matchesMemberSearch } from '../../utils/matchesMemberSearch';
+
+const FILTERS = ['all', 'admins', 'invited'] as const;
+type MemberFilter = (typeof FILTERS)[number];
+
+const FILTER_PREDICATES: Record<MemberFilter, (member: Membership) => boolean> = {
+  all: () => true,
+  admins: ({ role, status }) => role === 'admin' && status === 'active',
+  invited: ({ status }) => status === 'invited',
+};
+
+export function MemberList() {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<MemberFilter>('all');
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedMember = members.data?.find(({ id }) => id === selectedId);
+  const matches = members.data
+    ?.filter(FILTER_PREDICATES[filter])
+    .filter((member) => matchesMemberSearch(member, searchText));
+
+  return (
+    <>
+      <View style={styles.search}>
+        <TextField
+          label={t('common.memberPicker.search')}
+          placeholder={t('common.memberPicker.search')}
+          isLabelHidden
+          inputMode="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <PillGroup
+        role="tab"
+        label={t('workspaces.members.title')}
+        options={FILTERS.map((value) => ({
+          value,
+          label: t(`workspaces.members.filters.${value}`),
+          count: members.data?.filter(FILTER_PREDICATES[value]).length,
+        }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      <PagedList
+        key={filter}
+        source={{ ...members, data: matches }}
+        isGrid
+        renderItem={(member) => (
+          <MemberCard member={member} onPress={() => setSelectedId(member.id)} />
+        )}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t('workspaces.members.emptyTitle')}
+            message={t('workspaces.members.emptyMessage')}
+          />
+        }
+      />
+      {selectedMember && (
+        <MemberSheet member={selectedMember} onClose={() => setSelectedId(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.lg, paddingBottom: SPACE.md },
+});
