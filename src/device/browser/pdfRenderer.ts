@@ -1,3 +1,39 @@
+import { AppError } from '../../../core/errors';
 import type { PdfRenderer } from '../pdfRenderer';
 
-export const browserPdfRenderer: PdfRenderer = {};
+const ASSETS_PATH = '/pdfjs/';
+
+let openerPromise: Promise<PdfRenderer['openPdf'] | null> | undefined;
+
+/** Loads pdf.js and its worker in parallel. Resolves to null if a download fails. */
+async function loadOpener(): Promise<PdfRenderer['openPdf'] | null> {
+  const worker = new Worker(`${ASSETS_PATH}pdf.worker.min.mjs`, { type: 'module' });
+  const workerStarted = new Promise((resolve, reject) => {
+    worker.addEventListener('message', resolve, { once: true });
+    worker.addEventListener('error', reject, { once: true });
+  });
+  try {
+    const [{ createPdfOpener }] = await Promise.all([import('./pdf/createPdfOpener'), workerStarted]);
+    return createPdfOpener(worker, new URL(ASSETS_PATH, location.href).href);
+  } catch {
+    worker.terminate();
+    openerPromise = undefined;
+    return null;
+  }
+}
+
+/** One worker serves every document, because starting it takes longer than drawing a page. */
+function getOpener() {
+  openerPromise ??= loadOpener();
+  return openerPromise;
+}
+
+export const browserPdfRenderer: PdfRenderer = {
+  hasZoomControl: true,
+  preload: () => void getOpener(),
+  async openPdf(file) {
+    const openPdf = await getOpener();
+    if (!openPdf) throw new AppError('connection_needed', 'pdf.js could not be downloaded');
+    return openPdf(file);
+  },
+};

@@ -1,3 +1,0 @@
-import type { PdfRenderer } from '../pdfRenderer';
-
-export const phonePdfRenderer: PdfRenderer = {};

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+
+import { AppError } from '../../../core/errors';
+import { DeviceError } from '../../device/DeviceError';
+import type { OpenedPdf } from '../../device/pdfRenderer';
+import type { CheckedFile } from '../../services/fileService';
+import type { Loadable } from '../../types/loadable';
+import { useDevice } from '../useAppParts';
+
+interface Result {
+  file: CheckedFile;
+  pdf?: OpenedPdf;
+  error?: Error;
+}
+
+function toViewerError(cause: unknown): Error {
+  return cause instanceof AppError ? cause : new DeviceError('viewer.openFailed', { cause });
+}
+
+/** Opens a fetched file in the device's renderer, and closes it when the file changes or at unmount. */
+export function useOpenedPdf(
+  source: Loadable<CheckedFile>,
+): Loadable<OpenedPdf> & { reportError: (cause: unknown) => void } {
+  const { pdfRenderer } = useDevice();
+  const file = source.data;
+  const [attempt, setAttempt] = useState(0);
+  const [latestResult, setLatestResult] = useState<Result>();
+
+  // The renderer loads while the file downloads.
+  useEffect(() => pdfRenderer.preload?.(), [pdfRenderer]);
+
+  useEffect(() => {
+    if (!file) return;
+    let isActive = true;
+    const opening = pdfRenderer.openPdf(file).then<Result, Result>(
+      (pdf) => ({ file, pdf }),
+      (cause: unknown) => ({ file, error: toViewerError(cause) }),
+    );
+    void opening.then((result) => isActive && setLatestResult(result));
+    return () => {
+      isActive = false;
+      setLatestResult(undefined);
+      void opening.then(({ pdf }) => pdf?.close());
+    };
+  }, [pdfRenderer, file, attempt]);
+
+  const result = latestResult?.file === file ? latestResult : undefined;
+  return {
+    data: result?.pdf,
+    error: source.error ?? result?.error ?? null,
+    refetch: source.error ? source.refetch : () => setAttempt(attempt + 1),
+    reportError: (cause) => setLatestResult(file && { file, error: toViewerError(cause) }),
+  };
+}
