@@ -11,6 +11,7 @@ export function parseExternalLink(address: string): ExternalLink | null {
   if (!URL.canParse(address)) return null;
   const { protocol, href, host, pathname } = new URL(address);
   if (protocol === 'mailto:') return { kind: 'mail', url: href, target: pathname };
-  if (protocol === 'http:' || protocol === 'https:') return { kind: 'web', url: href, target: host };
+  if (protocol === 'http:' || protocol === 'https:')
+    return { kind: 'web', url: href, target: host };
   return null;
 }

@@ -77,7 +77,10 @@ export function DocumentViewer({
   }
 
   return (
-    <View style={styles.viewer} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View
+      style={styles.viewer}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
       <View style={[styles.viewer, hasSidebar && styles.withSidebar]}>
         <View style={styles.pages}>
           {pdf ? (

@@ -22,7 +22,13 @@ interface ThumbnailListProps {
 }
 
 /** A virtualised list of the pages, which follows the current one. */
-export function ThumbnailList({ pdf, isHorizontal, pageNumber, pageCount, onSelect }: ThumbnailListProps) {
+export function ThumbnailList({
+  pdf,
+  isHorizontal,
+  pageNumber,
+  pageCount,
+  onSelect,
+}: ThumbnailListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<number>>(null);
@@ -48,7 +54,11 @@ export function ThumbnailList({ pdf, isHorizontal, pageNumber, pageCount, onSele
         <View style={[styles.paper, size, isCurrent && styles.currentPaper]}>
           {pdf && <pdf.Thumbnail key={item} pageNumber={item} {...size} />}
         </View>
-        <AppText variant={isCurrent ? 'badge' : 'caption'} isSecondary={!isCurrent} maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant={isCurrent ? 'badge' : 'caption'}
+          isSecondary={!isCurrent}
+          maxFontSizeMultiplier={1.4}
+        >
           {item}
         </AppText>
       </Touchable>

@@ -50,7 +50,12 @@ export function ViewerToolbar({
         style={styles.positionButton}
       >
         <View style={styles.positionPill}>
-          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.position}>
+          <AppText
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.position}
+          >
             {t('viewer.position', { pageNumber, pageCount })}
           </AppText>
         </View>

@@ -13,7 +13,10 @@ async function loadOpener(): Promise<PdfRenderer['openPdf'] | null> {
     worker.addEventListener('error', reject, { once: true });
   });
   try {
-    const [{ createPdfOpener }] = await Promise.all([import('./pdf/createPdfOpener'), workerStarted]);
+    const [{ createPdfOpener }] = await Promise.all([
+      import('./pdf/createPdfOpener'),
+      workerStarted,
+    ]);
     return createPdfOpener(worker, new URL(ASSETS_PATH, location.href).href);
   } catch {
     worker.terminate();

@@ -6,6 +6,7 @@ import type { OpenedPdf } from '../../device/pdfRenderer';
 import type { CheckedFile } from '../../services/fileService';
 import type { Loadable } from '../../types/loadable';
 import { useDevice } from '../useAppParts';
+import { usePdfPreload } from './usePdfPreload';
 
 interface Result {
   file: CheckedFile;
@@ -27,7 +28,7 @@ export function useOpenedPdf(
   const [latestResult, setLatestResult] = useState<Result>();
 
   // The renderer loads while the file downloads.
-  useEffect(() => pdfRenderer.preload?.(), [pdfRenderer]);
+  usePdfPreload();
 
   useEffect(() => {
     if (!file) return;

@@ -2,10 +2,8 @@ import { useEffect } from 'react';
 
 import { useDevice } from '../useAppParts';
 
-/** Loads the PDF renderer after a workspace's first screen has rendered, ahead of the first document. */
-export function usePdfPreload(isInWorkspace: boolean): void {
+/** Starts loading the PDF renderer, for a component that means a file is likely to be opened next. */
+export function usePdfPreload(): void {
   const { pdfRenderer } = useDevice();
-  useEffect(() => {
-    if (isInWorkspace) pdfRenderer.preload?.();
-  }, [pdfRenderer, isInWorkspace]);
+  useEffect(() => pdfRenderer.preload?.(), [pdfRenderer]);
 }

@@ -28,7 +28,14 @@ function limitCanvasWidth(width: number, aspectRatio: number): number {
 }
 
 /** The whole page is drawn once, for zoom 1. When it is enlarged, a sharp detail covers its visible part. */
-export function PdfPage({ queue, frame, viewport, onMeasured, onDrawn, onLinkPress }: PdfPageProps) {
+export function PdfPage({
+  queue,
+  frame,
+  viewport,
+  onMeasured,
+  onDrawn,
+  onLinkPress,
+}: PdfPageProps) {
   const { t } = useTranslation();
   const { pageNumber, width, height } = frame;
   const [container, setContainer] = useCanvasContainer();

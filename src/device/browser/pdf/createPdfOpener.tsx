@@ -1,9 +1,9 @@
 import { getDocument, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { getAspectRatio } from './drawPage';
+import { createPageQueue } from './pageQueue';
 import { PdfPages } from './PdfPages';
 import { PdfThumbnail } from './PdfThumbnail';
-import { createPageQueue } from './pageQueue';
 import type { PdfRenderer } from '../../pdfRenderer';
 
 /** `assetsUrl` is the directory that serves pdf.js's character maps, fonts and decoders. */

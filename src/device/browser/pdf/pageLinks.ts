@@ -34,7 +34,11 @@ export async function listPageLinks(page: PDFPageProxy): Promise<PageLink[]> {
         width: Math.abs(x2 - x1),
         height: Math.abs(y2 - y1),
       };
-      return { bounds: toPercentages(region, viewport), address: url ?? unsafeUrl, destination: dest };
+      return {
+        bounds: toPercentages(region, viewport),
+        address: url ?? unsafeUrl,
+        destination: dest,
+      };
     });
 }
 

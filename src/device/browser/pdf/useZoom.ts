@@ -1,7 +1,13 @@
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 
-import { type PageLayout, type Point, type Viewport, type ZoomStep, zoomViewport } from './pageLayout';
+import {
+  type PageLayout,
+  type Point,
+  type Viewport,
+  type ZoomStep,
+  zoomViewport,
+} from './pageLayout';
 import { subscribeToZoomGestures } from './zoomGestures';
 import { MAX_ZOOM, MIN_ZOOM } from '../../pdfRenderer';
 
