@@ -32,6 +32,7 @@ export async function startStack(registerCleanup: RegisterCleanup, options: Stac
   }
 
   const runDirectory = resolveFromRoot('.cache', `stack-${portOffset}`);
+  await mkdir(runDirectory, { recursive: true });
   // Not below `.cache`: the emulator's watcher ignores every path that has a dot directory.
   const functionsDirectory = resolveFromRoot('dev/stack/dist', `functions-${portOffset}`);
   const bundler = await createBundler({
