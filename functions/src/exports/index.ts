@@ -1,2 +1,5 @@
-export const exportHandlers = {};
-export const exportFileRoutes = [];
+import { checkFile } from './checkFile';
+import { exportRoute, getExportUrl } from './exportDocument';
+
+export const exportHandlers = { checkFile, getExportUrl };
+export const exportFileRoutes = [exportRoute];

@@ -1,5 +1,40 @@
-import type { DocumentState } from '../../../core/schemas/document';
+import { useTranslation } from 'react-i18next';
 
-export function ExportSheet(_props: { state: DocumentState; onClose: () => void }) {
-  return null;
+import { ExportOption } from './ExportOption';
+import { hasErrorCode } from '../../../core/errors';
+import type { DocumentState } from '../../../core/schemas/document';
+import { exportFormatSchema } from '../../../core/schemas/exportedFile';
+import { ActionError } from '../../components/ActionError';
+import { AppText } from '../../components/AppText';
+import { Callout } from '../../components/Callout';
+import { Sheet } from '../../components/Sheet';
+import { useDocumentExport } from '../../hooks/exports/useDocumentExport';
+
+export function ExportSheet({ state, onClose }: { state: DocumentState; onClose: () => void }) {
+  const { t } = useTranslation();
+  const exportAction = useDocumentExport(state);
+  const { busyFormat, savedFormats, error } = exportAction;
+
+  return (
+    <Sheet title={t('exporting.title')} onClose={onClose}>
+      {hasErrorCode(error, 'file_changed') ? (
+        <Callout tone="danger" icon="alert-circle-outline" message={t('exporting.fileChanged')} />
+      ) : (
+        <ActionError action={exportAction} />
+      )}
+      {exportFormatSchema.options.map((format) => (
+        <ExportOption
+          key={format}
+          format={format}
+          isBusy={busyFormat === format}
+          isSaved={savedFormats.includes(format)}
+          disabled={busyFormat !== null && busyFormat !== format}
+          onPress={() => exportAction.run(format)}
+        />
+      ))}
+      <AppText variant="caption" isSecondary>
+        {t('exporting.auditNote')}
+      </AppText>
+    </Sheet>
+  );
 }

@@ -1,0 +1,82 @@
+import { type Evidence, type EvidenceParticipant, evidenceSchema } from './evidenceSchema';
+import {
+  type SentRound,
+  type SigningRecords,
+  type VerifiedRound,
+  verifyRound,
+} from './signingRecords';
+import { listParticipants } from '../../../../core/engine/selectors';
+import { assertThat } from '../../../../core/errors';
+import type { AuditEvent } from '../../../../core/schemas/auditEvent';
+import type { DocumentState } from '../../../../core/schemas/document';
+import { getKeyFingerprint } from '../../../../core/signing/ed25519';
+
+const ROLES_BY_ACTION = { sent: 'initiator', approved: 'coordinator', signed: 'signer' } as const;
+
+/** All that an export states. Throws `evidence_invalid` unless `records` support it. */
+export function createEvidence(
+  state: DocumentState & SentRound,
+  records: SigningRecords,
+  exportedAt: number,
+): Evidence {
+  const verified = verifyRound(state, records);
+  assertThat(verified?.isFullySigned, 'evidence_invalid');
+  assertThat(state.title === findLoggedTitle(records.events), 'evidence_invalid');
+
+  const { signatures } = verified;
+  const keys = records.keys
+    .filter((key) => signatures.some(({ publicKey }) => publicKey === key.publicKey))
+    .map((key) => ({ ...key, fingerprint: getKeyFingerprint(key.publicKey) }));
+
+  // Parsing drops unpublished fields, and checks the stored values that the pack's commands contain.
+  const parsed = evidenceSchema.safeParse({
+    format: 'quillane-evidence',
+    version: 1,
+    exportedAt,
+    document: state,
+    participants: [...listActors(state, verified), ...listObservers(state)],
+    signatures,
+    keys,
+    audit: records,
+  } satisfies Evidence);
+  assertThat(parsed.success, 'evidence_invalid');
+  return parsed.data;
+}
+
+function findLoggedTitle(events: AuditEvent[]): string | null | undefined {
+  return events.findLast(({ action }) => action === 'created' || action === 'edited')?.detail;
+}
+
+/** Those who acted, in the order and under the names that the audit chain records. */
+function listActors(
+  state: DocumentState,
+  { events, signatures }: VerifiedRound,
+): EvidenceParticipant[] {
+  const people = [...listParticipants(state), state.initiator];
+  return events.flatMap(({ action, userId, userName, at, detail }) => {
+    if (action !== 'sent' && action !== 'approved' && action !== 'signed') return [];
+    const signature =
+      action === 'signed' ? signatures.find((stored) => stored.signature === detail) : undefined;
+    const person = signature ?? people.find((candidate) => candidate.userId === userId);
+    return {
+      userId,
+      fullName: userName,
+      position: person?.position ?? null,
+      role: ROLES_BY_ACTION[action],
+      action,
+      at: signature?.signedAt ?? at,
+      signatureNumber: signature ? signatures.indexOf(signature) + 1 : null,
+    };
+  });
+}
+
+function listObservers(state: DocumentState): EvidenceParticipant[] {
+  const observers = listParticipants(state).filter(({ role }) => role === 'observer');
+  const observersById = new Map(observers.map((observer) => [observer.userId, observer]));
+  return [...observersById.values()].map((observer) => ({
+    ...observer,
+    action: null,
+    at: null,
+    signatureNumber: null,
+  }));
+}

@@ -1,0 +1,82 @@
+import { createEvidence } from './evidence/createEvidence';
+import { loadSigningRecords } from './evidence/signingRecords';
+import type { ParsedCallInput } from '../../../core/contracts';
+import { recordIntegrityFailure } from '../../../core/engine/integrity';
+import { assertAllowed } from '../../../core/engine/permissions';
+import { createTransition, type Transition } from '../../../core/engine/transition';
+import { AppError, assertThat } from '../../../core/errors';
+import type { DocumentState } from '../../../core/schemas/document';
+import type { FileInfo } from '../../../core/schemas/file';
+import { changeDocument, loadDocument } from '../documents/changeDocument';
+import { readFile } from '../files/fileStore';
+import { hashBytes } from '../files/hashBytes';
+import type { CallContext, CallHandler } from '../server/context';
+import { createFileUrl, type FileRoute } from '../server/fileUrl';
+import { runUnitOfWork } from '../store/runUnitOfWork';
+
+type ExportContext = CallContext<'getExportUrl'>;
+
+async function loadExportableDocument(context: ExportContext) {
+  const state = await loadDocument(context, context.input.documentId);
+  assertAllowed(state, context.caller.id, 'export');
+  assertThat(state.sentFile, 'file_missing');
+  return { state, file: state.sentFile };
+}
+
+/** Commits in a unit of work of its own, so that a write conflict does not build the export again. */
+function commitTransition(
+  context: ExportContext,
+  decide: (state: DocumentState) => Transition,
+): Promise<void> {
+  return runUnitOfWork(context, ({ store }) => changeDocument({ ...context, store }, decide));
+}
+
+async function readIntactFile(context: ExportContext, file: FileInfo): Promise<Buffer> {
+  const bytes = await readFile(context, file);
+  const storedSha256 = hashBytes(bytes);
+  if (storedSha256 === file.sha256) return bytes;
+  await commitTransition(context, (state) => recordIntegrityFailure(state, file, storedSha256));
+  throw new AppError('file_changed');
+}
+
+export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
+  name: 'export',
+  method: 'GET',
+  async handle(requestContext, input) {
+    const context = { ...requestContext, input };
+    const { state, file } = await loadExportableDocument(context);
+    const [original, records, { buildExport }] = await Promise.all([
+      readIntactFile(context, file),
+      loadSigningRecords(context, state),
+      import('./buildExport'),
+    ]);
+
+    const exportedAt = context.clock.now();
+    const { download, sealedFile } = await buildExport(input.format, {
+      original,
+      evidence: createEvidence({ ...state, file }, records, exportedAt),
+      credentials: context.getSealCredentials(),
+      locale: { language: context.caller.language, timeZone: input.timeZone },
+    });
+
+    const record = {
+      id: hashBytes(sealedFile.bytes),
+      documentId: state.id,
+      round: state.round,
+      kind: sealedFile.kind,
+      exportedAt,
+    };
+    await commitTransition(context, (latestState) =>
+      createTransition(latestState, {
+        events: [{ action: 'exported', detail: input.format }],
+        records: [{ collection: 'exportedFiles', record }],
+      }),
+    );
+    return download;
+  },
+};
+
+export const getExportUrl: CallHandler<'getExportUrl'> = async (context) => {
+  await loadExportableDocument(context);
+  return { url: createFileUrl(context, exportRoute, context.input) };
+};

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { HashText } from '../../components/HashText';
+import { IconTile } from '../../components/IconTile';
+import { SPACE } from '../../constants/theme';
+import type { HashedFile } from '../../hooks/exports/useFileCheck';
+import { useFormat } from '../../hooks/useFormat';
+
+export function HashedFileCard({ file }: { file: HashedFile }) {
+  const { t } = useTranslation();
+  const { formatFileSize } = useFormat();
+  return (
+    <Card>
+      <View style={styles.header}>
+        <IconTile icon="document-attach-outline" tone="neutral" />
+        <View style={styles.titles}>
+          <AppText variant="strong" numberOfLines={3}>
+            {file.name}
+          </AppText>
+          <AppText variant="small" isSecondary>
+            {formatFileSize(file.byteCount)}
+          </AppText>
+        </View>
+      </View>
+      {file.sha256 !== null && (
+        <>
+          <Divider />
+          <View style={styles.hash}>
+            <AppText variant="badge" isSecondary>
+              {t('exporting.check.hashLabel')}
+            </AppText>
+            <HashText hash={file.sha256} />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  titles: { flex: 1 },
+  hash: { gap: SPACE.xs },
+});
