@@ -1,13 +1,18 @@
 import type { MemberScope } from './inbox';
 import type { QuerySpec } from './querySpec';
 
-export function queryUnreadNotices({ workspaceId, userId }: MemberScope): QuerySpec<'notices'> {
+export function queryNotices({ workspaceId, userId }: MemberScope): QuerySpec<'notices'> {
   return {
     collection: 'notices',
     filters: [
       ['workspaceId', '==', workspaceId],
       ['userId', '==', userId],
-      ['readAt', '==', null],
     ],
+    orderBy: ['createdAt', 'desc'],
   };
+}
+
+export function queryUnreadNotices(scope: MemberScope): QuerySpec<'notices'> {
+  const spec = queryNotices(scope);
+  return { ...spec, filters: [...spec.filters, ['readAt', '==', null]] };
 }

@@ -9,10 +9,20 @@ import { initializeBackend } from '../../src/services/backend';
 import type { AppParts } from '../../src/types/appParts';
 import { DEFAULT_PORTS, getAddresses, HOST, PROJECT_ID } from '../addresses';
 import { localPushGateway } from './localPushGateway';
+import { PushBanner } from './PushBanner';
 import { signInFromUrl } from './testLogin';
 import { TestLoginPanel } from './TestLoginPanel';
 
 const isBrowser = Platform.OS === 'web';
+
+function DevOverlay() {
+  return (
+    <>
+      <TestLoginPanel />
+      <PushBanner />
+    </>
+  );
+}
 
 async function createDevAppParts(): Promise<AppParts> {
   const { authPersistence, createDevice } = await (Platform.OS === 'web'
@@ -22,7 +32,9 @@ async function createDevAppParts(): Promise<AppParts> {
   // The port that serves the app tells which stack it belongs to.
   const appHost = isBrowser ? location.host : Constants.expoConfig?.hostUri;
   const appPort = Number(appHost?.split(':')[1] ?? DEFAULT_PORTS.app);
-  const { ports, appUrl, authUrl, functionsUrl } = getAddresses(appPort - DEFAULT_PORTS.app);
+  const { portOffset, ports, appUrl, authUrl, functionsUrl } = getAddresses(
+    appPort - DEFAULT_PORTS.app,
+  );
 
   const { auth, db } = initializeBackend(
     { projectId: PROJECT_ID, apiKey: 'demo', functionsUrl, appUrl },
@@ -32,11 +44,13 @@ async function createDevAppParts(): Promise<AppParts> {
   connectFirestoreEmulator(db, HOST, ports.firestore);
   if (isBrowser) await signInFromUrl();
 
+  // A banner that arrives at a random moment would repeat a title under a test or in a screenshot.
+  const isBrowserTest = isBrowser && navigator.webdriver && portOffset !== 0;
   return {
     device: createDevice(),
     crashReporter: { reportError: console.error },
     pushGateway: localPushGateway,
-    Overlay: TestLoginPanel,
+    Overlay: isBrowserTest ? TestLoginPanel : DevOverlay,
   };
 }
 

@@ -1,1 +1,43 @@
-export const localPushGateway = undefined;
+import { collection, onSnapshot, query, where } from 'firebase/firestore';
+import { Platform } from 'react-native';
+
+import type { PushGateway, PushMessage } from '../../core/pushGateway';
+import { subscribeToUserId } from '../../src/services/authService';
+import { getBackend } from '../../src/services/backend';
+import type { LocalPushRecord } from '../server/localPushSender';
+
+function subscribeToMessages(userId: string, handler: (message: PushMessage) => void): () => void {
+  let lastMessageId: string | undefined;
+  return onSnapshot(
+    query(collection(getBackend().db, 'pushTokens'), where('userId', '==', userId)),
+    (snapshot) => {
+      for (const { type, doc } of snapshot.docChanges()) {
+        const { lastMessage } = doc.data() as LocalPushRecord;
+        // An added record holds a message from before this session.
+        if (type !== 'modified' || !lastMessage || lastMessage.id === lastMessageId) continue;
+        lastMessageId = lastMessage.id;
+        handler({ title: lastMessage.title, body: lastMessage.body });
+      }
+    },
+    (error) => {
+      // The rules close the listener when the session ends.
+      if (error.code !== 'permission-denied') console.error(error);
+    },
+  );
+}
+
+/** The app's half of the push stand-in. It receives what `createLocalPushSender` writes. */
+export const localPushGateway: Pick<PushGateway, 'register' | 'onReceive'> = {
+  register: async () => `local-${Platform.OS}`,
+  onReceive(handler) {
+    let unsubscribeFromMessages: (() => void) | undefined;
+    const unsubscribeFromUser = subscribeToUserId((userId) => {
+      unsubscribeFromMessages?.();
+      unsubscribeFromMessages = userId ? subscribeToMessages(userId, handler) : undefined;
+    });
+    return () => {
+      unsubscribeFromUser();
+      unsubscribeFromMessages?.();
+    };
+  },
+};

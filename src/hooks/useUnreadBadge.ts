@@ -8,6 +8,7 @@ const MAX_EXACT_COUNT = 9;
 export function useUnreadBadge(): string | null {
   const { data = [] } = useLiveList(queryUnreadNotices(useMemberScope()), {
     pageSize: MAX_EXACT_COUNT + 1,
+    keepOffline: true,
   });
   if (data.length === 0) return null;
   return data.length > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(data.length);

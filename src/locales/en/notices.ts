@@ -1,1 +1,36 @@
-export const notices = {};
+export const notices = {
+  title: 'Notices',
+  filter: { label: 'Show', all: 'All', unread: 'Unread' },
+  markAllRead: 'Mark all read',
+  unreadMark: 'Unread',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  deadline: 'Due {{time}}',
+  empty: {
+    all: {
+      title: 'No notices yet',
+      message: 'When a document needs you, or one of yours moves on, you will hear about it here.',
+    },
+    unread: {
+      title: 'You are up to date',
+      message: 'You have read every notice. Earlier ones are under All.',
+    },
+  },
+  openInbox: 'Go to Inbox',
+  type: {
+    approval_required: '{{name}} asks you to approve',
+    signature_required: '{{name}} asks you to sign',
+    returned: '{{name}} returned it for changes',
+    recalled: '{{name}} recalled it',
+    member_removed: 'Returned: {{name}} is no longer in the workspace',
+    declined: '{{name}} declined to sign',
+    signed: 'Every signer has signed',
+    completed: 'Signed and completed',
+    shared: '{{name}} shared it with you',
+    commented: '{{name}} commented',
+    nudged: '{{name}} is waiting for your decision',
+    deadline_soon: 'Due within a day',
+    deadline_reached: 'The deadline has arrived',
+    overdue: 'Overdue and still waiting',
+  },
+};

@@ -1,1 +1,36 @@
-export const notices = {};
+export const notices = {
+  title: 'Уведомления',
+  filter: { label: 'Показать', all: 'Все', unread: 'Новые' },
+  markAllRead: 'Прочитать все',
+  unreadMark: 'Не прочитано',
+  today: 'Сегодня',
+  yesterday: 'Вчера',
+  deadline: 'Срок: {{time}}',
+  empty: {
+    all: {
+      title: 'Уведомлений пока нет',
+      message: 'Здесь вы узнаете, что документ ждёт вашего решения или прошёл очередной шаг.',
+    },
+    unread: {
+      title: 'Всё прочитано',
+      message: 'Новых уведомлений нет. Прежние остались в списке «Все».',
+    },
+  },
+  openInbox: 'Открыть входящие',
+  type: {
+    approval_required: '{{name}} просит согласовать',
+    signature_required: '{{name}} просит подписать',
+    returned: '{{name}} возвращает на доработку',
+    recalled: '{{name}} отзывает документ',
+    member_removed: 'Возвращён: {{name}} больше не состоит в пространстве',
+    declined: '{{name}} отказывается подписать',
+    signed: 'Все подписи собраны',
+    completed: 'Подписан и завершён',
+    shared: '{{name}} открывает вам доступ',
+    commented: '{{name}} комментирует',
+    nudged: '{{name}} ждёт вашего решения',
+    deadline_soon: 'До срока меньше суток',
+    deadline_reached: 'Срок наступил',
+    overdue: 'Просрочен и ждёт решения',
+  },
+};
