@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { documentKindSchema, documentStatusSchema, filingStatusSchema } from './document';
-import { idSchema } from './fields';
+import { documentKindSchema, documentStatusSchema } from './document';
+import { allowAbsent, idSchema, optionalTitleSchema, timestampSchema } from './fields';
 
 /** The `audience` of a sent document. A draft's audience is its initiator's user id. */
 export const ALL_MEMBERS = 'members';
@@ -13,9 +13,22 @@ const searchEntrySchema = z.object({
   audience: idSchema,
   kind: documentKindSchema,
   status: documentStatusSchema,
-  filingStatus: filingStatusSchema.nullable(),
+  /** Also true after a rejection, because the document must be filed again. */
+  isAwaitingFiling: z.boolean(),
   prefixes: z.record(z.string(), z.literal(true)),
 });
 export type SearchEntry = z.infer<typeof searchEntrySchema>;
+
+export const searchCriteriaSchema = z.object({
+  workspaceId: idSchema,
+  text: allowAbsent(optionalTitleSchema),
+  kind: allowAbsent(documentKindSchema),
+  status: allowAbsent(documentStatusSchema),
+  isAwaitingFiling: allowAbsent(z.boolean()),
+  /** Both ends of the range are inclusive. */
+  createdFrom: allowAbsent(timestampSchema),
+  createdTo: allowAbsent(timestampSchema),
+});
+export type SearchCriteria = z.infer<typeof searchCriteriaSchema>;
 
 export const searchCollections = { searchEntries: searchEntrySchema };

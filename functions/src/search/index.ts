@@ -1,2 +1,5 @@
-export const searchHandlers = {};
-export const searchFileRoutes = [];
+import { getRegisterUrl, registerRoute } from './downloadRegister';
+import { searchDocuments } from './searchDocuments';
+
+export const searchHandlers = { getRegisterUrl, searchDocuments };
+export const searchFileRoutes = [registerRoute];

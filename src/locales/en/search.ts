@@ -19,9 +19,10 @@ export const search = {
     reversed: 'The end date cannot be before the start date.',
   },
   allDocuments: 'All documents, newest first',
+  searching: 'Searching…',
   found: 'Found: {{resultCount}}',
   export: 'Export CSV',
-  registerFileName: '{{workspaceName}} register',
+  registerFileName: '{{workspaceName}} register {{date}}',
   noResults: {
     title: 'Nothing found',
     message:

@@ -19,9 +19,10 @@ export const search = {
     reversed: 'Конец периода не может быть раньше начала.',
   },
   allDocuments: 'Все документы, сначала новые',
+  searching: 'Ищем…',
   found: 'Найдено: {{resultCount}}',
   export: 'Реестр CSV',
-  registerFileName: 'Реестр {{workspaceName}}',
+  registerFileName: 'Реестр {{workspaceName}} {{date}}',
   noResults: {
     title: 'Ничего не найдено',
     message:

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SearchCriteria } from '../../../core/schemas/searchEntry';
+import { ActionError } from '../../components/ActionError';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { SPACE } from '../../constants/theme';
+import { useRegisterExport } from '../../hooks/search/useRegisterExport';
+import type { SearchResults } from '../../hooks/search/useSearchResults';
+import { formatRowCount } from '../../utils/rowCounts';
+
+interface ResultsHeaderProps {
+  criteria: SearchCriteria;
+  hasCriteria: boolean;
+  results: SearchResults;
+}
+
+export function ResultsHeader({ criteria, hasCriteria, results }: ResultsHeaderProps) {
+  const { t } = useTranslation();
+  const registerExport = useRegisterExport();
+  if (!results.data?.length) return null;
+
+  const resultCount = formatRowCount({ value: results.data.length, isLowerBound: results.hasMore });
+  const summary = hasCriteria ? t('search.found', { resultCount }) : t('search.allDocuments');
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <AppText aria-live="polite" variant="small" isSecondary style={styles.summary}>
+          {results.isSearching ? t('search.searching') : summary}
+        </AppText>
+        <Button
+          label={t('search.export')}
+          icon="download-outline"
+          variant="text"
+          isCompact
+          isBusy={registerExport.isBusy}
+          needsConnection
+          onPress={() => registerExport.run(criteria)}
+        />
+      </View>
+      <ActionError action={registerExport} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+  // The text button's own padding already separates the row from its neighbours.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -SPACE.md,
+    marginBottom: -SPACE.sm,
+    marginRight: -SPACE.sm,
+  },
+  summary: { flex: 1, paddingLeft: SPACE.xs },
+});
