@@ -1,0 +1,33 @@
+import { DAY_MS } from '../../../core/durations';
+import { assertAllowed, isAllowed } from '../../../core/engine/permissions';
+import { loadDocument } from '../documents/changeDocument';
+import { storePdf, type UploadParams } from '../files/storePdf';
+import type { CallerContext, CallHandler } from '../server/context';
+import { createFileUrl, type FileRoute } from '../server/fileUrl';
+import { runUnitOfWork } from '../store/runUnitOfWork';
+
+async function assertEntryAllowed(context: CallerContext, documentId: string): Promise<void> {
+  const state = await loadDocument(context, documentId);
+  if (!isAllowed(state, context.caller.id, 'recordFilingOutcome'))
+    assertAllowed(state, context.caller.id, 'recordFiling');
+}
+
+export const receiptUploadRoute: FileRoute<UploadParams> = {
+  name: 'receiptUpload',
+  method: 'PUT',
+  async handle(context, params, body) {
+    const { documentId } = params;
+    await assertEntryAllowed(context, documentId);
+    const file = await storePdf(context, params, body);
+    const deleteAt = context.clock.now() + DAY_MS;
+    await runUnitOfWork(context, async ({ store }) =>
+      store.save('receiptUploads', { id: file.fileId, documentId, file }, { deleteAt }),
+    );
+    return { json: { receiptId: file.fileId } };
+  },
+};
+
+export const getReceiptUploadUrl: CallHandler<'getReceiptUploadUrl'> = async (context) => {
+  await assertEntryAllowed(context, context.input.documentId);
+  return { url: createFileUrl(context, receiptUploadRoute, context.input) };
+};

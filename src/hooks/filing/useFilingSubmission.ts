@@ -1,0 +1,63 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { receiptUploadReplySchema } from '../../../core/contracts/filings';
+import { AppError, isTransientError } from '../../../core/errors';
+import { LIMITS } from '../../../core/limits';
+import type { FilingDetails, FilingOutcome } from '../../../core/schemas/filing';
+import type { LocalFile } from '../../device/fileAccess';
+import { uploadFile } from '../../services/fileService';
+import { createRetrySafeCaller } from '../../services/retrySafeCaller';
+import { useAction } from '../useAction';
+import { useDevice } from '../useAppParts';
+
+export type FilingSubmission = ReturnType<typeof useFilingSubmission>;
+
+/** Holds the picked receipt, uploads it, and then records the entry that references it. */
+export function useFilingSubmission(documentId: string, onRecorded: () => void) {
+  const { files } = useDevice();
+  const [sendCall] = useState(createRetrySafeCaller);
+  const [receipt, setReceipt] = useState<LocalFile | null>(null);
+  const [progress, setProgress] = useState(0);
+  // A retry after a lost reply must repeat the same input, so it reuses the finished upload.
+  const uploadRef = useRef<{ file: LocalFile; receiptId: string }>(null);
+  useEffect(() => () => receipt?.release(), [receipt]);
+
+  async function pickReceipt(): Promise<void> {
+    const file = await files.pickPdf();
+    if (!file) return;
+    if (file.byteCount > LIMITS.fileBytes) {
+      file.release();
+      throw new AppError('file_too_large');
+    }
+    setReceipt(file);
+  }
+
+  async function uploadReceipt(file: LocalFile): Promise<string> {
+    if (uploadRef.current?.file === file) return uploadRef.current.receiptId;
+    setProgress(0);
+    const { url } = await sendCall('getReceiptUploadUrl', { documentId, fileName: file.name });
+    const { receiptId } = receiptUploadReplySchema.parse(await uploadFile(url, file, setProgress));
+    uploadRef.current = { file, receiptId };
+    return receiptId;
+  }
+
+  async function recordEntry(entry: FilingDetails | FilingOutcome): Promise<void> {
+    const target = { documentId, receiptId: receipt && (await uploadReceipt(receipt)) };
+    try {
+      if ('outcome' in entry) await sendCall('recordFilingOutcome', { ...target, ...entry });
+      else await sendCall('recordFiling', { ...target, ...entry });
+    } catch (error) {
+      // After a refusal the stored receipt may have been swept, so the next attempt uploads again.
+      if (!isTransientError(error)) uploadRef.current = null;
+      throw error;
+    }
+  }
+
+  return {
+    ...useAction(recordEntry, { onSuccess: onRecorded }),
+    receipt,
+    progress,
+    picker: useAction(pickReceipt, { needsConnection: false }),
+    removeReceipt: () => setReceipt(null),
+  };
+}

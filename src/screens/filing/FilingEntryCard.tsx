@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getEntryStatus } from '../../../core/engine/filing';
+import type { FileInfo } from '../../../core/schemas/file';
+import type { FilingEntry } from '../../../core/schemas/filing';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FilingChip } from '../../components/FilingChip';
+import { SPACE } from '../../constants/theme';
+import { useReceiptDownload } from '../../hooks/filing/useReceiptDownload';
+import { useFormat } from '../../hooks/useFormat';
+import { createStylesHook } from '../../hooks/useTheme';
+import { parseIsoDate } from '../../utils/isoDate';
+
+export function FilingEntryCard({ entry }: { entry: FilingEntry }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDateTime } = useFormat();
+  const styles = useStyles();
+  return (
+    <Card>
+      <View style={styles.row}>
+        <FilingChip status={getEntryStatus(entry)} />
+      </View>
+      {'authority' in entry && (
+        <>
+          <AppText variant="strong">{entry.authority}</AppText>
+          <View style={styles.row}>
+            <Detail label={t('filing.filedOn')} value={formatDate(parseIsoDate(entry.filedOn))} />
+            <Detail label={t('filing.referenceNumber')} value={entry.referenceNumber} />
+          </View>
+        </>
+      )}
+      {'reason' in entry && entry.reason !== null && <AppText selectable>{entry.reason}</AppText>}
+      {entry.receipt && <ReceiptButton filingId={entry.id} receipt={entry.receipt} />}
+      <View style={styles.footer}>
+        <AppText variant="caption" isSecondary>
+          {t('filing.recordedBy', {
+            name: entry.recordedBy.fullName,
+            time: formatDateTime(entry.createdAt),
+          })}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+function Detail({ label, value }: { label: string; value: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.detail}>
+      <AppText variant="caption" isSecondary>
+        {label}
+      </AppText>
+      <AppText variant="label" selectable>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+function ReceiptButton({ filingId, receipt }: { filingId: string; receipt: FileInfo }) {
+  const { t } = useTranslation();
+  const { formatFileSize } = useFormat();
+  const download = useReceiptDownload(filingId, receipt.fileName);
+  return (
+    <Button
+      label={t('filing.receipt.save', { size: formatFileSize(receipt.byteCount) })}
+      icon="download-outline"
+      variant="secondary"
+      isCompact
+      isBusy={download.isBusy}
+      needsConnection
+      onPress={download.run}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xxl, rowGap: SPACE.sm },
+  detail: { maxWidth: '100%' },
+  footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.outline },
+}));

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionError } from '../../components/ActionError';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { Progress } from '../../components/Progress';
+import { SPACE } from '../../constants/theme';
+import type { FilingSubmission } from '../../hooks/filing/useFilingSubmission';
+
+export function ReceiptField({ submission }: { submission: FilingSubmission }) {
+  const { t } = useTranslation();
+  const { receipt, picker, isBusy } = submission;
+  return (
+    <View style={styles.field}>
+      <AppText variant="label">
+        {t('common.optionalLabel', { label: t('filing.receipt.label') })}
+      </AppText>
+      {receipt ? (
+        <View style={styles.file}>
+          <IconTile icon="document-attach-outline" />
+          <AppText numberOfLines={2} style={styles.fileName}>
+            {receipt.name}
+          </AppText>
+          <IconButton
+            icon="trash-outline"
+            label={t('filing.receipt.remove')}
+            disabled={isBusy}
+            onPress={submission.removeReceipt}
+          />
+        </View>
+      ) : (
+        <Button
+          label={t('filing.receipt.attach')}
+          icon="attach"
+          variant="secondary"
+          onPress={picker.run}
+        />
+      )}
+      {receipt && isBusy && (
+        <Progress label={t('filing.receipt.uploading')} fraction={submission.progress} />
+      )}
+      <ActionError action={picker} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.sm },
+  file: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  fileName: { flex: 1 },
+});
