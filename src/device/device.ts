@@ -13,4 +13,6 @@ export interface Device {
   pdfRenderer: PdfRenderer;
   scanTools: ScanTools;
   DateTimeField: ComponentType<DateTimeFieldProps>;
+  /** In a browser, asks before a reload or the closing of the tab, until the returned function is called. */
+  guardUnload?: () => () => void;
 }

@@ -9,6 +9,12 @@ import { browserScanTools } from './scanTools';
 
 export { authPersistence } from './authPersistence';
 
+function guardUnload(): () => void {
+  const requestConfirmation = (event: Event) => event.preventDefault();
+  window.addEventListener('beforeunload', requestConfirmation);
+  return () => window.removeEventListener('beforeunload', requestConfirmation);
+}
+
 export function createDevice(): Device {
   // Screen readers choose their voice by the page's language.
   i18next.on('languageChanged', (language) =>
@@ -20,5 +26,6 @@ export function createDevice(): Device {
     pdfRenderer: browserPdfRenderer,
     scanTools: browserScanTools,
     DateTimeField,
+    guardUnload,
   };
 }

@@ -6,7 +6,8 @@ import { shareAsync } from 'expo-sharing';
 import type { Bytes, FileAccess, LocalFile } from '../fileAccess';
 
 const TEMPORARY_DIRECTORY_NAME = 'documents';
-const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+/** The cache directories in which Expo's modules put picked files and photos. */
+const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'Camera', 'ImagePicker', 'ImageManipulator'];
 
 /** Each file gets a directory of its own, so it keeps its name in the share sheet. */
 export function writeTemporaryFile(name: string, bytes: Bytes): File {
@@ -18,7 +19,7 @@ export function writeTemporaryFile(name: string, bytes: Bytes): File {
 
 /** Deletes the copies that a crash or a share left behind. */
 export function deleteTemporaryFiles(): void {
-  for (const name of [TEMPORARY_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+  for (const name of [TEMPORARY_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();
   }
