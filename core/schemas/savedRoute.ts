@@ -4,6 +4,8 @@ import { documentKindSchema } from './document';
 import { idSchema, nameSchema, timestampSchema } from './fields';
 import { routePlanSchema } from './route';
 
+export const savedRouteNameSchema = z.object({ name: nameSchema });
+
 const savedRouteSchema = z.object({
   id: idSchema,
   userId: idSchema,
