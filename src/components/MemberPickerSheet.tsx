@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
@@ -15,6 +16,7 @@ import { useMembers } from '../hooks/useMembers';
 
 interface MemberPickerSheetProps {
   title: string;
+  description?: string;
   excludedUserIds: string[];
   onPick: (member: Membership) => void;
   onClose: () => void;
@@ -22,6 +24,7 @@ interface MemberPickerSheetProps {
 
 export function MemberPickerSheet({
   title,
+  description,
   excludedUserIds,
   onPick,
   onClose,
@@ -39,6 +42,11 @@ export function MemberPickerSheet({
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>
       <View style={styles.search}>
+        {description !== undefined && (
+          <AppText variant="small" isSecondary>
+            {description}
+          </AppText>
+        )}
         <TextField
           label={t('common.memberPicker.search')}
           placeholder={t('common.memberPicker.search')}
@@ -74,6 +82,6 @@ export function MemberPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACE.gutter },
+  search: { gap: SPACE.md, paddingHorizontal: SPACE.gutter },
   row: { marginHorizontal: -SPACE.lg },
 });

@@ -1,5 +1,66 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useTheme } from '../../hooks/useTheme';
+import { showToast } from '../../stores/toastStore';
 import type { DateTimeFieldProps } from '../dateTimeField';
 
-export function DateTimeField(_props: DateTimeFieldProps) {
-  return null;
+export function DateTimeField(props: DateTimeFieldProps) {
+  return Platform.OS === 'android' ? <AndroidField {...props} /> : <IosField {...props} />;
 }
+
+function IosField({ label, value, onChange }: DateTimeFieldProps) {
+  const { i18n } = useTranslation();
+  const { colors, isDark } = useTheme();
+  return (
+    <DateTimePicker
+      accessibilityLabel={label}
+      mode="datetime"
+      display="compact"
+      value={new Date(value)}
+      locale={i18n.language}
+      accentColor={colors.primary}
+      themeVariant={isDark ? 'dark' : 'light'}
+      onValueChange={(_, date) => onChange(date.getTime())}
+      style={styles.iosPicker}
+    />
+  );
+}
+
+/** Android has no combined picker. The value changes only when both dialogs are confirmed. */
+function AndroidField({ value, onChange }: DateTimeFieldProps) {
+  const { t } = useTranslation();
+
+  function openDialog(
+    mode: 'date' | 'time',
+    initialDate: Date,
+    onPicked: (date: Date) => void,
+  ): void {
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialDate,
+      is24Hour: true,
+      onValueChange: (_, date) => onPicked(date),
+      onError: () => showToast(t('errors.unexpected')),
+    });
+  }
+
+  function pickDateTime(): void {
+    openDialog('date', new Date(value), (date) =>
+      openDialog('time', date, (dateTime) => onChange(dateTime.getTime())),
+    );
+  }
+
+  return (
+    <Button
+      label={t('route.deadline.change')}
+      icon="time-outline"
+      variant="secondary"
+      onPress={pickDateTime}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ iosPicker: { alignSelf: 'flex-start' } });

@@ -1,1 +1,59 @@
-export const route = {};
+export const route = {
+  title: 'Route',
+  send: 'Send',
+  preview: 'Preview the file',
+  checkStep: 'Check step {{stepNumber}} before you send.',
+  formerMember: 'Former member',
+  step: {
+    title: 'Step {{stepNumber}}',
+    add: 'Add step',
+    moveUp: 'Move step {{stepNumber}} up',
+    moveDown: 'Move step {{stepNumber}} down',
+    remove: 'Remove step {{stepNumber}}',
+    removeMessage: 'Everyone in this step is removed with it.',
+  },
+  mode: { label: 'Order', sequential: 'Sequential', parallel: 'Parallel' },
+  modeHint: {
+    sequential: 'People act one at a time, from the top down.',
+    parallel: 'Everyone gets it at once. The step ends when all have acted.',
+  },
+  addRole: { coordinator: 'Add coordinator', signer: 'Add signer', observer: 'Add observer' },
+  roleHint: {
+    coordinator: 'Approves the document, or returns it for changes.',
+    signer: 'Signs the document, or declines it.',
+    observer: 'Can read the document, and never holds it up.',
+  },
+  participant: {
+    role: 'Role',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    remove: 'Remove from step',
+  },
+  lateCoordinator: {
+    title: 'A coordinator may act after the signers',
+    message:
+      'The document can be signed before it is approved. To avoid that, put coordinators first.',
+  },
+  deadline: {
+    label: 'Deadline',
+    add: 'Add a deadline',
+    hint: 'Optional. People are reminded a day before it.',
+    remove: 'Remove the deadline',
+    change: 'Change date and time',
+  },
+  saved: {
+    title: 'Saved routes',
+    suggestions: 'Reuse a route',
+    lastUsed: 'Last used · {{kind}}',
+    hasFormerMember: 'Someone on it has left',
+    save: 'Save route',
+    saveMessage: 'Only you see your saved routes. The deadline is not saved.',
+    name: 'Route name',
+    replaces: 'This replaces the route that already has this name.',
+    done: 'Route saved',
+    delete: 'Delete “{{name}}”',
+    deleteMessage: 'Documents that already use this route keep it.',
+    emptyTitle: 'No saved routes yet',
+    emptyMessage: 'Add people to the steps, then press “Save route” to reuse them next time.',
+  },
+};

@@ -1,5 +1,88 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ShareScreen() {
-  return <Screen title="Share">{null}</Screen>;
+import { DocumentGate } from './DocumentGate';
+import { ReaderList } from './ReaderList';
+import { getReaderIds } from '../../../core/engine/selectors';
+import type { DocumentState } from '../../../core/schemas/document';
+import type { Membership } from '../../../core/schemas/workspace';
+import { ActionError } from '../../components/ActionError';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { MemberPickerSheet } from '../../components/MemberPickerSheet';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useCopyLink } from '../../hooks/document/useCopyLink';
+import { useDocumentState } from '../../hooks/document/useDocumentState';
+import { useCall } from '../../hooks/useCall';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ShareScreen({ route }: ScreenProps<'Share'>) {
+  const { t } = useTranslation();
+  const { documentId } = route.params;
+  const source = useDocumentState(documentId);
+  return (
+    <DocumentGate
+      title={t('document.share.title')}
+      documentId={documentId}
+      source={source}
+      operation="share"
+    >
+      {(state) => <ShareSettings state={state} />}
+    </DocumentGate>
+  );
+}
+
+function ShareSettings({ state }: { state: DocumentState }) {
+  const { t } = useTranslation();
+  const { link, copyLink } = useCopyLink(state.id);
+  const [isPicking, setIsPicking] = useState(false);
+  const share = useCall('shareDocument');
+
+  function addObserver({ userId }: Membership): void {
+    setIsPicking(false);
+    share.run({ documentId: state.id, userId });
+  }
+
+  const footer = (
+    <>
+      <ActionError action={share} />
+      <Button
+        label={t('document.share.addObserver')}
+        icon="person-add-outline"
+        needsConnection
+        isBusy={share.isBusy}
+        onPress={() => setIsPicking(true)}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('document.share.title')} subtitle={state.title} footer={footer}>
+      <Section title={t('document.share.link')} description={t('document.share.linkHint')}>
+        <Card>
+          <AppText variant="small" selectable>
+            {link}
+          </AppText>
+          <Button
+            label={t('document.share.copyLink')}
+            icon="link-outline"
+            variant="secondary"
+            onPress={copyLink}
+          />
+        </Card>
+      </Section>
+      <Section title={t('document.share.readers')} description={t('document.share.readersHint')}>
+        <ReaderList state={state} />
+      </Section>
+      {isPicking && (
+        <MemberPickerSheet
+          title={t('document.share.addObserver')}
+          excludedUserIds={getReaderIds(state)}
+          onPick={addObserver}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Screen>
+  );
 }

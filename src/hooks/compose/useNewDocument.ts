@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useDetailsForm } from './useDetailsForm';
+import { useFileSelection } from './useFileSelection';
+import { stripPdfExtension } from '../../../core/fileNames';
+import { LIMITS } from '../../../core/limits';
+import { useDroppedFileStore } from '../../stores/droppedFileStore';
+import { useAppNavigation } from '../useAppNavigation';
+import { useDraftUpload } from '../useDraftUpload';
+
+export function useNewDocument(initialFolderId: string | null) {
+  const navigation = useAppNavigation();
+  const form = useDetailsForm({
+    title: '',
+    kind: 'contract',
+    folderId: initialFolderId,
+    counterparty: null,
+  });
+  const upload = useDraftUpload((documentId) => {
+    if (navigation.isFocused()) navigation.replace('RouteEditor', { documentId });
+  });
+
+  const suggestedTitleRef = useRef('');
+  const selection = useFileSelection(({ name }) => {
+    upload.reset();
+    const title = form.getValues('title');
+    if (title && title !== suggestedTitleRef.current) return;
+    suggestedTitleRef.current = stripPdfExtension(name).slice(0, LIMITS.titleLength);
+    form.setValue('title', suggestedTitleRef.current, { shouldValidate: true });
+  });
+
+  const droppedFile = useDroppedFileStore((store) => store.file);
+  const takeDroppedFile = useEffectEvent(() => {
+    useDroppedFileStore.setState({ file: null });
+    if (droppedFile && !upload.isBusy) selection.acceptDroppedFile(droppedFile);
+  });
+  useEffect(() => {
+    if (droppedFile) takeDroppedFile();
+  }, [droppedFile]);
+
+  function openScanner(): void {
+    const { title, kind, folderId, counterparty } = form.getValues();
+    navigation.navigate('Scanner', {
+      kind,
+      ...(title && { title }),
+      ...(folderId && { folderId }),
+      ...(counterparty && { counterparty }),
+    });
+  }
+
+  const submitDraft = form.handleSubmit((details) => {
+    if (selection.file) upload.run({ file: selection.file, details });
+  });
+  return { form, selection, upload, openScanner, submitDraft };
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { assertThat } from '../../../core/errors';
+import { toSafeFileName } from '../../../core/fileNames';
+import type { CheckedFile } from '../../services/fileService';
+import { createRetrySafeCaller } from '../../services/retrySafeCaller';
+import { useAction } from '../useAction';
+import { useDevice } from '../useAppParts';
+import { useErrorToast } from '../useErrorMessage';
+
+/** Hands the checked bytes to the user, but only after the download is in the audit log. */
+export function useSaveOriginal(documentId: string) {
+  const { files } = useDevice();
+  const [sendCall] = useState(createRetrySafeCaller);
+
+  async function saveOriginal({ file, fileName }: { file: CheckedFile; fileName: string }) {
+    assertThat(file.isIntact, 'file_changed');
+    await sendCall('logDownload', { documentId });
+    const extension = /\.(pdf)$/i.exec(fileName)?.[1] ?? 'pdf';
+    await files.saveFile({
+      name: toSafeFileName(fileName, extension),
+      mimeType: 'application/pdf',
+      bytes: file.bytes,
+    });
+  }
+
+  return useAction(saveOriginal, { onError: useErrorToast() });
+}

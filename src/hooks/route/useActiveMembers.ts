@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+
+import type { Person } from '../../../core/schemas/user';
+import type { Loadable } from '../../types/loadable';
+import { useMembers } from '../useMembers';
+
+/** The workspace's active members by user id. A route's user who is absent here has left. */
+export type ActiveMembers = ReadonlyMap<string, Person>;
+
+export function useActiveMembers(): Loadable<ActiveMembers> {
+  const { data: members, error, refetch } = useMembers();
+  const data = useMemo(
+    () =>
+      members &&
+      new Map(
+        members
+          .filter(({ status }) => status === 'active')
+          .map((member) => [member.userId, member]),
+      ),
+    [members],
+  );
+  return { data, error, refetch };
+}

@@ -1,0 +1,48 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { documentKindSchema } from '../../../core/schemas/document';
+import { AppText } from '../../components/AppText';
+import { FormTextField } from '../../components/FormTextField';
+import { PillGroup } from '../../components/PillGroup';
+import { KIND_ICONS } from '../../constants/documentAppearance';
+import { SPACE } from '../../constants/theme';
+import type { DetailsForm } from '../../hooks/compose/useDetailsForm';
+import { FolderField } from '../folders/FolderField';
+
+export function DetailsFields({ control }: { control: DetailsForm['control'] }) {
+  const { t } = useTranslation();
+  const { field: kindField } = useController({ control, name: 'kind' });
+  const { field: folderField } = useController({ control, name: 'folderId' });
+  const kindOptions = documentKindSchema.options.map((kind) => ({
+    value: kind,
+    label: t(`common.kind.${kind}`),
+    icon: KIND_ICONS[kind],
+  }));
+
+  return (
+    <>
+      <FormTextField control={control} name="title" label={t('compose.fields.title')} />
+      <View style={styles.field}>
+        <AppText variant="label">{t('compose.fields.kind')}</AppText>
+        <PillGroup
+          label={t('compose.fields.kind')}
+          options={kindOptions}
+          value={kindField.value}
+          onChange={kindField.onChange}
+        />
+      </View>
+      <FolderField folderId={folderField.value ?? null} onChange={folderField.onChange} />
+      <FormTextField
+        control={control}
+        name="counterparty"
+        label={t('compose.fields.counterparty')}
+        isOptional
+        autoCapitalize="words"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACE.sm } });

@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { type PressProps, Touchable } from '../../components/Touchable';
+import { RADIUS, SPACE } from '../../constants/theme';
+import type { useFileSelection } from '../../hooks/compose/useFileSelection';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useFormat } from '../../hooks/useFormat';
+import { createStylesHook } from '../../hooks/useTheme';
+
+interface FileFieldProps {
+  selection: ReturnType<typeof useFileSelection>;
+  disabled: boolean;
+  onScan: () => void;
+}
+
+/** The two sources of a file, or the PDF that has been picked. */
+export function FileField({
+  selection: { file, error, pickFile },
+  disabled,
+  onScan,
+}: FileFieldProps) {
+  const { t } = useTranslation();
+  const { formatFileSize } = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.field}>
+      {file ? (
+        <Card isList>
+          <ListRow
+            icon="document-attach-outline"
+            tone="success"
+            title={file.name}
+            subtitle={formatFileSize(file.byteCount)}
+            trailing={
+              <Button
+                label={t('compose.file.change')}
+                variant="text"
+                isCompact
+                disabled={disabled}
+                onPress={pickFile}
+              />
+            }
+          />
+        </Card>
+      ) : (
+        <View style={styles.sources}>
+          <SourceTile
+            icon="cloud-upload-outline"
+            label={t('compose.file.upload')}
+            hint={t('compose.file.uploadHint')}
+            disabled={disabled}
+            onPress={pickFile}
+          />
+          <SourceTile
+            icon="scan-outline"
+            label={t('compose.file.scan')}
+            hint={t('compose.file.scanHint')}
+            disabled={disabled}
+            onPress={onScan}
+          />
+        </View>
+      )}
+      {error && <FieldError message={getErrorMessage(error)} />}
+    </View>
+  );
+}
+
+interface SourceTileProps extends PressProps {
+  icon: IconName;
+  label: string;
+  hint: string;
+}
+
+function SourceTile({ icon, label, hint, ...pressProps }: SourceTileProps) {
+  const styles = useStyles();
+  return (
+    <Touchable {...pressProps} needsConnection style={styles.tile}>
+      <IconTile icon={icon} size={48} />
+      <View>
+        <AppText variant="strong" style={styles.centered}>
+          {label}
+        </AppText>
+        <AppText variant="caption" isSecondary style={styles.centered}>
+          {hint}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  field: { gap: SPACE.sm },
+  sources: { flexDirection: 'row', gap: SPACE.md },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.gutter,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  centered: { textAlign: 'center' },
+}));

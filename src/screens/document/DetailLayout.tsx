@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type DetailTab, DetailTabs } from './DetailTabs';
+import { Screen } from '../../components/Screen';
+import { LAYOUT, SPACE } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useLayout';
+import { createStylesHook } from '../../hooks/useTheme';
+
+interface DetailLayoutProps {
+  title: string;
+  subtitle: string;
+  menuButton: ReactNode;
+  tab: DetailTab;
+  onTabChange: (tab: DetailTab) => void;
+  isFullScreen: boolean;
+  summary: ReactNode;
+  actionBar: ReactNode;
+  pages: ReactNode;
+  /** The panel of any tab other than `pages`. */
+  children: ReactNode;
+}
+
+/**
+ * Puts the controls above and below the pages on an upright phone, and beside them in landscape and
+ * in a wide window. `pages` keeps its position in the tree, so the viewer never remounts.
+ */
+export function DetailLayout({
+  title,
+  subtitle,
+  menuButton,
+  tab,
+  onTabChange,
+  isFullScreen,
+  summary,
+  actionBar,
+  pages,
+  children,
+}: DetailLayoutProps) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const isLandscape =
+    width > height && height < LAYOUT.wideWindowHeight && width > LAYOUT.wideWindowHeight;
+  const hasSidebar = (isWide || isLandscape) && !isFullScreen;
+  const isStacked = !hasSidebar && !isFullScreen;
+  const arePagesCovered = tab !== 'pages' && !isWide && !isFullScreen;
+
+  const footer = isStacked && actionBar;
+  const tabs = (
+    <DetailTabs value={tab} onChange={onTabChange} hasPagesTab={!isWide} isIconOnly={isLandscape} />
+  );
+  const summaryScroller = (
+    <ScrollView tabIndex={0} style={[styles.summary, !isLandscape && styles.cappedSummary]}>
+      {summary}
+    </ScrollView>
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      actions={menuButton}
+      footer={footer}
+      isHeaderHidden={isFullScreen}
+      isScrollable={false}
+      width="full"
+    >
+      {isStacked && tabs}
+      {isStacked && (tab === 'pages' || tab === 'route') && summaryScroller}
+      <View style={styles.row}>
+        <View style={styles.filled}>
+          <View
+            aria-hidden={arePagesCovered}
+            inert={arePagesCovered}
+            collapsable={false}
+            style={[styles.filled, !footer && { paddingBottom: bottomInset }]}
+          >
+            {pages}
+          </View>
+          {arePagesCovered && <View style={[styles.panel, styles.cover]}>{children}</View>}
+        </View>
+        {hasSidebar && (
+          <View
+            style={[styles.sidebar, isWide && styles.wideSidebar, { paddingBottom: bottomInset }]}
+          >
+            {isLandscape && tabs}
+            {summaryScroller}
+            {isWide && tabs}
+            {isWide && <View style={styles.panel}>{children}</View>}
+            {actionBar ? <View style={styles.actions}>{actionBar}</View> : null}
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flex: 1, flexDirection: 'row' },
+  filled: { flex: 1 },
+  panel: { flex: 1, backgroundColor: colors.background },
+  cover: { position: 'absolute', inset: 0 },
+  summary: { backgroundColor: colors.surface },
+  cappedSummary: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '36%',
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  sidebar: {
+    width: 208,
+    borderLeftWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  wideSidebar: { width: '40%', minWidth: 320, maxWidth: 440 },
+  actions: { padding: SPACE.lg, borderTopWidth: 1, borderColor: colors.outline },
+}));

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { listParticipants } from '../../../core/engine/selectors';
+import { canRemoveShare } from '../../../core/engine/sharing';
+import type { DocumentState } from '../../../core/schemas/document';
+import type { Person } from '../../../core/schemas/user';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { useCall } from '../../hooks/useCall';
+import { useErrorToast } from '../../hooks/useErrorMessage';
+import { useMemberScope } from '../../hooks/useSession';
+
+/** Everyone who may open the document, once each: shared observers first, since only they can be removed. */
+export function ReaderList({ state }: { state: DocumentState }) {
+  const people = [...state.shares, state.initiator, ...listParticipants(state)];
+  const peopleById = new Map(people.map((person) => [person.userId, person]));
+  return (
+    <Card isList>
+      {[...peopleById.values()].map((person) => (
+        <ReaderRow key={person.userId} state={state} person={person} />
+      ))}
+    </Card>
+  );
+}
+
+function ReaderRow({ state, person }: { state: DocumentState; person: Person }) {
+  const { t } = useTranslation();
+  const { userId: currentUserId } = useMemberScope();
+  const unshare = useCall('unshareDocument', { onError: useErrorToast() });
+  const { userId, fullName } = person;
+  const share = state.shares.find((candidate) => candidate.userId === userId);
+  const roles = [
+    { ...state.initiator, role: 'initiator' as const },
+    ...listParticipants(state),
+    ...state.shares.map((observer) => ({ ...observer, role: 'observer' as const })),
+  ]
+    .filter((reader) => reader.userId === userId)
+    .map(({ role }) => t(`common.role.${role}`));
+
+  return (
+    <ListRow
+      title={fullName}
+      subtitle={[...new Set(roles)].join(' · ')}
+      leading={<Avatar name={fullName} />}
+      trailing={
+        share &&
+        canRemoveShare(state, currentUserId, share) && (
+          <IconButton
+            icon="close"
+            label={t('document.share.removeObserver', { name: fullName })}
+            variant="dangerText"
+            needsConnection
+            disabled={unshare.isBusy}
+            onPress={() => unshare.run({ documentId: state.id, userId })}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ACTION_APPEARANCE } from './actionAppearance';
+import type { DocumentActions } from './useDocumentActions';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { SPACE } from '../../../constants/theme';
+
+export function ActionMenuSheet({ title, actions }: { title: string; actions: DocumentActions }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={actions.closeSheet}>
+      <View style={styles.rows}>
+        {actions.menuActions.map((name) => (
+          <ListRow
+            key={name}
+            title={t(`document.actions.${name}`)}
+            icon={ACTION_APPEARANCE[name].icon}
+            tone={ACTION_APPEARANCE[name].variant === 'danger' ? 'danger' : 'primary'}
+            trailing={null}
+            needsConnection
+            disabled={actions.isDisabled(name)}
+            onPress={() => actions.startAction(name)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACE.lg } });

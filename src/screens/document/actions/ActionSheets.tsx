@@ -1,0 +1,57 @@
+import { ActionMenuSheet } from './ActionMenuSheet';
+import { DecisionSheet } from './DecisionSheet';
+import { CompleteSheet, DeleteDraftSheet, RecallSheet } from './InitiatorSheets';
+import type { DocumentActions } from './useDocumentActions';
+import type { DocumentState } from '../../../../core/schemas/document';
+import { ExportSheet } from '../../exports/ExportSheet';
+import { MoveDocumentSheet } from '../../folders/MoveDocumentSheet';
+import { SignSheet } from '../../signing/SignSheet';
+
+/** The one sheet that is open on the Document screen, if any. */
+export function ActionSheets({
+  state,
+  actions,
+}: {
+  state: DocumentState;
+  actions: DocumentActions;
+}) {
+  const { sheet, closeSheet, finishTurn } = actions;
+  switch (sheet?.name) {
+    case 'menu':
+      return <ActionMenuSheet title={state.title} actions={actions} />;
+    case 'approve':
+    case 'return':
+    case 'decline':
+      return (
+        <DecisionSheet
+          decision={sheet.name}
+          state={sheet.seenState}
+          onDecided={finishTurn}
+          onClose={closeSheet}
+        />
+      );
+    case 'sign':
+      return (
+        sheet.seenFile && (
+          <SignSheet
+            state={sheet.seenState}
+            file={sheet.seenFile}
+            onSigned={finishTurn}
+            onClose={closeSheet}
+          />
+        )
+      );
+    case 'recall':
+      return <RecallSheet state={state} onClose={closeSheet} />;
+    case 'complete':
+      return <CompleteSheet state={state} onClose={closeSheet} />;
+    case 'delete':
+      return <DeleteDraftSheet state={state} onClose={closeSheet} />;
+    case 'move':
+      return <MoveDocumentSheet state={state} onClose={closeSheet} />;
+    case 'export':
+      return <ExportSheet state={state} onClose={closeSheet} />;
+    default:
+      return null;
+  }
+}

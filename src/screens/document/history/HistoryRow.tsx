@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getEntryQuote, getEntrySentence } from './describeEntry';
+import type { HistoryEntry } from '../../../../core/audit/foldViews';
+import type { AuditAction } from '../../../../core/schemas/auditEvent';
+import { AppText } from '../../../components/AppText';
+import { IconTile } from '../../../components/IconTile';
+import {
+  type Appearance,
+  FILING_APPEARANCE,
+  STATUS_APPEARANCE,
+} from '../../../constants/documentAppearance';
+import { SPACE } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { createStylesHook } from '../../../hooks/useTheme';
+
+const EVENT_APPEARANCE: Record<AuditAction, Appearance> = {
+  created: { tone: 'primary', icon: 'add-circle-outline' },
+  edited: { tone: 'primary', icon: 'create-outline' },
+  file_uploaded: { tone: 'primary', icon: 'cloud-upload-outline' },
+  moved: { tone: 'primary', icon: 'folder-outline' },
+  sent: { tone: 'info', icon: 'paper-plane-outline' },
+  approved: { tone: 'success', icon: 'checkmark-circle-outline' },
+  returned: STATUS_APPEARANCE.returned,
+  signed: STATUS_APPEARANCE.signed,
+  declined: STATUS_APPEARANCE.declined,
+  recalled: STATUS_APPEARANCE.returned,
+  nudged: { tone: 'primary', icon: 'notifications-outline' },
+  commented: { tone: 'primary', icon: 'chatbubble-outline' },
+  viewed: { tone: 'neutral', icon: 'eye-outline' },
+  downloaded: { tone: 'neutral', icon: 'download-outline' },
+  exported: { tone: 'neutral', icon: 'download-outline' },
+  shared: { tone: 'primary', icon: 'person-add-outline' },
+  unshared: { tone: 'primary', icon: 'person-remove-outline' },
+  completed: STATUS_APPEARANCE.completed,
+  archived: { tone: 'neutral', icon: 'archive-outline' },
+  restored: { tone: 'primary', icon: 'arrow-up-circle-outline' },
+  integrity_failed: { tone: 'danger', icon: 'warning-outline' },
+  filed: FILING_APPEARANCE.filed,
+  filing_accepted: FILING_APPEARANCE.accepted,
+  filing_rejected: FILING_APPEARANCE.rejected,
+};
+
+export function HistoryRow({ entry }: { entry: HistoryEntry }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const styles = useStyles();
+  const quote = getEntryQuote(entry);
+  const startTime = formatDateTime(entry.startedAt);
+  const endTime = formatDateTime(entry.event.at);
+
+  return (
+    <View accessible style={styles.row}>
+      <IconTile {...EVENT_APPEARANCE[entry.event.action]} size={36} />
+      <View style={styles.text}>
+        <AppText variant="label">{getEntrySentence(t, entry)}</AppText>
+        {quote !== null && (
+          <View style={styles.quote}>
+            <AppText variant="small">{quote}</AppText>
+          </View>
+        )}
+        <AppText variant="caption" isSecondary>
+          {startTime === endTime ? endTime : `${startTime} – ${endTime}`}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row', gap: SPACE.md },
+  text: { flex: 1, gap: 2 },
+  quote: {
+    marginVertical: SPACE.xs,
+    paddingLeft: SPACE.sm,
+    borderLeftWidth: 2,
+    borderColor: colors.outline,
+  },
+}));

@@ -1,0 +1,41 @@
+import type { TFunction } from 'i18next';
+
+import type { HistoryEntry } from '../../../../core/audit/foldViews';
+import { type AuditAction, SYSTEM_USER_ID } from '../../../../core/schemas/auditEvent';
+import { formatNames } from '../../../utils/formatNames';
+
+/** Actions whose detail is a person's own words, shown below the sentence. */
+const QUOTED_ACTIONS: AuditAction[] = [
+  'approved',
+  'returned',
+  'declined',
+  'recalled',
+  'commented',
+  'filed',
+  'filing_accepted',
+  'filing_rejected',
+];
+
+export function getEntrySentence(
+  t: TFunction,
+  { event, eventCount, userNames }: HistoryEntry,
+): string {
+  const { action, detail } = event;
+  const values = { name: formatNames(t, userNames), detail };
+  const isAutomatic = event.userId === SYSTEM_USER_ID;
+
+  if (eventCount > 1) return t('document.history.views', { ...values, count: eventCount });
+  if (action === 'completed' && isAutomatic) return t('document.history.completedAutomatically');
+  if (action === 'returned' && isAutomatic)
+    return t('document.history.returnedAutomatically', values);
+  if (action === 'moved' && detail === null) return t('document.history.movedOut', values);
+  if (action === 'exported' && detail === 'evidence')
+    return t('document.history.exportedEvidence', values);
+  return t(`document.history.actions.${action}`, values);
+}
+
+export function getEntryQuote({ event }: HistoryEntry): string | null {
+  return event.userId !== SYSTEM_USER_ID && QUOTED_ACTIONS.includes(event.action)
+    ? event.detail
+    : null;
+}

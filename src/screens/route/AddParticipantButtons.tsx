@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PlanParticipant } from '../../../core/engine/planEditing';
+import { type RouteRole, routeRoleSchema } from '../../../core/schemas/route';
+import { Button } from '../../components/Button';
+import { MemberPickerSheet } from '../../components/MemberPickerSheet';
+import { SPACE } from '../../constants/theme';
+import { createStylesHook } from '../../hooks/useTheme';
+
+interface AddParticipantButtonsProps {
+  excludedUserIds: string[];
+  onAdd: (participant: PlanParticipant) => void;
+}
+
+export function AddParticipantButtons({ excludedUserIds, onAdd }: AddParticipantButtonsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [pickedRole, setPickedRole] = useState<RouteRole | null>(null);
+
+  return (
+    <View style={styles.buttons}>
+      {routeRoleSchema.options.map((role) => (
+        <Button
+          key={role}
+          label={t(`common.role.${role}`)}
+          aria-label={t(`route.addRole.${role}`)}
+          icon="add"
+          variant="text"
+          isCompact
+          onPress={() => setPickedRole(role)}
+          style={styles.button}
+        />
+      ))}
+      {pickedRole && (
+        <MemberPickerSheet
+          title={t(`route.addRole.${pickedRole}`)}
+          description={t(`route.roleHint.${pickedRole}`)}
+          excludedUserIds={excludedUserIds}
+          onPick={({ userId }) => {
+            setPickedRole(null);
+            onAdd({ userId, role: pickedRole });
+          }}
+          onClose={() => setPickedRole(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACE.lg,
+    marginBottom: -SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    paddingTop: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
+  button: { flexGrow: 1, gap: 2, paddingHorizontal: SPACE.xs },
+}));

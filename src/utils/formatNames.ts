@@ -1,0 +1,12 @@
+import type { TFunction } from 'i18next';
+
+const MAX_LISTED_NAME_COUNT = 2;
+
+/** Lists the first names in full, and counts the rest. */
+export function formatNames(t: TFunction, names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
+  return otherCount > 0
+    ? t('document.namesAndOthers', { names: listedNames, otherCount })
+    : listedNames;
+}
