@@ -97,7 +97,7 @@ export const info = {
     topics: {
       contact: {
         title: 'Contact information',
-        text: 'Your e-mail address and name, and your position and phone number if you give them, are linked to your account. Members of your workspaces see your name, position and address, but not your phone number.',
+        text: 'Your e-mail address and name, and your position and phone number if you give them, are linked to your account. Members of your workspaces see your name, position and e-mail address, but not your phone number.',
       },
       details: {
         title: 'Banking and company details',

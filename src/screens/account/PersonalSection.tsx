@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '../../components/FormTextField';
 import { InfoCard } from '../../components/InfoCard';
+import { TwoColumns } from '../../components/TwoColumns';
 import type { ProfileForm } from '../../hooks/account/useProfileForm';
 
 export function PersonalSection({ form: { control } }: { form: ProfileForm }) {
@@ -20,20 +21,26 @@ export function PersonalSection({ form: { control } }: { form: ProfileForm }) {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FormTextField
-        control={control}
-        name="personal.position"
-        label={t('account.personal.position')}
-        isOptional
-        autoComplete="organization-title"
-      />
-      <FormTextField
-        control={control}
-        name="personal.phone"
-        label={t('account.personal.phone')}
-        isOptional
-        inputMode="tel"
-        autoComplete="tel"
+      <TwoColumns
+        first={
+          <FormTextField
+            control={control}
+            name="personal.position"
+            label={t('account.personal.position')}
+            isOptional
+            autoComplete="organization-title"
+          />
+        }
+        second={
+          <FormTextField
+            control={control}
+            name="personal.phone"
+            label={t('account.personal.phone')}
+            isOptional
+            inputMode="tel"
+            autoComplete="tel"
+          />
+        }
       />
     </InfoCard>
   );

@@ -5,8 +5,8 @@ import { CompanySection } from './CompanySection';
 import { PersonalSection } from './PersonalSection';
 import type { Profile } from '../../../core/schemas/user';
 import { ActionError } from '../../components/ActionError';
-import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
+import { FooterButton } from '../../components/FooterButton';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -33,7 +33,7 @@ function ProfileEditor({ initialProfile }: { initialProfile: Profile }) {
     <>
       {form.hasErrors && <FieldError message={t('account.profile.hasErrors')} />}
       <ActionError action={{ error: form.save.error, retry: form.submit }} />
-      <Button
+      <FooterButton
         label={t('common.save')}
         needsConnection
         isBusy={form.save.isBusy}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CodeEntry, type CodeEntryProps } from './CodeEntry';
 import { SIGN_IN } from '../../../core/signIn';
 import { ActionError } from '../../components/ActionError';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SPACE } from '../../constants/theme';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
@@ -33,17 +34,26 @@ export function CodeForm({ email, onSignedIn }: CodeEntryProps) {
 function ResendButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }) {
   const { t } = useTranslation();
   const seconds = useCountdown(SIGN_IN.resendDelayMs);
+  if (seconds > 0) {
+    return (
+      <AppText variant="small" isSecondary style={styles.countdown}>
+        {t('auth.code.resendIn', { seconds })}
+      </AppText>
+    );
+  }
   return (
     <Button
-      label={seconds > 0 ? t('auth.code.resendIn', { seconds }) : t('auth.code.resend')}
+      label={t('auth.code.resend')}
       variant="text"
       isCompact
       needsConnection
-      disabled={seconds > 0}
       isBusy={isBusy}
       onPress={onPress}
     />
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: SPACE.lg } });
+const styles = StyleSheet.create({
+  form: { gap: SPACE.lg },
+  countdown: { paddingVertical: SPACE.md, textAlign: 'center' },
+});

@@ -15,7 +15,7 @@ import { usePreferencesStore } from '../../stores/preferencesStore';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const paddingTop = useTopInset() + SPACE.md;
+  const paddingTop = useTopInset() + (isWide ? SPACE.xxl : SPACE.md);
   const paddingBottom = useBottomPadding();
   const hasPendingDocument = usePreferencesStore((store) => store.pendingDocumentId !== null);
 
@@ -34,7 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     </View>
   );
   const signInAction = (
-    <View style={[styles.group, isWide && styles.wideAction]}>
+    <View style={[styles.group, isWide ? styles.wideAction : [styles.page, styles.pinnedAction]]}>
       <Button
         label={t('auth.welcome.continue')}
         icon="mail-outline"
@@ -48,12 +48,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   );
 
   return (
-    <BrandGradient style={styles.screen}>
+    <BrandGradient style={[styles.screen, { paddingBottom }]}>
       <ScrollView
         contentContainerStyle={[
+          styles.page,
           styles.content,
           isWide && styles.wideContent,
-          { paddingTop, paddingBottom },
+          { paddingTop },
         ]}
       >
         <Wordmark isOnDark />
@@ -68,30 +69,27 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             </View>
           </View>
         ) : (
-          <>
-            <View style={styles.stack}>
-              {introduction}
-              <WelcomeFeatures />
-            </View>
-            {signInAction}
-          </>
+          <View style={styles.stack}>
+            {introduction}
+            <WelcomeFeatures />
+          </View>
         )}
         <WelcomeLinks />
       </ScrollView>
+      {!isWide && signInAction}
     </BrandGradient>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: {
-    flexGrow: 1,
+  page: {
     width: '100%',
     maxWidth: LAYOUT.formWidth,
     alignSelf: 'center',
-    gap: SPACE.gutter,
     paddingHorizontal: SPACE.xl,
   },
+  content: { flexGrow: 1, gap: SPACE.gutter },
   wideContent: { maxWidth: LAYOUT.contentWidth },
   stack: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xxl },
   columns: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.huge },
@@ -106,6 +104,7 @@ const styles = StyleSheet.create({
   },
   group: { gap: SPACE.md },
   wideHeadline: { fontSize: 52, lineHeight: 58 },
+  pinnedAction: { paddingTop: SPACE.lg },
   wideAction: { maxWidth: 340 },
   centered: { textAlign: 'center' },
 });

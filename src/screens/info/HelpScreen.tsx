@@ -60,5 +60,5 @@ function HelpTopic({ question, answer }: { question: string; answer: string }) {
 }
 
 const styles = StyleSheet.create({
-  answer: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  answer: { padding: SPACE.lg, paddingTop: SPACE.xs },
 });

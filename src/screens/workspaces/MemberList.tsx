@@ -8,7 +8,7 @@ import type { Membership } from '../../../core/schemas/workspace';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { PillGroup } from '../../components/PillGroup';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/SearchField';
 import { SPACE } from '../../constants/theme';
 import { useMembers } from '../../hooks/useMembers';
 import { matchesMemberSearch } from '../../utils/matchesMemberSearch';
@@ -36,13 +36,8 @@ export function MemberList() {
   return (
     <>
       <View style={styles.search}>
-        <TextField
+        <SearchField
           label={t('common.memberPicker.search')}
-          placeholder={t('common.memberPicker.search')}
-          isLabelHidden
-          inputMode="search"
-          autoCapitalize="none"
-          autoCorrect={false}
           value={searchText}
           onChangeText={setSearchText}
         />

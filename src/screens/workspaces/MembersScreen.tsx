@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { InviteSheet } from './InviteSheet';
 import { MemberList } from './MemberList';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FooterButton } from '../../components/FooterButton';
 import { Screen } from '../../components/Screen';
 import { useMembership } from '../../hooks/useSession';
 
@@ -31,7 +31,7 @@ export function MembersScreen() {
       width="content"
       isScrollable={false}
       footer={
-        <Button
+        <FooterButton
           label={t('workspaces.invite.action')}
           icon="person-add-outline"
           needsConnection

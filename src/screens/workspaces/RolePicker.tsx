@@ -20,8 +20,8 @@ export function RolePicker({
       <PillGroup
         label={t('workspaces.role')}
         options={[
-          { value: 'member', label: t('workspaces.roles.member'), icon: 'person-outline' },
-          { value: 'admin', label: t('workspaces.roles.admin'), icon: 'shield-outline' },
+          { value: 'member', label: t('workspaces.roles.member') },
+          { value: 'admin', label: t('workspaces.roles.admin') },
         ]}
         value={value}
         onChange={onChange}
