@@ -10,9 +10,9 @@ import { PagedList } from './PagedList';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 import type { Membership } from '../../core/schemas/workspace';
-import { foldForSearch } from '../../core/text';
 import { SPACE } from '../constants/theme';
 import { useMembers } from '../hooks/useMembers';
+import { matchesMemberSearch } from '../utils/matchesMemberSearch';
 
 interface MemberPickerSheetProps {
   title: string;
@@ -32,12 +32,9 @@ export function MemberPickerSheet({
   const { t } = useTranslation();
   const members = useMembers();
   const [searchText, setSearchText] = useState('');
-  const searchTerm = foldForSearch(searchText.trim());
   const candidates = members.data
     ?.filter(({ status, userId }) => status === 'active' && !excludedUserIds.includes(userId))
-    .filter(({ fullName, position, email }) =>
-      foldForSearch(`${fullName} ${position ?? ''} ${email}`).includes(searchTerm),
-    );
+    .filter((member) => matchesMemberSearch(member, searchText));
 
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>

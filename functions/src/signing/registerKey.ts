@@ -1,17 +1,15 @@
-import { MINUTE_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
 import {
   getKeyFingerprint,
   getSigningKeyId,
   isValidPublicKey,
 } from '../../../core/signing/ed25519';
+import { requireRecentSignIn } from '../accounts/recentSignIn';
 import { enqueueMessages } from '../outbox/enqueueMessages';
 import type { CallHandler } from '../server/context';
 
-const RECENT_SIGN_IN_MS = 10 * MINUTE_MS;
-
 export const registerKey: CallHandler<'registerKey'> = async (context) => {
-  const { store, caller, session, clock } = context;
+  const { store, caller, clock } = context;
   const { publicKey, deviceName } = context.input;
   assertThat(isValidPublicKey(publicKey), 'key_invalid');
   const id = getSigningKeyId(caller.id, publicKey);
@@ -22,13 +20,10 @@ export const registerKey: CallHandler<'registerKey'> = async (context) => {
   }
 
   // A stolen session alone must not be enough to sign in the owner's name.
-  const now = clock.now();
   const isFirstKey = caller.publicKey === '';
-  assertThat(
-    isFirstKey || now - session.signedInAt <= RECENT_SIGN_IN_MS,
-    'recent_sign_in_required',
-  );
+  if (!isFirstKey) requireRecentSignIn(context);
 
+  const now = clock.now();
   const key = { userId: caller.id, deviceName, createdAt: now };
   store.save('signingKeys', { ...key, id, publicKey, consentedAt: now, revokedAt: null });
   store.save('users', { ...caller, publicKey });
