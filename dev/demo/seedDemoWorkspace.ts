@@ -1,1 +1,16 @@
-export async function seedDemoWorkspace(): Promise<void> {}
+import { execaNode } from 'execa';
+
+import { DEMO_USERS } from './demoUsers';
+import { resolveFromRoot } from '../../scripts/paths';
+import { getAdminDb } from '../stack/adminApp';
+
+/** Fills the demo workspace, unless an earlier start has. */
+export async function seedDemoWorkspace(): Promise<void> {
+  const emails = Object.values(DEMO_USERS).map(({ email }) => email);
+  const demoUsers = await getAdminDb().collection('users').where('email', 'in', emails).get();
+  if (!demoUsers.empty) return;
+
+  console.log('Filling the demo workspace…');
+  // A process of its own keeps the server's log lines out of the terminal.
+  await execaNode(resolveFromRoot('dev/demo/runSeed.ts'), { stdout: 'ignore', stderr: 'inherit' });
+}
