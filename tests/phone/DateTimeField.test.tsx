@@ -72,6 +72,15 @@ if (Platform.OS === 'ios') {
       expect(onChange.mock.calls).toEqual([[PICKED_DATE_TIME.getTime()]]);
     });
 
+    it('reports the day after one dialog in date mode', () => {
+      render(
+        <DateTimeField mode="date" label="To" value={INITIAL_DATE.getTime()} onChange={onChange} />,
+      );
+      fireEvent.press(screen.getByText('4 Mar 2030'));
+      confirmDialog(PICKED_DAY);
+      expect(onChange.mock.calls).toEqual([[PICKED_DAY.getTime()]]);
+    });
+
     it('tells the user when a dialog cannot open', () => {
       getOpenDialog()?.onError?.(new Error('No current activity'));
       expect(useToastStore.getState().message).toBe('Something went wrong. Try again.');

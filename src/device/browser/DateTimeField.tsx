@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { type CSSProperties, useState } from 'react';
 
 import { timestampSchema } from '../../../core/schemas/fields';
@@ -6,27 +7,30 @@ import { LAYOUT, RADIUS, SPACE, type Theme, TYPOGRAPHY } from '../../constants/t
 import { useTheme } from '../../hooks/useTheme';
 import type { DateTimeFieldProps } from '../dateTimeField';
 
-const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm";
 /** A maximum limits the year segment to four digits. */
-const MAX_INPUT_VALUE = '2199-12-31T23:59';
+const INPUTS = {
+  date: { type: 'date', pattern: 'yyyy-MM-dd', max: '2199-12-31' },
+  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm", max: '2199-12-31T23:59' },
+};
 
-export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
+export function DateTimeField({ label, mode = 'datetime', value, onChange }: DateTimeFieldProps) {
   const theme = useTheme();
+  const { type, pattern, max } = INPUTS[mode];
   // Typing passes through incomplete dates, which stay in the field until it loses focus.
   const [typedText, setTypedText] = useState<string | null>(null);
 
   function handleTextChange(text: string): void {
     setTypedText(text);
-    const timestamp = timestampSchema.safeParse(new Date(text).getTime());
+    const timestamp = timestampSchema.safeParse(parseISO(text).getTime());
     if (timestamp.success) onChange(timestamp.data);
   }
 
   return (
     <input
-      type="datetime-local"
+      type={type}
       aria-label={label}
-      max={MAX_INPUT_VALUE}
-      value={typedText ?? format(value, INPUT_FORMAT)}
+      max={max}
+      value={typedText ?? format(value, pattern)}
       onChange={(event) => handleTextChange(event.target.value)}
       onBlur={() => setTypedText(null)}
       style={getInputStyle(theme)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
 import type { DateTimeFieldProps } from '../dateTimeField';
@@ -11,13 +12,13 @@ export function DateTimeField(props: DateTimeFieldProps) {
   return Platform.OS === 'android' ? <AndroidField {...props} /> : <IosField {...props} />;
 }
 
-function IosField({ label, value, onChange }: DateTimeFieldProps) {
+function IosField({ label, mode = 'datetime', value, onChange }: DateTimeFieldProps) {
   const { i18n } = useTranslation();
   const { colors, isDark } = useTheme();
   return (
     <DateTimePicker
       accessibilityLabel={label}
-      mode="datetime"
+      mode={mode}
       display="compact"
       value={new Date(value)}
       locale={i18n.language}
@@ -30,16 +31,17 @@ function IosField({ label, value, onChange }: DateTimeFieldProps) {
 }
 
 /** Android has no combined picker. The value changes only when both dialogs are confirmed. */
-function AndroidField({ value, onChange }: DateTimeFieldProps) {
+function AndroidField({ label, mode, value, onChange }: DateTimeFieldProps) {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
 
   function openDialog(
-    mode: 'date' | 'time',
+    dialogMode: 'date' | 'time',
     initialDate: Date,
     onPicked: (date: Date) => void,
   ): void {
     DateTimePickerAndroid.open({
-      mode,
+      mode: dialogMode,
       value: initialDate,
       is24Hour: true,
       onValueChange: (_, date) => onPicked(date),
@@ -53,6 +55,17 @@ function AndroidField({ value, onChange }: DateTimeFieldProps) {
     );
   }
 
+  if (mode === 'date') {
+    return (
+      <Button
+        label={formatDate(value)}
+        aria-label={`${label}: ${formatDate(value)}`}
+        icon="calendar-outline"
+        variant="secondary"
+        onPress={() => openDialog('date', new Date(value), (date) => onChange(date.getTime()))}
+      />
+    );
+  }
   return (
     <Button
       label={t('route.deadline.change')}
