@@ -20,6 +20,7 @@ export function WorkspaceLayout({
   const isInWorkspace = use(SessionContext)?.membership !== undefined;
   const tabsRoute = state.routes.find(({ name }) => name === 'Tabs');
   const activeTab = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Inbox';
+  const hasOwnDropHandler = state.routes.at(-1)?.name === 'CheckFile';
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.row}>
@@ -27,7 +28,7 @@ export function WorkspaceLayout({
       <View role="main" style={styles.content}>
         {children}
       </View>
-      {isInWorkspace && <FileDropTarget />}
+      {isInWorkspace && !hasOwnDropHandler && <FileDropTarget />}
     </SafeAreaView>
   );
 }
