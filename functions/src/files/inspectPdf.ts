@@ -1,20 +1,43 @@
-import { AppError, assertThat } from '../../../core/errors';
+import { exceedsInflationLimit } from './inflationLimit';
+import { isDynamicForm } from './isDynamicForm';
+import { type ParsedPdf, parsePdf } from './parsePdf';
+import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
 
 /** Readers accept a header anywhere in the first kilobyte. */
 const HEADER_SEARCH_BYTES = 1024;
+const TRAILER_KEYWORDS = ['%%EOF', 'startxref', 'trailer'];
+const OBJECT_START_PATTERN = /\d\s+\d+\s+obj\b/;
+/** Each look-up walks the page tree, so loading all of 2,000 pages would take seconds. */
+const MAX_SAMPLE_PAGES = 100;
 
 /** Judges a file by its content. Throws the upload code for a file that a signer could not read. */
 export async function inspectPdf(bytes: Buffer): Promise<{ pageCount: number }> {
   assertThat(bytes.subarray(0, HEADER_SEARCH_BYTES).includes('%PDF-'), 'not_a_pdf');
-  const { getDocumentProxy } = await import('unpdf');
-  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 }).catch(
-    (error: Error) => {
-      throw new AppError(error.name === 'PasswordException' ? 'pdf_password' : 'pdf_damaged');
-    },
-  );
-  const pageCount = pdf.numPages;
-  await pdf.loadingTask.destroy();
-  assertThat(pageCount <= LIMITS.filePages, 'pdf_too_many_pages');
-  return { pageCount };
+  assertThat(!isTruncated(bytes), 'pdf_damaged');
+  assertThat(!(await exceedsInflationLimit(bytes)), 'pdf_damaged');
+
+  return parsePdf(bytes, async (pdf) => {
+    assertThat(!(await isDynamicForm(pdf, bytes)), 'pdf_dynamic_form');
+    assertThat(pdf.numPages <= LIMITS.filePages, 'pdf_too_many_pages');
+    assertThat(pdf.numPages > 0, 'pdf_damaged');
+    await loadSamplePages(pdf);
+    return { pageCount: pdf.numPages };
+  });
+}
+
+/**
+ * Whether an object follows the last trailer. pdf.js repairs such a file, and would show it with
+ * blank pages or without its last revision.
+ */
+function isTruncated(bytes: Buffer): boolean {
+  const trailerOffset = Math.max(...TRAILER_KEYWORDS.map((keyword) => bytes.lastIndexOf(keyword)));
+  return trailerOffset < 0 || OBJECT_START_PATTERN.test(bytes.toString('latin1', trailerOffset));
+}
+
+/** `numPages` is the file's own claim. Loading a page fails if its branch of the tree is broken. */
+async function loadSamplePages(pdf: ParsedPdf): Promise<void> {
+  const stride = Math.ceil(pdf.numPages / MAX_SAMPLE_PAGES);
+  for (let pageNumber = pdf.numPages; pageNumber > 0; pageNumber -= stride)
+    await pdf.getPage(pageNumber);
 }
