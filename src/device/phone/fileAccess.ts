@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { DeviceError } from '../DeviceError';
 import type { Bytes, FileAccess, LocalFile } from '../fileAccess';
 
 const TEMPORARY_DIRECTORY_NAME = 'documents';
@@ -12,8 +13,12 @@ const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'Camera', 'ImagePicker', 'Imag
 /** Each file gets a directory of its own, so it keeps its name in the share sheet. */
 export function writeTemporaryFile(name: string, bytes: Bytes): File {
   const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), name);
-  file.create({ intermediates: true });
-  file.write(bytes);
+  try {
+    file.create({ intermediates: true });
+    file.write(bytes);
+  } catch (cause) {
+    throw new DeviceError('viewer.storageFailed', { cause });
+  }
   return file;
 }
 
@@ -55,6 +60,6 @@ export const phoneFileAccess: FileAccess = {
   },
   createPdf: (name, bytes) => toLocalFile(writeTemporaryFile('scan.pdf', bytes), name),
   // On Android the receiving app reads the file after the sheet has closed, so it stays until the next launch.
-  saveFile: ({ name, mimeType, bytes }) =>
+  saveFile: async ({ name, mimeType, bytes }) =>
     shareAsync(writeTemporaryFile(name, bytes).uri, { mimeType }),
 };

@@ -15,7 +15,8 @@ interface Result {
 }
 
 function toViewerError(cause: unknown): Error {
-  return cause instanceof AppError ? cause : new DeviceError('viewer.openFailed', { cause });
+  if (cause instanceof AppError || cause instanceof DeviceError) return cause;
+  return new DeviceError('viewer.openFailed', { cause });
 }
 
 /** Opens a fetched file in the device's renderer, and closes it when the file changes or at unmount. */

@@ -5,6 +5,7 @@ export const viewer = {
   positionLabel: 'Page {{pageNumber}} of {{pageCount}}. Go to a page',
   loading: 'Opening the file',
   openFailed: 'This device could not show the file. Try again, or open it on another device.',
+  storageFailed: 'The file could not be stored on this device. Free some space and try again.',
   pageFailed: 'This page could not be shown. Save the original file to read it.',
   thumbnails: 'Page thumbnails',
   thumbnail: 'Go to page {{pageNumber}}',

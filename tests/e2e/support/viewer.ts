@@ -29,3 +29,32 @@ export async function readPageImage(drawnPage: Locator): Promise<Buffer> {
     .evaluate((canvas: HTMLCanvasElement) => canvas.toDataURL());
   return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
 }
+
+export function getPageScroller(page: Page): Locator {
+  return page.getByRole('document', { name: 'Document pages' });
+}
+
+/** Spreads two fingers about `center` by `factor`, in `stepCount` moves. The context needs `hasTouch`. */
+export async function pinchViewer(
+  page: Page,
+  {
+    center,
+    factor,
+    stepCount = 8,
+  }: { center: { x: number; y: number }; factor: number; stepCount?: number },
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const startRadius = 30 / Math.min(1, factor);
+  for (let step = 0; step <= stepCount; step++) {
+    const radius = startRadius * factor ** (step / stepCount);
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-radius, radius].map((offset, id) => ({
+        id,
+        x: center.x + offset,
+        y: center.y,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

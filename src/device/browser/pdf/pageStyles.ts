@@ -24,6 +24,7 @@ export const PAGE_STYLES = `
   .pdf-link { position: absolute; padding: 0; border: 0; background: none; cursor: pointer; }
   .pdf-link:hover { background: color-mix(in srgb, ${FIXED_COLORS.accent} 20%, transparent); }
 
+  .hiddenCanvasElement { display: none; }
   .pdf-text {
     --total-scale-factor: calc(var(--width) / var(--unscaled-width));
     --scale-round-x: 1px;

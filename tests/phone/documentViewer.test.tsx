@@ -1,0 +1,184 @@
+import '../../src/locales/i18n';
+
+import { beforeEach, expect, it, jest } from '@jest/globals';
+import { useIsFocused } from '@react-navigation/native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { createRef, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { AppError } from '../../core/errors';
+import {
+  DocumentViewer,
+  type DocumentViewerHandle,
+} from '../../src/components/viewer/DocumentViewer';
+import { phonePdfRenderer } from '../../src/device/phone/pdfRenderer';
+import { AppPartsContext } from '../../src/hooks/useAppParts';
+
+const mockSetPage = jest.fn();
+
+jest.mock('react-native-pdf', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  return function Pdf({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ setPage: mockSetPage }));
+    return <View testID="pdf" {...props} />;
+  };
+});
+jest.mock('react-native-pdf-light', () => {
+  const { View } = jest.requireActual('react-native');
+  return { PdfView: (props) => <View testID="thumbnail" {...props} /> };
+});
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
+
+const FILE = { bytes: new Uint8Array([1, 2, 3]), sha256: 'a'.repeat(64), isIntact: true };
+const PARTS = { device: { pdfRenderer: phonePdfRenderer } };
+const viewerRef = createRef<DocumentViewerHandle>();
+const refetch = jest.fn();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(useIsFocused).mockReturnValue(true);
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+});
+
+function Providers({ children }: { children: ReactNode }) {
+  return (
+    <AppPartsContext value={PARTS}>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        {children}
+      </SafeAreaInsetsContext>
+    </AppPartsContext>
+  );
+}
+
+function createViewer(source = {}) {
+  return (
+    <DocumentViewer
+      ref={viewerRef}
+      file={{ data: FILE, error: null, refetch, ...source }}
+      pageCount={12}
+    />
+  );
+}
+
+function renderViewer(source = {}): void {
+  render(createViewer(source), { wrapper: Providers });
+}
+
+function openViewer() {
+  renderViewer();
+  return screen.findByTestId('pdf');
+}
+
+function enterPageNumber(text: string): void {
+  fireEvent.press(screen.getByText('1 of 12'));
+  fireEvent.changeText(screen.getByLabelText('Page number'), text);
+  fireEvent.press(screen.getByText('Go to page'));
+}
+
+it('draws a local copy of the hashed bytes, named by their hash', async () => {
+  const { source, trustAllCerts } = (await openViewer()).props;
+  expect(source.uri).toMatch(new RegExp(`^file://.*/${FILE.sha256}\\.pdf$`));
+  expect(await new File(source.uri).bytes()).toEqual(FILE.bytes);
+  expect(trustAllCerts).toBe(false);
+});
+
+it('deletes the copy at unmount', async () => {
+  const copy = new File((await openViewer()).props.source.uri);
+  screen.unmount();
+  await waitFor(() => expect(copy.exists).toBe(false));
+});
+
+it('draws a replaced file from a new path', async () => {
+  const firstUri = (await openViewer()).props.source.uri;
+  const replacement = { ...FILE, bytes: new Uint8Array([4]), sha256: 'b'.repeat(64) };
+  screen.rerender(createViewer({ data: replacement }));
+
+  const { uri } = (await screen.findByTestId('pdf')).props.source;
+  expect(await new File(uri).bytes()).toEqual(replacement.bytes);
+  expect(new File(firstUri).exists).toBe(false);
+});
+
+it('shows the page that was scrolled to, without feeding it back as a prop', async () => {
+  const pdf = await openViewer();
+  fireEvent(pdf, 'pageChanged', 5, 12);
+  expect(screen.getByText('5 of 12')).toBeOnTheScreen();
+  expect(pdf.props.page).toBe(1);
+});
+
+it('jumps to a typed page', async () => {
+  await openViewer();
+  enterPageNumber('9');
+  await screen.findByText('9 of 12');
+  expect(mockSetPage).toHaveBeenCalledWith(9);
+});
+
+it('refuses a page that the file does not have', async () => {
+  await openViewer();
+  enterPageNumber('13');
+  expect(await screen.findByText('Enter a number from 1 to 12.')).toBeOnTheScreen();
+  expect(mockSetPage).not.toHaveBeenCalled();
+});
+
+it('opens at a page that was requested during the download', async () => {
+  renderViewer({ data: undefined });
+  act(() => viewerRef.current?.goToPage(7));
+  screen.rerender(createViewer());
+  expect((await screen.findByTestId('pdf')).props.page).toBe(7);
+});
+
+it('unmounts the native view beneath another screen, and returns to the same page', async () => {
+  fireEvent(await openViewer(), 'pageChanged', 5, 12);
+  jest.mocked(useIsFocused).mockReturnValue(false);
+  screen.rerender(createViewer());
+  expect(screen.queryByTestId('pdf')).toBeNull();
+
+  jest.mocked(useIsFocused).mockReturnValue(true);
+  screen.rerender(createViewer());
+  expect(screen.getByTestId('pdf').props.page).toBe(5);
+});
+
+it('draws thumbnails by zero-based index, once the document is on screen', async () => {
+  const pdf = await openViewer();
+  fireEvent.press(screen.getByLabelText('Show page thumbnails'));
+  expect(screen.queryByTestId('thumbnail')).toBeNull();
+
+  fireEvent(pdf, 'loadComplete', 12);
+  const [thumbnail] = await screen.findAllByTestId('thumbnail');
+  expect(thumbnail.props).toMatchObject({ page: 0, source: pdf.props.source.uri });
+});
+
+it('opens a web link only after showing its address', async () => {
+  fireEvent(await openViewer(), 'pressLink', 'https://example.com/terms');
+  expect(screen.getByText('https://example.com/terms')).toBeOnTheScreen();
+  expect(Linking.openURL).not.toHaveBeenCalled();
+
+  fireEvent.press(screen.getByText('Open link'));
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/terms');
+});
+
+it('offers no way to open a link of another scheme', async () => {
+  fireEvent(await openViewer(), 'pressLink', 'file:///prices.xlsx');
+  expect(screen.getByText('This link cannot be opened')).toBeOnTheScreen();
+  expect(screen.queryByText('Open link')).toBeNull();
+});
+
+it('opens the file again on Retry after the native view fails', async () => {
+  fireEvent(await openViewer(), 'error', new Error('Load pdf failed'));
+  expect(screen.getByText(/could not show the file/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Retry'));
+  expect(new File((await screen.findByTestId('pdf')).props.source.uri).exists).toBe(true);
+});
+
+it('downloads the file again on Retry after the download fails', () => {
+  renderViewer({ data: undefined, error: new AppError('connection_needed') });
+  fireEvent.press(screen.getByText('Retry'));
+  expect(refetch).toHaveBeenCalledTimes(1);
+});
