@@ -87,4 +87,18 @@ export default defineConfig([
     files: ['src/**', 'core/**', 'functions/**'],
     rules: { 'no-restricted-globals': ['error', '__DEV__'] },
   },
+  {
+    files: ['src/**', 'functions/**'],
+    ignores: ['src/services/recordService.ts', 'functions/src/store/toAdminQuery.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression:matches([callee.name=/^(where|orderBy)$/], [callee.property.name=/^(where|orderBy)$/])',
+          message: 'Declare the query in core/queries, where the index test finds it.',
+        },
+      ],
+    },
+  },
 ]);

@@ -1,0 +1,104 @@
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { listAllowedCallers } from './accessFixture';
+import { createClientRecords } from './accessTable';
+import { createRulesEnvironment, isPermitted, type RulesEnvironment } from './rulesEnvironment';
+import { LIMITS } from '../../core/limits';
+
+let environment: RulesEnvironment;
+let paths: Record<string, string>;
+
+beforeAll(async () => {
+  environment = await createRulesEnvironment();
+  const { userId } = environment.initiator;
+  const notices = await environment.server.db
+    .collection('notices')
+    .where('userId', '==', userId)
+    .get();
+  const ownPaths = Object.entries(createClientRecords(environment)).map(([name, { path }]) => [
+    name,
+    path,
+  ]);
+  paths = {
+    ...Object.fromEntries(ownPaths),
+    user: `users/${userId}`,
+    notice: notices.docs[0].ref.path,
+  };
+});
+afterAll(() => environment.close());
+
+function tryOwnerUpdate(recordName: string, changes: object): Promise<boolean> {
+  return isPermitted(environment.clients.initiator.doc(paths[recordName]).update(changes));
+}
+
+it.each([
+  ['user', { fullName: 'Пётр Dvořák 陈', position: 'Юрист', phone: '+79991234567' }],
+  ['user', { language: 'ru', emailNoticesEnabled: false }],
+  ['company', { taxId: '500100732259' }],
+  ['notice', { readAt: 1 }],
+])('the owner of a %s record can store %j', async (recordName, changes) => {
+  expect(await tryOwnerUpdate(recordName, changes)).toBe(true);
+});
+
+it.each([
+  ['user', { email: 'other@example.com' }],
+  ['user', { publicKey: 'other' }],
+  ['user', { sessionEpoch: 7 }],
+  ['user', { fullName: ' ' }],
+  ['user', { fullName: 'One\nTwo' }],
+  ['user', { fullName: 'Dana\u202E' }],
+  ['user', { fullName: 7 }],
+  ['user', { phone: 'none' }],
+  ['user', { language: 'xx' }],
+  ['user', { emailNoticesEnabled: 'yes' }],
+  ['bank', { accountNumber: '123' }],
+  ['bank', { bankCode: 144525225 }],
+  ['bank', { userId: 'other' }],
+  ['company', { taxId: '12345' }],
+  ['company', { taxId: '12345678901' }],
+  ['notice', { readAt: 'now' }],
+  ['notice', { documentTitle: 'Other' }],
+  ['pushToken', { userId: 'other' }],
+  ['pushToken', { platform: 7 }],
+  ['savedRoute', { workspaceId: 'other' }],
+  ['savedRoute', { steps: 'none' }],
+])('the owner of a %s record cannot store %j', async (recordName, changes) => {
+  expect(await tryOwnerUpdate(recordName, changes)).toBe(false);
+});
+
+describe.each(['user', 'bank', 'company', 'notice', 'pushToken', 'savedRoute'])(
+  'a %s record',
+  (recordName) => {
+    it.each([{ role: 'admin' }, { plan: 'pro' }])(
+      'cannot be given the field %j',
+      async (changes) => {
+        expect(await tryOwnerUpdate(recordName, changes)).toBe(false);
+      },
+    );
+  },
+);
+
+it.each([
+  ['user', 'fullName', LIMITS.nameLength],
+  ['user', 'position', LIMITS.nameLength],
+  ['bank', 'bankName', LIMITS.titleLength],
+  ['company', 'legalName', LIMITS.titleLength],
+  ['company', 'address', LIMITS.addressLength],
+  ['savedRoute', 'name', LIMITS.nameLength],
+  ['pushToken', 'token', 4096],
+])('%s.%s holds at most %d characters', async (recordName, field, maxLength) => {
+  expect(await tryOwnerUpdate(recordName, { [field]: 'я'.repeat(maxLength) })).toBe(true);
+  expect(await tryOwnerUpdate(recordName, { [field]: 'я'.repeat(maxLength + 1) })).toBe(false);
+});
+
+describe.each(['bank', 'company'])('%s details', (recordName) => {
+  it.each(['get', 'set', 'delete'])('allow %s to their owner alone', async (method) => {
+    const { path, record } = createClientRecords(environment)[recordName];
+    const methodArguments = method === 'set' ? [record] : [];
+    const allowedCallers = await listAllowedCallers(environment, (caller) =>
+      isPermitted(environment.clients[caller].doc(path)[method](...methodArguments)),
+    );
+    await environment.server.db.doc(path).set(record);
+    expect(allowedCallers).toEqual(new Set(['initiator']));
+  });
+});
