@@ -8,6 +8,9 @@ import { initializeBackend } from './src/services/backend';
 import { readReleaseSettings } from './src/services/releaseSettings';
 
 const settings = readReleaseSettings();
-const parts = { crashReporter: startCrashReporter(settings.bugsnagApiKey), device: createDevice() };
+const parts = {
+  crashReporter: startCrashReporter({ apiKey: settings.bugsnagApiKey }),
+  device: createDevice(),
+};
 initializeBackend(settings, authPersistence);
 registerRootComponent(() => createElement(App, { parts }));

@@ -1,4 +1,4 @@
-import type { Event } from '@bugsnag/browser';
+import type { Config, Event } from '@bugsnag/browser';
 
 /** A machine-readable code such as `not_found` or `auth/internal-error`. */
 const ERROR_CODE_PATTERN = /^[a-z]+([/_-][a-z]+)*$/i;
@@ -25,9 +25,11 @@ function scrubEvent(event: Event): void {
   for (const section of Object.keys(metaData)) event.clearMetadata(section);
 }
 
-export function createCrashReportOptions(apiKey: string) {
+export type CrashReportTarget = Pick<Config, 'apiKey' | 'endpoints'>;
+
+export function createCrashReportOptions(target: CrashReportTarget) {
   return {
-    apiKey,
+    ...target,
     onError: scrubEvent,
     enabledBreadcrumbTypes: [],
     autoTrackSessions: false,

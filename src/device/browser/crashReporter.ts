@@ -1,11 +1,11 @@
 import Bugsnag from '@bugsnag/browser';
 
 import type { CrashReporter } from '../../types/appParts';
-import { createCrashReportOptions } from '../crashReportOptions';
+import { type CrashReportTarget, createCrashReportOptions } from '../crashReportOptions';
 
-export function startCrashReporter(apiKey: string): CrashReporter {
+export function startCrashReporter(target: CrashReportTarget): CrashReporter {
   const client = Bugsnag.start({
-    ...createCrashReportOptions(apiKey),
+    ...createCrashReportOptions(target),
     collectUserIp: false,
     generateAnonymousId: false,
     trackInlineScripts: false,

@@ -1,9 +1,9 @@
 import Bugsnag from '@bugsnag/expo';
 
 import type { CrashReporter } from '../../types/appParts';
-import { createCrashReportOptions } from '../crashReportOptions';
+import { type CrashReportTarget, createCrashReportOptions } from '../crashReportOptions';
 
-export function startCrashReporter(apiKey: string): CrashReporter {
-  const client = Bugsnag.start(createCrashReportOptions(apiKey));
+export function startCrashReporter(target: CrashReportTarget): CrashReporter {
+  const client = Bugsnag.start(createCrashReportOptions(target));
   return { reportError: (error) => client.notify(error as Error) };
 }

@@ -1,0 +1,30 @@
+import { startCrashReporter } from '../../src/device/phone/crashReporter';
+import { findSensitiveValues, SENSITIVE_VALUES } from '../support/sensitiveValues';
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+it('a crash report from a phone holds no document or personal data', async () => {
+  const reportPromise = new Promise<string>((resolve) => {
+    globalThis.fetch = async (_url, { body }) => {
+      resolve(body);
+      return { ok: true };
+    };
+  });
+  const endpoint = 'http://127.0.0.1/reports';
+  const reporter = startCrashReporter({
+    apiKey: '0'.repeat(32),
+    endpoints: { notify: endpoint, sessions: endpoint },
+  });
+  // The client holds reports back until its first network check has resolved.
+  await new Promise(setImmediate);
+
+  reporter.reportError(
+    new TypeError(Object.values(SENSITIVE_VALUES).join('\n'), { cause: SENSITIVE_VALUES }),
+  );
+
+  const report = await reportPromise;
+  expect(report).toContain('"errorClass":"TypeError"');
+  expect(findSensitiveValues(report)).toEqual([]);
+});
