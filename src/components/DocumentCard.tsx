@@ -15,6 +15,7 @@ import { SPACE } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useNow } from '../hooks/useNow';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
+import { usePdfPreload } from '../hooks/viewer/usePdfPreload';
 
 interface DocumentCardProps {
   row: DocumentRow;
@@ -37,6 +38,7 @@ export const DocumentCard = memo(function DocumentCard({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const now = useNow();
+  usePdfPreload();
 
   function handlePress(): void {
     if (onToggle) onToggle(row.id);

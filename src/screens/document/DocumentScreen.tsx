@@ -4,6 +4,7 @@ import { DocumentDetail } from './DocumentDetail';
 import { DocumentGate } from './DocumentGate';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
 import { useVisibleFile } from '../../hooks/document/useVisibleFile';
+import { usePdfPreload } from '../../hooks/viewer/usePdfPreload';
 import type { ScreenProps } from '../../navigation/types';
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>) {
@@ -15,6 +16,7 @@ function DocumentLoader({ documentId }: { documentId: string }) {
   const { t } = useTranslation();
   const source = useDocumentState(documentId);
   const file = useVisibleFile(documentId, source.data);
+  usePdfPreload();
 
   function refetchDocument(): void {
     source.refetch();

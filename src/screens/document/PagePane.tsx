@@ -1,4 +1,3 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,14 +12,9 @@ interface PagePaneProps extends Omit<ComponentProps<typeof DocumentViewer>, 'pag
   state: DocumentState;
 }
 
-export function PagePane({ state, file, ...viewerProps }: PagePaneProps) {
+export function PagePane({ state, ...viewerProps }: PagePaneProps) {
   const { t } = useTranslation();
   const fileInfo = getVisibleFile(state, useMemberScope().userId);
-  const { key: routeKey } = useRoute();
-  const isUppermostViewer = useNavigationState(
-    ({ routes }) =>
-      routes.findLast(({ name }) => name === 'Document' || name === 'File')?.key === routeKey,
-  );
 
   if (!fileInfo)
     return (
@@ -32,7 +26,5 @@ export function PagePane({ state, file, ...viewerProps }: PagePaneProps) {
         />
       </ScreenBody>
     );
-  // A phone can mount one PDF view at a time. Without data the viewer unmounts it, and keeps its page.
-  const shownFile = isUppermostViewer ? file : { ...file, data: undefined };
-  return <DocumentViewer {...viewerProps} file={shownFile} pageCount={fileInfo.pageCount} />;
+  return <DocumentViewer {...viewerProps} pageCount={fileInfo.pageCount} />;
 }
