@@ -106,6 +106,7 @@ export const document = {
   rounds: {
     title: 'Round {{round}}',
     earlier: 'Earlier rounds',
+    showMore: 'Show more',
     current: 'This is round {{round}}',
     withNewFile: 'Round {{round}}: the file has changed',
     withSameFile: 'Round {{round}}: the file is the same',

@@ -107,6 +107,7 @@ export const document = {
   rounds: {
     title: 'Круг {{round}}',
     earlier: 'Прошлые круги',
+    showMore: 'Показать ещё',
     current: 'Сейчас круг {{round}}',
     withNewFile: 'Круг {{round}}: файл заменён',
     withSameFile: 'Круг {{round}}: файл прежний',

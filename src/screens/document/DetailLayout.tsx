@@ -107,12 +107,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   cappedSummary: {
     flexGrow: 0,
     flexShrink: 0,
-    maxHeight: '36%',
+    maxHeight: '42%',
     borderBottomWidth: 1,
     borderColor: colors.outline,
   },
   sidebar: {
-    width: 208,
+    width: 248,
     borderLeftWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,

@@ -11,6 +11,7 @@ import { HistoryPanel } from './history/HistoryPanel';
 import { PagePane } from './PagePane';
 import { StatusSummary } from './status/StatusSummary';
 import { RoutePanel } from './timeline/RoutePanel';
+import { getVisibleFile } from '../../../core/engine/selectors';
 import type { DocumentState } from '../../../core/schemas/document';
 import { IconButton } from '../../components/IconButton';
 import { LeaveGuard } from '../../components/LeaveGuard';
@@ -18,6 +19,7 @@ import type { DocumentViewerHandle } from '../../components/viewer/DocumentViewe
 import { useCommentForm } from '../../hooks/document/useCommentForm';
 import { useViewLogging } from '../../hooks/document/useViewLogging';
 import { useIsWide } from '../../hooks/useLayout';
+import { useMemberScope } from '../../hooks/useSession';
 import type { CheckedFile } from '../../services/fileService';
 import type { Loadable } from '../../types/loadable';
 
@@ -33,11 +35,19 @@ export function DocumentDetail({
   const viewerRef = useRef<DocumentViewerHandle>(null);
   const [selectedTab, setSelectedTab] = useState<DetailTab>('pages');
   const [pageNumber, setPageNumber] = useState(1);
-  const [isFullScreen, setIsFullScreen] = useState(false);
+  const [prefersFullScreen, setPrefersFullScreen] = useState(false);
   const actions = useDocumentActions(state, file.data);
   const commentForm = useCommentForm();
   useViewLogging(state.id);
 
+  const pageCount = getVisibleFile(state, useMemberScope().userId)?.pageCount;
+  const facts = [
+    t(`common.kind.${state.kind}`),
+    pageCount && t('common.pages', { count: pageCount }),
+    state.counterparty,
+  ];
+  // A failed viewer has no toolbar from which to leave full screen.
+  const isFullScreen = prefersFullScreen && !file.error;
   // A wide window always shows the pages, so they have no tab there.
   const tab = isWide && selectedTab === 'pages' ? 'route' : selectedTab;
 
@@ -50,7 +60,7 @@ export function DocumentDetail({
     <>
       <DetailLayout
         title={state.title}
-        subtitle={[t(`common.kind.${state.kind}`), state.counterparty].filter(Boolean).join(' · ')}
+        subtitle={facts.filter(Boolean).join(' · ')}
         menuButton={
           <IconButton
             icon="ellipsis-horizontal"
@@ -70,7 +80,7 @@ export function DocumentDetail({
             file={file}
             onPageChange={setPageNumber}
             isFullScreen={isFullScreen}
-            onToggleFullScreen={() => setIsFullScreen(!isFullScreen)}
+            onToggleFullScreen={() => setPrefersFullScreen(!isFullScreen)}
           />
         }
       >

@@ -61,7 +61,7 @@ function ShareSettings({ state }: { state: DocumentState }) {
     <Screen title={t('document.share.title')} subtitle={state.title} footer={footer}>
       <Section title={t('document.share.link')} description={t('document.share.linkHint')}>
         <Card>
-          <AppText variant="small" selectable>
+          <AppText variant="small" isSecondary selectable numberOfLines={1}>
             {link}
           </AppText>
           <Button

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ACTION_APPEARANCE } from './actionAppearance';
 import { NextDocumentLink } from './NextDocumentLink';
 import type { DocumentActions } from './useDocumentActions';
 import { Button } from '../../../components/Button';
 import { SPACE } from '../../../constants/theme';
+
+/** In a narrower window, an icon would push two long labels onto two rows. */
+const ICON_MIN_WINDOW_WIDTH = 380;
 
 export function ActionBar({
   documentId,
@@ -16,6 +19,8 @@ export function ActionBar({
 }) {
   const { t } = useTranslation();
   const { barActions } = actions;
+  const mainAction = barActions.at(-1);
+  const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
   return (
     <View style={styles.bar}>
       {barActions.length > 0 && (
@@ -23,13 +28,17 @@ export function ActionBar({
           {barActions.map((name) => (
             <Button
               key={name}
-              {...ACTION_APPEARANCE[name]}
+              variant={ACTION_APPEARANCE[name].variant}
+              icon={hasIcon && name === mainAction ? ACTION_APPEARANCE[name].icon : undefined}
               label={t(`document.actions.${name}`)}
               needsConnection
               disabled={actions.isDisabled(name)}
               isBusy={actions.isBusy(name)}
               onPress={() => actions.startAction(name)}
-              style={name === barActions.at(-1) ? styles.mainButton : styles.button}
+              style={[
+                styles.button,
+                name === mainAction && (barActions.length > 2 ? styles.fullRow : styles.mainButton),
+              ]}
             />
           ))}
         </View>
@@ -43,6 +52,7 @@ const styles = StyleSheet.create({
   bar: { gap: SPACE.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   separatedButtons: { gap: SPACE.xxl },
-  button: { flexGrow: 1, maxWidth: '100%' },
-  mainButton: { flexGrow: 4, maxWidth: '100%' },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.sm },
+  mainButton: { flexGrow: 2 },
+  fullRow: { width: '100%' },
 });

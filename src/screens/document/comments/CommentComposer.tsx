@@ -60,7 +60,7 @@ export function CommentComposer({ documentId, form, pageNumber }: CommentCompose
         )}
         <Button
           label={t('document.comments.post')}
-          icon="arrow-up"
+
           isCompact
           needsConnection
           isBusy={addComment.isBusy}
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     borderRadius: RADIUS.sm,
   },
-  post: { marginLeft: 'auto' },
+  post: { minWidth: 80, marginLeft: 'auto' },
 });

@@ -27,7 +27,6 @@ export function StatusSummary({
 
   return (
     <View role="region" aria-label={t('document.status.label')} style={styles.summary}>
-      <StatusLine state={state} />
       {isFileChanged && (
         <Callout
           tone="danger"
@@ -36,6 +35,7 @@ export function StatusSummary({
           message={t('document.status.fileChanged')}
         />
       )}
+      <StatusLine state={state} />
       {interruption && (
         <Callout
           {...STATUS_APPEARANCE[state.status]}

@@ -7,9 +7,8 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Chip } from '../../../components/Chip';
-import { PagedList } from '../../../components/PagedList';
+import { Loaded } from '../../../components/Loaded';
 import { Sheet } from '../../../components/Sheet';
-import { Skeleton } from '../../../components/Skeleton';
 import { STATUS_APPEARANCE } from '../../../constants/documentAppearance';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -35,7 +34,7 @@ export function RoundsSheet({ state, onClose }: { state: DocumentState; onClose:
   function renderRound({ round, file, interruption, readerIds }: Round) {
     const isSameFile = file.sha256 === state.sentFile?.sha256;
     return (
-      <View style={styles.round}>
+      <View key={round} style={styles.round}>
         <View style={styles.header}>
           <View>
             <AppText variant="strong">{t('document.rounds.title', { round })}</AppText>
@@ -74,8 +73,11 @@ export function RoundsSheet({ state, onClose }: { state: DocumentState; onClose:
   }
 
   return (
-    <Sheet title={t('document.rounds.earlier')} isScrollable={false} onClose={onClose}>
-      <PagedList source={rounds} renderItem={renderRound} empty={<Skeleton />} />
+    <Sheet title={t('document.rounds.earlier')} onClose={onClose}>
+      <Loaded source={rounds}>{(items) => items.map(renderRound)}</Loaded>
+      {rounds.hasMore && (
+        <Button label={t('document.rounds.showMore')} variant="text" onPress={rounds.loadMore} />
+      )}
     </Sheet>
   );
 }

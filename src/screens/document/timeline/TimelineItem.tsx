@@ -45,6 +45,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.textSecondary,
   },
   line: { flex: 1, width: 2, marginVertical: SPACE.xs, backgroundColor: colors.outline },
-  content: { flex: 1, gap: SPACE.sm },
+  content: { flex: 1, gap: SPACE.md },
   spaced: { paddingBottom: SPACE.gutter },
 }));
