@@ -19,7 +19,7 @@ import { formatNames } from '../../../utils/formatNames';
 
 export function StatusLine({ state }: { state: DocumentState }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatDuration, formatRelativeTime } = useFormat();
+  const { formatDateTime, formatDuration } = useFormat();
   const { userId } = useMemberScope();
   const now = useNow();
   const isLate = isOverdue(state, now);
@@ -54,7 +54,7 @@ export function StatusLine({ state }: { state: DocumentState }) {
           icon={isLate ? 'alert-circle-outline' : 'calendar-outline'}
           tone={isLate ? 'danger' : 'neutral'}
           label={t(isLate ? 'document.status.overdue' : 'document.status.due', {
-            time: formatRelativeTime(state.deadline, now),
+            duration: formatDuration(Math.abs(state.deadline - now)),
           })}
         />
       )}

@@ -1,0 +1,63 @@
+import { describe, expect, it } from 'vitest';
+
+import { listBarActions, listMenuActions } from './actionLists';
+import { setArchived } from '../../../../core/engine/drafting';
+import { createSequentialStep } from '../../../../tests/support/routes';
+import { EngineDriver, INITIATOR_ID } from '../../../../tests/unit/engine/engineDriver';
+
+function createSentDocument(): EngineDriver {
+  const driver = new EngineDriver();
+  driver.send([
+    createSequentialStep(
+      ['coordinator', { userId: 'cora' }],
+      ['signer', { userId: 'sam' }],
+      ['observer', { userId: 'otto' }],
+    ),
+  ]);
+  return driver;
+}
+
+describe('listBarActions', () => {
+  it.each([
+    ['the pending coordinator', 'cora', ['return', 'approve']],
+    ['the initiator', INITIATOR_ID, ['recall', 'nudge']],
+    ['a signer whose turn has not come', 'sam', []],
+    ['an observer', 'otto', []],
+  ])('lists the buttons of %s during a review', (_, userId, expected) => {
+    expect(listBarActions(createSentDocument().state, userId)).toEqual(expected);
+  });
+
+  it('asks for the file of a draft that has none', () => {
+    expect(listBarActions({ ...new EngineDriver().state, file: null }, INITIATOR_ID)).toEqual([
+      'addFile',
+    ]);
+  });
+
+  it('offers only Restore on an archived document', () => {
+    const driver = createSentDocument();
+    driver.act('cora', 'return');
+    driver.apply(INITIATOR_ID, (state, command) => setArchived(state, command, true));
+    expect(listBarActions(driver.state, INITIATOR_ID)).toEqual(['restore']);
+  });
+
+  it('offers Complete on a signed document to its initiator alone', () => {
+    const driver = createSentDocument();
+    driver.act('cora', 'approve');
+    driver.act('sam', 'sign');
+    expect(listBarActions(driver.state, INITIATOR_ID)).toEqual(['verify', 'export', 'complete']);
+    expect(listBarActions(driver.state, 'sam')).toEqual(['verify', 'export']);
+  });
+});
+
+describe('listMenuActions', () => {
+  it('gives an observer nothing that changes the document', () => {
+    expect(listMenuActions(createSentDocument().state, 'otto')).toEqual(['verify', 'saveOriginal']);
+  });
+
+  it('offers Delete only before the first Send', () => {
+    const driver = createSentDocument();
+    driver.act('cora', 'return');
+    expect(listMenuActions(new EngineDriver().state, INITIATOR_ID)).toContain('delete');
+    expect(listMenuActions(driver.state, INITIATOR_ID)).not.toContain('delete');
+  });
+});
