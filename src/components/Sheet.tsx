@@ -64,7 +64,7 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
               <ScrollView
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
               >
                 {children}
               </ScrollView>
@@ -119,5 +119,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingTop: SPACE.xs,
     paddingBottom: SPACE.gutter,
   },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  aboveFooter: { paddingBottom: SPACE.sm },
+  footer: { gap: SPACE.sm, padding: SPACE.gutter, paddingTop: SPACE.md },
 }));

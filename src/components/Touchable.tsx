@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type AccessibilityProps,
+  type NativeSyntheticEvent,
+  type Role,
   type StyleProp,
   StyleSheet,
   View,
@@ -11,6 +13,8 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { useNetworkStore } from '../stores/networkStore';
 import { showToast } from '../stores/toastStore';
+
+const SPACE_KEY_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
 
 export interface PressProps {
   onPress: () => void;
@@ -63,9 +67,19 @@ export function Touchable({
     showToast(t('errors.connection_needed'));
   }
 
+  // In a browser, react-native-web lets Space press only the role "button".
+  const keyboardProps = SPACE_KEY_ROLES.includes(role) && {
+    onKeyDown(event: NativeSyntheticEvent<{ key: string }>) {
+      if (event.nativeEvent.key !== ' ' || disabled) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+
   return (
     <TouchableRipple
       {...accessibility}
+      {...keyboardProps}
       role={role}
       borderless
       disabled={disabled}
