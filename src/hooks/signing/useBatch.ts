@@ -11,16 +11,17 @@ import { useAppParts } from '../useAppParts';
 import { useSession } from '../useSession';
 
 interface BatchResult {
-  status: 'queued' | 'running' | 'succeeded' | 'failed';
+  /** `unconfirmed`: no answer arrived, so the action may or may not have taken effect. */
+  status: 'queued' | 'running' | 'succeeded' | 'unconfirmed' | 'failed';
   error?: unknown;
 }
 
 export type BatchItem = BatchEntry & BatchResult;
 export type Batch = ReturnType<typeof useBatch>;
 
-/** A document that has changed needs a fresh look, so the batch does not offer it again. */
+/** A refusal is final for this batch, except `key_revoked`, which a new key resolves. */
 function isRunnable({ status, error }: BatchItem): boolean {
-  return status === 'queued' || isTransientError(error) || hasErrorCode(error, 'key_revoked');
+  return status === 'queued' || status === 'unconfirmed' || hasErrorCode(error, 'key_revoked');
 }
 
 /** Approves or signs `rows` after one confirmation. Another `submit` continues with what is left. */
@@ -52,13 +53,14 @@ export function useBatch(rows: DocumentRow[]) {
       return { status: 'succeeded' };
     } catch (error) {
       if (!(error instanceof AppError)) crashReporter.reportError(error);
-      return { status: 'failed', error };
+      return { status: isTransientError(error) ? 'unconfirmed' : 'failed', error };
     }
   }
 
   async function runBatch(secretKey: Bytes | null): Promise<void> {
     isStopRequestedRef.current = false;
     setPhase('running');
+    for (const item of runnableItems) setResult(item, { status: 'queued' });
     let succeededCount = 0;
     // Sequential, so that one file is in memory at a time.
     for (const item of runnableItems) {

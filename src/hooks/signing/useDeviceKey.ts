@@ -9,7 +9,7 @@ import { useSession } from '../useSession';
 /** `discarded`: the user has asked for a new key in place of the stored one. */
 type NewKeyReason = 'missing' | 'revoked' | 'discarded';
 
-/** This device's signing key: whether a new one is needed, and how to get at its secret. */
+/** This device's signing key: whether a new one is needed, and access to the secret key. */
 export function useDeviceKey() {
   const { keyVault } = useDevice();
   const userId = useSession().user.id;

@@ -64,18 +64,25 @@ export const signing = {
       mixed_other: 'Approve and sign {{count}} documents',
     },
     status: {
-      sign: { queued: 'To sign', running: 'Signing', succeeded: 'Signed', failed: 'Not signed' },
+      sign: {
+        queued: 'To sign',
+        running: 'Signing',
+        succeeded: 'Signed',
+        unconfirmed: 'Not confirmed',
+        failed: 'Not signed',
+      },
       approve: {
         queued: 'To approve',
         running: 'Approving',
         succeeded: 'Approved',
+        unconfirmed: 'Not confirmed',
         failed: 'Not approved',
       },
     },
     progress: 'Working: {{settledCount}} of {{totalCount}}',
     stop: 'Stop',
     outcome: '{{succeededCount}} of {{totalCount}} done',
-    incomplete: 'The list shows what happened to each document.',
+    incomplete: 'The list shows each result.',
   },
   devices: {
     title: 'My devices',

@@ -16,6 +16,7 @@ export const verify = {
     signatures_other: '{{count}} signatures are invalid.',
     history: 'The history is invalid from entry {{sequence}}.',
   },
+  interrupted: 'This route was stopped before its end, so the document is not concluded.',
   signatures: 'Signatures',
   unsigned: 'Not signed by',
   signature: {
@@ -58,7 +59,7 @@ export const verify = {
     edited: 'Entry {{sequence}} has been edited',
     reordered: 'Entry {{sequence}} is out of order',
     truncated: 'Entry {{sequence}} and all later ones are missing',
-    lastIntact: 'The last sound entry is from {{time}}.',
+    lastIntact: 'The last intact entry is from {{time}}.',
     headHash: 'Latest hash of the history',
   },
   earlierRound: {

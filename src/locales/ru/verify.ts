@@ -18,6 +18,7 @@ export const verify = {
     signatures_other: '{{count}} подписи недействительны.',
     history: 'История нарушена начиная с записи {{sequence}}.',
   },
+  interrupted: 'Маршрут был остановлен, поэтому подписание документа не завершено.',
   signatures: 'Подписи',
   unsigned: 'Нет подписи',
   signature: {

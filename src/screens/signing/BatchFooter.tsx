@@ -7,10 +7,6 @@ import { Callout } from '../../components/Callout';
 import { Progress } from '../../components/Progress';
 import type { Batch, BatchItem } from '../../hooks/signing/useBatch';
 
-function countItems(items: BatchItem[], status: BatchItem['status']): number {
-  return items.filter((item) => item.status === status).length;
-}
-
 function getCombinedAction(items: BatchItem[]): BatchItem['action'] | 'mixed' {
   if (items.every(({ action }) => action === 'sign')) return 'sign';
   return items.every(({ action }) => action === 'approve') ? 'approve' : 'mixed';
@@ -21,10 +17,10 @@ export function BatchFooter({ batch, onClose }: { batch: Batch; onClose: () => v
   const { t } = useTranslation();
   const { items, runnableItems, phase, needsKey, flow } = batch;
   const totalCount = items.length;
-  const succeededCount = countItems(items, 'succeeded');
+  const succeededCount = items.filter(({ status }) => status === 'succeeded').length;
 
   if (phase === 'running') {
-    const settledCount = succeededCount + countItems(items, 'failed');
+    const settledCount = succeededCount + items.filter(({ error }) => error !== undefined).length;
     return (
       <>
         <Progress
@@ -49,7 +45,9 @@ export function BatchFooter({ batch, onClose }: { batch: Batch; onClose: () => v
         />
       )}
       <ActionError action={{ error: batch.error, retry: batch.submit }} />
-      {needsKey && flow.requirements.needsConsent && <ConsentField control={flow.control} />}
+      {phase === 'review' && needsKey && flow.requirements.needsConsent && (
+        <ConsentField control={flow.control} />
+      )}
       {canRun && (
         <Button
           label={t(`signing.batch.confirm.${getCombinedAction(runnableItems)}`, {

@@ -21,6 +21,7 @@ const ACTION_APPEARANCE: Record<BatchItem['action'], Appearance> = {
 const RESULT_APPEARANCE: Record<Exclude<BatchItem['status'], 'queued'>, Appearance> = {
   running: { tone: 'neutral', icon: 'sync-outline' },
   succeeded: { tone: 'success', icon: 'checkmark-done-outline' },
+  unconfirmed: { tone: 'warning', icon: 'help-circle-outline' },
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
 };
 
@@ -48,7 +49,7 @@ export const BatchRow = memo(function BatchRow({ item }: { item: BatchItem }) {
         <Icon name="chevron-forward" size={18} />
       </View>
       {row.sha256 !== null && <HashText hash={row.sha256} />}
-      {status === 'failed' && (
+      {error !== undefined && (
         <AppText variant="small" color={colors.danger}>
           {getErrorMessage(error)}
         </AppText>

@@ -34,7 +34,7 @@ export function SignSheet({ state: currentState, file, onSigned, onClose }: Sign
     );
   }
 
-  // Closing cannot call back a signature that is on its way, and would hide its outcome.
+  // Closing does not cancel a request in flight, and would hide its outcome.
   function closeUnlessBusy(): void {
     if (!flow.isBusy) onClose();
   }

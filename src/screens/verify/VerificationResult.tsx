@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { IntegrityCard } from './IntegrityCard';
 import { SignatureList } from './SignatureList';
@@ -12,7 +11,8 @@ import { Loaded } from '../../components/Loaded';
 import { Progress } from '../../components/Progress';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
-import { SPACE } from '../../constants/theme';
+import { TwoColumns } from '../../components/TwoColumns';
+import { STATUS_APPEARANCE } from '../../constants/documentAppearance';
 import { useIsWide } from '../../hooks/useLayout';
 import { useVerification } from '../../hooks/verify/useVerification';
 import type { VerificationReport } from '../../services/verificationService';
@@ -75,18 +75,26 @@ export function VerificationResult({
         />
       </Section>
     );
-    return (
-      <View style={[styles.layout, isWide && styles.wideLayout]}>
-        <View style={[styles.layout, isWide && styles.wideColumn]}>
-          <VerdictBanner report={report} />
-          {isWide && integritySection}
-        </View>
-        <View style={[styles.layout, isWide && styles.wideColumn]}>
-          <RoundSections report={report} />
-          {!isWide && integritySection}
-        </View>
-      </View>
+    const summary = (
+      <>
+        <VerdictBanner report={report} />
+        {state.interruption && (
+          <Callout
+            {...STATUS_APPEARANCE[state.status]}
+            title={t(`common.status.${state.status}`)}
+            message={t('verify.interrupted')}
+          />
+        )}
+        {isWide && integritySection}
+      </>
     );
+    const details = (
+      <>
+        <RoundSections report={report} />
+        {!isWide && integritySection}
+      </>
+    );
+    return <TwoColumns first={summary} second={details} />;
   }
 
   const skeleton = (
@@ -101,9 +109,3 @@ export function VerificationResult({
     </Loaded>
   );
 }
-
-const styles = StyleSheet.create({
-  layout: { gap: SPACE.xl },
-  wideLayout: { flexDirection: 'row' },
-  wideColumn: { flex: 1 },
-});

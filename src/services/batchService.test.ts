@@ -1,0 +1,58 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { type BatchEntry, createBatchSender } from './batchService';
+import { callServer } from './callService';
+import { recordServerTime } from './serverClock';
+import { AppError } from '../../core/errors';
+
+vi.mock('expo-crypto', () => import('node:crypto'));
+vi.mock('./callService', () => ({ callServer: vi.fn() }));
+vi.mock('./fileService', () => ({ fetchCheckedFile: async () => ({ isIntact: true }) }));
+
+const SECRET_KEY = new Uint8Array(32).fill(7);
+const ROW = { id: 'document', round: 1, sha256: 'a'.repeat(64) } as BatchEntry['row'];
+
+function listRequests() {
+  return vi.mocked(callServer).mock.calls.map(([, request]) => request);
+}
+
+/** Sends `entry`, which fails with `error`, and sends it again at the server time 60,000. */
+async function sendTwice(entry: BatchEntry, error: AppError) {
+  const sender = createBatchSender();
+  vi.mocked(callServer).mockRejectedValueOnce(error);
+  recordServerTime(0);
+  await expect(sender.sendEntry(entry, SECRET_KEY)).rejects.toBe(error);
+  recordServerTime(60_000);
+  await sender.sendEntry(entry, SECRET_KEY);
+  return listRequests();
+}
+
+beforeEach(() => {
+  vi.mocked(callServer).mockReset();
+});
+
+describe('a batch', () => {
+  it('gives its actions and its end one batch id', async () => {
+    const sender = createBatchSender();
+    await sender.sendEntry({ row: ROW, action: 'approve' }, null);
+    await sender.sendEntry({ row: ROW, action: 'sign' }, SECRET_KEY);
+    await sender.finishBatch();
+
+    const [batchId, ...laterIds] = listRequests().map((request) => request.batchId);
+    expect(batchId).toEqual(expect.any(String));
+    expect(laterIds).toEqual([batchId, batchId]);
+  });
+
+  it.each(['approve', 'sign'] as const)('repeats an unanswered %s unchanged', async (action) => {
+    const [first, second] = await sendTwice(
+      { row: ROW, action },
+      new AppError('connection_needed'),
+    );
+    expect(second).toEqual(first);
+  });
+
+  it('makes a new signature after a refusal', async () => {
+    const [, second] = await sendTwice({ row: ROW, action: 'sign' }, new AppError('key_revoked'));
+    expect(second.signature.signedAt).toBeGreaterThanOrEqual(60_000);
+  });
+});
