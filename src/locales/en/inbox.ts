@@ -10,7 +10,6 @@ export const inbox = {
     all: 'Select all',
     clear: 'Clear',
     confirm: 'Continue ({{selectedCount}})',
-    empty: 'Select at least one document to approve or sign.',
     limit: 'You can select at most {{limits.batchDocuments}} documents at once.',
   },
   empty: {

@@ -10,7 +10,6 @@ export const inbox = {
     all: 'Выбрать все',
     clear: 'Сбросить',
     confirm: 'Далее ({{selectedCount}})',
-    empty: 'Выберите хотя бы один документ, чтобы согласовать или подписать его.',
     limit: 'За один раз можно выбрать не больше {{limits.batchDocuments}} документов.',
   },
   empty: {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionEmptyState } from './ActionEmptyState';
 import { SelectionBar } from './SelectionBar';
@@ -8,21 +7,14 @@ import { DocumentCard } from '../../components/DocumentCard';
 import { PagedList } from '../../components/PagedList';
 import { useBatchSelection } from '../../hooks/inbox/useBatchSelection';
 import type { Inbox } from '../../hooks/inbox/useInbox';
-import { showToast } from '../../stores/toastStore';
 import { BatchSheet } from '../signing/BatchSheet';
 
 /** "Needs my action", where several documents can be selected for one confirmation. */
 export function ActionList({ inbox }: { inbox: Inbox }) {
-  const { t } = useTranslation();
   const { action: source, sent } = inbox.lists;
   const selection = useBatchSelection(source);
   // A copy, because each row leaves the live list as soon as it has been acted on.
   const [batchRows, setBatchRows] = useState<DocumentRow[] | null>(null);
-
-  function openBatch(): void {
-    if (selection.selectedRows.length === 0) showToast(t('inbox.selection.empty'));
-    else setBatchRows(selection.selectedRows);
-  }
 
   function closeBatch(): void {
     setBatchRows(null);
@@ -31,7 +23,12 @@ export function ActionList({ inbox }: { inbox: Inbox }) {
 
   return (
     <>
-      {Boolean(source.data?.length) && <SelectionBar selection={selection} onConfirm={openBatch} />}
+      {Boolean(source.data?.length) && (
+        <SelectionBar
+          selection={selection}
+          onConfirm={() => setBatchRows(selection.selectedRows)}
+        />
+      )}
       <PagedList
         isGrid
         source={source}

@@ -1,0 +1,94 @@
+import { expect, test } from './support/fixtures';
+import { expectInboxCount, getDocumentCard, openBatch, openInboxTab } from './support/inbox';
+import { DAY_MS, HOUR_MS } from '../../core/durations';
+import type { UserClient } from '../../dev/client/UserClient';
+import { createSequentialStep } from '../support/routes';
+import { getPendingFields, seedDocuments } from '../support/seedDocuments';
+import { createTeam, type Team } from '../support/team';
+
+/** "Invoice 1" is the most urgent. */
+function seedInvoices(team: Team, signer: UserClient, count: number): Promise<void> {
+  const invoices = Array.from({ length: count }, (_, index) => ({
+    ...getPendingFields(signer),
+    title: `Invoice ${index + 1}`,
+    deadline: Date.now() + (index + 2) * DAY_MS,
+  }));
+  return seedDocuments(team, invoices);
+}
+
+test('a sent row names its next holder without a reload', async ({ openApp }) => {
+  const team = await createTeam(['Ada Byron', 'Ben Okri']);
+  const [ada, ben] = team.members;
+  const documentId = await team.sendDocument([
+    createSequentialStep(['coordinator', ada], ['signer', ben]),
+  ]);
+  const page = await openApp({ user: team.owner, workspaceId: team.workspaceId });
+  await openInboxTab(page, 'Sent by me');
+  await expect(getDocumentCard(page, 'Supply contract')).toContainText('With Ada Byron');
+
+  await ada.act(documentId, 'approve');
+  await expect(getDocumentCard(page, 'Supply contract')).toContainText('With Ben Okri · 1 minute');
+});
+
+test('the most urgent documents come first, marked as overdue or due soon', async ({ openApp }) => {
+  const team = await createTeam();
+  const pending = getPendingFields(team.owner);
+  await seedDocuments(team, [
+    { ...pending, title: 'Lease' },
+    { ...pending, title: 'Invoice', deadline: Date.now() + 5 * HOUR_MS },
+    { ...pending, title: 'Waybill', deadline: Date.now() - DAY_MS },
+  ]);
+  const page = await openApp({ user: team.owner, workspaceId: team.workspaceId });
+
+  await expect(page.getByRole('button', { name: 'Yours to sign' })).toHaveText([
+    /Waybill.*Overdue since/,
+    /Invoice.*Due in 5 hours/,
+    /Lease/,
+  ]);
+  await expect(page.getByText('Overdue since')).toHaveCSS('color', 'rgb(185, 28, 28)');
+});
+
+test('a document that arrives beyond the first page is counted, and reached by scrolling', async ({
+  openApp,
+}) => {
+  const team = await createTeam();
+  await seedInvoices(team, team.owner, 45);
+  const page = await openApp({ user: team.owner, workspaceId: team.workspaceId });
+  await expectInboxCount(page, 'Needs my action', 45);
+
+  await team.sendDocument([createSequentialStep(['signer', team.owner])], { title: 'No deadline' });
+  await expectInboxCount(page, 'Needs my action', 46);
+  await getDocumentCard(page, 'Invoice 1').hover();
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 5000);
+      return getDocumentCard(page, 'No deadline').isVisible();
+    })
+    .toBe(true);
+});
+
+test('the initiator finds a returned document and a draft among forty under review', async ({
+  openApp,
+}) => {
+  const team = await createTeam();
+  await seedInvoices(team, team.owner, 40);
+  await seedDocuments(team, [{ title: 'Lease', status: 'returned' }]);
+  await team.createDraft({ title: 'Waybill' });
+  const page = await openApp({ user: team.owner, workspaceId: team.workspaceId });
+
+  await page.getByRole('button', { name: '1 To rework' }).click();
+  await expect(getDocumentCard(page, 'Lease')).toBeInViewport();
+  await page.getByRole('radio', { name: 'Drafts · 1' }).click();
+  await expect(getDocumentCard(page, 'Waybill')).toContainText('1 page');
+});
+
+test('"Select all" takes the 50 most urgent documents into the batch', async ({ openApp }) => {
+  const team = await createTeam();
+  await seedInvoices(team, team.owner, 51);
+  const page = await openApp({ user: team.owner, workspaceId: team.workspaceId });
+  await openBatch(page);
+
+  const titles = page.getByRole('dialog').getByText(/^Invoice \d+$/);
+  await expect(titles).toHaveCount(50);
+  await expect(titles.last()).toHaveText('Invoice 50');
+});
