@@ -17,7 +17,11 @@ export interface ListSnapshot<Item> {
   hasMore: boolean;
 }
 
+/** Each page is twice the size of the one before, up to this multiple, so a long list needs few listeners. */
+const MAX_PAGE_GROWTH = 8;
+
 interface Page<Item> {
+  size: number;
   startCursor?: QueryDocumentSnapshot;
   lastSnapshot?: QueryDocumentSnapshot;
   /** Undefined until the server has answered. */
@@ -42,10 +46,10 @@ export function subscribeToList<Name extends CollectionName>(
     const itemsById = new Map(
       pages.flatMap((page) => page.items ?? []).map((item) => [item.id, item]),
     );
-    const lastItems = pages.at(-1)?.items;
+    const lastPage = pages.at(-1);
     onData({
       items: [...itemsById.values()],
-      hasMore: !lastItems || lastItems.length === pageSize,
+      hasMore: !lastPage?.items || lastPage.items.length === lastPage.size,
     });
   }
 
@@ -54,7 +58,7 @@ export function subscribeToList<Name extends CollectionName>(
     const pageQuery = query(
       toClientQuery(spec),
       ...start,
-      endCursor ? endAt(endCursor) : limit(pageSize),
+      endCursor ? endAt(endCursor) : limit(page.size),
     );
     // Unchanged records keep their identity, so that a change re-renders one row.
     const itemsById = new Map<string, Item>();
@@ -79,7 +83,7 @@ export function subscribeToList<Name extends CollectionName>(
   }
 
   function appendPage(startCursor?: QueryDocumentSnapshot): void {
-    const page = { startCursor };
+    const page = { startCursor, size: pageSize * Math.min(2 ** pages.length, MAX_PAGE_GROWTH) };
     pages.push(page);
     listenToPage(page);
   }
@@ -88,7 +92,7 @@ export function subscribeToList<Name extends CollectionName>(
   return {
     loadMore() {
       const lastPage = pages.at(-1);
-      if (lastPage?.items?.length !== pageSize) return;
+      if (!lastPage || lastPage.items?.length !== lastPage.size) return;
       listenToPage(lastPage, lastPage.lastSnapshot);
       appendPage(lastPage.lastSnapshot);
     },
