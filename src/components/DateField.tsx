@@ -12,7 +12,7 @@ export function DateField({ error, ...props }: DateTimeFieldProps & { error?: st
   return (
     <View style={styles.field}>
       <AppText variant="label">{props.label}</AppText>
-      <DateTimeField {...props} />
+      <DateTimeField {...props} mode="date" />
       {error !== undefined && <FieldError message={error} />}
     </View>
   );

@@ -70,9 +70,16 @@ export const DocumentCard = memo(function DocumentCard({
             {row.title}
           </AppText>
           <View style={styles.subtitleRow}>
-            <AppText variant="small" isSecondary numberOfLines={2} style={styles.subtitle}>
-              {[t(`common.kind.${row.kind}`), row.counterparty].filter(Boolean).join(' · ')}
-            </AppText>
+            <View style={styles.subtitles}>
+              {row.counterparty !== null && (
+                <AppText variant="small" numberOfLines={1}>
+                  {row.counterparty}
+                </AppText>
+              )}
+              <AppText variant="caption" isSecondary>
+                {t(`common.kind.${row.kind}`)}
+              </AppText>
+            </View>
             <StatusChip status={row.status} />
           </View>
         </View>
@@ -100,5 +107,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  subtitle: { flexGrow: 1, flexBasis: 110 },
+  subtitles: { flexGrow: 1, flexBasis: 96 },
 }));

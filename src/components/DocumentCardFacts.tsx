@@ -41,12 +41,12 @@ export function DocumentCardFacts({ row, now }: RowProps) {
       ) : (
         <HolderFact row={row} durationMs={now - row.pendingSince} />
       )}
-      <DeadlineFact row={row} now={now} />
-      {row.filingStatus && <FilingChip status={row.filingStatus} />}
-      {row.isArchived && <Chip icon="archive-outline" label={t('inbox.card.archived')} />}
       {row.initiatorId !== userId && (
         <Fact icon="paper-plane-outline" text={t('inbox.card.from', { name: row.initiatorName })} />
       )}
+      <DeadlineFact row={row} now={now} />
+      {row.filingStatus && <FilingChip status={row.filingStatus} />}
+      {row.isArchived && <Chip icon="archive-outline" label={t('inbox.card.archived')} />}
       {!row.readerIds.includes(userId) && (
         <Fact icon="lock-closed-outline" text={t('inbox.card.noAccess')} />
       )}

@@ -59,7 +59,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  densePill: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: 6 },
+  densePill: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: 7 },
   selectedPill: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
   count: {
     minWidth: 20,

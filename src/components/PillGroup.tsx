@@ -3,6 +3,9 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { Pill, type PillContent } from './Pill';
 import { SPACE } from '../constants/theme';
 
+/** A scroll view would clip the outline that a browser draws around a focused pill. */
+const FOCUS_RING_WIDTH = 2;
+
 interface PillGroupProps<Value> {
   /** Names the group for screen readers. */
   label: string;
@@ -69,9 +72,9 @@ export function PillScroller(props: ViewProps) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  scrollerContent: { flexGrow: 1 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginVertical: -FOCUS_RING_WIDTH },
+  scrollerContent: { flexGrow: 1, paddingVertical: FOCUS_RING_WIDTH },
   row: { flexDirection: 'row', gap: SPACE.sm },
   wrapped: { flexWrap: 'wrap' },
-  scrolled: { flexGrow: 1, paddingHorizontal: SPACE.gutter },
+  scrolled: { flexGrow: 1, gap: 6, paddingHorizontal: SPACE.gutter },
 });

@@ -41,7 +41,7 @@ export const inbox = {
   firstRun: {
     title: 'Get your first signature',
     stepDone: 'Done',
-    invite: { title: 'Bring in your colleagues', message: 'Invite them by e-mail' },
+    invite: { title: 'Invite colleagues', message: 'All you need is their e-mail' },
     upload: { title: 'Add a document', message: 'From a PDF or from paper' },
     route: { title: 'Choose who signs', message: 'A colleague, or you yourself' },
   },

@@ -18,7 +18,7 @@ export const search = {
     apply: 'Show documents',
     reversed: 'The end date cannot be before the start date.',
   },
-  allDocuments: 'All documents, newest first',
+  sortOrder: 'Newest first',
   searching: 'Searching…',
   found: 'Found: {{resultCount}}',
   export: 'Export CSV',

@@ -1,7 +1,7 @@
 export const inbox = {
   tabsLabel: 'Списки документов',
   tabs: { action: 'Ждут меня', sent: 'От меня', watching: 'Наблюдаю' },
-  sentFilters: { sent: 'Все', drafts: 'Черновики', returned: 'Возвращённые', archived: 'Архив' },
+  sentFilters: { sent: 'Все', drafts: 'Черновики', returned: 'Возвраты', archived: 'Архив' },
   summary: { overdue: 'Просрочено', dueSoon: 'Скоро срок', returned: 'Доработать' },
   sortOrder: 'Сначала срочные',
   selection: {

@@ -18,7 +18,7 @@ export const search = {
     apply: 'Показать документы',
     reversed: 'Конец периода не может быть раньше начала.',
   },
-  allDocuments: 'Все документы, сначала новые',
+  sortOrder: 'Сначала новые',
   searching: 'Ищем…',
   found: 'Найдено: {{resultCount}}',
   export: 'Реестр CSV',

@@ -22,7 +22,7 @@ export function ResultsHeader({ criteria, hasCriteria, results }: ResultsHeaderP
   if (!results.data?.length) return null;
 
   const resultCount = formatRowCount({ value: results.data.length, isLowerBound: results.hasMore });
-  const summary = hasCriteria ? t('search.found', { resultCount }) : t('search.allDocuments');
+  const summary = hasCriteria ? t('search.found', { resultCount }) : t('search.sortOrder');
   return (
     <View style={styles.header}>
       <View style={styles.row}>

@@ -18,6 +18,7 @@ import {
   STATUS_APPEARANCE,
 } from '../../constants/documentAppearance';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsWide } from '../../hooks/useLayout';
 
 interface SearchFilters {
   kind: DocumentKind | null;
@@ -43,6 +44,7 @@ interface SearchFilterBarProps {
 export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isWide = useIsWide();
   const [openMenu, setOpenMenu] = useState<(typeof MENU_NAMES)[number] | null>(null);
   const { kind, status, dateRange, isAwaitingFiling } = filters;
   const closeMenu = () => setOpenMenu(null);
@@ -71,6 +73,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
             label={valueLabels[name] ?? t(`search.${name}.title`)}
             aria-label={`${t(`search.${name}.title`)}: ${valueLabels[name] ?? t(`search.${name}.any`)}`}
             isSelected={valueLabels[name] !== null}
+            isDense={!isWide}
             hasMenu
             onPress={() => setOpenMenu(name)}
           />
@@ -81,6 +84,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
           icon={FILING_APPEARANCE.awaiting.icon}
           label={t('common.filingStatus.awaiting')}
           isSelected={isAwaitingFiling}
+          isDense={!isWide}
           onPress={() => applyFilters({ isAwaitingFiling: !isAwaitingFiling })}
         />
       </PillScroller>
