@@ -1,10 +1,14 @@
+import { chooseMenuAction, getButton } from './support/documents';
 import { expect, test } from './support/fixtures';
 import {
   chooseFolderOperation,
   createFolder,
   getFolderRow,
+  openFoldersTab,
+  pickFolder,
   submitFolderName,
 } from './support/folders';
+import { getDocumentCard } from './support/inbox';
 import { createTeam } from '../support/team';
 
 test('the tree follows creating, nesting, renaming and deleting', async ({ openApp }) => {
@@ -39,4 +43,22 @@ test('a colleague’s draft is not listed in a folder, and still blocks its dele
   await chooseFolderOperation(page, 'Clients', 'Delete folder');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByRole('dialog')).toContainText('this one is not empty');
+});
+
+test('a moved document leaves "No folder" and is listed in its new folder', async ({ openApp }) => {
+  const { owner, workspaceId, createDraft } = await createTeam();
+  await owner.call('createFolder', { workspaceId, name: 'Clients' });
+  await createDraft({ title: 'Lease' });
+  const page = await openApp({ user: owner, workspaceId });
+  await openFoldersTab(page);
+  await getFolderRow(page, 'No folder').click();
+  await getDocumentCard(page, 'Lease').click();
+
+  await chooseMenuAction(page, 'Move to folder');
+  await pickFolder(page, 'Clients');
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('No documents here yet')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getFolderRow(page, 'Clients').click();
+  await expect(getDocumentCard(page, 'Lease')).toBeVisible();
 });

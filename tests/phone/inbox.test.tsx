@@ -1,0 +1,116 @@
+import '../../src/locales/i18n';
+
+import { beforeEach, expect, it, jest } from '@jest/globals';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { onSnapshot } from 'firebase/firestore';
+import { RefreshControl } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { createDraftState } from '../../core/engine/drafting';
+import { toDocumentRow } from '../../core/engine/projections';
+import type { DocumentRow } from '../../core/schemas/document';
+import { DocumentCardFacts } from '../../src/components/DocumentCardFacts';
+import { SessionContext } from '../../src/hooks/useSession';
+import { InboxScreen } from '../../src/screens/inbox/InboxScreen';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-navigation/native', () => {
+  const navigation = { addListener: () => () => undefined };
+  return { useIsFocused: () => true, useNavigation: () => navigation };
+});
+jest.mock('firebase/firestore', () => ({
+  limit: jest.fn(),
+  onSnapshot: jest.fn(),
+  query: (spec) => spec,
+}));
+jest.mock('../../src/components/DocumentCardFacts', () => ({
+  DocumentCardFacts: jest.fn(
+    jest.requireActual('../../src/components/DocumentCardFacts').DocumentCardFacts,
+  ),
+}));
+jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
+jest.mock('../../src/screens/signing/BatchSheet', () => ({}));
+jest.mock('../../src/services/offlineCache', () => ({
+  loadOfflineCopy: async () => null,
+  saveOfflineCopy: jest.fn(),
+}));
+jest.mock('../../src/services/recordService', () => ({ toClientQuery: (spec) => spec }));
+
+jest.useFakeTimers();
+
+const MEMBERSHIP = { workspaceId: 'workspace', workspaceName: 'Acme', userId: 'ada' };
+const ROWS = ['Lease', 'Waybill', 'Price list'].map(createPendingRow);
+
+function createPendingRow(title: string): DocumentRow {
+  const { state } = createDraftState(
+    {
+      id: title,
+      title,
+      workspaceId: MEMBERSHIP.workspaceId,
+      kind: 'other',
+      folderId: null,
+      counterparty: null,
+    },
+    { actor: { userId: 'ben', fullName: 'Ben Okri', position: null }, at: 0 },
+  );
+  return {
+    ...toDocumentRow(state),
+    status: 'under_review',
+    pendingSince: 0,
+    pendingIds: [MEMBERSHIP.userId],
+  };
+}
+
+/** Answers the newest listener of "Needs my action". Like Firestore, `data()` gives a new object each time. */
+function emitSnapshot(changedRows: DocumentRow[]): void {
+  const toRecord = (row: DocumentRow) => ({ id: row.id, data: () => ({ ...row }) });
+  const [, , onNext] = jest
+    .mocked(onSnapshot)
+    .mock.calls.findLast(([spec]) => spec.filters.some(([field]) => field === 'pendingIds'));
+  act(() =>
+    onNext({
+      metadata: { fromCache: false },
+      docs: ROWS.map((row) => toRecord(changedRows.find(({ id }) => id === row.id) ?? row)),
+      docChanges: () => changedRows.map((row) => ({ doc: toRecord(row) })),
+    }),
+  );
+}
+
+beforeEach(async () => {
+  render(
+    <SessionContext value={{ membership: MEMBERSHIP }}>
+      <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+        <QueryClientProvider
+          client={new QueryClient({ defaultOptions: { queries: { gcTime: 0 } } })}
+        >
+          <InboxScreen route={{}} />
+        </QueryClientProvider>
+      </SafeAreaInsetsContext>
+    </SessionContext>,
+  );
+  emitSnapshot(ROWS);
+  await act(() => jest.runOnlyPendingTimersAsync());
+});
+
+it('re-renders one row when one status changes', () => {
+  jest.mocked(DocumentCardFacts).mockClear();
+  emitSnapshot([{ ...ROWS[1], status: 'signed' }]);
+  expect(jest.mocked(DocumentCardFacts).mock.calls.map(([{ row }]) => row.title)).toEqual([
+    'Waybill',
+  ]);
+});
+
+it('shows the refresh spinner from the pull until the server answers', () => {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+  emitSnapshot(ROWS);
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+});
+
+it('starts a selection with the row that is long-pressed', () => {
+  fireEvent(screen.getByText('Waybill'), 'longPress');
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Waybill/);
+});
