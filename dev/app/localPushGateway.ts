@@ -1,15 +1,16 @@
-import { collection, onSnapshot, query, where } from 'firebase/firestore';
+import { onSnapshot } from 'firebase/firestore';
 import { Platform } from 'react-native';
 
 import type { PushGateway, PushMessage } from '../../core/pushGateway';
+import { queryUserPushTokens } from '../../core/queries/accounts';
 import { subscribeToUserId } from '../../src/services/authService';
-import { getBackend } from '../../src/services/backend';
+import { toClientQuery } from '../../src/services/recordService';
 import type { LocalPushRecord } from '../server/localPushSender';
 
 function subscribeToMessages(userId: string, handler: (message: PushMessage) => void): () => void {
   let lastMessageId: string | undefined;
   return onSnapshot(
-    query(collection(getBackend().db, 'pushTokens'), where('userId', '==', userId)),
+    toClientQuery(queryUserPushTokens({ userId })),
     (snapshot) => {
       for (const { type, doc } of snapshot.docChanges()) {
         const { lastMessage } = doc.data() as LocalPushRecord;

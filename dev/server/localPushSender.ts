@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { PushGateway, PushMessage } from '../../core/pushGateway';
+import { queryUserPushTokens } from '../../core/queries/accounts';
+import { toAdminQuery } from '../../functions/src/store/toAdminQuery';
 
 /** What the local gateway adds to a `pushTokens` record. The id tells two equal messages apart. */
 export interface LocalPushRecord {
@@ -19,7 +21,7 @@ export function createLocalPushSender(db: Firestore): Pick<PushGateway, 'send'> 
       // The body is a document's title, which no server log may hold.
       console.log(`Push to ${userId}: ${title}`);
       const changes = { lastMessage: { id: randomUUID(), title, body } } satisfies LocalPushRecord;
-      const { docs } = await db.collection('pushTokens').where('userId', '==', userId).get();
+      const { docs } = await toAdminQuery(db, queryUserPushTokens({ userId })).get();
       await Promise.all(docs.map(({ ref }) => ref.update(changes)));
     },
   };

@@ -1,10 +1,10 @@
 import pTimeout from 'p-timeout';
 
 import { SECOND_MS } from '../../../core/durations';
-import { hashText } from '../../../core/hashing';
 import type { Delivery, MessageOfKind } from '../../../core/schemas/outbox';
 import type { User } from '../../../core/schemas/user';
 import { getMembershipId } from '../../../core/schemas/workspace';
+import { getAccountId } from '../accounts/accounts';
 import { renderInvitationMail } from '../mail/invitationMail';
 import { renderNewKeyMail } from '../mail/newKeyMail';
 import { type NoticeMessages, renderNoticeMail, summarizeNotices } from '../mail/noticeMail';
@@ -81,7 +81,7 @@ async function createInvitationMail(
   { store, settings }: StoreContext,
   message: MessageOfKind<'invitation'>,
 ): Promise<Mail> {
-  const account = await store.get('accounts', hashText(message.email));
+  const account = await store.get('accounts', getAccountId(message.email));
   const invitee = account && (await store.get('users', account.userId));
   const language = invitee?.language ?? message.language;
   return renderInvitationMail(settings.appUrl, { ...message, language });
