@@ -93,7 +93,7 @@ export class PageWriter {
   /** One row of labelled boxes. */
   writeFields(fields: Record<string, string>): void {
     const entries = Object.entries(fields);
-    const y = this.advance(52);
+    const y = this.advance(56);
     this.drawBand(y, 46, TINT_COLOR);
     for (const [index, [label, value]] of entries.entries()) {
       const x = MARGIN + CELL_PADDING + (index * CONTENT_WIDTH) / entries.length;
