@@ -1,0 +1,55 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { MINUTE_MS } from '../../core/durations';
+import { auditRun, type RunEvidence } from '../soak/auditRun';
+import { performSoak } from '../soak/performSoak';
+
+const cleanups: (() => unknown)[] = [];
+let run: Awaited<ReturnType<typeof performSoak>>;
+
+beforeAll(async () => {
+  const options = { userCount: 6, documentCount: 12, faultCycleLength: 4, seed: 1 };
+  run = await performSoak(options, (cleanup) => cleanups.unshift(cleanup));
+}, 3 * MINUTE_MS);
+
+afterAll(async () => {
+  for (const cleanup of cleanups) await cleanup();
+});
+
+test('a short run meets every kind of fault', () => {
+  expect(Object.entries(run.faultCounts).filter(([, count]) => count === 0)).toEqual([]);
+});
+
+test('nothing is lost, repeated or damaged under those faults', () => {
+  expect(auditRun(run.evidence)).toEqual([]);
+});
+
+test.each<[problem: string, plantFault: (evidence: RunEvidence) => unknown]>([
+  [
+    'Missing action',
+    ({ ledgers: [{ actions }] }) => actions.push({ ...actions[0], action: 'approved' }),
+  ],
+  ['Unexpected action', ({ ledgers }) => ledgers[0].actions.pop()],
+  ['Broken chain', ({ store }) => store.auditEvents[0].at++],
+  ['Missing signature', ({ store }) => store.signatures.pop()],
+  ['Invalid signature', ({ store }) => store.signatures[0].signedAt++],
+  [
+    'Missing mail',
+    ({ mails }) =>
+      mails.splice(
+        mails.findIndex(({ text }) => text.includes('/documents/')),
+        1,
+      ),
+  ],
+  ['Damaged file', ({ store }) => store.fileChunks[0].bytes.reverse()],
+  [
+    'Unexpected chunk',
+    ({ store }) => store.fileChunks.push({ ...store.fileChunks[0], id: 'orphan_0' }),
+  ],
+])('the audit reports a planted fault as "%s"', (problem, plantFault) => {
+  const evidence = structuredClone(run.evidence);
+
+  plantFault(evidence);
+
+  expect(auditRun(evidence)).toContainEqual(expect.stringContaining(problem));
+});

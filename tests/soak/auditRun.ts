@@ -1,0 +1,174 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { ReceivedMail } from './mailSink';
+import type { DocumentLedger } from './playScenario';
+import type { SentPush } from './soakParts';
+import { verifyAuditChain } from '../../core/audit/verifyChain';
+import type { CollectionName, RecordOf } from '../../core/collections';
+import { SYSTEM_USER_ID } from '../../core/schemas/auditEvent';
+import type { NoticeType } from '../../core/schemas/notice';
+import { verifyDocumentSignature } from '../../core/signing/documentSignature';
+import { listChunkIds } from '../../functions/src/files/fileStore';
+import { hashBytes } from '../../functions/src/files/hashBytes';
+
+const AUDITED_COLLECTIONS = [
+  'auditEvents',
+  'deliveries',
+  'documentStates',
+  'fileChunks',
+  'files',
+  'notices',
+  'outbox',
+  'rounds',
+  'signatures',
+  'users',
+] as const satisfies CollectionName[];
+
+type StoreSnapshot = { [Name in (typeof AUDITED_COLLECTIONS)[number]]: RecordOf<Name>[] };
+
+/** The store at the end of a run, and what was observed outside it. */
+export interface RunEvidence {
+  store: StoreSnapshot;
+  ledgers: DocumentLedger[];
+  /** One per Message-ID. */
+  mails: ReceivedMail[];
+  pushes: SentPush[];
+}
+
+/** The push titles of the notices that are not mailed. */
+const PUSH_TITLES: Partial<Record<NoticeType, string>> = {
+  shared: 'Shared with you',
+  commented: 'New comment',
+};
+
+export async function readStoreSnapshot(db: Firestore): Promise<StoreSnapshot> {
+  const entries = [];
+  for (const name of AUDITED_COLLECTIONS) {
+    const { docs } = await db.collection(name).get();
+    entries.push([name, docs.map((snapshot) => snapshot.data())]);
+  }
+  return Object.fromEntries(entries) as StoreSnapshot;
+}
+
+/** One line for each thing that was lost, repeated or damaged. */
+export function auditRun(evidence: RunEvidence): string[] {
+  const audits = [
+    auditDocuments,
+    auditActions,
+    auditChains,
+    auditSignatures,
+    auditNotices,
+    auditFiles,
+  ];
+  return audits.flatMap((audit) => audit(evidence));
+}
+
+/** The elements of `keys` that are left after removing one for each element of `removedKeys`. */
+function subtractMultiset(keys: string[], removedKeys: string[]): string[] {
+  const counts = new Map<string, number>();
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  for (const key of removedKeys) counts.set(key, (counts.get(key) ?? 0) - 1);
+  return [...counts].flatMap(([key, count]) => Array.from({ length: count }, () => key));
+}
+
+function compareMultisets(name: string, expected: string[], actual: string[]): string[] {
+  return [
+    ...subtractMultiset(expected, actual).map((key) => `Missing ${name}: ${key}`),
+    ...subtractMultiset(actual, expected).map((key) => `Unexpected ${name}: ${key}`),
+  ];
+}
+
+function auditDocuments({ store, ledgers }: RunEvidence): string[] {
+  return compareMultisets(
+    'document',
+    ledgers.map(({ documentId, finalStatus, sha256 }) => `${documentId} ${finalStatus} ${sha256}`),
+    store.documentStates.map(({ id, status, file }) => `${id} ${status} ${file?.sha256}`),
+  );
+}
+
+function auditActions({ store, ledgers }: RunEvidence): string[] {
+  // An upload has no request id, so a resent one is logged again. `auditDocuments` checks its result.
+  const events = store.auditEvents.filter(
+    ({ userId, action }) => userId !== SYSTEM_USER_ID && action !== 'file_uploaded',
+  );
+  return compareMultisets(
+    'action',
+    ledgers.flatMap(({ documentId, actions }) =>
+      actions.map(({ userId, action }) => `${documentId} ${action} by ${userId}`),
+    ),
+    events.map(({ documentId, userId, action }) => `${documentId} ${action} by ${userId}`),
+  );
+}
+
+function auditChains({ store }: RunEvidence): string[] {
+  return store.documentStates.flatMap(({ id, auditHead }) => {
+    const events = store.auditEvents.filter(({ documentId }) => documentId === id);
+    const isWhole =
+      verifyAuditChain(events, auditHead).isIntact && events.length === auditHead.sequence;
+    return isWhole ? [] : `Broken chain: ${id}`;
+  });
+}
+
+function auditSignatures({ store: { signatures, auditEvents, users } }: RunEvidence): string[] {
+  const publicKeys = new Map(users.map(({ id, publicKey }) => [id, publicKey]));
+  const invalidSignatures = signatures.filter(
+    (record) =>
+      record.publicKey !== publicKeys.get(record.userId) || !verifyDocumentSignature(record),
+  );
+  const signedEvents = auditEvents.filter(({ action }) => action === 'signed');
+  return [
+    ...invalidSignatures.map(({ id }) => `Invalid signature: ${id}`),
+    ...compareMultisets(
+      'signature',
+      signedEvents.map(({ documentId, sha256, detail }) => `${documentId} ${sha256} ${detail}`),
+      signatures.map(({ documentId, sha256, signature }) => `${documentId} ${sha256} ${signature}`),
+    ),
+  ];
+}
+
+function auditNotices({ store, mails, pushes }: RunEvidence): string[] {
+  const emails = new Map(store.users.map(({ id, email }) => [id, email]));
+  const mailedNotices = store.notices.filter(({ type }) => !PUSH_TITLES[type]);
+  const pushedNotices = store.notices.filter(({ type }) => PUSH_TITLES[type]);
+  return [
+    // The text of a mail links to a document once for each of its notices.
+    ...compareMultisets(
+      'mail',
+      mailedNotices.map(({ userId, documentId }) => `${documentId} to ${emails.get(userId)}`),
+      mails.flatMap(({ to, text }) =>
+        [...text.matchAll(/\/documents\/(\w+)/g)].map(([, documentId]) => `${documentId} to ${to}`),
+      ),
+    ),
+    // A push has no id by which to drop a repeat after a kill, so only a missing one counts.
+    ...subtractMultiset(
+      pushedNotices.map(
+        ({ userId, type, documentTitle }) => `${PUSH_TITLES[type]}, ${documentTitle}, to ${userId}`,
+      ),
+      pushes.map(({ userId, title, body }) => `${title}, ${body}, to ${userId}`),
+    ).map((key) => `Missing push: ${key}`),
+    ...[...store.outbox, ...store.deliveries].map(({ id }) => `Undelivered record: ${id}`),
+  ];
+}
+
+function auditFiles({ store }: RunEvidence): string[] {
+  const chunks = new Map(store.fileChunks.map(({ id, bytes }) => [id, bytes]));
+  const chunkCounts = new Map(store.files.map(({ id, chunkCount }) => [id, chunkCount]));
+  const attachedFiles = [...store.documentStates, ...store.rounds]
+    .flatMap(({ file }) => file ?? [])
+    .map((file) => ({
+      ...file,
+      chunkIds: listChunkIds(file.fileId, chunkCounts.get(file.fileId) ?? 0),
+    }));
+  const damagedFiles = attachedFiles.filter(
+    ({ chunkIds, sha256 }) =>
+      hashBytes(Buffer.concat(chunkIds.flatMap((id) => chunks.get(id) ?? []))) !== sha256,
+  );
+  return [
+    ...damagedFiles.map(({ fileId }) => `Damaged file: ${fileId}`),
+    ...compareMultisets(
+      'chunk',
+      attachedFiles.flatMap(({ chunkIds }) => chunkIds),
+      [...chunks.keys()],
+    ),
+  ];
+}

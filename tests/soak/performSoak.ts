@@ -1,0 +1,118 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import pLimit from 'p-limit';
+
+import { readStoreSnapshot, type RunEvidence } from './auditRun';
+import { createFaultyNetwork } from './faultyNetwork';
+import { startMailSink } from './mailSink';
+import { type DocumentLedger, playScenario } from './playScenario';
+import { createScenarios } from './scenarios';
+import { createSoakParts, type SentPush } from './soakParts';
+import { createWorkerPool } from './workerPool';
+import { HOUR_MS } from '../../core/durations';
+import { createDevParts } from '../../dev/server/createDevParts';
+import { createScratchProjectId } from '../../dev/server/serveFunctions';
+import type { RegisterCleanup } from '../../dev/stack/runCommand';
+import { runScheduledJobs } from '../../functions/src/scheduledJobs';
+import type { ServerParts } from '../../functions/src/server/parts';
+import { resolveFromRoot } from '../../scripts/paths';
+import { createTeam } from '../support/team';
+
+interface SoakOptions {
+  userCount: number;
+  documentCount: number;
+  /** Each cycle of this many documents has one killed process, and no mail server for its first half. */
+  faultCycleLength: number;
+  seed: number;
+  hasPlantedFault?: boolean;
+  /** After this time no further document is started. */
+  stopAt?: number;
+}
+
+const DOCUMENT_CONCURRENCY = 6;
+export const WORKER_LOG_PATH = resolveFromRoot('.cache/soak.log');
+
+/** Plays the scenarios under faults, on an empty database, and lets the server recover. */
+export async function performSoak(options: SoakOptions, registerCleanup: RegisterCleanup) {
+  const {
+    userCount,
+    documentCount,
+    faultCycleLength,
+    seed,
+    hasPlantedFault = false,
+    stopAt = Infinity,
+  } = options;
+  const mailSink = await startMailSink();
+  registerCleanup(mailSink.close);
+
+  const projectId = createScratchProjectId();
+  const config = { projectId, smtpPort: mailSink.port, startedAt: Date.now(), hasPlantedFault };
+  const pushes: SentPush[] = [];
+  const recordPush = async (push: SentPush) => void pushes.push(push);
+  const parts = { ...createDevParts(), ...createSoakParts(config, recordPush) };
+  registerCleanup(() => parts.db.terminate());
+
+  await mkdir(path.dirname(WORKER_LOG_PATH), { recursive: true });
+  await writeFile(WORKER_LOG_PATH, '');
+  const pool = createWorkerPool(config, WORKER_LOG_PATH, recordPush);
+  registerCleanup(pool.stop);
+  await pool.start();
+
+  const memberNames = Array.from({ length: userCount - 1 }, (_, index) => `Member ${index + 1}`);
+  const team = await createTeam(memberNames, {
+    ...parts,
+    get functionsUrl() {
+      return pool.getFunctionsUrl();
+    },
+  });
+  const users = [team.owner, ...team.members];
+  for (const user of users) await user.registerKey();
+
+  const network = createFaultyNetwork();
+  const limit = pLimit(DOCUMENT_CONCURRENCY);
+  registerCleanup(limit.clearQueue);
+  const scenarios = createScenarios(
+    users.map(({ userId }) => userId),
+    documentCount,
+    seed,
+  );
+  let killedProcesses = 0;
+  const ledgers: DocumentLedger[] = [];
+  await limit.map(scenarios, async (scenario, index) => {
+    if (Date.now() > stopAt) return;
+    const ledger = await playScenario(team, network, scenario, `Document ${index + 1}`);
+    const cycleIndex = ledgers.length % faultCycleLength;
+    ledgers.push(ledger);
+    mailSink.status.isDown = cycleIndex < faultCycleLength / 2;
+    if (cycleIndex === faultCycleLength - 1 && (await pool.replaceWorker())) killedProcesses++;
+  });
+
+  await pool.stop();
+  mailSink.status.isDown = false;
+  await runRecovery(parts);
+
+  const mails = [...new Map(mailSink.mails.map((mail) => [mail.messageId, mail])).values()];
+  const evidence: RunEvidence = {
+    store: await readStoreSnapshot(parts.db),
+    ledgers,
+    mails,
+    pushes,
+  };
+  return {
+    evidence,
+    faultCounts: {
+      ...network.faultCounts,
+      killedProcesses,
+      refusedMails: mailSink.status.refusalCount,
+    },
+    repeatedMailCount: mailSink.mails.length - mails.length,
+  };
+}
+
+/** Runs the schedule after every lease, hold and delay has ended. The second run sends what the first raises. */
+async function runRecovery(parts: ServerParts): Promise<void> {
+  const laterParts = { ...parts, clock: { now: () => parts.clock.now() + 2 * HOUR_MS } };
+  await runScheduledJobs(laterParts);
+  await runScheduledJobs(laterParts);
+}
