@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { WelcomeFeatures } from './WelcomeFeatures';
 import { WelcomeLinks } from './WelcomeLinks';
@@ -12,9 +12,14 @@ import { useBottomPadding, useIsWide, useTopInset } from '../../hooks/useLayout'
 import type { ScreenProps } from '../../navigation/types';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 
+/** In a shorter window the sign-in button comes before the features, so that it is in view. */
+const FULL_LAYOUT_HEIGHT = 740;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height < FULL_LAYOUT_HEIGHT * fontScale;
   const paddingTop = useTopInset() + (isWide ? SPACE.xxl : SPACE.md);
   const paddingBottom = useBottomPadding();
   const hasPendingDocument = usePreferencesStore((store) => store.pendingDocumentId !== null);
@@ -34,7 +39,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     </View>
   );
   const signInAction = (
-    <View style={[styles.group, isWide ? styles.wideAction : [styles.page, styles.pinnedAction]]}>
+    <View style={[styles.group, isWide && styles.wideAction]}>
       <Button
         label={t('auth.welcome.continue')}
         icon="mail-outline"
@@ -48,13 +53,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   );
 
   return (
-    <BrandGradient style={[styles.screen, { paddingBottom }]}>
+    <BrandGradient style={styles.screen}>
       <ScrollView
         contentContainerStyle={[
-          styles.page,
           styles.content,
           isWide && styles.wideContent,
-          { paddingTop },
+          { paddingTop, paddingBottom },
         ]}
       >
         <Wordmark isOnDark />
@@ -69,27 +73,31 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             </View>
           </View>
         ) : (
-          <View style={styles.stack}>
-            {introduction}
-            <WelcomeFeatures />
-          </View>
+          <>
+            <View style={styles.stack}>
+              {introduction}
+              {isShort && signInAction}
+              <WelcomeFeatures />
+            </View>
+            {!isShort && signInAction}
+          </>
         )}
         <WelcomeLinks />
       </ScrollView>
-      {!isWide && signInAction}
     </BrandGradient>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  page: {
+  content: {
+    flexGrow: 1,
+    gap: SPACE.gutter,
     width: '100%',
     maxWidth: LAYOUT.formWidth,
     alignSelf: 'center',
     paddingHorizontal: SPACE.xl,
   },
-  content: { flexGrow: 1, gap: SPACE.gutter },
   wideContent: { maxWidth: LAYOUT.contentWidth },
   stack: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xxl },
   columns: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.huge },
@@ -104,7 +112,6 @@ const styles = StyleSheet.create({
   },
   group: { gap: SPACE.md },
   wideHeadline: { fontSize: 52, lineHeight: 58 },
-  pinnedAction: { paddingTop: SPACE.lg },
   wideAction: { maxWidth: 340 },
   centered: { textAlign: 'center' },
 });
