@@ -1,0 +1,72 @@
+import type { Point, Size } from './geometry';
+
+export interface RgbaImage extends Size {
+  /** Four bytes a pixel, row by row. */
+  data: Uint8Array | Uint8ClampedArray;
+}
+
+/** One channel of an image. Integers, which an interpreter handles much faster than floats. */
+export interface Plane extends Size {
+  values: Int16Array;
+}
+
+export type Rgb = readonly [number, number, number];
+type Kernel = (previous: number, current: number, next: number) => number;
+
+/** The weighted sum of the red, green and blue channels. */
+export function extractPlane({ width, height, data }: RgbaImage, [red, green, blue]: Rgb): Plane {
+  const values = new Int16Array(width * height);
+  for (let index = 0, offset = 0; index < width * height; index++, offset += 4) {
+    values[index] =
+      red * (data[offset] ?? 0) + green * (data[offset + 1] ?? 0) + blue * (data[offset + 2] ?? 0);
+  }
+  return { width, height, values };
+}
+
+/** The index of the pixel that holds `point`, or -1 outside the image. */
+export function getPixelIndex({ width, height }: Size, { x, y }: Point): number {
+  if (x < 0 || y < 0 || x >= width || y >= height) return -1;
+  return Math.floor(y) * width + Math.floor(x);
+}
+
+function filterRowsAndTranspose({ width, height, values }: Plane, kernel: Kernel): Plane {
+  const output = new Int16Array(width * height);
+  for (let y = 0; y < height; y++) {
+    let current = values[y * width] ?? 0;
+    let previous = current;
+    for (let x = 0; x < width; x++) {
+      const next = x + 1 < width ? (values[y * width + x + 1] ?? 0) : current;
+      output[x * height + y] = kernel(previous, current, next);
+      previous = current;
+      current = next;
+    }
+  }
+  return { width: height, height: width, values: output };
+}
+
+/** Applies a separable 3×3 filter `passCount` times. */
+function filterPlane(plane: Plane, kernel: Kernel, passCount: number): Plane {
+  let result = plane;
+  for (let pass = 0; pass < 2 * passCount; pass++) result = filterRowsAndTranspose(result, kernel);
+  return result;
+}
+
+export function blurPlane(plane: Plane): Plane {
+  return filterPlane(plane, (previous, current, next) => (previous + 2 * current + next) >> 2, 1);
+}
+
+/** Morphological closing: erases dark strokes up to 2 × `radius` wide, and leaves wider shapes' edges. */
+export function eraseStrokes(plane: Plane, radius: number): Plane {
+  return filterPlane(filterPlane(plane, Math.max, radius), Math.min, radius);
+}
+
+const MAX_QUANTILE_SAMPLES = 2000;
+
+/** The approximate value below which `fraction` of `values` lie. */
+export function estimateQuantile(values: ArrayLike<number>, fraction: number): number {
+  const sampleCount = Math.min(values.length, MAX_QUANTILE_SAMPLES);
+  const samples = new Float32Array(sampleCount).map(
+    (_, index) => values[Math.floor((index * values.length) / sampleCount)] ?? 0,
+  );
+  return samples.sort()[Math.floor(fraction * (sampleCount - 1))] ?? 0;
+}

@@ -1,0 +1,106 @@
+import {
+  getCentroid,
+  getDistance,
+  limitSize,
+  listSides,
+  mapQuad,
+  type Quad,
+  rotateQuad,
+  scaleQuad,
+  type Size,
+  WHOLE_PHOTO,
+} from './geometry';
+import { createHomography, type Homography } from './homography';
+import { estimateLighting } from './lighting';
+import { getPageLayout, type PageLayout } from './paper';
+import type { RgbaImage } from './planes';
+
+export const LOOKS = ['color', 'document', 'original'] as const;
+export type Look = (typeof LOOKS)[number];
+
+/** The two points are fractions of the paper's brightness that become black and white. */
+const TONES = {
+  color: { blackPoint: 0.2, whitePoint: 0.92, isGray: false },
+  document: { blackPoint: 0.4, whitePoint: 0.88, isGray: true },
+};
+/** At 200 dpi, 9-point type is 25 pixels high. */
+const PIXELS_PER_POINT = 200 / 72;
+const LIGHTING_SIDE = 120;
+/** A crop is shrunk by this factor, about a millimetre a side, so that no sliver of the desk shows. */
+const TRIM_SCALE = 0.992;
+
+/** An image that is stretched over the page, in a blend mode of the W3C compositing specification. */
+export interface BlendLayer {
+  mode: 'color-dodge' | 'color-burn' | 'saturation';
+  image: RgbaImage;
+}
+
+/** What a device's graphics library draws: the photo through `pageToPhoto`, then each of `layers`. */
+export interface RenderPlan {
+  /** In pixels. */
+  size: Size;
+  pageToPhoto: Homography;
+  layers: BlendLayer[];
+  layout: PageLayout;
+}
+
+export interface PageEdits {
+  /** Fractions of the photo's size. */
+  corners: Quad;
+  /** Clockwise, from 0 to 3. */
+  quarterTurns: number;
+  look: Look;
+}
+
+function createGrayPixel(brightness: number): RgbaImage {
+  const level = 255 * brightness;
+  return { width: 1, height: 1, data: Uint8ClampedArray.of(level, level, level, 255) };
+}
+
+function createLayers(
+  lighting: RgbaImage,
+  { blackPoint, whitePoint, isGray }: typeof TONES.color,
+): BlendLayer[] {
+  // Dodging with a layer divides by its inverse, and burning moves the black point.
+  const data = lighting.data.map((level, offset) =>
+    offset % 4 === 3 ? 255 : 255 - level * whitePoint,
+  );
+  const layers: BlendLayer[] = [{ mode: 'color-dodge', image: { ...lighting, data } }];
+  if (isGray) layers.push({ mode: 'saturation', image: createGrayPixel(0.5) });
+  layers.push({ mode: 'color-burn', image: createGrayPixel(1 - blackPoint) });
+  return layers;
+}
+
+function trimCorners(corners: Quad): Quad {
+  if (corners === WHOLE_PHOTO) return corners;
+  const center = getCentroid(corners);
+  return mapQuad(corners, ({ x, y }) => ({
+    x: center.x + (x - center.x) * TRIM_SCALE,
+    y: center.y + (y - center.y) * TRIM_SCALE,
+  }));
+}
+
+export function createRenderPlan(
+  photo: Size & { sample: RgbaImage },
+  edits: PageEdits,
+): RenderPlan {
+  const corners = rotateQuad(trimCorners(edits.corners), edits.quarterTurns);
+  const pixelCorners = scaleQuad(corners, photo);
+  const layout = getPageLayout(corners, photo);
+  // The page gets no more pixels than the photo holds of it.
+  const size = limitSize(
+    {
+      width: layout.image.width * PIXELS_PER_POINT,
+      height: layout.image.height * PIXELS_PER_POINT,
+    },
+    Math.max(...listSides(pixelCorners).map(([start, end]) => getDistance(start, end))),
+  );
+  const layers =
+    edits.look === 'original'
+      ? []
+      : createLayers(
+          estimateLighting(photo.sample, corners, limitSize(size, LIGHTING_SIDE)),
+          TONES[edits.look],
+        );
+  return { size, pageToPhoto: createHomography(size, pixelCorners), layers, layout };
+}
