@@ -10,10 +10,13 @@ export function LeaveGuard({
   hasUnsavedWork,
   title,
   message,
+  onBack,
 }: {
   hasUnsavedWork: boolean;
   title?: string;
   message?: string;
+  /** Takes over Back while the screen has an earlier step of its own to return to. */
+  onBack?: () => void;
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -21,6 +24,7 @@ export function LeaveGuard({
 
   usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
     if (action.type === 'REPLACE' || action.type === 'POP_TO') navigation.dispatch(action);
+    else if (onBack && (action.type === 'GO_BACK' || action.type === 'POP')) onBack();
     else setBlockedAction(action);
   });
 

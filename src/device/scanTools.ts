@@ -1,1 +1,45 @@
-export type ScanTools = object;
+import type { View } from 'react-native';
+
+import type { Bytes } from './fileAccess';
+import type { Size } from '../../core/scan/geometry';
+import type { RgbaImage } from '../../core/scan/planes';
+import type { RenderPlan } from '../../core/scan/renderPlan';
+
+/** A larger photo is scaled down: a page needs no more, and older GPUs take no larger texture. */
+export const MAX_PHOTO_SIDE = 4096;
+export const PREVIEW_SIDE = 1400;
+export const PREVIEW_QUALITY = 0.8;
+
+/** An upright photo that is stored outside the JavaScript heap. */
+export interface ScanPhoto extends Size {
+  uri: string;
+  /** A screen-size copy, on which the user drags the corners. */
+  previewUri: string;
+  /** A small copy, for finding the page and its lighting. */
+  sample: RgbaImage;
+}
+
+export interface PageImage {
+  uri: string;
+  thumbnailUri: string;
+}
+
+export interface CameraTraits {
+  hasTorch: boolean;
+  /** Absent where the frame is 4:3 and turns with the device. */
+  frameSize?: Size;
+}
+
+/** The scanner's pixel work and camera quirks. No call leaves a full-size photo decoded. */
+export interface ScanTools {
+  /** Applies the EXIF orientation. On success, the caller no longer owns `sourceUri`. */
+  importPhoto(sourceUri: string, sampleSide: number): Promise<ScanPhoto>;
+  renderPage(photo: ScanPhoto, plan: RenderPlan): Promise<PageImage>;
+  readImage(uri: string): Promise<Bytes>;
+  deleteImage(uri: string): void;
+  hasCamera(): Promise<boolean>;
+  /** Resolves when the started camera inside `viewfinder` can take a picture at its full resolution. */
+  prepareCamera(viewfinder: View): Promise<CameraTraits>;
+  /** Absent in a browser, whose settings a page cannot open. */
+  openSettings?(): Promise<void>;
+}

@@ -1,3 +1,82 @@
-import type { ScanTools } from '../scanTools';
+import { drawPage, encodeJpeg, readPixels, withCanvas } from './scanCanvas';
+import { encodePage } from '../../../core/scan/encodePage';
+import { limitSize } from '../../../core/scan/geometry';
+import type { Bytes } from '../fileAccess';
+import { MAX_PHOTO_SIDE, PREVIEW_QUALITY, PREVIEW_SIDE, type ScanTools } from '../scanTools';
 
-export const browserScanTools: ScanTools = {};
+/** Decodes off the main thread, upright by the EXIF orientation. */
+async function decodePhoto(uri: string): Promise<ImageBitmap> {
+  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  const { width, height } = limitSize(bitmap, MAX_PHOTO_SIDE);
+  if (width === bitmap.width && height === bitmap.height) return bitmap;
+  return createImageBitmap(bitmap, {
+    resizeWidth: width,
+    resizeHeight: height,
+    resizeQuality: 'medium',
+  }).finally(() => bitmap.close());
+}
+
+function storeJpeg(bytes: Bytes): string {
+  return URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
+}
+
+function waitForEvent(video: HTMLVideoElement, type: 'playing' | 'timeupdate'): Promise<unknown> {
+  return new Promise((resolve) => video.addEventListener(type, resolve, { once: true }));
+}
+
+export const browserScanTools: ScanTools = {
+  async importPhoto(uri, sampleSide) {
+    const bitmap = await decodePhoto(uri);
+    try {
+      const sample = await readPixels(bitmap, limitSize(bitmap, sampleSide));
+      const preview = await encodeJpeg(bitmap, limitSize(bitmap, PREVIEW_SIDE), PREVIEW_QUALITY);
+      return {
+        uri,
+        width: bitmap.width,
+        height: bitmap.height,
+        previewUri: storeJpeg(preview),
+        sample,
+      };
+    } finally {
+      bitmap.close();
+    }
+  },
+
+  renderPage: (photo, plan) =>
+    withCanvas(plan.size, async (context) => {
+      const bitmap = await decodePhoto(photo.uri);
+      await drawPage(context, bitmap, plan).finally(() => bitmap.close());
+      const { jpeg, thumbnail } = await encodePage(plan.size, (size, quality) =>
+        encodeJpeg(context.canvas, size, quality),
+      );
+      return { uri: storeJpeg(jpeg), thumbnailUri: storeJpeg(thumbnail) };
+    }),
+
+  readImage: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  deleteImage: (uri) => URL.revokeObjectURL(uri),
+
+  async hasCamera() {
+    if (!('mediaDevices' in navigator)) return false;
+    return (await navigator.mediaDevices.enumerateDevices()).some(
+      ({ kind }) => kind === 'videoinput',
+    );
+  },
+
+  // In a browser, expo-camera reports ready before the first frame, streams 640×480, and mirrors
+  // a desk camera, which reverses the text. It has no prop for any of the three.
+  async prepareCamera(viewfinder) {
+    const video = (viewfinder as unknown as HTMLElement).querySelector('video');
+    if (!video) throw new Error('The viewfinder holds no video element');
+    video.style.transform = 'none';
+    if (video.readyState < video.HAVE_ENOUGH_DATA) await waitForEvent(video, 'playing');
+    const [track] = (video.srcObject as MediaStream).getVideoTracks();
+    if (!track) throw new Error('The camera stream has no video track');
+    await track.applyConstraints({
+      width: { ideal: MAX_PHOTO_SIDE },
+      height: { ideal: MAX_PHOTO_SIDE },
+    });
+    await waitForEvent(video, 'timeupdate');
+    const { width = video.videoWidth, height = video.videoHeight } = track.getSettings();
+    return { hasTorch: 'torch' in track.getSettings(), frameSize: { width, height } };
+  },
+};

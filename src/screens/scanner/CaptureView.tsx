@@ -1,0 +1,138 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CameraNotice } from './CameraNotice';
+import { PageStrip } from './PageStrip';
+import { ScannerLayout } from './ScannerLayout';
+import { ShutterButton } from './ShutterButton';
+import { Viewfinder } from './Viewfinder';
+import { LIMITS } from '../../../core/limits';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useCamera } from '../../hooks/scanner/useCamera';
+import type { CameraAccess } from '../../hooks/scanner/useCameraAccess';
+import { usePhotoLibrary } from '../../hooks/scanner/usePhotoLibrary';
+import type { ScanPage } from '../../stores/scanPage';
+import type { Scan } from '../../stores/scanStore';
+import { showToast } from '../../stores/toastStore';
+
+interface CaptureViewProps {
+  scan: Scan;
+  access: CameraAccess;
+  /** The page that the next photo replaces. Without it, photos are appended. */
+  retakenPage?: ScanPage;
+  onReview: () => void;
+  onDone: () => void;
+  onBack: () => void;
+}
+
+export function CaptureView({
+  scan,
+  access,
+  retakenPage,
+  onReview,
+  onDone,
+  onBack,
+}: CaptureViewProps) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { cameraRef, traits, setTraits, isTorchOn, toggleTorch, capture } = useCamera(addPhotos);
+  const library = usePhotoLibrary(addPhotos);
+  const pageCount = scan.pages.length;
+  const freeCount = retakenPage ? 1 : LIMITS.scanPages - pageCount;
+
+  function showLimit(): void {
+    showToast(t('scanner.errors.pageLimit'));
+  }
+
+  function addPhotos(uris: string[]): void {
+    if (retakenPage && uris[0]) {
+      scan.replacePhoto(retakenPage.id, uris[0]);
+      onReview();
+    } else if (!scan.addPhotos(uris)) {
+      showLimit();
+    }
+  }
+
+  function reviewPage(index: number): void {
+    // Leaving the camera would lose the shot in progress.
+    if (capture.isBusy) return;
+    scan.selectPage(index);
+    onReview();
+  }
+
+  const footer = (
+    <>
+      <View style={styles.side}>
+        <IconButton
+          icon="images-outline"
+          label={t('scanner.addFromLibrary')}
+          variant="onDark"
+          onPress={freeCount > 0 ? () => library.run(freeCount) : showLimit}
+        />
+      </View>
+      <ShutterButton
+        disabled={!traits}
+        isBusy={capture.isBusy}
+        onPress={freeCount > 0 ? capture.run : showLimit}
+      />
+      <View style={[styles.side, styles.end]}>
+        {!retakenPage && (
+          <Button
+            label={t('common.done')}
+            variant="accent"
+            disabled={pageCount === 0 || capture.isBusy}
+            needsConnection
+            onPress={onDone}
+          />
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <ScannerLayout
+      title={
+        retakenPage
+          ? t('scanner.retakeTitle', { number: scan.selectedIndex + 1 })
+          : t('scanner.title')
+      }
+      subtitle={pageCount === 0 ? t('scanner.noPages') : t('common.pages', { count: pageCount })}
+      actions={
+        traits?.hasTorch && (
+          <IconButton
+            icon={isTorchOn ? 'flash' : 'flash-off-outline'}
+            label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+            variant={isTorchOn ? 'accent' : 'onDark'}
+            onPress={toggleTorch}
+          />
+        )
+      }
+      controls={
+        <PageStrip
+          pages={scan.pages}
+          selectedIndex={retakenPage && scan.selectedIndex}
+          onSelect={reviewPage}
+        />
+      }
+      footer={footer}
+      onBack={onBack}
+    >
+      {access.status === 'granted' && isFocused && (
+        <Viewfinder
+          cameraRef={cameraRef}
+          traits={traits}
+          isTorchOn={isTorchOn}
+          onTraitsChange={setTraits}
+          onFailure={access.markUnavailable}
+        />
+      )}
+      {(access.status === 'denied' || access.status === 'unavailable') && (
+        <CameraNotice problem={access.status} onRetry={access.askAgain} />
+      )}
+    </ScannerLayout>
+  );
+}
+
+const styles = StyleSheet.create({ side: { flex: 1 }, end: { alignItems: 'flex-end' } });

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { FittedBox } from './FittedBox';
+import { ScannerLayout } from './ScannerLayout';
+import { Card } from '../../components/Card';
+import { Progress } from '../../components/Progress';
+import { FIXED_COLORS, SPACE } from '../../constants/theme';
+import type { SaveScan } from '../../hooks/scanner/useSaveScan';
+import type { ScanPage } from '../../stores/scanPage';
+
+/** Replaces the editor during a save, so that the pages cannot change under it. */
+export function SavingView({
+  pages,
+  save,
+  onBack,
+}: {
+  pages: ScanPage[];
+  save: SaveScan;
+  onBack: () => void;
+}) {
+  const { t } = useTranslation();
+  const cover = pages[0]?.image;
+  return (
+    <ScannerLayout
+      title={t('scanner.saving.title')}
+      subtitle={t('common.pages', { count: pages.length })}
+      footer={
+        <Card style={styles.progress}>
+          <Progress
+            label={t(save.isUploading ? 'scanner.saving.uploading' : 'scanner.saving.preparing')}
+            fraction={save.progress}
+          />
+        </Card>
+      }
+      onBack={onBack}
+    >
+      {cover && (
+        <FittedBox shape={cover.layout.image} margin={SPACE.huge}>
+          {(size) => (
+            <>
+              {pages.length > 1 && <View style={[StyleSheet.absoluteFill, styles.sheetBeneath]} />}
+              <Image aria-hidden source={{ uri: cover.uri }} style={size} />
+            </>
+          )}
+        </FittedBox>
+      )}
+    </ScannerLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1 },
+  sheetBeneath: {
+    opacity: 0.5,
+    transform: [{ rotate: '4deg' }],
+    backgroundColor: FIXED_COLORS.paper,
+  },
+});

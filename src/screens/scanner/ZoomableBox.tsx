@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { FittedBox } from './FittedBox';
+import type { Point, Size } from '../../../core/scan/geometry';
+
+const MAX_SCALE = 5;
+const DOUBLE_TAP_SCALE = 2.5;
+
+/** The content is scaled about the viewport's centre, then moved by `x` and `y`. */
+export interface Zoom extends Point {
+  scale: number;
+}
+
+interface ZoomableBoxProps {
+  shape: Size;
+  margin: number;
+  children: (size: Size, zoom: SharedValue<Zoom>) => ReactNode;
+}
+
+function clampOffset({ x, y, scale }: Zoom, center: Point): Zoom {
+  'worklet';
+  const maxX = center.x * (scale - 1);
+  const maxY = center.y * (scale - 1);
+  return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), scale };
+}
+
+/** Keeps the content that is under `focus` in place. */
+function zoomAbout(zoom: Zoom, targetScale: number, focus: Point, center: Point): Zoom {
+  'worklet';
+  const scale = clamp(targetScale, 1, MAX_SCALE);
+  const growth = scale / zoom.scale - 1;
+  const x = zoom.x - (focus.x - center.x - zoom.x) * growth;
+  const y = zoom.y - (focus.y - center.y - zoom.y) * growth;
+  return clampOffset({ x, y, scale }, center);
+}
+
+/** A `FittedBox` that zooms by pinch or double tap, and pans while zoomed. */
+export function ZoomableBox({ shape, margin, children }: ZoomableBoxProps) {
+  const zoom = useSharedValue({ x: 0, y: 0, scale: 1 });
+  const center = useSharedValue<Point>({ x: 0, y: 0 });
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    zoom.set(
+      zoomAbout(zoom.get(), zoom.get().scale * scaleChange, { x: focalX, y: focalY }, center.get()),
+    );
+  });
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { x, y, scale } = zoom.get();
+      zoom.set(clampOffset({ x: x + changeX, y: y + changeY, scale }, center.get()));
+    });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(20)
+    .onStart((tap) => {
+      const targetScale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+      zoom.set(withTiming({ ...zoomAbout(zoom.get(), targetScale, tap, center.get()) }));
+    });
+
+  const zoomStyle = useAnimatedStyle(() => {
+    const { x, y, scale } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+      <View
+        collapsable={false}
+        style={styles.viewport}
+        onLayout={({ nativeEvent: { layout } }) =>
+          center.set({ x: layout.width / 2, y: layout.height / 2 })
+        }
+      >
+        <Animated.View style={[styles.content, zoomStyle]}>
+          <FittedBox shape={shape} margin={margin}>
+            {(size) => children(size, zoom)}
+          </FittedBox>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1 },
+});
