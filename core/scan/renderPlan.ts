@@ -20,8 +20,8 @@ export type Look = (typeof LOOKS)[number];
 
 /** The two points are fractions of the paper's brightness that become black and white. */
 const TONES = {
-  color: { blackPoint: 0.2, whitePoint: 0.92, isGray: false },
-  document: { blackPoint: 0.4, whitePoint: 0.88, isGray: true },
+  color: { blackPoint: 0.3, whitePoint: 0.95, isGray: false },
+  document: { blackPoint: 0.5, whitePoint: 0.93, isGray: true },
 };
 /** At 200 dpi, 9-point type is 25 pixels high. */
 const PIXELS_PER_POINT = 200 / 72;

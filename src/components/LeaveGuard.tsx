@@ -1,9 +1,10 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useDevice } from '../hooks/useAppParts';
 
 /** Asks before the user leaves a screen with unsaved work. After a save, leave by `replace` or `popTo`. */
 export function LeaveGuard({
@@ -20,7 +21,10 @@ export function LeaveGuard({
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { guardUnload } = useDevice();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  useEffect(() => (hasUnsavedWork ? guardUnload?.() : undefined), [hasUnsavedWork, guardUnload]);
 
   usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
     if (action.type === 'REPLACE' || action.type === 'POP_TO') navigation.dispatch(action);

@@ -67,7 +67,6 @@ export const browserScanTools: ScanTools = {
   async prepareCamera(viewfinder) {
     const video = (viewfinder as unknown as HTMLElement).querySelector('video');
     if (!video) throw new Error('The viewfinder holds no video element');
-    video.style.transform = 'none';
     if (video.readyState < video.HAVE_ENOUGH_DATA) await waitForEvent(video, 'playing');
     const [track] = (video.srcObject as MediaStream).getVideoTracks();
     if (!track) throw new Error('The camera stream has no video track');
@@ -76,6 +75,7 @@ export const browserScanTools: ScanTools = {
       height: { ideal: MAX_PHOTO_SIDE },
     });
     await waitForEvent(video, 'timeupdate');
+    video.style.transform = 'none';
     const { width = video.videoWidth, height = video.videoHeight } = track.getSettings();
     return { hasTorch: 'torch' in track.getSettings(), frameSize: { width, height } };
   },

@@ -1,0 +1,67 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Locator, Page } from '@playwright/test';
+import { PDFDocument } from 'pdf-lib';
+
+import { test as base, expect } from './fixtures';
+import { getChromiumLaunchOptions } from '../../support/chromium';
+import { createPhoto } from '../../support/photos';
+import type { Team } from '../../support/team';
+
+/** Runs in a Chromium whose camera sees an A4 contract on a desk. */
+export const test = base.extend({
+  launchOptions: [
+    async ({ launchOptions }, provideFixture, { project, workerIndex }) => {
+      // A single JPEG is an MJPEG stream of one frame, which Chromium repeats.
+      const videoPath = path.join(project.outputDir, `camera-${workerIndex}.mjpeg`);
+      await mkdir(project.outputDir, { recursive: true });
+      await writeFile(videoPath, (await createPhoto('dark-desk')).jpeg);
+      await provideFixture({
+        ...launchOptions,
+        ...getChromiumLaunchOptions([
+          '--use-fake-device-for-media-stream',
+          `--use-file-for-fake-video-capture=${videoPath}`,
+        ]),
+      });
+    },
+    { scope: 'worker' },
+  ],
+});
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Takes `pageCount` photos in a scanner that has no pages yet. */
+export async function scanPages(page: Page, pageCount: number): Promise<void> {
+  for (let number = 1; number <= pageCount; number++) {
+    await getButton(page, 'Take photo').click();
+    await expect(page.getByRole('button', { name: new RegExp(`page ${number}\\b`) })).toBeVisible();
+  }
+}
+
+export async function addPhotos(page: Page, jpegs: Buffer[]): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Add photos').click(),
+  ]);
+  await chooser.setFiles(
+    jpegs.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
+}
+
+/** Resolves to the id of the document that opens after a scan is saved. */
+export async function waitForSavedScan(page: Page): Promise<string> {
+  await page.waitForURL(/\/documents\/[\w-]+$/);
+  return path.basename(page.url());
+}
+
+/** Presses Done, and resolves to the stored PDF. */
+export async function saveScan(page: Page, { owner }: Team): Promise<PDFDocument> {
+  await getButton(page, 'Done').click();
+  const { url } = await owner.call('getFileUrl', { documentId: await waitForSavedScan(page) });
+  return PDFDocument.load(await (await fetch(url)).arrayBuffer());
+}
+
+export { expect };
