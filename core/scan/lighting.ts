@@ -10,7 +10,6 @@ import {
   type RgbaImage,
 } from './planes';
 
-const STROKE_RADIUS = 3;
 const PAPER_QUANTILE = 0.8;
 /** Brightness relative to the paper, from that of a dark picture to that of a shadow. */
 const SHADOW_RANGE = { picture: 0.25, paper: 0.4 };
@@ -47,7 +46,7 @@ function getPaperLikeness(value: number, { picture, paper }: typeof SHADOW_RANGE
 export function estimateLighting(sample: RgbaImage, corners: Quad, size: Size): RgbaImage {
   const page = straightenSample(sample, corners, size);
   function analyzeChannel(weights: Rgb) {
-    const { values } = blurPlane(eraseStrokes(extractPlane(page, weights), STROKE_RADIUS));
+    const { values } = blurPlane(eraseStrokes(extractPlane(page, weights)));
     return { values, paperLevel: Math.max(1, estimateQuantile(values, PAPER_QUANTILE)) };
   }
   const channels = [

@@ -11,7 +11,13 @@ export interface Plane extends Size {
 }
 
 export type Rgb = readonly [number, number, number];
-type Kernel = (previous: number, current: number, next: number) => number;
+type Kernel = (
+  farLeft: number,
+  left: number,
+  center: number,
+  right: number,
+  farRight: number,
+) => number;
 
 /** The weighted sum of the red, green and blue channels. */
 export function extractPlane({ width, height, data }: RgbaImage, [red, green, blue]: Rgb): Plane {
@@ -32,32 +38,35 @@ export function getPixelIndex({ width, height }: Size, { x, y }: Point): number 
 function filterRowsAndTranspose({ width, height, values }: Plane, kernel: Kernel): Plane {
   const output = new Int16Array(width * height);
   for (let y = 0; y < height; y++) {
-    let current = values[y * width] ?? 0;
-    let previous = current;
+    const row = values.subarray(y * width, (y + 1) * width);
+    let center = row[0] ?? 0;
+    let left = center;
+    let farLeft = center;
+    let right = row[1] ?? center;
     for (let x = 0; x < width; x++) {
-      const next = x + 1 < width ? (values[y * width + x + 1] ?? 0) : current;
-      output[x * height + y] = kernel(previous, current, next);
-      previous = current;
-      current = next;
+      const farRight = row[x + 2] ?? right;
+      output[x * height + y] = kernel(farLeft, left, center, right, farRight);
+      farLeft = left;
+      left = center;
+      center = right;
+      right = farRight;
     }
   }
   return { width: height, height: width, values: output };
 }
 
-/** Applies a separable 3×3 filter `passCount` times. */
-function filterPlane(plane: Plane, kernel: Kernel, passCount: number): Plane {
-  let result = plane;
-  for (let pass = 0; pass < 2 * passCount; pass++) result = filterRowsAndTranspose(result, kernel);
-  return result;
+/** Applies a separable 5×5 filter. */
+function filterPlane(plane: Plane, kernel: Kernel): Plane {
+  return filterRowsAndTranspose(filterRowsAndTranspose(plane, kernel), kernel);
 }
 
 export function blurPlane(plane: Plane): Plane {
-  return filterPlane(plane, (previous, current, next) => (previous + 2 * current + next) >> 2, 1);
+  return filterPlane(plane, (_, left, center, right) => (left + 2 * center + right) >> 2);
 }
 
-/** Morphological closing: erases dark strokes up to 2 × `radius` wide, and leaves wider shapes' edges. */
-export function eraseStrokes(plane: Plane, radius: number): Plane {
-  return filterPlane(filterPlane(plane, Math.max, radius), Math.min, radius);
+/** Morphological closing: erases dark strokes up to 4 pixels wide, and leaves wider shapes' edges. */
+export function eraseStrokes(plane: Plane): Plane {
+  return filterPlane(filterPlane(plane, Math.max), Math.min);
 }
 
 const MAX_QUANTILE_SAMPLES = 2000;

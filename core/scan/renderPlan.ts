@@ -25,7 +25,8 @@ const TONES = {
 };
 /** At 200 dpi, 9-point type is 25 pixels high. */
 const PIXELS_PER_POINT = 200 / 72;
-const LIGHTING_SIDE = 120;
+/** At this scale, ink up to about 12 mm wide is told from shadow. */
+const LIGHTING_SIDE = 100;
 /** A crop is shrunk by this factor, about a millimetre a side, so that no sliver of the desk shows. */
 const TRIM_SCALE = 0.992;
 

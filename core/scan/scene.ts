@@ -8,11 +8,9 @@ import {
   type RgbaImage,
 } from './planes';
 
-const STROKE_RADIUS = 2;
 /** Channel weights in sixteenths, so that faint edges survive integer arithmetic. */
 const LUMA_WEIGHTS: Rgb = [5, 8, 3];
 const WARMTH_WEIGHTS: Rgb = [16, 0, -16];
-const TINT_WEIGHTS: Rgb = [-8, 16, -8];
 const MIN_WHITE_LEVEL = 60 * 16;
 
 /** A photo, split into the channels in which paper differs from what it lies on. */
@@ -22,20 +20,17 @@ export interface Scene {
   surfaceLuma: Plane;
   /** Red minus blue. It separates white paper from pale wood of the same brightness. */
   warmth: Plane;
-  /** Green minus magenta. */
-  tint: Plane;
   /** The luma of the brightest surfaces. Thresholds are fractions of it, so exposure does not matter. */
   whiteLevel: number;
 }
 
 export function analyzeScene(image: RgbaImage): Scene {
   const luma = extractPlane(image, LUMA_WEIGHTS);
-  const surfaceLuma = eraseStrokes(luma, STROKE_RADIUS);
+  const surfaceLuma = eraseStrokes(luma);
   return {
     luma,
     surfaceLuma,
     warmth: blurPlane(extractPlane(image, WARMTH_WEIGHTS)),
-    tint: blurPlane(extractPlane(image, TINT_WEIGHTS)),
     whiteLevel: Math.max(MIN_WHITE_LEVEL, estimateQuantile(surfaceLuma.values, 0.95)),
   };
 }

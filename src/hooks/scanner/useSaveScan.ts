@@ -54,11 +54,13 @@ export function useSaveScan(scan: Scan, target: ScanTarget, onSaved: (documentId
 
   const merge = useAction(mergeAndUpload);
   const readyCount = scan.pages.filter(({ status }) => status === 'ready').length;
+  const isPageRepaired =
+    merge.error instanceof DeviceError && scan.pages.every(({ status }) => status !== 'failed');
   return {
     run: merge.run,
     retry: merge.retry,
     isBusy: merge.isBusy || upload.isBusy,
-    error: merge.error ?? upload.error,
+    error: isPageRepaired ? null : (merge.error ?? upload.error),
     isUploading: upload.isBusy,
     progress: upload.isBusy ? upload.progress : readyCount / Math.max(1, scan.pages.length),
   };

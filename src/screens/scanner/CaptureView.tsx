@@ -81,7 +81,7 @@ export function CaptureView({
         {!retakenPage && (
           <Button
             label={t('common.done')}
-            variant="accent"
+            variant={pageCount === 0 ? 'onDark' : 'accent'}
             disabled={pageCount === 0 || capture.isBusy}
             needsConnection
             onPress={onDone}
