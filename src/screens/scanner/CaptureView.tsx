@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { CameraNotice } from './CameraNotice';
+import { CaptureBar } from './CaptureBar';
 import { PageStrip } from './PageStrip';
 import { ScannerLayout } from './ScannerLayout';
 import { ShutterButton } from './ShutterButton';
 import { Viewfinder } from './Viewfinder';
 import { LIMITS } from '../../../core/limits';
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useCamera } from '../../hooks/scanner/useCamera';
 import type { CameraAccess } from '../../hooks/scanner/useCameraAccess';
@@ -40,6 +39,8 @@ export function CaptureView({
   const { cameraRef, traits, setTraits, isTorchOn, toggleTorch, capture } = useCamera(addPhotos);
   const library = usePhotoLibrary(addPhotos);
   const pageCount = scan.pages.length;
+  const problem =
+    access.status === 'denied' || access.status === 'unavailable' ? access.status : null;
   const freeCount = retakenPage ? 1 : LIMITS.scanPages - pageCount;
 
   function showLimit(): void {
@@ -63,32 +64,20 @@ export function CaptureView({
   }
 
   const footer = (
-    <>
-      <View style={styles.side}>
-        <IconButton
-          icon="images-outline"
-          label={t('scanner.addFromLibrary')}
-          variant="onDark"
-          onPress={freeCount > 0 ? () => library.run(freeCount) : showLimit}
-        />
-      </View>
-      <ShutterButton
-        disabled={!traits}
-        isBusy={capture.isBusy}
-        onPress={freeCount > 0 ? capture.run : showLimit}
-      />
-      <View style={[styles.side, styles.end]}>
-        {!retakenPage && (
-          <Button
-            label={t('common.done')}
-            variant={pageCount === 0 ? 'onDark' : 'accent'}
-            disabled={pageCount === 0 || capture.isBusy}
-            needsConnection
-            onPress={onDone}
+    <CaptureBar
+      shutter={
+        problem ? null : (
+          <ShutterButton
+            disabled={!traits}
+            isBusy={capture.isBusy}
+            onPress={freeCount > 0 ? capture.run : showLimit}
           />
-        )}
-      </View>
-    </>
+        )
+      }
+      canFinish={pageCount > 0 && !capture.isBusy}
+      onAddPhotos={freeCount > 0 ? () => library.run(freeCount) : showLimit}
+      onDone={retakenPage ? undefined : onDone}
+    />
   );
 
   return (
@@ -110,11 +99,13 @@ export function CaptureView({
         )
       }
       controls={
-        <PageStrip
-          pages={scan.pages}
-          selectedIndex={retakenPage && scan.selectedIndex}
-          onSelect={reviewPage}
-        />
+        (pageCount > 0 || !problem) && (
+          <PageStrip
+            pages={scan.pages}
+            selectedIndex={retakenPage && scan.selectedIndex}
+            onSelect={reviewPage}
+          />
+        )
       }
       footer={footer}
       onBack={onBack}
@@ -128,11 +119,7 @@ export function CaptureView({
           onFailure={access.markUnavailable}
         />
       )}
-      {(access.status === 'denied' || access.status === 'unavailable') && (
-        <CameraNotice problem={access.status} onRetry={access.askAgain} />
-      )}
+      {problem && <CameraNotice problem={problem} onRetry={access.askAgain} />}
     </ScannerLayout>
   );
 }
-
-const styles = StyleSheet.create({ side: { flex: 1 }, end: { alignItems: 'flex-end' } });

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Zoom } from './ZoomableBox';
+import type { ZoomContext } from './ZoomableBox';
 import type { Point, Size } from '../../../core/scan/geometry';
 import { Touchable } from '../../components/Touchable';
 import { FIXED_COLORS, RADIUS } from '../../constants/theme';
@@ -21,7 +21,7 @@ interface CornerHandleProps {
   corner: Point;
   /** The photo's size on screen before zoom. */
   photoSize: Size;
-  zoom: SharedValue<Zoom>;
+  zoomContext: ZoomContext;
   isSelected: boolean;
   onSelect: () => void;
   onDrag: (target: Point) => void;
@@ -33,7 +33,7 @@ export function CornerHandle({
   label,
   corner,
   photoSize,
-  zoom,
+  zoomContext: { zoom, pan },
   isSelected,
   onSelect,
   onDrag,
@@ -43,20 +43,24 @@ export function CornerHandle({
   const dragStart = useSharedValue({ corner, absoluteX: 0, absoluteY: 0 });
 
   // Window coordinates, because the handle moves under the finger and its parent is scaled.
+  const followPointer = ({ absoluteX, absoluteY }: PanGestureHandlerEventPayload) => {
+    'worklet';
+    const start = dragStart.get();
+    const { scale } = zoom.get();
+    scheduleOnRN(onDrag, {
+      x: start.corner.x + (absoluteX - start.absoluteX) / (width * scale),
+      y: start.corner.y + (absoluteY - start.absoluteY) / (height * scale),
+    });
+  };
   const drag = Gesture.Pan()
     .minDistance(1)
+    .blocksExternalGesture(pan)
     .onBegin(({ absoluteX, absoluteY }) => {
       dragStart.set({ corner, absoluteX, absoluteY });
       scheduleOnRN(onSelect);
     })
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      const start = dragStart.get();
-      const { scale } = zoom.get();
-      scheduleOnRN(onDrag, {
-        x: start.corner.x + (absoluteX - start.absoluteX) / (width * scale),
-        y: start.corner.y + (absoluteY - start.absoluteY) / (height * scale),
-      });
-    })
+    .onUpdate(followPointer)
+    .onEnd(followPointer)
     .onFinalize(() => {
       scheduleOnRN(onDragEnd);
     });

@@ -83,7 +83,7 @@ export function CropView({ photo, initialCorners, onApply, onClose }: CropViewPr
       onBack={onClose}
     >
       <ZoomableBox shape={photo} margin={SPACE.xxl}>
-        {(size, zoom) => (
+        {(size, zoomContext) => (
           <View role="radiogroup" aria-label={t('scanner.crop.corners')}>
             <CropPicture uri={photo.previewUri} corners={corners} photoSize={size} />
             {CORNER_INDEXES.map((index) => (
@@ -92,7 +92,7 @@ export function CropView({ photo, initialCorners, onApply, onClose }: CropViewPr
                 label={getLabel(index)}
                 corner={getHandle(index)}
                 photoSize={size}
-                zoom={zoom}
+                zoomContext={zoomContext}
                 isSelected={index === selectedIndex}
                 onSelect={() => setSelectedIndex(index)}
                 onDrag={(target) => dragHandle(index, target)}

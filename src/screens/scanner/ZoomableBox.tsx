@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   type SharedValue,
@@ -16,14 +16,20 @@ const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** The content is scaled about the viewport's centre, then moved by `x` and `y`. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
+}
+
+/** What a draggable child needs: the current zoom, and the pan that must wait for its own gesture. */
+export interface ZoomContext {
+  zoom: SharedValue<Zoom>;
+  pan: PanGesture;
 }
 
 interface ZoomableBoxProps {
   shape: Size;
   margin: number;
-  children: (size: Size, zoom: SharedValue<Zoom>) => ReactNode;
+  children: (size: Size, context: ZoomContext) => ReactNode;
 }
 
 function clampOffset({ x, y, scale }: Zoom, center: Point): Zoom {
@@ -83,7 +89,7 @@ export function ZoomableBox({ shape, margin, children }: ZoomableBoxProps) {
       >
         <Animated.View style={[styles.content, zoomStyle]}>
           <FittedBox shape={shape} margin={margin}>
-            {(size) => children(size, zoom)}
+            {(size) => children(size, { zoom, pan })}
           </FittedBox>
         </Animated.View>
       </View>

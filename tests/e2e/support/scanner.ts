@@ -60,8 +60,7 @@ export async function waitForSavedScan(page: Page): Promise<string> {
 /** Presses Done, and resolves to the stored PDF. */
 export async function saveScan(page: Page, { owner }: Team): Promise<PDFDocument> {
   await getButton(page, 'Done').click();
-  const { url } = await owner.call('getFileUrl', { documentId: await waitForSavedScan(page) });
-  return PDFDocument.load(await (await fetch(url)).arrayBuffer());
+  return PDFDocument.load(await owner.downloadFile(await waitForSavedScan(page)));
 }
 
 export { expect };
