@@ -46,6 +46,7 @@ export async function downloadEvidencePack(
 /** A copy of `bytes` with one bit of the middle byte inverted. */
 export function alterOneByte(bytes: Buffer): Buffer {
   const altered = Buffer.from(bytes);
-  altered[Math.floor(altered.length / 2)] ^= 1;
+  const offset = Math.floor(altered.length / 2);
+  altered[offset] = altered.readUInt8(offset) ^ 1;
   return altered;
 }

@@ -11,7 +11,7 @@ export async function sendCode(page: Page, email: string): Promise<CaughtMail> {
   const previousCount = (await listSignInMail()).length;
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect.poll(listSignInMail).toHaveLength(previousCount + 1);
-  return (await listSignInMail())[previousCount];
+  return (await listSignInMail())[previousCount] as CaughtMail;
 }
 
 /** From Welcome to the code boxes. */

@@ -56,7 +56,7 @@ export async function uploadDocument(
   if (kind) await page.getByRole('radio', { name: kind }).click();
   await getButton(page, 'Continue').click();
   await expect(page).toHaveURL(/\/route$/);
-  return new URL(page.url()).pathname.split('/')[2];
+  return String(new URL(page.url()).pathname.split('/')[2]);
 }
 
 export function getStepCard(page: Page, stepNumber: number): Locator {
