@@ -4,6 +4,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildSignedCopy } from './buildSignedCopy';
 import type { ExportSource } from './exportSource';
 import { LIMITS } from '../../../core/limits';
+import { MAX_EXPORT_BYTES } from '../../../core/schemas/exportedFile';
 import { getKeyFingerprint } from '../../../core/signing/ed25519';
 import {
   createBrokenXrefPdf,
@@ -55,6 +56,11 @@ describe('a signed copy', () => {
       createExportSource(await createPdf({ pageCount: 3 }), { pageCount: 3 }),
     );
     expect(pages.map(({ text }) => text.includes(MARK_TEXT))).toEqual([true, true, true, false]);
+  });
+
+  it('attaches an original that its marks would take past the response limit', async () => {
+    const original = await createPdf({ paddingBytes: MAX_EXPORT_BYTES - 10_000 });
+    expect((await readSignedCopy(createExportSource(original))).text).toContain('too large');
   });
 
   it('leaves an empty signature field of the original unsigned', async () => {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { CallOutput } from '../../../core/contracts';
 import { MAX_EXPORT_BYTES } from '../../../core/schemas/exportedFile';
@@ -32,15 +33,17 @@ async function lookUpFile({ sha256 }: HashedFile): Promise<FileCheckResult> {
   return sha256 === null ? { matches: [], hasMore: false } : callServer('checkFile', { sha256 });
 }
 
-/** Picks a file, hashes it on this device and looks the hash up. Retry repeats only the look-up. */
+/** Hashes a picked or dropped file on this device, and looks the hash up. Retry repeats only the look-up. */
 export function useFileCheck() {
   const { files } = useDevice();
+  const isFocused = useIsFocused();
+  const [isDragging, setIsDragging] = useState(false);
   const [file, setFile] = useState<HashedFile | null>(null);
   const [result, setResult] = useState<FileCheckResult | null>(null);
 
   const lookUp = useAction(lookUpFile, { onSuccess: (output) => setResult(output) });
-  const pick = useAction(async () => {
-    const localFile = await files.pickPdf();
+  const selection = useAction(async (droppedFile: LocalFile | null) => {
+    const localFile = droppedFile ?? (await files.pickPdf());
     if (!localFile) return;
     const hashedFile = await hashLocalFile(localFile);
     setFile(hashedFile);
@@ -48,5 +51,17 @@ export function useFileCheck() {
     lookUp.run(hashedFile);
   });
 
-  return { file, result, pick, lookUp };
+  const handleDrop = useEffectEvent((droppedFile: LocalFile) => {
+    // The result of the running look-up would otherwise appear under the new file.
+    if (!lookUp.isBusy) selection.run(droppedFile);
+  });
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    return files.subscribeToDrops?.({
+      onDragChange: setIsDragging,
+      onDrop: (droppedFile) => handleDrop(droppedFile),
+    });
+  }, [files, isFocused]);
+
+  return { file, result, isDragging, selection, lookUp, pickFile: () => selection.run(null) };
 }

@@ -38,6 +38,7 @@ export const exporting = {
       },
     },
     pick: 'Choose a PDF',
+    drop: 'Drop the file to check it',
     pickAnother: 'Check another file',
     hashLabel: 'SHA-256, computed on this device',
     verdicts: {

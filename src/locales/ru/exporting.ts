@@ -38,11 +38,12 @@ export const exporting = {
       },
     },
     pick: 'Выбрать PDF',
+    drop: 'Отпустите файл, чтобы проверить его',
     pickAnother: 'Проверить другой файл',
     hashLabel: 'SHA-256, вычислен на этом устройстве',
     verdicts: {
       signed: {
-        title: 'Подписано именно это',
+        title: 'Этот файл подписан',
         message: 'Файл не изменён, все подписи действительны.',
       },
       in_progress: {

@@ -5,44 +5,45 @@ import { CheckFileIntro } from './CheckFileIntro';
 import { CheckResults } from './CheckResults';
 import { HashedFileCard } from './HashedFileCard';
 import { ActionError } from '../../components/ActionError';
-import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FooterButton } from '../../components/FooterButton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { TwoColumns } from '../../components/TwoColumns';
 import { SPACE } from '../../constants/theme';
 import { useFileCheck } from '../../hooks/exports/useFileCheck';
-import { useIsWide } from '../../hooks/useLayout';
 
 export function CheckFileScreen() {
   const { t } = useTranslation();
-  const isWide = useIsWide();
-  const { file, result, pick, lookUp } = useFileCheck();
+  const { file, result, isDragging, selection, lookUp, pickFile } = useFileCheck();
 
   return (
     <Screen
       title={t('exporting.check.title')}
       width={file ? 'content' : 'form'}
       footer={
-        <Button
+        <FooterButton
           label={t(file ? 'exporting.check.pickAnother' : 'exporting.check.pick')}
           icon="document-attach-outline"
           needsConnection
-          isBusy={pick.isBusy || lookUp.isBusy}
-          onPress={() => pick.run()}
+          isBusy={selection.isBusy || lookUp.isBusy}
+          onPress={pickFile}
         />
       }
     >
-      <ActionError action={pick} />
+      {isDragging && <Callout icon="document-attach-outline" title={t('exporting.check.drop')} />}
+      <ActionError action={selection} />
       {file ? (
-        <View style={[styles.column, isWide && styles.wideRow]}>
-          <View style={isWide && styles.fileColumn}>
-            <HashedFileCard file={file} />
-          </View>
-          <View aria-live="polite" style={[styles.column, isWide && styles.resultColumn]}>
-            {lookUp.isBusy && <Skeleton />}
-            <ActionError action={lookUp} />
-            {result && <CheckResults result={result} />}
-          </View>
-        </View>
+        <TwoColumns
+          first={<HashedFileCard file={file} />}
+          second={
+            <View aria-live="polite" style={styles.results}>
+              {lookUp.isBusy && <Skeleton />}
+              <ActionError action={lookUp} />
+              {result && <CheckResults result={result} />}
+            </View>
+          }
+        />
       ) : (
         <CheckFileIntro />
       )}
@@ -50,9 +51,4 @@ export function CheckFileScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  column: { gap: SPACE.lg },
-  wideRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gutter },
-  fileColumn: { flex: 2 },
-  resultColumn: { flex: 3 },
-});
+const styles = StyleSheet.create({ results: { gap: SPACE.gutter } });

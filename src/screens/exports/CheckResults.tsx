@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FileMatchCard } from './FileMatchCard';
-import { VerdictBanner } from './VerdictBanner';
+import { MatchVerdict } from './MatchVerdict';
 import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
@@ -12,7 +12,7 @@ export function CheckResults({ result: { matches, hasMore } }: { result: FileChe
   if (matches.length === 0) {
     return (
       <Card>
-        <VerdictBanner verdict="unknown" />
+        <MatchVerdict verdict="unknown" />
         <AppText variant="small" isSecondary>
           {t('exporting.check.unknownAdvice')}
         </AppText>

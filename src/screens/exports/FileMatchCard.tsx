@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { VerdictBanner } from './VerdictBanner';
+import { MatchVerdict } from './MatchVerdict';
 import type { FileMatch } from '../../../core/contracts/exports';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -42,10 +42,10 @@ export function FileMatchCard({ match }: { match: FileMatch }) {
 
   return (
     <Card>
-      <VerdictBanner verdict={verdict} />
+      <MatchVerdict verdict={verdict} />
       <View style={styles.row}>
         <IconTile icon={KIND_ICONS[match.kind]} />
-        <AppText variant="strong" style={styles.text}>
+        <AppText variant="strong" numberOfLines={4} style={styles.text}>
           {title}
         </AppText>
       </View>

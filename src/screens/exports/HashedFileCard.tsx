@@ -4,8 +4,8 @@ import { Divider } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { HashText } from '../../components/HashText';
 import { IconTile } from '../../components/IconTile';
+import { LabeledHash } from '../../components/LabeledHash';
 import { SPACE } from '../../constants/theme';
 import type { HashedFile } from '../../hooks/exports/useFileCheck';
 import { useFormat } from '../../hooks/useFormat';
@@ -29,12 +29,7 @@ export function HashedFileCard({ file }: { file: HashedFile }) {
       {file.sha256 !== null && (
         <>
           <Divider />
-          <View style={styles.hash}>
-            <AppText variant="badge" isSecondary>
-              {t('exporting.check.hashLabel')}
-            </AppText>
-            <HashText hash={file.sha256} />
-          </View>
+          <LabeledHash label={t('exporting.check.hashLabel')} hash={file.sha256} />
         </>
       )}
     </Card>
@@ -44,5 +39,4 @@ export function HashedFileCard({ file }: { file: HashedFile }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   titles: { flex: 1 },
-  hash: { gap: SPACE.xs },
 });

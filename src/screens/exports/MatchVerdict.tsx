@@ -19,7 +19,7 @@ const VERDICT_APPEARANCE: Record<Verdict, Appearance> = {
   unknown: { tone: 'warning', icon: 'help-circle' },
 };
 
-export function VerdictBanner({ verdict }: { verdict: Verdict }) {
+export function MatchVerdict({ verdict }: { verdict: Verdict }) {
   const { t } = useTranslation();
   const { tone, icon } = VERDICT_APPEARANCE[verdict];
   const { text, fill } = useTheme().tones[tone];

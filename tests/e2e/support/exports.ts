@@ -1,0 +1,30 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Locator, Page } from '@playwright/test';
+
+/** From the screen of a signed document. */
+export async function openExportSheet(page: Page): Promise<Locator> {
+  await page.getByRole('button', { name: 'Signed copy', exact: true }).click();
+  return page.getByRole('dialog', { name: 'Export' });
+}
+
+export async function saveExport(sheet: Locator, option: 'Signed copy' | 'Evidence pack') {
+  const [download] = await Promise.all([
+    sheet.page().waitForEvent('download', { timeout: 60_000 }),
+    sheet.getByRole('button', { name: option }).click(),
+  ]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+/** From the Check a file screen. */
+export async function pickFileToCheck(
+  page: Page,
+  buffer: Buffer,
+  name = 'received.pdf',
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: /Choose a PDF|Check another file/ }).click(),
+  ]);
+  await fileChooser.setFiles({ name, mimeType: 'application/pdf', buffer });
+}
