@@ -13,7 +13,6 @@ import { type Size, WHOLE_PHOTO } from '../../core/scan/geometry';
 import { createRenderPlan, type Look } from '../../core/scan/renderPlan';
 import { phoneScanTools } from '../../src/device/phone/scanTools';
 import { createMarkedPhoto, locateMark, measureInks } from '../support/pageImages';
-import { createPhoto } from '../support/photos';
 
 const SOURCE_URI = 'file:///cache/Camera/shot.jpg';
 const mockFiles = new Map<string, Uint8Array>();
@@ -68,6 +67,18 @@ beforeEach(() => {
   jest.spyOn(Data, 'fromURI').mockImplementation(async (uri) => Data.fromBytes(mockFiles.get(uri)));
 });
 
+/** A signed and stamped page in perspective, half in shadow. `createPhoto` is too slow in Jest's sandbox. */
+function drawShadowedPhoto(): Promise<Buffer> {
+  const svg = `<svg width="450" height="600" fill="none" stroke-width="4">
+    <rect width="450" height="600" fill="#964"/>
+    <path d="M110 70L360 90L400 530L50 510Z" fill="#eed"/>
+    <path d="M100 450q30-80 40-20t60-10" stroke="#3550b8"/>
+    <circle cx="290" cy="420" r="35" stroke="#d0606a"/>
+    <rect y="300" width="450" height="300" fill="#000" opacity="0.4"/>
+  </svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}
+
 async function scanPhoto(jpeg: Uint8Array, look: Look): Promise<Buffer> {
   mockFiles.set(SOURCE_URI, jpeg);
   const photo = await phoneScanTools.importPhoto(SOURCE_URI, SAMPLE_SIDE);
@@ -81,15 +92,14 @@ async function scanPhoto(jpeg: Uint8Array, look: Look): Promise<Buffer> {
 }
 
 it('turns a shadowed photo into a white page that keeps blue ink and a red stamp', async () => {
-  const { jpeg } = await createPhoto('shadow', 1, { width: 1200, height: 1600 });
-  const inks = await measureInks(await scanPhoto(jpeg, 'color'));
-  expect(inks.whiteShare).toBeGreaterThan(0.7);
+  const inks = await measureInks(await scanPhoto(await drawShadowedPhoto(), 'color'));
+  expect(inks.whiteShare).toBeGreaterThan(0.9);
   expect(inks.bluePixelCount).toBeGreaterThan(100);
   expect(inks.redPixelCount).toBeGreaterThan(100);
 });
 
 it('removes all color in the document look', async () => {
-  const inks = await measureInks(await scanPhoto((await createPhoto('shadow')).jpeg, 'document'));
+  const inks = await measureInks(await scanPhoto(await drawShadowedPhoto(), 'document'));
   expect(inks).toMatchObject({ bluePixelCount: 0, redPixelCount: 0 });
 });
 

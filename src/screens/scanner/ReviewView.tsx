@@ -51,7 +51,7 @@ export function ReviewView({ scan, page, save, onCrop, onRetake, onBack }: Revie
       controls={
         <>
           <ActionError action={save} />
-          <LookPicker scan={scan} page={page} />
+          {page.status !== 'failed' && <LookPicker scan={scan} page={page} />}
           <PageToolbar scan={scan} page={page} onCrop={onCrop} onRetake={onRetake} />
           <PageStrip
             pages={scan.pages}
