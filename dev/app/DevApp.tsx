@@ -4,14 +4,17 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { App } from '../../src/App';
-import { initializeBackend } from '../../src/services/backend';
-import type { AppParts } from '../../src/types/appParts';
-import { DEFAULT_PORTS, getAddresses, HOST, PROJECT_ID } from '../addresses';
+import { LANGUAGE_EVENT } from './languageEvent';
 import { localPushGateway } from './localPushGateway';
 import { PushBanner } from './PushBanner';
 import { signInFromUrl } from './testLogin';
 import { TestLoginPanel } from './TestLoginPanel';
+import type { Language } from '../../core/schemas/fields';
+import { App } from '../../src/App';
+import { initializeBackend } from '../../src/services/backend';
+import { usePreferencesStore } from '../../src/stores/preferencesStore';
+import type { AppParts } from '../../src/types/appParts';
+import { DEFAULT_PORTS, getAddresses, HOST, PROJECT_ID } from '../addresses';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -42,7 +45,12 @@ async function createDevAppParts(): Promise<AppParts> {
   );
   connectAuthEmulator(auth, authUrl, { disableWarnings: true });
   connectFirestoreEmulator(db, HOST, ports.firestore);
-  if (isBrowser) await signInFromUrl();
+  if (isBrowser) {
+    await signInFromUrl();
+    window.addEventListener(LANGUAGE_EVENT, (event) =>
+      usePreferencesStore.setState({ language: (event as CustomEvent<Language>).detail }),
+    );
+  }
 
   // A banner that arrives at a random moment would repeat a title under a test or in a screenshot.
   const isBrowserTest = isBrowser && navigator.webdriver && portOffset !== 0;
