@@ -1,0 +1,85 @@
+import { readFile } from 'node:fs/promises';
+
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { verifyAuditChain } from '../../core/audit/verifyChain';
+import { collections } from '../../core/collections';
+import { documentStatusSchema, FORMAT_VERSION } from '../../core/schemas/document';
+import { verifySignature } from '../../core/signing/verification';
+import { readDocumentState, UserClient } from '../../dev/client/UserClient';
+import { hashBytes } from '../../functions/src/files/hashBytes';
+import { downloadEvidencePack } from '../support/exports';
+import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
+
+const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);
+
+describe.each(VERSIONS)('a store of format version %d', (version) => {
+  let server: IsolatedServer;
+  let store;
+  let clients: Record<string, UserClient>;
+
+  beforeAll(async () => {
+    server = await startIsolatedServer();
+    store = JSON.parse(
+      await readFile(`tests/stores/format-${version}.json`, 'utf8'),
+      (key, value) => (key === 'bytes' ? Buffer.from(value, 'base64') : value),
+    );
+    const batch = server.db.batch();
+    for (const [name, records] of Object.entries(store)) {
+      for (const record of records) batch.set(server.db.collection(name).doc(record.id), record);
+    }
+    await batch.commit();
+    const users = await Promise.all(store.users.map((user) => UserClient.signIn(server, user)));
+    clients = Object.fromEntries(users.map((user) => [user.userId, user]));
+  });
+  afterAll(() => server.close());
+
+  const findState = (status: string) =>
+    store.documentStates.find((state) => state.status === status);
+  const listEvents = (id: string) =>
+    store.auditEvents.filter(({ documentId }) => documentId === id);
+
+  it("has records that match today's schemas", () => {
+    for (const [name, records] of Object.entries(store)) {
+      for (const record of records) expect(collections[name].parse(record)).toEqual(record);
+    }
+  });
+
+  it.each(documentStatusSchema.options)('serves the file of its %s document', async (status) => {
+    const { id, initiator, file } = findState(status);
+    expect(hashBytes(await clients[initiator.userId].downloadFile(id))).toBe(file.sha256);
+  });
+
+  it.each(documentStatusSchema.options)(
+    'has an intact audit chain for its %s document',
+    (status) => {
+      const { id, auditHead } = findState(status);
+      expect(verifyAuditChain(listEvents(id), auditHead)).toEqual({ isIntact: true });
+    },
+  );
+
+  it.each(['signed', 'completed'])('has a valid signature on its %s document', async (status) => {
+    const { id, initiator, file } = findState(status);
+    const signature = store.signatures.find(({ documentId }) => documentId === id);
+    const { keys } = await clients[initiator.userId].call('getSignerKeys', { documentId: id });
+    expect(
+      verifySignature(signature, { fileSha256: file.sha256, keys, events: listEvents(id) }).isValid,
+    ).toBe(true);
+  });
+
+  it('exports its completed document', async () => {
+    const { id, initiator, file } = findState('completed');
+    const pack = await downloadEvidencePack(clients[initiator.userId], id);
+    expect(Object.values(pack).map(hashBytes)).toContain(file.sha256);
+  });
+
+  it('lets its document under review run on to signed', async () => {
+    const { id, steps } = findState('under_review');
+    const [coordinator, signer] = steps[0].participants.map(({ userId }) => clients[userId]);
+
+    await coordinator.act(id, 'approve');
+    await signer.act(id, 'sign');
+
+    expect((await readDocumentState(server, id)).status).toBe('signed');
+  });
+});
