@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useCompleteList } from './useCompleteList';
 import { useLiveRecord } from './useLiveRecord';
@@ -8,6 +8,7 @@ import { hasErrorCode } from '../../core/errors';
 import { queryUserMemberships } from '../../core/queries/workspaces';
 import { signOutUser, subscribeToUserId } from '../services/authService';
 import { clearOfflineCache } from '../services/offlineCache';
+import { useAccessStore } from '../stores/accessStore';
 import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore';
 import type { Loadable } from '../types/loadable';
 
@@ -56,12 +57,18 @@ export function useSessionState(userId: string): Loadable<Session> {
     if (hasLostWorkspace && workspaceId) void clearOfflineCache(workspaceId);
   }, [hasLostWorkspace, workspaceId]);
 
-  return {
-    data: session,
-    error: isSessionRevoked ? null : (userRecord.error ?? membershipList.error),
-    refetch() {
-      userRecord.refetch();
-      membershipList.refetch();
-    },
-  };
+  const error = userRecord.error ?? membershipList.error;
+
+  function refetch(): void {
+    userRecord.refetch();
+    membershipList.refetch();
+  }
+
+  // Another listener can be refused before these two hear of a removal or a revoked session.
+  const recheckAccess = useEffectEvent(() => {
+    if (!error) refetch();
+  });
+  useEffect(() => useAccessStore.subscribe(() => recheckAccess()), []);
+
+  return { data: session, error: isSessionRevoked ? null : error, refetch };
 }
