@@ -22,6 +22,7 @@ import { createConnectionError } from './networkService';
 import type { CollectionName, RecordOf } from '../../core/collections';
 import { AppError } from '../../core/errors';
 import type { QuerySpec } from '../../core/queries/querySpec';
+import { recordAccessDenial } from '../stores/accessStore';
 
 export interface Observer<Data> {
   onData: (data: Data) => void;
@@ -41,7 +42,10 @@ export function toClientQuery(spec: QuerySpec): Query {
 
 /** The rules give the same answer for a missing record and a hidden one. */
 export function toRecordError(error: FirestoreError): Error {
-  if (error.code === 'permission-denied') return new AppError('not_found');
+  if (error.code === 'permission-denied') {
+    recordAccessDenial();
+    return new AppError('not_found');
+  }
   return error.code === 'unavailable' ? createConnectionError() : error;
 }
 
