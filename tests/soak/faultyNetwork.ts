@@ -11,10 +11,20 @@ import type { UserClient } from '../../dev/client/UserClient';
 const CALLS_PER_DROPPED_REPLY = 7;
 const UPLOADS_PER_BREAK = 5;
 
-/** A lost connection, or a refusal that a slow attempt earns under the run's fast clock. */
+const RETRYABLE_CODES: (string | undefined)[] = [
+  'server_busy',
+  // The Firestore emulator can answer a commit with an error while it drops a killed worker's listener.
+  'server_error',
+  // A slow attempt outlives its signature or its URL under the run's fast clock.
+  'signature_time_invalid',
+  'file_url_invalid',
+];
+
+/** `fetch` reports a lost connection as a TypeError. */
 function isRetryable(error: Error): boolean {
-  if (!(error instanceof CallFailure)) return error instanceof TypeError;
-  return ['server_busy', 'signature_time_invalid', 'file_url_invalid'].includes(error.code ?? '');
+  return error instanceof CallFailure
+    ? RETRYABLE_CODES.includes(error.code)
+    : error instanceof TypeError;
 }
 
 /** Announces the whole file, sends half of it, and resets the connection. */
