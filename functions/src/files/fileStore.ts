@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../../core/durations';
+import { assertThat } from '../../../core/errors';
 import type { FileInfo, StoredFile } from '../../../core/schemas/file';
 import type { StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
@@ -7,6 +8,8 @@ import type { ServerParts } from '../server/parts';
 const CHUNK_BYTES = 900 * 1024;
 /** Longer than any request can run, so the sweep never meets an upload in progress. */
 const UNATTACHED_FILE_LIFETIME_MS = HOUR_MS;
+/** The `sweepAt` of a file whose chunks are being deleted. It can no longer be attached. */
+export const SWEEP_STARTED = 0;
 
 export function listChunkIds(fileId: string, chunkCount: number): string[] {
   return Array.from({ length: chunkCount }, (_, index) => `${fileId}_${index}`);
@@ -58,22 +61,15 @@ export async function readFile(
   );
 }
 
-async function setSweepTime(
-  { store }: StoreContext,
-  fileId: string,
-  sweepAt: number | null,
-): Promise<void> {
-  const header = await store.get('files', fileId);
-  if (!header) throw new Error(`No stored file has fileId ${fileId}`);
-  store.save('files', { ...header, sweepAt });
-}
-
 /** Keeps the file for good, as part of the commit that attaches it. */
-export function retainFile(context: StoreContext, fileId: string): Promise<void> {
-  return setSweepTime(context, fileId, null);
+export async function retainFile({ store }: StoreContext, fileId: string): Promise<void> {
+  const header = await store.get('files', fileId);
+  assertThat(header && header.sweepAt !== SWEEP_STARTED, 'not_found');
+  store.save('files', { ...header, sweepAt: null });
 }
 
 /** Hands the file to the next sweep, as part of the commit that detaches it. */
-export function releaseFile(context: StoreContext, fileId: string): Promise<void> {
-  return setSweepTime(context, fileId, context.clock.now());
+export async function releaseFile({ store, clock }: StoreContext, fileId: string): Promise<void> {
+  const header = await store.get('files', fileId);
+  if (header) store.save('files', { ...header, sweepAt: clock.now() });
 }

@@ -1,4 +1,4 @@
-import { listChunkIds } from './fileStore';
+import { listChunkIds, SWEEP_STARTED } from './fileStore';
 import { querySweepableFiles } from '../../../core/queries/files';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
@@ -6,13 +6,29 @@ import { runUnitOfWork } from '../store/runUnitOfWork';
 
 /** Deletes the files that were never attached, were replaced before a Send, or belonged to a deleted draft. */
 export function sweepFiles(parts: ServerParts): Promise<void> {
-  return forEachRecord(parts, querySweepableFiles({ now: parts.clock.now() }), ({ id }) =>
-    runUnitOfWork(parts, async ({ store }) => {
-      const header = await store.get('files', id);
-      if (!header || header.sweepAt === null) return;
-      for (const chunkId of listChunkIds(id, header.chunkCount))
-        store.delete('fileChunks', chunkId);
-      store.delete('files', id);
-    }),
+  const { db, clock } = parts;
+  return forEachRecord(
+    parts,
+    querySweepableFiles({ now: clock.now() }),
+    async ({ id, chunkCount }) => {
+      if (!(await claimFile(parts, id))) return;
+      // Deleted records count towards the 10 MiB of a commit, so each chunk is deleted on its own.
+      await Promise.all(
+        listChunkIds(id, chunkCount).map((chunkId) =>
+          db.collection('fileChunks').doc(chunkId).delete(),
+        ),
+      );
+      await db.collection('files').doc(id).delete();
+    },
   );
+}
+
+/** False if the file has been attached or deleted since the query. */
+function claimFile(parts: ServerParts, fileId: string): Promise<boolean> {
+  return runUnitOfWork(parts, async ({ store }) => {
+    const header = await store.get('files', fileId);
+    if (!header || header.sweepAt === null) return false;
+    store.save('files', { ...header, sweepAt: SWEEP_STARTED });
+    return true;
+  });
 }

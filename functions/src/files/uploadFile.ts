@@ -22,6 +22,8 @@ export const uploadRoute: FileRoute<UploadParams> = {
     await runUnitOfWork(requestContext, async ({ store }) => {
       const context = { ...requestContext, store };
       const state = await loadDocument(context, params.documentId);
+      // The SDK repeats a commit whose reply was lost, and the repeat then looks like a conflict.
+      if (state.file?.fileId === file.fileId) return;
       stageTransition(context, state, (command) => attachFile(state, command, file));
       await retainFile(context, file.fileId);
       if (state.file && state.file.fileId !== state.sentFile?.fileId)
