@@ -11,6 +11,9 @@ import { AppError, assertThat } from '../../../core/errors';
 import { callHandlers } from '../callHandlers';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
+/** Twice the largest valid input. Unicode normalization takes quadratic time on hostile text. */
+const MAX_INPUT_LENGTH = 16_384;
+
 interface CallRequest {
   name: string;
   token: DecodedIdToken | undefined;
@@ -25,6 +28,8 @@ export async function executeCall(
   { name, token, data }: CallRequest,
 ): Promise<unknown> {
   assertThat(isCallName(name), 'not_found');
+  if (JSON.stringify(data ?? null).length > MAX_INPUT_LENGTH)
+    throw new AppError('invalid_input', `The input exceeds ${MAX_INPUT_LENGTH} characters of JSON`);
   const contract: Contract = contracts[name];
   // TypeScript cannot correlate the two look-ups by `name`; `CallHandlers` checks each pair.
   const handler = callHandlers[name] as UntypedHandler;
