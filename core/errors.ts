@@ -22,6 +22,7 @@ export const ERROR_STATUSES = {
   last_admin: 'failed-precondition',
   member_limit: 'resource-exhausted',
   invitation_limit: 'resource-exhausted',
+  workspace_limit: 'resource-exhausted',
   not_a_member: 'failed-precondition',
 
   folder_not_found: 'not-found',
@@ -76,6 +77,7 @@ export const ERROR_STATUSES = {
   signature_invalid: 'invalid-argument',
   signature_time_invalid: 'failed-precondition',
   key_invalid: 'invalid-argument',
+  key_limit: 'resource-exhausted',
   key_unknown: 'failed-precondition',
   key_revoked: 'failed-precondition',
 } as const;

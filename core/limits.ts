@@ -16,4 +16,6 @@ export const LIMITS = {
   batchDocuments: 50,
   registerRows: 10_000,
   invitationsPerDay: 100,
+  workspacesPerDay: 100,
+  keysPerDay: 100,
 } as const;

@@ -20,6 +20,7 @@ export const errors = {
   last_admin: 'A workspace needs an admin. Make someone else an admin first.',
   member_limit: 'A workspace can have at most {{limits.workspaceMembers}} members.',
   invitation_limit: 'You can send at most {{limits.invitationsPerDay}} invitations a day.',
+  workspace_limit: 'You can create at most {{limits.workspacesPerDay}} workspaces a day.',
   not_a_member: 'Someone you chose is no longer a member of this workspace.',
   folder_not_found: 'That folder no longer exists. Choose another.',
   folder_not_empty: 'Only an empty folder can be deleted, and this one is not empty.',
@@ -75,6 +76,7 @@ export const errors = {
   signature_invalid: 'The signature does not match this file. Sign again.',
   signature_time_invalid: 'The time on the signature is off. Open the document again and sign.',
   key_invalid: 'This signing key is not valid. Create a new one.',
+  key_limit: 'You can create at most {{limits.keysPerDay}} signing keys a day.',
   key_unknown: 'This device’s signing key is not registered yet. Sign again to register it.',
   key_revoked: 'This device’s signing key has been revoked. Create a new one to sign.',
 };
