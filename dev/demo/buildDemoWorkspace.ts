@@ -16,9 +16,10 @@ const DEADLINE_HOUR = 18;
 export async function buildDemoWorkspace(
   server: ServerHandle,
   setClock: (hoursAgo: number) => void,
+  emailPrefix: string,
 ): Promise<void> {
   setClock(WORKSPACE_AGE_HOURS);
-  const clients = await signInDemoUsers(server);
+  const clients = await signInDemoUsers(server, emailPrefix);
   const { accountant: admin, ...colleagues } = clients;
   const { workspaceId } = await admin.call('createWorkspace', { name: 'Harbourline' });
   for (const colleague of Object.values(colleagues)) await admin.addMember(workspaceId, colleague);
@@ -42,11 +43,12 @@ export async function buildDemoWorkspace(
   }
 }
 
-async function signInDemoUsers(server: ServerHandle): Promise<Clients> {
+/** `emailPrefix` gives a further copy of the demo its own accounts. */
+export async function signInDemoUsers(server: ServerHandle, emailPrefix: string): Promise<Clients> {
   const entries = await Promise.all(
     Object.entries(DEMO_USERS).map(async ([key, profile]) => [
       key,
-      await UserClient.signIn(server, profile),
+      await UserClient.signIn(server, { ...profile, email: `${emailPrefix}${profile.email}` }),
     ]),
   );
   return Object.fromEntries(entries) as Clients;

@@ -31,6 +31,7 @@ async function copyRecords(source: Firestore, target: Firestore): Promise<void> 
 // The workspace is built on a scratch database, by a server whose clock is set back, and then copied
 // in one commit. So it has weeks of history, and an interrupted start leaves nothing half made.
 runCommand(async (registerCleanup) => {
+  const [emailPrefix = ''] = process.argv.slice(2);
   let ageMs = 0;
   const server = await serveFunctions({
     db: getAdminDb(createScratchProjectId()),
@@ -38,9 +39,11 @@ runCommand(async (registerCleanup) => {
   });
   registerCleanup(server.close);
 
-  await buildDemoWorkspace(server, (hoursAgo) => {
+  function setClock(hoursAgo: number): void {
     ageMs = Math.round(hoursAgo * HOUR_MS);
-  });
+  }
+
+  await buildDemoWorkspace(server, setClock, emailPrefix);
   ageMs = 0;
   await processDueDocuments(server.parts);
   await markOldNoticesRead(server.db);
