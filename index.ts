@@ -8,9 +8,10 @@ import { initializeBackend } from './src/services/backend';
 import { readReleaseSettings } from './src/services/releaseSettings';
 
 const settings = readReleaseSettings();
+// This comes first: Bugsnag starts NetInfo, which polls a Google host until it is configured.
+initializeBackend(settings, authPersistence);
 const parts = {
   crashReporter: startCrashReporter({ apiKey: settings.bugsnagApiKey }),
   device: createDevice(),
 };
-initializeBackend(settings, authPersistence);
 registerRootComponent(() => createElement(App, { parts }));

@@ -9,6 +9,8 @@ import {
 } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
+import { configureReachability } from './reachability';
+
 export interface BackendSettings {
   projectId: string;
   apiKey: string;
@@ -32,6 +34,7 @@ export function initializeBackend(
   settings: BackendSettings,
   authPersistence: Persistence,
 ): Backend {
+  configureReachability(settings.functionsUrl);
   const app = initializeApp({ projectId: settings.projectId, apiKey: settings.apiKey });
   // Firestore logs each lost connection as an error. The app has a banner for that.
   setLogLevel('silent');

@@ -3,28 +3,22 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
 
 import { getBackend } from './backend';
-import { SECOND_MS } from '../../core/durations';
 import { AppError } from '../../core/errors';
 import { useNetworkStore } from '../stores/networkStore';
 
 /** Keeps `useNetworkStore` current. "Online" means that our own server answers. */
 export function subscribeToNetwork(): () => void {
-  const { settings, db } = getBackend();
-  NetInfo.configure({
-    reachabilityUrl: `${settings.functionsUrl}/files/health`,
-    reachabilityTest: async (response) => response.status === 204,
-    reachabilityShortTimeout: 3 * SECOND_MS,
-    useNativeReachability: false,
-  });
-
-  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Null means that the check is still running.
-    if (isConnected !== false && typeof isInternetReachable !== 'boolean') return;
-    const isOffline = !isConnected || !isInternetReachable;
-    // Cycling the network skips Firestore's reconnect back-off, so listeners resume at once.
-    if (useNetworkStore.getState().isOffline && !isOffline)
-      void disableNetwork(db).then(() => enableNetwork(db));
-    useNetworkStore.setState({ isOffline });
+  const { db } = getBackend();
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(
+    ({ isConnected, isInternetReachable }) => {
+      // Null means that the check is still running.
+      if (isConnected === false || isInternetReachable === false)
+        useNetworkStore.setState({ isOffline: true });
+    },
+  );
+  // Cycling the network skips Firestore's reconnect back-off, so listeners resume at once.
+  const unsubscribeFromStore = useNetworkStore.subscribe(({ isOffline }, previous) => {
+    if (previous.isOffline && !isOffline) void disableNetwork(db).then(() => enableNetwork(db));
   });
   // iOS sends no network events to a suspended app.
   const appStateSubscription = AppState.addEventListener('change', (state) => {
@@ -32,7 +26,8 @@ export function subscribeToNetwork(): () => void {
   });
 
   return () => {
-    unsubscribe();
+    unsubscribeFromNetInfo();
+    unsubscribeFromStore();
     appStateSubscription.remove();
   };
 }
