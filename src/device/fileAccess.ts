@@ -26,6 +26,8 @@ export interface FileAccess {
   createPdf(name: string, bytes: Bytes): LocalFile;
   /** Opens the share sheet on a phone, and starts a download in a browser. */
   saveFile(file: SavableFile): Promise<void>;
+  /** Present where `saveFile` leaves a copy on the device. */
+  deleteTemporaryFiles?(): void;
   /** Present where files can be dropped on the window. Returns the function that unsubscribes. */
   subscribeToDrops?(handlers: {
     onDragChange: (isDragging: boolean) => void;

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
+import { useDevice } from './useAppParts';
 import { useCompleteList } from './useCompleteList';
 import { useLiveRecord } from './useLiveRecord';
 import type { Session } from './useSession';
@@ -15,6 +16,7 @@ import type { Loadable } from '../types/loadable';
 /** Undefined until Auth has restored its state. A sign-out clears everything cached for the user. */
 export function useSignedInUserId(): string | null | undefined {
   const queryClient = useQueryClient();
+  const { files } = useDevice();
   const [userId, setUserId] = useState<string | null>();
   useEffect(() => subscribeToUserId(setUserId), []);
   useEffect(() => {
@@ -22,7 +24,8 @@ export function useSignedInUserId(): string | null | undefined {
     selectWorkspace(null);
     queryClient.clear();
     void clearOfflineCache();
-  }, [userId, queryClient]);
+    files.deleteTemporaryFiles?.();
+  }, [userId, queryClient, files]);
   return userId;
 }
 

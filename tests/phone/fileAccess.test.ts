@@ -101,6 +101,12 @@ describe('saving a file', () => {
     },
   );
 
+  it('escapes the characters that Android rejects in a file URI', async () => {
+    const name = 'Lease [final] v^2.pdf';
+    await phoneFileAccess.saveFile({ name, mimeType: 'application/pdf', bytes: BYTES });
+    expect(jest.mocked(shareAsync).mock.lastCall[0]).toMatch(/\/Lease%20%5Bfinal%5D%20v%5E2\.pdf$/);
+  });
+
   it('names the cause when the device has no space left', async () => {
     jest.spyOn(File.prototype, 'write').mockImplementation(() => {
       throw new Error('ENOSPC');

@@ -12,7 +12,9 @@ const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'Camera', 'ImagePicker', 'Imag
 
 /** Each file gets a directory of its own, so it keeps its name in the share sheet. */
 export function writeTemporaryFile(name: string, bytes: Bytes): File {
-  const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), name);
+  const directoryUri = Paths.join(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID());
+  // `Paths.join` leaves square brackets unescaped, and Android's `java.net.URI` rejects them.
+  const file = new File(`${directoryUri}/${encodeURIComponent(name)}`);
   try {
     file.create({ intermediates: true });
     file.write(bytes);
@@ -59,7 +61,8 @@ export const phoneFileAccess: FileAccess = {
     return asset ? toLocalFile(new File(asset.uri), asset.name) : null;
   },
   createPdf: (name, bytes) => toLocalFile(writeTemporaryFile('scan.pdf', bytes), name),
-  // On Android the receiving app reads the file after the sheet has closed, so it stays until the next launch.
+  // On Android the receiving app reads the file after the sheet has closed, so it stays until a launch or a sign-out.
   saveFile: async ({ name, mimeType, bytes }) =>
     shareAsync(writeTemporaryFile(name, bytes).uri, { mimeType }),
+  deleteTemporaryFiles,
 };
