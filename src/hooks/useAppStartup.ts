@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { applyLanguage } from '../locales/i18n';
+import { resetLaunchUrl } from '../navigation/linking';
 import { subscribeToNetwork } from '../services/networkService';
 import { useIsOffline } from '../stores/networkStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
@@ -15,6 +16,7 @@ export function useAppStartup(): boolean {
   const isOffline = useIsOffline();
 
   useFonts(Ionicons.font);
+  useEffect(() => resetLaunchUrl(), []);
   useEffect(() => subscribeToNetwork(), []);
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
   useEffect(() => applyLanguage(language), [language]);

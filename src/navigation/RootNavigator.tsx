@@ -15,6 +15,13 @@ import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore
 
 const Stack = createNativeStackNavigator<RootParams>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // From iOS 26 a swipe anywhere goes back, which competes with panning a page or dragging a crop corner.
+  fullScreenGestureEnabled: false,
+} as const;
+
 function getStage(session: Session | null): Stage {
   if (!session) return 'signedOut';
   if (!session.user.fullName) return 'newUser';
@@ -55,7 +62,7 @@ export function RootNavigator() {
       onStateChange={markStageReady}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+        screenOptions={SCREEN_OPTIONS}
         layout={({ state, children }) => (
           <WorkspaceLayout state={state}>{children}</WorkspaceLayout>
         )}

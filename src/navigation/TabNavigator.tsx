@@ -40,7 +40,7 @@ export function TabNavigator() {
 function TabContent({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
-    <View style={styles.content} {...{ inert: !isFocused }}>
+    <View style={styles.content} inert={!isFocused}>
       {children}
     </View>
   );

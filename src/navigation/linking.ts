@@ -45,6 +45,11 @@ const config: LinkingOptions<RootParams>['config'] = {
 
 let hasReadLaunchUrl = false;
 
+/** Android can mount the app again in a running process, with the link that started the new activity. */
+export function resetLaunchUrl(): void {
+  hasReadLaunchUrl = false;
+}
+
 /** The navigator remounts at each sign-in and sign-out, and a phone would give it the launch URL again. */
 async function readLaunchUrlOnce(): Promise<string | null> {
   if (hasReadLaunchUrl) return null;

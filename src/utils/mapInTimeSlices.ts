@@ -1,3 +1,5 @@
+import { yieldToEvents } from './yieldToEvents';
+
 const TIME_SLICE_MS = 30;
 
 interface TimeSliceOptions {
@@ -16,7 +18,7 @@ export async function mapInTimeSlices<Item, Result>(
   for (const item of items) {
     if (Date.now() >= sliceEndsAt) {
       onProgress(results.length);
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEvents();
       if (signal.aborted) throw new Error('mapInTimeSlices was aborted through its signal');
       sliceEndsAt = Date.now() + TIME_SLICE_MS;
     }

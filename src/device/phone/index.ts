@@ -2,6 +2,7 @@ import type { Device } from '../device';
 import { DateTimeField } from './DateTimeField';
 import { deleteTemporaryFiles, phoneFileAccess } from './fileAccess';
 import { phoneKeyVault } from './keyVault';
+import { syncNativeTheme } from './nativeTheme';
 import { phonePdfRenderer } from './pdfRenderer';
 import { phoneScanTools } from './scanTools';
 
@@ -9,6 +10,7 @@ export { authPersistence } from './authPersistence';
 
 export function createDevice(): Device {
   deleteTemporaryFiles();
+  syncNativeTheme();
   return {
     files: phoneFileAccess,
     keyVault: phoneKeyVault,
