@@ -21,6 +21,11 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+/** Google Play needs a larger integer for each upload. Version 1.2.3 gives 1002003. */
+function getVersionCode(): number {
+  return version.split('.').reduce((code, part) => code * 1000 + Number(part), 0);
+}
+
 /** The public settings of a release build. The app reads them through `expo-constants`. */
 export function readBuildSettings() {
   return {
@@ -55,6 +60,7 @@ export function createAppConfig({ platforms, assetsPath, settings }: AppConfigOp
     icon: `${assetsPath}/icon.png`,
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: version,
       supportsTablet: true,
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
       // The app uses cryptography only for TLS and digital signatures, which are exempt.
@@ -64,6 +70,7 @@ export function createAppConfig({ platforms, assetsPath, settings }: AppConfigOp
     },
     android: {
       package: APP_ID,
+      versionCode: getVersionCode(),
       // A backup would copy the session and the offline lists off the device.
       allowBackup: false,
       adaptiveIcon: {
