@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT, SPACE } from '../constants/theme';
-import { useIsOffline } from '../stores/networkStore';
+import { useIsOffline, useNetworkStore } from '../stores/networkStore';
 
 /** True below the tab navigator, whose bar floats over the content. */
 export const IsTabScreenContext = createContext(false);
@@ -17,6 +17,11 @@ export function useIsWide(): boolean {
 export function useTopInset(): number {
   const { top } = useSafeAreaInsets();
   return useIsOffline() ? 0 : top;
+}
+
+/** The distance from the window's top to a screen's, which `KeyboardAvoidingView` does not measure. */
+export function useScreenOffset(): number {
+  return useNetworkStore(({ isOffline, bannerHeight }) => (isOffline ? bannerHeight : 0));
 }
 
 /** The padding that keeps the end of scrolled content clear of the home bar and the tab bar. */
