@@ -1,9 +1,14 @@
+import NetInfo from '@react-native-community/netinfo';
+
 import { startCrashReporter } from '../../src/device/phone/crashReporter';
 import { findSensitiveValues, SENSITIVE_VALUES } from '../support/sensitiveValues';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// Bugsnag's redelivery loop would otherwise keep the process alive.
+jest.useFakeTimers();
 
 it('a crash report from a phone holds no document or personal data', async () => {
   const reportPromise = new Promise<string>((resolve) => {
@@ -18,7 +23,7 @@ it('a crash report from a phone holds no document or personal data', async () =>
     endpoints: { notify: endpoint, sessions: endpoint },
   });
   // The client holds reports back until its first network check has resolved.
-  await new Promise(setImmediate);
+  await NetInfo.fetch();
 
   reporter.reportError(
     new TypeError(Object.values(SENSITIVE_VALUES).join('\n'), { cause: SENSITIVE_VALUES }),
