@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Toast } from './Toast';
 import { FIXED_COLORS, RADIUS, SPACE } from '../constants/theme';
+import { useDeferredPresentation } from '../hooks/useDeferredPresentation';
 import { IsTabScreenContext, useIsWide } from '../hooks/useLayout';
 import { createStylesHook } from '../hooks/useTheme';
 
@@ -23,11 +25,13 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, isScrollable = true, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isPresented = useDeferredPresentation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
 
   return (
     <Modal
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -75,6 +79,7 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+      <Toast isInSheet />
     </Modal>
   );
 }
