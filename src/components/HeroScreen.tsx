@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { BrandGradient } from './BrandGradient';
 import { ScreenBody } from './ScreenBody';
 import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../constants/theme';
-import { useTopInset } from '../hooks/useLayout';
+import { useScreenOffset, useTopInset } from '../hooks/useLayout';
 import { createStylesHook } from '../hooks/useTheme';
 
 interface HeroScreenProps {
@@ -32,8 +32,13 @@ export function HeroScreen({
 }: HeroScreenProps) {
   const styles = useStyles();
   const topInset = useTopInset();
+  const screenOffset = useScreenOffset();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={screenOffset}
+      style={styles.screen}
+    >
       <BrandGradient style={[styles.header, { paddingTop: topInset }]}>
         <View style={[styles.headerColumn, { maxWidth }]}>
           <View style={styles.titleRow}>

@@ -5,14 +5,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { FIXED_COLORS, SPACE } from '../constants/theme';
-import { useIsOffline } from '../stores/networkStore';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsOffline, useNetworkStore } from '../stores/networkStore';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  if (!useIsOffline()) return null;
+  const isOffline = useIsOffline();
+  useAnnouncement(isOffline ? t('common.offline') : null);
+  if (!isOffline) return null;
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, { paddingTop: top + SPACE.sm }]}>
+    <View
+      role="status"
+      onLayout={({ nativeEvent }) =>
+        useNetworkStore.setState({ bannerHeight: nativeEvent.layout.height })
+      }
+      style={[styles.banner, { paddingTop: top + SPACE.sm }]}
+    >
       <Icon name="cloud-offline-outline" size={16} color={FIXED_COLORS.onAccent} />
       <AppText variant="badge" color={FIXED_COLORS.onAccent}>
         {t('common.offline')}

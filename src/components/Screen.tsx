@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 import { ScreenBody } from './ScreenBody';
 import { LAYOUT, SPACE } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useTopInset } from '../hooks/useLayout';
+import { useScreenOffset, useTopInset } from '../hooks/useLayout';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
 const MAX_WIDTHS = { form: LAYOUT.formWidth, content: LAYOUT.contentWidth, full: undefined };
@@ -47,6 +47,7 @@ export function Screen({
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const topInset = useTopInset();
+  const screenOffset = useScreenOffset();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const maxWidth = MAX_WIDTHS[width];
 
@@ -58,7 +59,11 @@ export function Screen({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={screenOffset}
+      style={styles.screen}
+    >
       {isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />}
       {isHeaderHidden && <View style={{ height: topInset }} />}
       <View
