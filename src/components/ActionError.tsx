@@ -5,15 +5,18 @@ import { Button } from './Button';
 import { Callout } from './Callout';
 import { isTransientError } from '../../core/errors';
 import type { Action } from '../hooks/useAction';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 
 /** The cause of an action's failure, with Retry where another attempt can succeed. */
 export function ActionError({ action }: { action: Pick<Action, 'error' | 'retry'> }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  if (!action.error) return null;
+  const message = action.error ? getErrorMessage(action.error) : null;
+  useAnnouncement(message);
+  if (message === null) return null;
   return (
-    <Callout tone="danger" icon="alert-circle-outline" message={getErrorMessage(action.error)}>
+    <Callout tone="danger" icon="alert-circle-outline" message={message}>
       {isTransientError(action.error) && (
         <Button
           label={t('common.retry')}
