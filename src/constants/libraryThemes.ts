@@ -7,7 +7,8 @@ export function toPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const fonts = Object.entries(base.fonts).map(([name, font]) => [
     name,
-    { ...font, fontFamily: 'System' },
+    // Android draws a named family only in regular and bold, and its default font in every weight.
+    { ...font, fontFamily: undefined },
   ]);
   return {
     ...base,
