@@ -7,6 +7,7 @@ import { PageSkeleton } from './PageSkeleton';
 import { ThumbnailList } from './ThumbnailList';
 import { ViewerToolbar } from './ViewerToolbar';
 import { MIN_ZOOM, type OpenedPdf, type PdfPagesHandle } from '../../device/pdfRenderer';
+import { useBackButton } from '../../hooks/useBackButton';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useOpenedPdf } from '../../hooks/viewer/useOpenedPdf';
 import type { CheckedFile } from '../../services/fileService';
@@ -67,6 +68,7 @@ export function DocumentViewer({
     pagesRef.current?.goToPage(nextPageNumber);
   }
   useImperativeHandle(ref, () => ({ goToPage }));
+  useBackButton(fullScreenProps.isFullScreen ? fullScreenProps.onToggleFullScreen : undefined);
 
   if (error) {
     return (

@@ -5,6 +5,7 @@ import { LIMITS } from '../../../core/limits';
 import type { DocumentRow } from '../../../core/schemas/document';
 import { showToast } from '../../stores/toastStore';
 import type { PagedLoadable } from '../../types/loadable';
+import { useBackButton } from '../useBackButton';
 
 export type BatchSelection = ReturnType<typeof useBatchSelection>;
 
@@ -28,6 +29,9 @@ export function useBatchSelection(list: PagedLoadable<DocumentRow>) {
     [],
   );
 
+  const endSelection = () => setSelectedIds(null);
+  useBackButton(isActive ? endSelection : undefined);
+
   function selectIds(ids: string[]): void {
     if (ids.length > LIMITS.batchDocuments) showToast(t('inbox.selection.limit'));
     setSelectedIds(ids.slice(0, LIMITS.batchDocuments));
@@ -49,6 +53,6 @@ export function useBatchSelection(list: PagedLoadable<DocumentRow>) {
     toggleRow,
     selectAll: () => selectIds(rows.map(({ id }) => id)),
     clearSelection: () => selectIds([]),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
   };
 }
