@@ -13,4 +13,5 @@ export interface KeyVault {
   generateKey(): Promise<Bytes | null>;
   /** Replaces the stored key. */
   saveKey(userId: string, secretKey: Bytes, passphrase: string): Promise<void>;
+  deleteKey(userId: string): Promise<void>;
 }

@@ -46,4 +46,6 @@ export const browserKeyVault: KeyVault = {
       throw new DeviceError('signing.errors.keyUnsaved', { cause });
     }
   },
+
+  deleteKey: async (userId) => localStorage.removeItem(getKeyItemName(userId)),
 };

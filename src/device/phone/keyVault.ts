@@ -6,7 +6,12 @@ import {
   type LocalAuthenticationError,
   SecurityLevel,
 } from 'expo-local-authentication';
-import { getItemAsync, setItemAsync, WHEN_PASSCODE_SET_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 import { t } from 'i18next';
 import { z } from 'zod';
 
@@ -91,4 +96,6 @@ export const phoneKeyVault: KeyVault = {
       throw new DeviceError('signing.errors.keyUnsaved', { cause });
     }
   },
+
+  deleteKey: (userId) => deleteItemAsync(getItemName(userId), STORE_OPTIONS),
 };

@@ -5,20 +5,12 @@ import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Sheet } from '../../components/Sheet';
-import { useSignOut } from '../../hooks/auth/useSignOut';
-import { useCall } from '../../hooks/useCall';
-import { showToast } from '../../stores/toastStore';
+import { useAccountDeletion } from '../../hooks/account/useAccountDeletion';
 import { ReauthenticationForm } from '../auth/ReauthenticationForm';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const signOut = useSignOut();
-  const deletion = useCall('deleteAccount', {
-    onSuccess() {
-      showToast(t('account.deletion.done'));
-      signOut.run();
-    },
-  });
+  const deletion = useAccountDeletion();
 
   if (hasErrorCode(deletion.error, 'recent_sign_in_required')) {
     return (
