@@ -56,7 +56,7 @@ export const account = {
     action: 'Sign out',
     question: 'Sign out on this device?',
     message:
-      'The lists saved for offline use are erased. To sign in again, you need a code from your e-mail.',
+      'The lists saved for offline use are erased, and so are route changes that have not reached the server. To sign in again, you need a code from your e-mail.',
   },
   security: { title: 'Security and data', summary: 'Export, sessions, deletion' },
   export: {
