@@ -11,6 +11,10 @@ const SERVER = {
   message: 'Only entries may import the server.',
 };
 const FIREBASE = { group: ['firebase', 'firebase/*'], message: 'Only services know Firebase.' };
+const LOGGER = {
+  group: ['firebase-functions/logger'],
+  message: 'Use logFailure, which keeps user data out of logs.',
+};
 const REACT = { regex: '^(react|expo)', message: 'core/ is pure TypeScript.' };
 const SERVICES = {
   group: ['**/services/**'],
@@ -63,7 +67,8 @@ export default defineConfig([
     },
   },
   restrictImports(['core/**/*.ts'], [DEV, APP, SERVER, FIREBASE, REACT]),
-  restrictImports(['functions/**/*.ts'], [DEV, APP]),
+  restrictImports(['functions/**/*.ts'], [DEV, APP, LOGGER]),
+  restrictImports(['functions/src/logging/*.ts'], [DEV, APP]),
   restrictImports(['index.ts', 'web/**/*.ts', 'scripts/**/*.ts'], [DEV]),
   restrictImports(['src/**/*.{ts,tsx}'], [DEV, SERVER, FIREBASE, DEVICE_PARTS]),
   restrictImports(
@@ -85,7 +90,7 @@ export default defineConfig([
   },
   {
     files: ['src/**', 'core/**', 'functions/**'],
-    rules: { 'no-restricted-globals': ['error', '__DEV__'] },
+    rules: { 'no-restricted-globals': ['error', '__DEV__'], 'no-console': 'error' },
   },
   {
     files: ['src/**', 'functions/**'],

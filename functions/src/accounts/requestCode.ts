@@ -1,13 +1,12 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
-import * as logger from 'firebase-functions/logger';
-
 import { getAccountId } from './accounts';
 import { hashSecret } from './signInCodes';
 import { ADDRESS_MAIL_LIMITS, getShardId, UNKNOWN_ADDRESS_MAIL_QUOTA } from './signInLimits';
 import { renderSignInMail } from './signInMail';
 import { AppError } from '../../../core/errors';
 import { getSignInLink, SIGN_IN } from '../../../core/signIn';
+import { logFailure } from '../logging/logFailure';
 import type { CallHandler } from '../server/context';
 import type { Mail, ServerParts } from '../server/parts';
 import { consumeRateLimit, refundQuota, tryConsumeQuota } from '../server/rateLimit';
@@ -43,7 +42,7 @@ export const requestCode: CallHandler<'requestCode'> = async (context) => {
   store.save('signInCodes', storedCode, { deleteAt: storedCode.expiresAt });
 
   if (!canSendMail) {
-    logger.warn(`Sign-in mail dropped: quota ${UNKNOWN_ADDRESS_MAIL_QUOTA.name} is exhausted`);
+    logFailure(`Sign-in mail dropped: quota ${UNKNOWN_ADDRESS_MAIL_QUOTA.name} is exhausted`);
     return;
   }
   // The outbox is not used: it would store the code in plain text, and hide a failure from the user.
@@ -66,8 +65,7 @@ async function sendSignInMail(parts: ServerParts, mail: Mail): Promise<void> {
   try {
     await parts.mailer.send(mail);
   } catch (error) {
-    // An SMTP error's message can quote the address, so only its code is logged.
-    logger.error('Sign-in mail failed', { smtpErrorCode: (error as { code?: string }).code });
+    logFailure('Sign-in mail failed', { error });
     await runUnitOfWork(parts, async (context) => {
       for (const limit of ADDRESS_MAIL_LIMITS)
         await refundQuota(context, limit, getAccountId(mail.to));

@@ -1,6 +1,6 @@
 import { PDF, PdfName } from '@libpdf/core';
-import * as logger from 'firebase-functions/logger';
 
+import { logFailure } from '../logging/logFailure';
 import { createCertificate } from './certificate/createCertificate';
 import { drawMarginMarks } from './certificate/marginMark';
 import { type ExportSource, ORIGINAL_FILE_NAME } from './exportSource';
@@ -15,7 +15,7 @@ export async function buildSignedCopy(source: ExportSource): Promise<Uint8Array>
   const { original, evidence, credentials } = source;
   const sealPdf = await createSealer(credentials, evidence.exportedAt);
   const result = await appendCertificate(source, sealPdf).catch((error: unknown): AppendResult => {
-    logger.warn(`Appending to the file of document ${evidence.document.id} failed`, error);
+    logFailure(`Appending to the file of document ${evidence.document.id} failed`, { error });
     return { blocker: 'repaired' };
   });
   if ('bytes' in result) return result.bytes;

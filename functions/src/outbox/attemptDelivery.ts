@@ -1,9 +1,8 @@
-import * as logger from 'firebase-functions/logger';
-
 import { sendDelivery } from './sendDelivery';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../core/durations';
 import { queryDueDeliveries } from '../../../core/queries/outbox';
 import type { Delivery } from '../../../core/schemas/outbox';
+import { logFailure } from '../logging/logFailure';
 import { RecipientRefusedError } from '../mail/smtpMailer';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
@@ -26,8 +25,7 @@ export async function attemptDelivery(parts: ServerParts, delivery: Delivery): P
     await sendDelivery(parts, delivery);
   } catch (error) {
     const willRetry = attemptCount < MAX_ATTEMPTS && !(error instanceof RecipientRefusedError);
-    const cause = describeError(error);
-    logger.warn('Delivery failed', { deliveryId: id, channel, attemptCount, willRetry, cause });
+    logFailure('Delivery failed', { deliveryId: id, channel, attemptCount, willRetry, error });
     if (willRetry) return scheduleRetry(parts, delivery);
   }
   await runUnitOfWork(parts, async ({ store }) => store.delete('deliveries', id));
@@ -61,10 +59,4 @@ function scheduleRetry(parts: ServerParts, { id, attemptCount }: Delivery): Prom
     if (delivery?.attemptCount === attemptCount)
       store.save('deliveries', { ...delivery, dueAt: clock.now() + delayMs });
   });
-}
-
-/** Leaves out the message, in which a mail server or push vendor may quote an address or a title. */
-function describeError(error: unknown): string {
-  const { name, code, responseCode } = Object(error) as Record<string, unknown>;
-  return [name, code, responseCode].filter(Boolean).join(' ');
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { SettingsError } from '../logging/logFailure';
+
 const hmacKeySchema = z.string().min(32);
 const httpsUrlSchema = z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/+$/, ''));
 
@@ -27,5 +29,5 @@ export function readEnvironment(environment: Record<string, string | undefined>)
   const parsed = environmentSchema.safeParse(environment);
   if (parsed.success) return parsed.data;
   const problems = parsed.error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
-  throw new Error(`Missing or invalid server settings: ${problems.join('; ')}`);
+  throw new SettingsError(`Missing or invalid server settings: ${problems.join('; ')}`);
 }

@@ -1,6 +1,5 @@
-import * as logger from 'firebase-functions/logger';
-
 import type { StoreContext } from './context';
+import { logFailure } from '../logging/logFailure';
 
 /**
  * Runs `cleanUp` after the commit and before the call returns. Its failure does not fail the call,
@@ -9,7 +8,7 @@ import type { StoreContext } from './context';
 export function deferCleanup({ store }: StoreContext, cleanUp: () => Promise<void>): void {
   store.runAfterCommit(() =>
     cleanUp().catch((error: unknown) => {
-      logger.error('Cleanup failed; the schedule will repeat it', error);
+      logFailure('Cleanup failed; the schedule will repeat it', { error });
     }),
   );
 }
