@@ -1,4 +1,4 @@
-import { AggregateQuery, type Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
+import { type Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
 import { type MockInstance, vi } from 'vitest';
 
 function sumResults<Result>(
@@ -18,7 +18,9 @@ function sumResults<Result>(
 export async function countOperations<Result>(db: Firestore, work: () => Promise<Result>) {
   const lookups = vi.spyOn(db, 'getAll');
   const queries = vi.spyOn(Query.prototype, 'get');
-  const counts = vi.spyOn(AggregateQuery.prototype, 'get');
+  // The Admin SDK exports AggregateQuery only as a type.
+  const countQuery = db.collection('documents').count();
+  const counts = vi.spyOn(Object.getPrototypeOf(countQuery) as typeof countQuery, 'get');
   const commits = vi.spyOn(WriteBatch.prototype, 'commit');
   try {
     const result = await work();
@@ -27,7 +29,7 @@ export async function countOperations<Result>(db: Firestore, work: () => Promise
       readCount:
         sumResults(lookups, ({ length }) => length) +
         sumResults(queries, ({ size }) => size || 1) +
-        sumResults(counts, (snapshot) => Math.ceil(Number(snapshot.data().count) / 1000) || 1),
+        sumResults(counts, (snapshot) => Math.ceil(snapshot.data().count / 1000) || 1),
       writeCount: sumResults(commits, ({ length }) => length),
     };
   } finally {
