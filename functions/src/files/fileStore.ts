@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { HOUR_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
 import type { FileInfo, StoredFile } from '../../../core/schemas/file';
@@ -6,6 +8,8 @@ import type { ServerParts } from '../server/parts';
 
 /** Stays below Firestore's limit of 1 MiB per record. */
 const CHUNK_BYTES = 900 * 1024;
+/** The client holds several copies of each chunk that is in flight. */
+const CONCURRENT_CHUNK_WRITES = 8;
 /** Longer than any request can run, so the sweep never meets an upload in progress. */
 const UNATTACHED_FILE_LIFETIME_MS = HOUR_MS;
 /** The `sweepAt` of a file whose chunks are being deleted. It can no longer be attached. */
@@ -37,12 +41,10 @@ export async function writeFile(
 
   // The header comes first, so that an interrupted upload leaves no chunk that the sweep cannot find.
   await reference.set(header);
-  await Promise.all(
-    listChunkIds(fileId, chunkCount).map((id, index) => {
-      const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
-      return db.collection('fileChunks').doc(id).set({ id, fileId, bytes: chunk });
-    }),
-  );
+  await pLimit(CONCURRENT_CHUNK_WRITES).map(listChunkIds(fileId, chunkCount), (id, index) => {
+    const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
+    return db.collection('fileChunks').doc(id).set({ id, fileId, bytes: chunk });
+  });
   return fileId;
 }
 

@@ -11,9 +11,16 @@ const TIMEOUT_MS = 10 * SECOND_MS;
 /** Of the whole process, since a thread's `resourceLimits` do not count buffers. It allows for other requests. */
 const MAX_MEMORY_GROWTH_BYTES = 384 * 1024 * 1024;
 const POLL_INTERVAL_MS = 20;
+/** An idle thread collects no garbage, so it would keep its copy of a file of this size. */
+const LARGE_FILE_BYTES = 16 * 1024 * 1024;
 
 const runExclusively = pLimit(1);
-let parser: ParserThread | undefined;
+let warmParser: ParserThread | undefined;
+
+async function getParser(): Promise<ParserThread> {
+  if (!warmParser?.isRunning()) warmParser = await startParserThread();
+  return warmParser;
+}
 
 /**
  * Opens `bytes` with pdf.js in a thread that stays warm between files, and passes the result to
@@ -24,13 +31,18 @@ export function parsePdf<Result>(
   readPdf: (pdf: ParsedPdf) => Promise<Result>,
 ): Promise<Result> {
   return runExclusively(async () => {
-    if (!parser?.isRunning()) parser = await startParserThread();
+    const parser = await getParser();
     const loadingTask = parser.loadDocument(bytes);
     const reading = loadingTask.promise.then(readPdf).finally(() => loadingTask.destroy());
 
     if (!(await settlesWithinLimits(reading))) {
       await parser.terminate();
       throw new AppError('pdf_damaged', 'Parsing exceeded TIMEOUT_MS or MAX_MEMORY_GROWTH_BYTES');
+    }
+    if (bytes.length >= LARGE_FILE_BYTES) {
+      await parser.terminate();
+      // The replacement starts now. If that fails, the next file starts one and gets the error.
+      void Promise.allSettled([runExclusively(getParser)]);
     }
     return reading.catch((error: Error) => Promise.reject(toUploadError(error)));
   });
