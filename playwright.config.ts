@@ -15,12 +15,14 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Lisbon',
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
-    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 480_000 },
+    { name: 'demo', testDir: 'tests/screenshots', testMatch: 'demo.setup.ts' },
+    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 480_000, dependencies: ['demo'] },
   ],
 });

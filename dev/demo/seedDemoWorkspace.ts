@@ -12,5 +12,9 @@ export async function seedDemoWorkspace(): Promise<void> {
 
   console.log('Filling the demo workspace…');
   // A process of its own keeps the server's log lines out of the terminal.
-  await execaNode(resolveFromRoot('dev/demo/runSeed.ts'), { stdout: 'ignore', stderr: 'inherit' });
+  await execaNode(resolveFromRoot('dev/demo/runSeed.ts'), {
+    nodeOptions: ['--import', 'tsx'],
+    stdout: 'ignore',
+    stderr: 'inherit',
+  });
 }
