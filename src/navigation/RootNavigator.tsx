@@ -11,6 +11,7 @@ import { toNavigationTheme } from '../constants/libraryThemes';
 import { type Session, SessionContext } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import { LaunchScreen } from '../screens/system/LaunchScreen';
+import { useCrashStore } from '../stores/crashStore';
 import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -36,6 +37,9 @@ export function RootNavigator() {
   const [readyStage, setReadyStage] = useState<Stage>();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const linking = useMemo(() => createLinking(stage === 'inWorkspace'), [stage]);
+  const hasRestarted = useCrashStore((store) => store.hasRestarted);
+  const screens = Object.entries(STAGE_SCREENS[stage]);
+  const startState = { routes: screens.slice(0, 1).map(([name]) => ({ name })) };
 
   // A stored link skips Workspace select. The document's screen then switches to its own workspace.
   const pendingDocumentId = usePreferencesStore((store) => store.pendingDocumentId);
@@ -57,6 +61,7 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
+      initialState={hasRestarted ? startState : undefined}
       documentTitle={{ formatter: () => BRAND.name }}
       onReady={markStageReady}
       onStateChange={markStageReady}
@@ -69,7 +74,7 @@ export function RootNavigator() {
         screenLayout={({ children }) => <Suspense fallback={<LaunchScreen />}>{children}</Suspense>}
       >
         <Stack.Group navigationKey={stage}>
-          {Object.entries(STAGE_SCREENS[stage]).map(([name, component]) => (
+          {screens.map(([name, component]) => (
             <Stack.Screen
               key={name}
               name={name as ScreenName}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from './BottomBar';
 import type { TabParams } from './types';
-import { IsTabScreenContext, useIsWide } from '../hooks/useLayout';
+import { IsInactiveTabContext, IsTabScreenContext, useIsWide } from '../hooks/useLayout';
 import { useMembership } from '../hooks/useSession';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { FoldersScreen } from '../screens/folders/FoldersScreen';
@@ -41,7 +41,7 @@ function TabContent({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
     <View style={styles.content} inert={!isFocused}>
-      {children}
+      <IsInactiveTabContext value={!isFocused}>{children}</IsInactiveTabContext>
     </View>
   );
 }

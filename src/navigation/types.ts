@@ -5,7 +5,8 @@ import type { DocumentKind } from '../../core/schemas/document';
 
 export type TabParams = {
   Inbox: { tab?: 'action' | 'sent' | 'watching' } | undefined;
-  Folders: undefined;
+  /** `folderId` is the folder that a wide window shows beside the tree. */
+  Folders: { folderId?: string } | undefined;
   Search: undefined;
   Notices: undefined;
   Account: undefined;

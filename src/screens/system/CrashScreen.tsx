@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { useCrashStore } from '../../stores/crashStore';
 import { selectWorkspace } from '../../stores/preferencesStore';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
 
   function restartApp(): void {
-    // Without a workspace, the navigator cannot restore the screen that crashed.
+    // Workspace select is the start, because a record of the workspace can crash the Inbox again.
     selectWorkspace(null);
+    useCrashStore.setState({ hasRestarted: true });
     resetErrorBoundary();
   }
 
