@@ -15,6 +15,7 @@ export function hashAuditEvent(event: Omit<AuditEvent, 'id' | 'hash'>): string {
       event.at,
       event.userId,
       event.userName,
+      event.userPosition,
       event.action,
       event.round,
       event.sha256,

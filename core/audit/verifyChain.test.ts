@@ -12,6 +12,7 @@ function createChain(eventCount: number, userName = 'Ada'): AuditEvent[] {
         documentId: 'document',
         userId: 'ada',
         userName,
+        userPosition: null,
         action: 'viewed',
         at,
         detail: null,

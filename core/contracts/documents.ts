@@ -50,6 +50,7 @@ export const documentContracts = {
   }),
   shareDocument: defineDocumentMutation({ userId: idSchema }),
   unshareDocument: defineDocumentMutation({ userId: idSchema }),
-  logView: defineDocumentMutation({}),
+  /** `round` names an earlier round whose file was opened. */
+  logView: defineDocumentMutation({ round: allowAbsent(z.int().positive()) }),
   logDownload: defineDocumentMutation({}),
 };

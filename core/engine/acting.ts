@@ -5,17 +5,15 @@ import { interruptRound, updateParticipants } from './closing';
 import { createCommentRecords } from './commenting';
 import { assertAllowed } from './permissions';
 import { listPendingParticipants } from './selectors';
-import {
-  chainTransitions,
-  type Command,
-  createTransition,
-  getNextRecordId,
-  type Transition,
-} from './transition';
+import { chainTransitions, type Command, createTransition, type Transition } from './transition';
 import type { DocumentState } from '../schemas/document';
 import type { RouteAction } from '../schemas/route';
 import type { DeviceSignature, SigningKey } from '../schemas/signature';
-import { MAX_CLOCK_SKEW_MS, verifyDocumentSignature } from '../signing/documentSignature';
+import {
+  getSignatureId,
+  MAX_CLOCK_SKEW_MS,
+  verifyDocumentSignature,
+} from '../signing/documentSignature';
 
 export interface ActionInput {
   action: RouteAction;
@@ -54,7 +52,7 @@ export function applyAction(
   );
   const signatureRecords = action === 'sign' ? [createSignatureRecord(state, command, input)] : [];
   const acted = createTransition(
-    updateParticipants(state, actingParticipants, { state: outcome, actedAt: at }),
+    updateParticipants(state, actingParticipants, { ...actor, state: outcome, actedAt: at }),
     {
       // A `signed` event carries the signature value, which binds the signature into the audit chain.
       events: [
@@ -91,7 +89,7 @@ function createSignatureRecord(
   const record = {
     ...command.actor,
     ...signature,
-    id: getNextRecordId(state),
+    id: getSignatureId(state.id, signature),
     documentId: state.id,
     round,
     sha256,

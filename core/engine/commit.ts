@@ -1,5 +1,6 @@
 import { appendAuditEvent } from '../audit/chain';
 import type { CollectionRecord } from '../collections';
+import { getVisibleFile } from './selectors';
 import { type Command, getNextRecordId, type Transition } from './transition';
 import type { AuditEvent } from '../schemas/auditEvent';
 import type { DocumentState } from '../schemas/document';
@@ -18,16 +19,17 @@ export function prepareCommit(transition: Transition, command: Command): Commit 
   const events: AuditEvent[] = [];
   let auditHead = state.auditHead;
 
-  for (const { action, detail = null, actor = command.actor } of transition.events) {
+  for (const { action, sha256, detail = null, actor = command.actor } of transition.events) {
     const event = appendAuditEvent(auditHead, {
       documentId: state.id,
       userId: actor.userId,
       userName: actor.fullName,
+      userPosition: actor.position,
       action,
       detail,
       at: command.at,
       round: state.round,
-      sha256: state.file?.sha256 ?? null,
+      sha256: sha256 ?? getVisibleFile(state, actor.userId)?.sha256 ?? null,
     });
     events.push(event);
     auditHead = { sequence: event.sequence, hash: event.hash };

@@ -13,6 +13,6 @@ export function recordIntegrityFailure(
 ): Transition {
   const isCurrentFileCorrupt = file.fileId === state.file?.fileId && storedSha256 !== file.sha256;
   return createTransition(isCurrentFileCorrupt ? { ...state, corruptFileId: file.fileId } : state, {
-    events: [{ action: 'integrity_failed', detail: storedSha256 }],
+    events: [{ action: 'integrity_failed', sha256: file.sha256, detail: storedSha256 }],
   });
 }

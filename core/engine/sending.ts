@@ -36,6 +36,7 @@ export function startRound(
     ...state,
     status: 'under_review',
     round: state.round + 1,
+    initiator: command.actor,
     steps: createSteps(state.plan.steps, activeMembers),
     sentFile: state.file,
     deadline: state.plan.deadline,

@@ -15,6 +15,8 @@ export const SYSTEM_ACTOR: Person = { userId: SYSTEM_USER_ID, fullName: '', posi
 export interface EventDraft {
   action: AuditAction;
   detail?: string | null;
+  /** Defaults to the hash of the file that is visible to the actor. */
+  sha256?: string;
   /** Defaults to the command's actor. */
   actor?: Person;
 }
@@ -56,7 +58,7 @@ export function chainTransitions(
   };
 }
 
-/** The id for a child record (comment, signature, filing) that the next commit creates. */
+/** The id for a child record (a comment or a filing) that the next commit creates. */
 export function getNextRecordId(state: DocumentState): string {
   return `${state.id}_${state.revision + 1}`;
 }

@@ -41,11 +41,12 @@ export const auditEventSchema = auditHeadSchema.extend({
   documentId: idSchema,
   userId: idSchema,
   userName: z.string(),
+  userPosition: z.string().nullable(),
   action: auditActionSchema,
   at: timestampSchema,
   detail: z.string().nullable(),
   round: z.int().nonnegative(),
-  /** Hash of the document's file after the event. */
+  /** Hash of the file that the actor had open. Only the initiator sees an unsent replacement. */
   sha256: sha256Schema.nullable(),
   previousHash: sha256Schema,
 });

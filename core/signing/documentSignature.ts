@@ -1,7 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { MINUTE_MS } from '../durations';
-import { derivePublicKey, signMessage, verifyMessage } from './ed25519';
+import { derivePublicKey, getKeyFingerprint, signMessage, verifyMessage } from './ed25519';
 import type { DeviceSignature } from '../schemas/signature';
 
 /** Largest accepted difference between `signedAt` and the server's clock. */
@@ -31,4 +31,12 @@ export function verifyDocumentSignature(signed: SignedContent & DeviceSignature)
     signed.signature,
     signed.publicKey,
   );
+}
+
+/** A copy of a signature has the id of the original, whoever submits it. */
+export function getSignatureId(
+  documentId: string,
+  { signedAt, publicKey }: DeviceSignature,
+): string {
+  return `${documentId}_${signedAt}_${getKeyFingerprint(publicKey)}`;
 }

@@ -66,6 +66,11 @@ describe('a signature is invalid', () => {
     expect(listFailedChecks({ ...signature, fullName: 'Ben' }, evidence)).toEqual(['isInAuditLog']);
   });
 
+  it('with a changed position', () => {
+    const altered = { ...signature, position: 'Director' };
+    expect(listFailedChecks(altered, evidence)).toEqual(['isInAuditLog']);
+  });
+
   it('with a swapped public key', () => {
     const altered = { ...signature, publicKey: otherKeySignature.publicKey };
     expect(listFailedChecks(altered, evidence)).toEqual(['isAuthentic', 'wasKeyActive']);

@@ -21,7 +21,7 @@ export interface SignatureChecks {
   isAuthentic: boolean;
   /** The key was registered to the signer, and not revoked, when the server took the signature. */
   wasKeyActive: boolean;
-  /** A `signed` event holds this signature value, under the same signer and name. */
+  /** A `signed` event holds this signature value, under the same signer, name and position. */
   isInAuditLog: boolean;
 }
 
@@ -70,7 +70,8 @@ function isEventOfSignature(event: AuditEvent, signature: Signature): boolean {
     event.documentId === signature.documentId &&
     event.round === signature.round &&
     event.userId === signature.userId &&
-    event.userName === signature.fullName
+    event.userName === signature.fullName &&
+    event.userPosition === signature.position
   );
 }
 

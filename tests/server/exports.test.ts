@@ -221,30 +221,11 @@ describe('the evidence pack of a document that was returned, renamed and signed 
   });
 
   it('holds a history that hashes to its head by the documented rule', () => {
+    const fieldNames =
+      'documentId sequence previousHash at userId userName userPosition action round sha256 detail';
     let previousHash = '0'.repeat(64);
-    for (const {
-      documentId,
-      sequence,
-      at,
-      userId,
-      userName,
-      action,
-      round,
-      sha256,
-      detail,
-    } of evidence.audit.events) {
-      const fields = [
-        documentId,
-        sequence,
-        previousHash,
-        at,
-        userId,
-        userName,
-        action,
-        round,
-        sha256,
-        detail,
-      ];
+    for (const event of evidence.audit.events) {
+      const fields = fieldNames.split(' ').map((name) => ({ ...event, previousHash })[name]);
       previousHash = hashBytes(Buffer.from(JSON.stringify(fields)));
     }
     expect(previousHash).toBe(evidence.audit.head.hash);

@@ -1,14 +1,17 @@
 import { parse as parseContentDisposition } from 'content-disposition';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS } from '../../core/durations';
 import { LIMITS } from '../../core/limits';
 import { alterStoredFile } from '../../dev/client/alterStoredFile';
 import { fetchFileUrl } from '../../dev/client/postCallable';
 import type { UserClient } from '../../dev/client/UserClient';
-import { writeFile } from '../../functions/src/files/fileStore';
+import { retainFile, writeFile } from '../../functions/src/files/fileStore';
 import { hashBytes } from '../../functions/src/files/hashBytes';
 import { sweepFiles } from '../../functions/src/files/sweepFiles';
+import { runUnitOfWork } from '../../functions/src/store/runUnitOfWork';
+import { interceptNextCommit } from '../support/commits';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
 import { createEncryptedPdf, createPdfOfSize } from '../support/pdfKinds';
 import { createPdf } from '../support/pdfs';
@@ -30,6 +33,7 @@ beforeAll(async () => {
   ({ owner } = team);
   [signer, colleague] = team.members;
 });
+afterEach(() => vi.restoreAllMocks());
 afterAll(() => server.close());
 
 function createRoute(user: UserClient) {
@@ -67,6 +71,20 @@ describe('an upload', () => {
     const bytes = await createPdfOfSize(LIMITS.fileBytes + 1);
     await expectRefusal(owner.uploadFile(documentId, bytes), 'file_too_large');
     expect(await team.listRecords('files', documentId)).toHaveLength(1);
+  });
+
+  it('is attached once when its commit is repeated after a lost reply', async () => {
+    const documentId = await team.createDraft({ bytes: original });
+    const { url } = await owner.call('getUploadUrl', { documentId, fileName: 'contract.pdf' });
+    interceptNextCommit(async (commit) => {
+      await commit();
+      await commit();
+    });
+
+    await putReplacement(url);
+    await sweepFiles(server.parts);
+
+    expect(await owner.downloadFile(documentId)).toEqual(replacement);
   });
 
   it('keeps a Cyrillic name through to the download', async () => {
@@ -161,6 +179,21 @@ describe('the file of a returned document', () => {
     expect(await signer.downloadFile(documentId)).toEqual(replacement);
   });
 
+  it("is the one that a participant's view records, and not its unsent replacement", async () => {
+    const documentId = await recallAndReplace();
+    await signer.call('logView', { documentId });
+    const events = await team.listRecords('auditEvents', documentId);
+    expect(events.at(-1)).toMatchObject({ action: 'viewed', sha256: hashBytes(original) });
+  });
+
+  it('is the one that a view of its round records after a resend', async () => {
+    const documentId = await recallAndReplace();
+    await owner.call('sendDocument', { documentId, steps: createRoute(signer) });
+    await signer.call('logView', { documentId, round: 1 });
+    const events = await team.listRecords('auditEvents', documentId);
+    expect(events.at(-1)).toMatchObject({ action: 'viewed', sha256: hashBytes(original) });
+  });
+
   it('opens in a later round only for those who were on its own round', async () => {
     const documentId = await recallAndReplace();
     const steps = [...createRoute(signer), ...createRoute(colleague)];
@@ -192,6 +225,31 @@ describe('an integrity report', () => {
   });
 });
 
+describe('a file that has failed its integrity check', () => {
+  async function sendAlteredFile() {
+    const documentId = await sendOriginal();
+    const [{ id: fileId }] = await team.listRecords('files', documentId);
+    const backup = await server.db.doc(`fileChunks/${fileId}_0`).get();
+    await alterStoredFile(server.db, fileId);
+    await signer.call('reportIntegrityFailure', { documentId });
+    return { documentId, restoreFile: () => backup.ref.set(backup.data()) };
+  }
+
+  it('stays blocked after the next view', async () => {
+    const { documentId } = await sendAlteredFile();
+    await signer.call('logView', { documentId });
+    await expectRefusal(signer.act(documentId, 'sign'), 'file_changed');
+  });
+
+  it('can be signed once it is restored and viewed', async () => {
+    const { documentId, restoreFile } = await sendAlteredFile();
+    await restoreFile();
+    await signer.call('logView', { documentId });
+    await signer.act(documentId, 'sign');
+    expect((await team.readState(documentId)).status).toBe('signed');
+  });
+});
+
 describe('the sweep', () => {
   async function countChunks(fileId: string): Promise<number> {
     return (await server.db.collection('fileChunks').where('fileId', '==', fileId).get()).size;
@@ -205,6 +263,29 @@ describe('the sweep', () => {
     server.clock.advance(HOUR_MS);
     await sweepFiles(server.parts);
     expect(await countChunks(fileId)).toBe(0);
+  });
+
+  it('deletes one chunk per commit, to stay below the commit size limit', async () => {
+    const fileId = await writeFile(server.parts, 'document', Buffer.alloc(2_000_000));
+    server.clock.advance(HOUR_MS);
+    const commit = vi.spyOn(WriteBatch.prototype, 'commit');
+
+    await sweepFiles(server.parts);
+
+    expect(await countChunks(fileId)).toBe(0);
+    expect(Math.max(...commit.mock.settledResults.map(({ value }) => value.length))).toBe(1);
+  });
+
+  it('lets no commit attach a file that it has begun to delete', async () => {
+    const fileId = await writeFile(server.parts, 'document', original);
+    server.clock.advance(HOUR_MS);
+    vi.spyOn(DocumentReference.prototype, 'delete').mockRejectedValue(new Error('Unavailable'));
+    await expect(sweepFiles(server.parts)).rejects.toThrow();
+
+    await expectRefusal(
+      runUnitOfWork(server.parts, (context) => retainFile(context, fileId)),
+      'not_found',
+    );
   });
 
   it('deletes a replaced file that was never sent, and keeps the one that was', async () => {

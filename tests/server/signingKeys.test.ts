@@ -69,6 +69,31 @@ describe('registerKey', () => {
   });
 });
 
+describe('a copy of a stored signature is refused', () => {
+  it('from another signer who has registered the same public key', async () => {
+    const impostor = await createUser('Mallory', server);
+    for (const user of [signer, impostor]) await team.owner.addMember(team.workspaceId, user);
+    const documentId = await team.sendDocument([
+      createSequentialStep(['signer', signer], ['signer', impostor]),
+    ]);
+    const input = await signer.prepareAction(documentId, 'sign');
+    await signer.call('act', input);
+    await impostor.call('registerKey', { publicKey, deviceName: 'Phone' });
+
+    await expect(impostor.call('act', input)).rejects.toMatchObject({ code: 'signature_invalid' });
+  });
+
+  it('for the next step of the same signer', async () => {
+    const step = createSequentialStep(['signer', team.owner]);
+    const input = await team.owner.prepareAction(await team.sendDocument([step, step]), 'sign');
+    await team.owner.call('act', input);
+
+    await expect(team.owner.call('act', input)).rejects.toMatchObject({
+      code: 'signature_invalid',
+    });
+  });
+});
+
 describe('revokeKey', () => {
   it('makes the server refuse later signatures', async () => {
     const documentId = await sendToSigner();

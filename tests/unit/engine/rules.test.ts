@@ -8,6 +8,7 @@ import { toDocumentRow } from '../../../core/engine/projections';
 import { nudgePending } from '../../../core/engine/reminders';
 import { findRouteErrors, hasCoordinatorAfterSigners } from '../../../core/engine/routeValidation';
 import { getReaderIds, isOverdue } from '../../../core/engine/selectors';
+import { startRound } from '../../../core/engine/sending';
 import { addShare, removeShare } from '../../../core/engine/sharing';
 import { createParallelStep, createSequentialStep } from '../../support/routes';
 
@@ -70,6 +71,14 @@ describe('sending', () => {
     [true, createParallelStep(['coordinator', coordinator], ['signer', signer])],
   ])('reports whether a coordinator can come after the signers: %s', (expected, step) => {
     expect(hasCoordinatorAfterSigners([step])).toBe(expected);
+  });
+
+  it("records the initiator's name at the time of the Send", () => {
+    const { state, now } = new EngineDriver();
+    const actor = { ...state.initiator, fullName: 'New Name' };
+    const planned = { ...state, plan: { steps: SIGNER_ROUTE, deadline: null } };
+    const sent = startRound(planned, { actor, at: now }, [signer, observer]);
+    expect(toDocumentRow(sent.state).initiatorName).toBe('New Name');
   });
 
   it('drops the readers of the earlier round on a resend', () => {

@@ -34,7 +34,7 @@ export function createEvidence(
     version: 1,
     exportedAt,
     document: state,
-    participants: [...listActors(state, verified), ...listObservers(state)],
+    participants: [...listActors(verified), ...listObservers(state)],
     signatures,
     keys,
     audit: records,
@@ -47,21 +47,16 @@ function findLoggedTitle(events: AuditEvent[]): string | null | undefined {
   return events.findLast(({ action }) => action === 'created' || action === 'edited')?.detail;
 }
 
-/** Those who acted, in the order and under the names that the audit chain records. */
-function listActors(
-  state: DocumentState,
-  { events, signatures }: VerifiedRound,
-): EvidenceParticipant[] {
-  const people = [...listParticipants(state), state.initiator];
-  return events.flatMap(({ action, userId, userName, at, detail }) => {
+/** Those who acted, in the order and with the names and positions that the audit chain records. */
+function listActors({ events, signatures }: VerifiedRound): EvidenceParticipant[] {
+  return events.flatMap(({ action, userId, userName, userPosition, at, detail }) => {
     if (action !== 'sent' && action !== 'approved' && action !== 'signed') return [];
     const signature =
       action === 'signed' ? signatures.find((stored) => stored.signature === detail) : undefined;
-    const person = signature ?? people.find((candidate) => candidate.userId === userId);
     return {
       userId,
       fullName: userName,
-      position: person?.position ?? null,
+      position: userPosition,
       role: ROLES_BY_ACTION[action],
       action,
       at: signature?.signedAt ?? at,
