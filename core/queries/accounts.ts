@@ -15,11 +15,3 @@ export const queryUserNotices = defineUserQuery('notices');
 export const queryUserPushTokens = defineUserQuery('pushTokens');
 export const queryUserSavedRoutes = defineUserQuery('savedRoutes');
 export const queryUserSignatures = defineUserQuery('signatures');
-
-export function queryDueAccountDeletions({ now }: { now: number }): QuerySpec<'accountDeletions'> {
-  return {
-    collection: 'accountDeletions',
-    filters: [['dueAt', '<=', now]],
-    orderBy: ['dueAt', 'asc'],
-  };
-}

@@ -1,5 +1,15 @@
+import type { CollectionName } from '../collections';
 import type { QuerySpec } from './querySpec';
 
-export function queryDueDocuments({ now }: { now: number }): QuerySpec<'documents'> {
-  return { collection: 'documents', filters: [['dueAt', '<=', now]], orderBy: ['dueAt', 'asc'] };
+function defineDueQuery<Name extends CollectionName>(collection: Name) {
+  return ({ now }: { now: number }): QuerySpec<Name> => ({
+    collection,
+    filters: [['dueAt', '<=', now]],
+    orderBy: ['dueAt', 'asc'],
+  });
 }
+
+export const queryDueAccountDeletions = defineDueQuery('accountDeletions');
+export const queryDueDocuments = defineDueQuery('documents');
+export const queryDueDraftDeletions = defineDueQuery('draftDeletions');
+export const queryDueMemberRemovals = defineDueQuery('memberRemovals');

@@ -52,11 +52,3 @@ export function queryMemberDrafts({ workspaceId, userId }: MemberScope): QuerySp
     ],
   };
 }
-
-export function queryDueMemberRemovals({ now }: { now: number }): QuerySpec<'memberRemovals'> {
-  return {
-    collection: 'memberRemovals',
-    filters: [['dueAt', '<=', now]],
-    orderBy: ['dueAt', 'asc'],
-  };
-}

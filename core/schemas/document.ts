@@ -148,9 +148,13 @@ const commentSchema = personSchema.extend({
 });
 export type Comment = z.infer<typeof commentSchema>;
 
+/** A deleted draft whose events and comments are still to be erased. The id is the document's. */
+const draftDeletionSchema = z.object({ id: idSchema, dueAt: timestampSchema });
+
 export const documentCollections = {
   documents: documentRowSchema,
   documentStates: documentStateSchema,
   rounds: roundSchema,
   comments: commentSchema,
+  draftDeletions: draftDeletionSchema,
 };

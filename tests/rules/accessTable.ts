@@ -94,6 +94,7 @@ export const COLLECTION_ACCESS: Record<string, CollectionRow> = {
   accountDeletions: SERVER_ONLY_ROW,
   accounts: SERVER_ONLY_ROW,
   deliveries: SERVER_ONLY_ROW,
+  draftDeletions: SERVER_ONLY_ROW,
   exportedFiles: SERVER_ONLY_ROW,
   fileChunks: SERVER_ONLY_ROW,
   files: SERVER_ONLY_ROW,

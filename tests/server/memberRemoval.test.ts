@@ -4,9 +4,12 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } 
 
 import type { UserClient } from '../../dev/client/UserClient';
 import { UnitOfWork } from '../../functions/src/store/UnitOfWork';
+import { finishMemberRemoval } from '../../functions/src/workspaces/memberRemoval';
+import { interceptNextCommit } from '../support/commits';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
+import { readMembership } from '../support/members';
 import { createSequentialStep } from '../support/routes';
-import { createTeam, createUser, type Team } from '../support/team';
+import { createEmail, createTeam, createUser, type Team } from '../support/team';
 
 let server: IsolatedServer;
 let team: Team;
@@ -35,6 +38,13 @@ function removeMember(requestId = randomUUID()) {
 async function removeMemberWithoutCleanup(): Promise<void> {
   vi.spyOn(UnitOfWork.prototype, 'runDeferredTasks').mockResolvedValueOnce();
   await removeMember();
+}
+
+function removeMemberBeforeNextCommit(): void {
+  interceptNextCommit(async (commit) => {
+    await removeMember();
+    await commit();
+  });
 }
 
 describe('removing a member', () => {
@@ -98,13 +108,7 @@ describe('removing a member', () => {
 
   it('refuses a Send that read their membership before the removal and commits after it', async () => {
     const documentId = await team.createDraft();
-    const { commit } = UnitOfWork.prototype;
-    vi.spyOn(UnitOfWork.prototype, 'commit').mockImplementationOnce(async function (
-      this: UnitOfWork,
-    ) {
-      await removeMember();
-      await commit.call(this);
-    });
+    removeMemberBeforeNextCommit();
 
     const send = team.owner.call('sendDocument', {
       documentId,
@@ -112,6 +116,29 @@ describe('removing a member', () => {
     });
 
     await expect(send).rejects.toMatchObject({ code: 'not_a_member' });
+  });
+
+  it('refuses an invitation that they began as an admin before the removal', async () => {
+    const { workspaceId, owner } = team;
+    await owner.call('changeMemberRole', { workspaceId, userId: member.userId, role: 'admin' });
+    removeMemberBeforeNextCommit();
+
+    await expect(
+      member.call('inviteMember', { workspaceId, email: createEmail(), role: 'admin' }),
+    ).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('spares the new work of a member who rejoins while a cleanup run is delayed', async () => {
+    const removal = { ...(await readMembership(team, member)), dueAt: server.clock.now() };
+    await removeMember();
+    await team.owner.addMember(team.workspaceId, member);
+    const draftId = await team.createDraft({ initiator: member });
+    const sentId = await team.sendDocument([createSequentialStep(['signer', member])]);
+
+    await finishMemberRemoval(server.parts, removal);
+
+    expect(await team.readState(draftId)).toBeDefined();
+    expect((await team.readState(sentId)).status).toBe('under_review');
   });
 
   it('is finished by the schedule after it breaks off', async () => {

@@ -1,9 +1,10 @@
 import {
-  queryDueAccountDeletions,
   queryUserNotices,
   queryUserPushTokens,
   queryUserSavedRoutes,
 } from '../../../core/queries/accounts';
+import { queryDueAccountDeletions } from '../../../core/queries/schedule';
+import { queryUserMemberships } from '../../../core/queries/workspaces';
 import { getPrivateSectionPath, PRIVATE_SECTIONS } from '../../../core/schemas/user';
 import type { ServerParts } from '../server/parts';
 import { deleteRecords } from '../store/deleteRecords';
@@ -16,6 +17,8 @@ export async function finishAccountDeletion(parts: ServerParts, userId: string):
     await db.doc(getPrivateSectionPath(userId, section)).delete();
   for (const createQuery of [queryUserPushTokens, queryUserSavedRoutes, queryUserNotices])
     await deleteRecords(parts, createQuery({ userId }));
+  // An invitation or a new workspace can commit after `deleteAccount` has listed the memberships.
+  await deleteRecords(parts, queryUserMemberships({ userId }));
   await auth.deleteUser(userId).catch((error: Error & { code?: string }) => {
     if (error.code !== 'auth/user-not-found') throw error;
   });

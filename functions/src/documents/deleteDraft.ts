@@ -2,29 +2,40 @@ import { loadDocument } from './changeDocument';
 import { storeProjections } from './storeTransition';
 import { assertAllowed } from '../../../core/engine/permissions';
 import { queryAuditEvents, queryComments } from '../../../core/queries/documentRecords';
-import type { QuerySpec } from '../../../core/queries/querySpec';
+import { queryDueDraftDeletions } from '../../../core/queries/schedule';
 import type { DocumentState } from '../../../core/schemas/document';
 import { releaseFile } from '../files/fileStore';
 import type { CallHandler, StoreContext } from '../server/context';
+import { deferCleanup } from '../server/deferCleanup';
+import type { ServerParts } from '../server/parts';
+import { deleteRecords } from '../store/deleteRecords';
+import { forEachRecord } from '../store/forEachRecord';
 
 /** Stages the deletion of a never-sent draft and of everything that belongs to it. */
 export async function stageDraftDeletion(
   context: StoreContext,
   state: DocumentState,
 ): Promise<void> {
-  const { store } = context;
-  const childQueries: QuerySpec[] = [
-    queryAuditEvents({ documentId: state.id }),
-    queryComments({ documentId: state.id }),
-  ];
-  for (const query of childQueries) {
-    // Each comment has an event, so the number of events bounds both lists.
-    for (const { id } of await store.list(query, state.auditHead.sequence))
-      store.delete(query.collection, id);
-  }
+  const { store, clock } = context;
   if (state.file) await releaseFile(context, state.file.fileId);
   storeProjections(context, state, null);
   store.delete('documentStates', state.id);
+  store.save('draftDeletions', { id: state.id, dueAt: clock.now() });
+  deferCleanup(context, () => finishDraftDeletion(context, state.id));
+}
+
+/** Events and comments have no limit, so they may not fit in one commit. */
+async function finishDraftDeletion(parts: ServerParts, documentId: string): Promise<void> {
+  await deleteRecords(parts, queryAuditEvents({ documentId }));
+  await deleteRecords(parts, queryComments({ documentId }));
+  await parts.db.collection('draftDeletions').doc(documentId).delete();
+}
+
+/** Finishes the deletions whose call broke off after its commit. */
+export function finishDueDraftDeletions(parts: ServerParts): Promise<void> {
+  return forEachRecord(parts, queryDueDraftDeletions({ now: parts.clock.now() }), ({ id }) =>
+    finishDraftDeletion(parts, id),
+  );
 }
 
 export const deleteDraft: CallHandler<'deleteDraft'> = async (context) => {

@@ -3,7 +3,7 @@ import { addComment } from './addComment';
 import { archiveDocument } from './archiveDocument';
 import { completeDocument } from './completeDocument';
 import { createDraft } from './createDraft';
-import { deleteDraft } from './deleteDraft';
+import { deleteDraft, finishDueDraftDeletions } from './deleteDraft';
 import { logDownload } from './logDownload';
 import { logView } from './logView';
 import { moveDocument } from './moveDocument';
@@ -34,4 +34,4 @@ export const documentHandlers = {
   unshareDocument,
   updateDocument,
 };
-export const documentJobs = [processDueDocuments];
+export const documentJobs = [finishDueDraftDeletions, processDueDocuments];

@@ -1,4 +1,6 @@
+import { DAY_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
+import { LIMITS } from '../../../core/limits';
 import {
   getKeyFingerprint,
   getSigningKeyId,
@@ -7,6 +9,15 @@ import {
 import { requireRecentSignIn } from '../accounts/recentSignIn';
 import { enqueueMessages } from '../outbox/enqueueMessages';
 import type { CallHandler } from '../server/context';
+import { consumeRateLimit, type RateLimit } from '../server/rateLimit';
+
+/** Each key is kept for good and announced by mail. */
+const KEY_LIMIT: RateLimit = {
+  name: 'keys',
+  maxCount: LIMITS.keysPerDay,
+  windowMs: DAY_MS,
+  errorCode: 'key_limit',
+};
 
 export const registerKey: CallHandler<'registerKey'> = async (context) => {
   const { store, caller, clock } = context;
@@ -22,6 +33,7 @@ export const registerKey: CallHandler<'registerKey'> = async (context) => {
   // A stolen session alone must not be enough to sign in the owner's name.
   const isFirstKey = caller.publicKey === '';
   if (!isFirstKey) requireRecentSignIn(context);
+  await consumeRateLimit(context, KEY_LIMIT, caller.id);
 
   const now = clock.now();
   const key = { userId: caller.id, deviceName, createdAt: now };

@@ -1,10 +1,21 @@
+import { DAY_MS } from '../../../core/durations';
+import { LIMITS } from '../../../core/limits';
 import { toPerson } from '../../../core/schemas/user';
 import { getMembershipId } from '../../../core/schemas/workspace';
 import { requireUnchangedUser } from '../accounts/accounts';
 import type { CallHandler } from '../server/context';
+import { consumeRateLimit, type RateLimit } from '../server/rateLimit';
+
+const WORKSPACE_LIMIT: RateLimit = {
+  name: 'workspaces',
+  maxCount: LIMITS.workspacesPerDay,
+  windowMs: DAY_MS,
+  errorCode: 'workspace_limit',
+};
 
 export const createWorkspace: CallHandler<'createWorkspace'> = async (context) => {
   const { input, caller, store, clock } = context;
+  await consumeRateLimit(context, WORKSPACE_LIMIT, caller.id);
   const workspaceId = store.createId('workspaces');
   const createdAt = clock.now();
   requireUnchangedUser(context, caller);

@@ -1,9 +1,6 @@
 import { returnForRemovedMember } from '../../../core/engine/closing';
-import {
-  queryDueMemberRemovals,
-  queryMemberDrafts,
-  queryOutstandingDocuments,
-} from '../../../core/queries/workspaces';
+import { queryDueMemberRemovals } from '../../../core/queries/schedule';
+import { queryMemberDrafts, queryOutstandingDocuments } from '../../../core/queries/workspaces';
 import type { MemberRemoval, Membership } from '../../../core/schemas/workspace';
 import { changeDocumentAsSystem } from '../documents/changeDocumentAsSystem';
 import { stageDraftDeletion } from '../documents/deleteDraft';
@@ -32,12 +29,15 @@ export async function finishMemberRemoval(
   parts: ServerParts,
   removal: MemberRemoval,
 ): Promise<void> {
-  await forEachRecord(parts, queryOutstandingDocuments(removal), ({ id }) =>
-    changeDocumentAsSystem(parts, id, (state, command) =>
+  await forEachRecord(parts, queryOutstandingDocuments(removal), async ({ id }) => {
+    if (await hasRejoined(parts, removal)) return;
+    await changeDocumentAsSystem(parts, id, (state, command) =>
       returnForRemovedMember(state, command, removal.userId),
-    ),
-  );
-  await forEachRecord(parts, queryMemberDrafts(removal), ({ id }) => deleteUnsentDraft(parts, id));
+    );
+  });
+  await forEachRecord(parts, queryMemberDrafts(removal), async ({ id }) => {
+    if (!(await hasRejoined(parts, removal))) await deleteUnsentDraft(parts, id);
+  });
   await parts.db.collection('memberRemovals').doc(removal.id).delete();
 }
 
@@ -46,6 +46,11 @@ export function finishDueMemberRemovals(parts: ServerParts): Promise<void> {
   return forEachRecord(parts, queryDueMemberRemovals({ now: parts.clock.now() }), (removal) =>
     finishMemberRemoval(parts, removal),
   );
+}
+
+/** Rejoining finishes the removal first, so a slower run of it can find only the member's new work. */
+async function hasRejoined({ db }: ServerParts, { id }: MemberRemoval): Promise<boolean> {
+  return (await db.collection('memberships').doc(id).get()).get('status') === 'active';
 }
 
 function deleteUnsentDraft(parts: ServerParts, documentId: string): Promise<void> {
