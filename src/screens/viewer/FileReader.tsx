@@ -23,7 +23,7 @@ export function FileReader({ state, file, round }: FileReaderProps) {
   const styles = useStyles();
   const { fileId, fileName, sha256, pageCount } = file;
   const checkedFile = useCheckedFile({ documentId: state.id, fileId, sha256, round });
-  useViewLogging(state.id);
+  useViewLogging(state.id, round);
 
   return (
     <Screen
