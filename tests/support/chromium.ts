@@ -1,6 +1,27 @@
 import { HOST } from '../../dev/addresses';
 import { requireProgram } from '../../dev/stack/prerequisites';
 
+const DISABLED_FEATURES = [
+  // Each new context would preload these browser pages, at more than a second of CPU.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // The flag replaces Playwright's own list, of which the tests rely on these.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function getChromiumLaunchOptions(extraArguments: string[] = []) {
   return {
     executablePath:
@@ -12,6 +33,7 @@ export function getChromiumLaunchOptions(extraArguments: string[] = []) {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       // No name resolves, so nothing that a page or the browser requests can leave loopback.
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
       ...extraArguments,
