@@ -60,7 +60,7 @@ function allowBlankSection<Schema extends z.ZodObject<Record<string, z.ZodString
     (fields: z.input<Schema>) =>
       Object.values<string>(fields).some((text) => text.trim()) ? fields : null,
     schema.nullable(),
-  );
+  ) as z.ZodType<z.output<Schema> | null, z.input<Schema>>;
 }
 
 export const profileSchema = z.object({
