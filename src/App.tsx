@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from './components/OfflineBanner';
@@ -41,7 +41,7 @@ export function App({ parts }: { parts: AppParts }) {
     <AppPartsContext value={parts}>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
-          <PaperProvider theme={paperTheme}>
+          <ThemeProvider theme={paperTheme}>
             <View style={styles.root}>
               <OfflineBanner />
               <ErrorBoundary
@@ -53,7 +53,7 @@ export function App({ parts }: { parts: AppParts }) {
               {Overlay && <Overlay />}
               <Toast />
             </View>
-          </PaperProvider>
+          </ThemeProvider>
         </SafeAreaProvider>
       </QueryClientProvider>
     </AppPartsContext>

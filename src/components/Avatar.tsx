@@ -1,6 +1,7 @@
-import { Avatar as PaperAvatar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../constants/theme';
+import { AppText } from './AppText';
+import { RADIUS, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
 const AVATAR_TONES: Tone[] = ['primary', 'info', 'violet', 'success', 'warning'];
@@ -15,14 +16,20 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const { text, fill } =
     useTheme().tones[AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary'];
   return (
-    <PaperAvatar.Text
-      aria-hidden
-      label={initials}
-      size={size}
-      color={text}
-      maxFontSizeMultiplier={1}
-      labelStyle={{ fontSize: size * 0.38, fontWeight: '700' }}
-      style={{ backgroundColor: fill }}
-    />
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: fill }]}>
+      <AppText
+        variant="strong"
+        color={text}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.38, lineHeight: size }}
+      >
+        {initials}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

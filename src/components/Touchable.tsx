@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 import {
   type AccessibilityProps,
   type NativeSyntheticEvent,
+  Platform,
+  Pressable,
   type Role,
   type StyleProp,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
+import { useTheme } from '../hooks/useTheme';
 import { useNetworkStore } from '../stores/networkStore';
 import { showToast } from '../stores/toastStore';
 
 const SPACE_KEY_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
+const HAS_RIPPLE = Platform.OS === 'android';
 
 export interface PressProps {
   onPress: () => void;
@@ -29,7 +32,10 @@ interface TouchableProps extends PressProps, AccessibilityProps {
   children: ReactNode;
 }
 
-/** The base of every control. It shows the press, and its role defaults to "button". */
+/**
+ * The base of every control. It shows the press, and its role defaults to "button". Paper's
+ * TouchableRipple is not used, because it adds a second icon set to the bundle.
+ */
 export function Touchable({
   onPress,
   onLongPress,
@@ -41,6 +47,7 @@ export function Touchable({
   ...accessibility
 }: TouchableProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isBlockedOffline = useNetworkStore((store) => store.isOffline && needsConnection === true);
 
   if (isBlockedOffline) {
@@ -77,19 +84,35 @@ export function Touchable({
   };
 
   return (
-    <TouchableRipple
+    <Pressable
       {...accessibility}
       {...keyboardProps}
       role={role}
-      borderless
       disabled={disabled}
       onPress={() => onPress()}
       onLongPress={onLongPress}
-      style={[style, disabled && styles.disabled]}
+      android_ripple={HAS_RIPPLE ? { color: colors.pressed, foreground: true } : undefined}
+      style={({ hovered }) => [
+        styles.clipped,
+        hovered && { backgroundColor: colors.hovered },
+        style,
+        disabled && styles.disabled,
+      ]}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && !HAS_RIPPLE && (
+            <View style={[styles.overlay, { backgroundColor: colors.pressed }]} />
+          )}
+        </>
+      )}
+    </Pressable>
   );
 }
 
-const styles = StyleSheet.create({ disabled: { opacity: 0.5 } });
+const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
+  disabled: { opacity: 0.5 },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

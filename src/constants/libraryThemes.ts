@@ -1,20 +1,20 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { type MD3Theme, DefaultTheme as PaperTheme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 
 export function toPaperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
-  const fonts = Object.entries(base.fonts).map(([name, font]) => [
+  const fonts = Object.entries(PaperTheme.fonts).map(([name, font]) => [
     name,
     // Android draws a named family only in regular and bold, and its default font in every weight.
     { ...font, fontFamily: undefined },
   ]);
   return {
-    ...base,
+    ...PaperTheme,
+    dark: isDark,
     fonts: Object.fromEntries(fonts) as MD3Theme['fonts'],
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: colors.primary,
       primaryContainer: tones.primary.fill,
       background: colors.background,

@@ -66,6 +66,8 @@ type ColorName =
   | 'outline'
   | 'text'
   | 'textSecondary'
+  | 'hovered'
+  | 'pressed'
   | 'danger';
 
 export interface Theme {
@@ -86,6 +88,8 @@ export const LIGHT_THEME: Theme = {
     outline: BRAND.outline,
     text: BRAND.text,
     textSecondary: BRAND.textSecondary,
+    hovered: 'rgba(15, 23, 42, 0.06)',
+    pressed: 'rgba(15, 23, 42, 0.12)',
     danger: '#B91C1C',
   },
   tones: {
@@ -110,6 +114,8 @@ export const DARK_THEME: Theme = {
     outline: '#3A3A4C',
     text: '#E2E8F0',
     textSecondary: '#94A3B8',
+    hovered: 'rgba(226, 232, 240, 0.06)',
+    pressed: 'rgba(226, 232, 240, 0.12)',
     danger: '#FCA5A5',
   },
   tones: {

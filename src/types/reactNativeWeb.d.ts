@@ -5,4 +5,9 @@ declare module 'react-native' {
     /** In a browser, takes the subtree out of the tab order. A phone ignores it. */
     inert?: boolean;
   }
+
+  interface PressableStateCallbackType {
+    /** Absent on a phone. */
+    readonly hovered?: boolean;
+  }
 }
