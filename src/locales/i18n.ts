@@ -1,6 +1,3 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
-
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

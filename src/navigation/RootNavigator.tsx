@@ -1,8 +1,9 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, Suspense, use, useEffect, useMemo, useState } from 'react';
+import { type ComponentType, use, useEffect, useMemo, useState } from 'react';
 
 import { createLinking } from './linking';
+import { useScreenPreload } from './screenChunks';
 import { type Stage, STAGE_SCREENS } from './stageScreens';
 import type { RootParams, ScreenName } from './types';
 import { WorkspaceLayout } from './WorkspaceLayout';
@@ -10,7 +11,6 @@ import { BRAND } from '../../core/brand';
 import { toNavigationTheme } from '../constants/libraryThemes';
 import { type Session, SessionContext } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
-import { LaunchScreen } from '../screens/system/LaunchScreen';
 import { useCrashStore } from '../stores/crashStore';
 import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore';
 
@@ -40,6 +40,8 @@ export function RootNavigator() {
   const hasRestarted = useCrashStore((store) => store.hasRestarted);
   const screens = Object.entries(STAGE_SCREENS[stage]);
   const startState = { routes: screens.slice(0, 1).map(([name]) => ({ name })) };
+  // Every screen then opens at once, also after the connection drops.
+  useScreenPreload();
 
   // A stored link skips Workspace select. The document's screen then switches to its own workspace.
   const pendingDocumentId = usePreferencesStore((store) => store.pendingDocumentId);
@@ -71,7 +73,6 @@ export function RootNavigator() {
         layout={({ state, children }) => (
           <WorkspaceLayout state={state}>{children}</WorkspaceLayout>
         )}
-        screenLayout={({ children }) => <Suspense fallback={<LaunchScreen />}>{children}</Suspense>}
       >
         <Stack.Group navigationKey={stage}>
           {screens.map(([name, component]) => (

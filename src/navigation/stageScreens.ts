@@ -1,74 +1,55 @@
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
 
+import { deferScannerScreen, deferScreen } from './screenChunks';
 import { TabNavigator } from './TabNavigator';
 import type { ScreenName, ScreenProps } from './types';
-import { ProfileScreen } from '../screens/account/ProfileScreen';
-import { ProfileSetupScreen } from '../screens/account/ProfileSetupScreen';
-import { SecurityScreen } from '../screens/account/SecurityScreen';
 import { SignInLinkScreen } from '../screens/auth/SignInLinkScreen';
-import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
-import { EditDocumentScreen } from '../screens/compose/EditDocumentScreen';
-import { NewDocumentScreen } from '../screens/compose/NewDocumentScreen';
 import { DocumentScreen } from '../screens/document/DocumentScreen';
-import { ShareScreen } from '../screens/document/ShareScreen';
-import { CheckFileScreen } from '../screens/exports/CheckFileScreen';
-import { FilingScreen } from '../screens/filing/FilingScreen';
-import { FolderScreen } from '../screens/folders/FolderScreen';
-import { AboutScreen } from '../screens/info/AboutScreen';
-import { HelpScreen } from '../screens/info/HelpScreen';
-import { PrivacyScreen } from '../screens/info/PrivacyScreen';
-import { RouteEditorScreen } from '../screens/route/RouteEditorScreen';
-import { DevicesScreen } from '../screens/signing/DevicesScreen';
-import { VerifyScreen } from '../screens/verify/VerifyScreen';
-import { FileScreen } from '../screens/viewer/FileScreen';
-import { MembersScreen } from '../screens/workspaces/MembersScreen';
-import { WorkspacesScreen } from '../screens/workspaces/WorkspacesScreen';
 
 export type Stage = 'signedOut' | 'newUser' | 'noWorkspace' | 'inWorkspace';
 type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
-// The scanner's libraries are large, and most visits do not need them.
-const ScannerScreen = lazy(async () => ({
-  default: (await import('../screens/scanner/ScannerScreen')).ScannerScreen,
-}));
-
-const INFO_SCREENS: Screens = { Help: HelpScreen, About: AboutScreen, Privacy: PrivacyScreen };
+const INFO_SCREENS: Screens = {
+  Help: deferScreen('HelpScreen'),
+  About: deferScreen('AboutScreen'),
+  Privacy: deferScreen('PrivacyScreen'),
+};
 
 /** The screens that exist at each stage of a session. The first one is where the stage starts. */
 export const STAGE_SCREENS: Record<Stage, Screens> = {
   signedOut: {
     Welcome: WelcomeScreen,
-    SignIn: SignInScreen,
+    SignIn: deferScreen('SignInScreen'),
     SignInLink: SignInLinkScreen,
     ...INFO_SCREENS,
   },
-  newUser: { ProfileSetup: ProfileSetupScreen, ...INFO_SCREENS },
+  newUser: { ProfileSetup: deferScreen('ProfileSetupScreen'), ...INFO_SCREENS },
   noWorkspace: {
-    Workspaces: WorkspacesScreen,
-    Profile: ProfileScreen,
-    Devices: DevicesScreen,
-    Security: SecurityScreen,
+    Workspaces: deferScreen('WorkspacesScreen'),
+    Profile: deferScreen('ProfileScreen'),
+    Devices: deferScreen('DevicesScreen'),
+    Security: deferScreen('SecurityScreen'),
     ...INFO_SCREENS,
   },
   inWorkspace: {
     Tabs: TabNavigator,
-    Workspaces: WorkspacesScreen,
-    Folder: FolderScreen,
-    NewDocument: NewDocumentScreen,
-    EditDocument: EditDocumentScreen,
-    Scanner: ScannerScreen,
-    RouteEditor: RouteEditorScreen,
+    Workspaces: deferScreen('WorkspacesScreen'),
+    Folder: deferScreen('FolderScreen'),
+    NewDocument: deferScreen('NewDocumentScreen'),
+    EditDocument: deferScreen('EditDocumentScreen'),
+    Scanner: deferScannerScreen('ScannerScreen'),
+    RouteEditor: deferScreen('RouteEditorScreen'),
     Document: DocumentScreen,
-    File: FileScreen,
-    Verify: VerifyScreen,
-    Share: ShareScreen,
-    Filing: FilingScreen,
-    CheckFile: CheckFileScreen,
-    Profile: ProfileScreen,
-    Members: MembersScreen,
-    Devices: DevicesScreen,
-    Security: SecurityScreen,
+    File: deferScreen('FileScreen'),
+    Verify: deferScreen('VerifyScreen'),
+    Share: deferScreen('ShareScreen'),
+    Filing: deferScreen('FilingScreen'),
+    CheckFile: deferScreen('CheckFileScreen'),
+    Profile: deferScreen('ProfileScreen'),
+    Members: deferScreen('MembersScreen'),
+    Devices: deferScreen('DevicesScreen'),
+    Security: deferScreen('SecurityScreen'),
     ...INFO_SCREENS,
   },
 };

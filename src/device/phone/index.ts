@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
 import type { Device } from '../device';
 import { DateTimeField } from './DateTimeField';
 import { deleteTemporaryFiles, phoneFileAccess } from './fileAccess';
