@@ -9,6 +9,7 @@ import {
   UNKNOWN_ADDRESS_MAIL_QUOTA,
   WRONG_CODE_QUOTA,
 } from '../../functions/src/accounts/signInLimits';
+import { RecipientRefusedError } from '../../functions/src/mail/smtpMailer';
 import type { Mail } from '../../functions/src/server/parts';
 import { startIsolatedServer } from '../support/isolatedServer';
 import { countOutcomes } from '../support/outcomes';
@@ -240,6 +241,14 @@ describe('mail to one address', () => {
     await expect(server.requestMail()).rejects.toMatchObject({ code: 'code_hourly_limit' });
     server.clock.advance(HOUR_MS);
     await expect(server.requestMail()).resolves.toMatchObject({ to: EMAIL });
+  });
+
+  it('stays limited when the mail server refuses the address', async () => {
+    const server = await startSignInServer();
+    server.sendMail.mockRejectedValueOnce(new RecipientRefusedError());
+    await expect(server.requestMail()).rejects.toMatchObject({ code: 'mail_unavailable' });
+
+    await expect(server.requestMail()).rejects.toMatchObject({ code: 'code_resend_too_soon' });
   });
 
   it('costs neither the wait nor the hourly limit while the mail server is down', async () => {

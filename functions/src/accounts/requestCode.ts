@@ -7,6 +7,7 @@ import { renderSignInMail } from './signInMail';
 import { AppError } from '../../../core/errors';
 import { getSignInLink, SIGN_IN } from '../../../core/signIn';
 import { logFailure } from '../logging/logFailure';
+import { RecipientRefusedError } from '../mail/smtpMailer';
 import type { CallHandler } from '../server/context';
 import type { Mail, ServerParts } from '../server/parts';
 import { consumeRateLimit, refundQuota, tryConsumeQuota } from '../server/rateLimit';
@@ -60,16 +61,19 @@ function generateToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
-/** A mail that could not be sent does not count against its address's limits. */
+/** An outage does not count against the address's limits. A refused address does, or it could be tried without end. */
 async function sendSignInMail(parts: ServerParts, mail: Mail): Promise<void> {
   try {
     await parts.mailer.send(mail);
   } catch (error) {
     logFailure('Sign-in mail failed', { error });
-    await runUnitOfWork(parts, async (context) => {
-      for (const limit of ADDRESS_MAIL_LIMITS)
-        await refundQuota(context, limit, getAccountId(mail.to));
-    });
+    if (!(error instanceof RecipientRefusedError)) await refundAddressLimits(parts, mail.to);
     throw new AppError('mail_unavailable');
   }
+}
+
+function refundAddressLimits(parts: ServerParts, email: string): Promise<void> {
+  return runUnitOfWork(parts, async (context) => {
+    for (const limit of ADDRESS_MAIL_LIMITS) await refundQuota(context, limit, getAccountId(email));
+  });
 }
