@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { RouteRole } from '../../../core/schemas/route';
@@ -39,9 +43,14 @@ export async function chooseMenuAction(page: Page, name: string): Promise<void> 
 
 /** Starts on the New document or Edit document screen. */
 export async function pickPdf(page: Page, { name, bytes }: PickedFile): Promise<void> {
+  // A buffer would reach the page as base64, which takes seconds for a large file.
+  const directory = path.join('test-results/uploads', randomUUID());
+  const filePath = path.join(directory, name);
+  await mkdir(directory, { recursive: true });
+  await writeFile(filePath, bytes);
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^(Upload PDF|Change$)/ }).click();
-  await (await fileChooser).setFiles({ name, mimeType: 'application/pdf', buffer: bytes });
+  await (await fileChooser).setFiles(filePath);
 }
 
 /** Goes from the New document screen to the route editor, and returns the draft's id. */
