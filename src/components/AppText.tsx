@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, memo } from 'react';
 import { Text } from 'react-native-paper';
 
 import { TYPOGRAPHY } from '../constants/theme';
@@ -11,7 +11,13 @@ interface AppTextProps extends Omit<ComponentProps<typeof Text>, 'variant'> {
   color?: string;
 }
 
-export function AppText({ variant = 'body', isSecondary, color, style, ...props }: AppTextProps) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  isSecondary,
+  color,
+  style,
+  ...props
+}: AppTextProps) {
   const { colors } = useTheme();
   const defaultColor = isSecondary ? colors.textSecondary : colors.text;
   return (
@@ -20,4 +26,4 @@ export function AppText({ variant = 'body', isSecondary, color, style, ...props 
       style={[TYPOGRAPHY[variant], { color: color ?? defaultColor, flexShrink: 1 }, style]}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,10 +29,10 @@ export function Chip({
   );
 }
 
-export function StatusChip({ status }: { status: DocumentStatus }) {
+export const StatusChip = memo(function StatusChip({ status }: { status: DocumentStatus }) {
   const { t } = useTranslation();
   return <Chip {...STATUS_APPEARANCE[status]} label={t(`common.status.${status}`)} />;
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -92,7 +93,7 @@ function DeadlineFact({ row, now }: RowProps) {
   );
 }
 
-function Fact({
+const Fact = memo(function Fact({
   icon,
   text,
   isEmphasized,
@@ -112,7 +113,7 @@ function Fact({
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   facts: {

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import type { Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = 'primary',
   size = 40,
@@ -24,6 +25,6 @@ export function IconTile({
       <Icon name={icon} size={size / 2} color={text} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
