@@ -8,6 +8,7 @@ import {
 
 import { HOST } from '../../../dev/addresses';
 import type { UserClient } from '../../../dev/client/UserClient';
+import { endListenersOnClose } from '../../support/listenChannels';
 
 export interface OpenOptions extends BrowserContextOptions {
   /** Without a user, the app opens signed out. */
@@ -41,6 +42,7 @@ export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Pa
       async ({ user, workspaceId, path = '/', preparePage, ...contextOptions } = {}) => {
         const context = await browser.newContext(contextOptions);
         contexts.push(context);
+        endListenersOnClose(context);
         context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
         context.on('console', (message) => {
           const isProblem = ['error', 'warning'].includes(message.type());
