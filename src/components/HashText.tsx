@@ -12,5 +12,10 @@ export function HashText({ hash }: { hash: string }) {
 }
 
 const styles = StyleSheet.create({
-  hash: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), lineHeight: 18 },
+  // At normal text size, `maxWidth` wraps a SHA-256 into two equal lines.
+  hash: {
+    maxWidth: 280,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    lineHeight: 18,
+  },
 });

@@ -62,6 +62,8 @@ export function PagedList<Item extends { id: string }>({
       refreshing={source.isRefetching}
       // The default holds the scroll position, which would hide rows that arrive at the top.
       maintainVisibleContentPosition={{ disabled: true }}
+      // Without focus, a keyboard cannot scroll a list whose rows hold no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: SPACE.gutter - CELL_PADDING,
