@@ -1,7 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL, getInitialURL } from 'expo-linking';
 
-import type { RootParams } from './types';
+import type { RootParams, ScreenName, TabParams } from './types';
 import { getBackend } from '../services/backend';
 import { usePreferencesStore } from '../stores/preferencesStore';
 
@@ -43,6 +43,25 @@ const config: LinkingOptions<RootParams>['config'] = {
   },
 };
 
+/** The tab that lies beneath a screen after a link or a reload. The default is the Inbox. */
+const PARENT_TABS: Partial<Record<ScreenName, keyof TabParams>> = {
+  Folder: 'Folders',
+  CheckFile: 'Account',
+  Profile: 'Account',
+  Members: 'Account',
+  Devices: 'Account',
+  Security: 'Account',
+  Help: 'Account',
+  About: 'Account',
+  Privacy: 'Account',
+};
+
+function addParentTab(state: ReturnType<typeof getStateFromPath>) {
+  const topRoute = state?.routes.at(-1);
+  const tab = topRoute && PARENT_TABS[topRoute.name as ScreenName];
+  return tab ? { routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, topRoute] } : state;
+}
+
 let hasReadLaunchUrl = false;
 
 /** Android can mount the app again in a running process, with the link that started the new activity. */
@@ -65,7 +84,7 @@ export function createLinking(canOpenDocuments: boolean): LinkingOptions<RootPar
     getInitialURL: readLaunchUrlOnce,
     getStateFromPath(path, options) {
       const documentId = /^\/?documents\/([\w-]+)/.exec(path)?.[1];
-      if (!documentId || canOpenDocuments) return getStateFromPath(path, options);
+      if (!documentId || canOpenDocuments) return addParentTab(getStateFromPath(path, options));
       // The first link is parsed during a render, in which a store must not be updated.
       queueMicrotask(() => usePreferencesStore.setState({ pendingDocumentId: documentId }));
       return undefined;
