@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 
+import { getDocumentLink } from '../../../core/links';
 import type { Device } from '../device';
 import { DateTimeField } from './DateTimeField';
 import { browserFileAccess } from './fileAccess';
@@ -20,6 +21,9 @@ export function createDevice(): Device {
   i18next.on('languageChanged', (language) =>
     document.documentElement.setAttribute('lang', language),
   );
+  // For a link to a document, pdf.js loads while the session is restored.
+  if (location.href.startsWith(getDocumentLink(location.origin, '')))
+    browserPdfRenderer.preload?.();
   return {
     files: browserFileAccess,
     keyVault: browserKeyVault,
