@@ -2,25 +2,33 @@ import { releaseFile, retainFile } from './fileStore';
 import { storePdf, type UploadParams } from './storePdf';
 import { attachFile } from '../../../core/engine/drafting';
 import { assertAllowed } from '../../../core/engine/permissions';
+import { getMembershipId } from '../../../core/schemas/workspace';
 import { loadDocument, stageTransition } from '../documents/changeDocument';
 import type { CallerContext, CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
-async function assertEditable(context: CallerContext, documentId: string): Promise<void> {
-  assertAllowed(await loadDocument(context, documentId), context.caller.id, 'edit');
+async function loadEditableDocument(context: CallerContext, documentId: string) {
+  const state = await loadDocument(context, documentId);
+  assertAllowed(state, context.caller.id, 'edit');
+  return state;
 }
 
 export const uploadRoute: FileRoute<UploadParams> = {
   name: 'upload',
   method: 'PUT',
   async handle(requestContext, params, body) {
-    await assertEditable(requestContext, params.documentId);
+    const { workspaceId } = await loadEditableDocument(requestContext, params.documentId);
     const file = await storePdf(requestContext, params, body);
 
     // The engine checks owner and status again, because a Send may have committed during the upload.
     await runUnitOfWork(requestContext, async ({ store }) => {
       const context = { ...requestContext, store };
+      await store.prefetch([
+        ['documentStates', params.documentId],
+        ['memberships', getMembershipId(workspaceId, context.caller.id)],
+        ['files', file.fileId],
+      ]);
       const state = await loadDocument(context, params.documentId);
       // The SDK repeats a commit whose reply was lost, and the repeat then looks like a conflict.
       if (state.file?.fileId === file.fileId) return;
@@ -34,6 +42,6 @@ export const uploadRoute: FileRoute<UploadParams> = {
 };
 
 export const getUploadUrl: CallHandler<'getUploadUrl'> = async (context) => {
-  await assertEditable(context, context.input.documentId);
+  await loadEditableDocument(context, context.input.documentId);
   return { url: createFileUrl(context, uploadRoute, context.input) };
 };

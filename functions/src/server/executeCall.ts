@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { authenticateSession, readSession } from './authentication';
 import type { StoreContext } from './context';
+import { listPrefetchKeys } from './listPrefetchKeys';
 import type { ServerParts } from './parts';
 import { runMutation } from './runMutation';
 import { contracts, isCallName } from '../../../core/contracts';
@@ -41,15 +42,18 @@ export async function executeCall(
 
   const session = readSession(token);
   const input = parseInput(contract.input, data);
+  const prefetchKeys = listPrefetchKeys(input);
   if (contract.kind === 'query') {
     return runUnitOfWork(parts, async (context) =>
-      handler({ ...(await authenticateSession(context, session)), input }),
+      handler({ ...(await authenticateSession(context, session, prefetchKeys)), input }),
     );
   }
 
   const { requestId } = parseInput(requestEnvelopeSchema, data);
-  return runMutation(parts, session, `${name}/${requestId}`, (context) =>
-    handler({ ...context, input }),
+  return runMutation(
+    parts,
+    { session, requestKey: `${name}/${requestId}`, prefetchKeys },
+    (context) => handler({ ...context, input }),
   );
 }
 

@@ -5,14 +5,20 @@ import { DAY_MS } from '../../../core/durations';
 import { AppError } from '../../../core/errors';
 import { hashText } from '../../../core/hashing';
 import { runUnitOfWork } from '../store/runUnitOfWork';
+import type { RecordKey } from '../store/UnitOfWork';
+
+interface MutationRequest {
+  session: Session;
+  requestKey: string;
+  prefetchKeys: RecordKey[];
+}
 
 const REQUEST_RESULT_TTL_MS = 30 * DAY_MS;
 
 /** Runs `mutate` at most once for the caller's `requestKey`. A repeat gives the first result. */
 export async function runMutation<Result>(
   parts: ServerParts,
-  session: Session,
-  requestKey: string,
+  { session, requestKey, prefetchKeys }: MutationRequest,
   mutate: (context: CallerContext) => Promise<Result>,
 ): Promise<Result> {
   const { userId } = session;
@@ -20,10 +26,9 @@ export async function runMutation<Result>(
 
   try {
     return await runUnitOfWork(parts, async (context) => {
-      const [callerContext, previous] = await Promise.all([
-        authenticateSession(context, session),
-        context.store.get('requestResults', id),
-      ]);
+      const keys: RecordKey[] = [['requestResults', id], ...prefetchKeys];
+      const callerContext = await authenticateSession(context, session, keys);
+      const previous = await context.store.get('requestResults', id);
       if (previous) return previous.result as Result;
 
       const result = await mutate(callerContext);

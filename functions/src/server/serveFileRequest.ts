@@ -5,6 +5,7 @@ import { assertThat } from '../../../core/errors';
 import { fileRoutes } from '../fileRoutes';
 import { authenticateSession } from './authentication';
 import { type FileResponse, verifyFileUrl } from './fileUrl';
+import { listPrefetchKeys } from './listPrefetchKeys';
 import type { ServerParts } from './parts';
 import { toHttpsError } from './toHttpsError';
 import { UnitOfWork } from '../store/UnitOfWork';
@@ -38,7 +39,8 @@ async function executeFileRoute(parts: ServerParts, request: Request): Promise<F
   const route = fileRoutes.find(({ name }) => name === routeName);
   assertThat(route, 'file_url_invalid');
 
-  const context = await authenticateSession({ ...parts, store: new UnitOfWork(parts.db) }, session);
+  const store = new UnitOfWork(parts.db);
+  const context = await authenticateSession({ ...parts, store }, session, listPrefetchKeys(params));
   // The URL's signature proves that `params` are the ones that `createFileUrl` type-checked.
   return route.handle(context, params as never, await readBody(request));
 }

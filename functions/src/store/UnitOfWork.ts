@@ -10,6 +10,8 @@ import { toAdminQuery } from './toAdminQuery';
 import type { CollectionName, RecordOf } from '../../../core/collections';
 import type { QuerySpec } from '../../../core/queries/querySpec';
 
+export type RecordKey = [collection: CollectionName, id: string];
+
 /**
  * Optimistic concurrency over Firestore. Writes are staged and committed atomically, and a write to
  * a record that was read fails if that record has changed since. Unlike a transaction it takes no
@@ -20,6 +22,7 @@ export class UnitOfWork {
   private readonly batch: WriteBatch;
   /** The update time of each record at its first read, by path; null if it did not exist. */
   private readonly readVersions = new Map<string, Timestamp | null>();
+  private readonly prefetched = new Map<string, DocumentSnapshot>();
   private readonly afterCommitTasks: (() => Promise<void>)[] = [];
   private hasWrites = false;
 
@@ -32,11 +35,22 @@ export class UnitOfWork {
     return this.db.collection(collection).doc().id;
   }
 
+  /** Reads several records in one round trip. The next `get` of each one returns that version. */
+  async prefetch(keys: RecordKey[]): Promise<void> {
+    const snapshots = await this.db.getAll(...keys.map((key) => this.getReference(...key)));
+    for (const snapshot of snapshots) this.prefetched.set(snapshot.ref.path, snapshot);
+  }
+
   async get<Name extends CollectionName>(
     collection: Name,
     id: string,
   ): Promise<RecordOf<Name> | null> {
-    const [record] = await this.getMany(collection, [id]);
+    const { path } = this.getReference(collection, id);
+    const snapshot = this.prefetched.get(path);
+    this.prefetched.delete(path);
+    const [record] = snapshot
+      ? this.trackReads<RecordOf<Name>>([snapshot])
+      : await this.getMany(collection, [id]);
     return record ?? null;
   }
 
