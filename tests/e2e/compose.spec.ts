@@ -1,6 +1,7 @@
 import { createPdf } from '../support/pdfs';
 import { createSequentialStep } from '../support/routes';
 import { createTeam } from '../support/team';
+import { abortUploads } from './support/connection';
 import { getButton, pickPdf, recallOpenDocument, sendRoute } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { getDrawnPage } from './support/viewer';
@@ -9,9 +10,7 @@ test('retries a broken upload into the same draft', async ({ openApp }) => {
   const { owner, workspaceId, server } = await createTeam();
   const page = await openApp({ user: owner, workspaceId, path: '/new' });
   await pickPdf(page, { name: 'Lease.pdf', bytes: await createPdf({ pageCount: 3 }) });
-  await page.route('**/*', (route) =>
-    route.request().method() === 'PUT' ? route.abort() : route.continue(),
-  );
+  await abortUploads(page);
   await getButton(page, 'Continue').click();
   await expect(page.getByText('Your draft is saved without its file')).toBeVisible();
   await page.unrouteAll();

@@ -5,16 +5,10 @@ import { LIMITS } from '../../core/limits';
 import { createMarkedPhoto, locateMark, measureInks } from '../support/pageImages';
 import { createPhoto } from '../support/photos';
 import { createTeam, type Team } from '../support/team';
+import { abortUploads } from './support/connection';
+import { getButton } from './support/documents';
 import type { OpenOptions } from './support/fixtures';
-import {
-  addPhotos,
-  expect,
-  getButton,
-  saveScan,
-  scanPages,
-  test,
-  waitForSavedScan,
-} from './support/scanner';
+import { addPhotos, expect, saveScan, scanPages, test, waitForSavedScan } from './support/scanner';
 
 function getOptions({ owner, workspaceId }: Team, path = '/scan'): OpenOptions {
   return { user: owner, workspaceId, path, permissions: ['camera'] };
@@ -125,9 +119,7 @@ test('pages survive a failed upload, and Retry leaves one draft with the typed t
   await page.getByRole('textbox', { name: 'Title' }).fill('Lease');
   await page.getByRole('button', { name: /^Scan/ }).click();
   await scanPages(page, 2);
-  await page.route('**/*', (route) =>
-    route.request().method() === 'PUT' ? route.abort() : route.continue(),
-  );
+  await abortUploads(page);
 
   await getButton(page, 'Done').click();
   await expect(page.getByRole('alert')).toContainText('Connection needed');

@@ -7,6 +7,7 @@ import { createRetrySafeCaller } from '../../services/retrySafeCaller';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDraftUpload } from '../useDraftUpload';
+import { useDroppedFile } from './useDroppedFile';
 
 interface DetailsUpdate {
   details: DocumentDetails;
@@ -36,6 +37,9 @@ export function useDocumentEditing(state: DocumentState) {
   const update = useAction(saveDetails, { onSuccess: (_, { onSaved }) => onSaved() });
   const upload = useDraftUpload(leaveScreen);
   const selection = useFileSelection(upload.reset);
+  useDroppedFile((file) => {
+    if (!upload.isBusy) selection.acceptDroppedFile(file);
+  });
 
   function submitDetails(onSaved: () => void): void {
     void form.handleSubmit((details) => update.run({ details, onSaved }))();

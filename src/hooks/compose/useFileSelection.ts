@@ -7,7 +7,7 @@ import { useAction } from '../useAction';
 import { useDevice } from '../useAppParts';
 
 /** The PDF that a form will upload. A file over the size limit is refused as soon as it is picked. */
-export function useFileSelection(onSelected: (file: LocalFile) => void) {
+export function useFileSelection(onSelected?: (file: LocalFile) => void) {
   const { files } = useDevice();
   const [file, setFile] = useState<LocalFile | null>(null);
   useEffect(() => () => file?.release(), [file]);
@@ -20,9 +20,15 @@ export function useFileSelection(onSelected: (file: LocalFile) => void) {
       throw new AppError('file_too_large');
     }
     setFile(candidate);
-    onSelected(candidate);
+    onSelected?.(candidate);
   }
 
   const { run, error } = useAction(selectFile, { needsConnection: false });
-  return { file, error, pickFile: () => run(undefined), acceptDroppedFile: run };
+  return {
+    file,
+    error,
+    pickFile: () => run(undefined),
+    acceptDroppedFile: run,
+    removeFile: () => setFile(null),
+  };
 }

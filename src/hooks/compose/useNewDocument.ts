@@ -1,12 +1,12 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 
 import { useDetailsForm } from './useDetailsForm';
 import { useFileSelection } from './useFileSelection';
 import { stripPdfExtension } from '../../../core/fileNames';
 import { LIMITS } from '../../../core/limits';
-import { useDroppedFileStore } from '../../stores/droppedFileStore';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDraftUpload } from '../useDraftUpload';
+import { useDroppedFile } from './useDroppedFile';
 
 export function useNewDocument(initialFolderId: string | null) {
   const navigation = useAppNavigation();
@@ -29,14 +29,9 @@ export function useNewDocument(initialFolderId: string | null) {
     form.setValue('title', suggestedTitleRef.current, { shouldValidate: true });
   });
 
-  const droppedFile = useDroppedFileStore((store) => store.file);
-  const takeDroppedFile = useEffectEvent(() => {
-    useDroppedFileStore.setState({ file: null });
-    if (droppedFile && !upload.isBusy) selection.acceptDroppedFile(droppedFile);
+  useDroppedFile((file) => {
+    if (!upload.isBusy) selection.acceptDroppedFile(file);
   });
-  useEffect(() => {
-    if (droppedFile) takeDroppedFile();
-  }, [droppedFile]);
 
   function openScanner(): void {
     const { title, kind, folderId, counterparty } = form.getValues();

@@ -1,36 +1,23 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { receiptUploadReplySchema } from '../../../core/contracts/filings';
-import { AppError, isTransientError } from '../../../core/errors';
-import { LIMITS } from '../../../core/limits';
+import { isTransientError } from '../../../core/errors';
 import type { FilingDetails, FilingOutcome } from '../../../core/schemas/filing';
 import type { LocalFile } from '../../device/fileAccess';
 import { uploadFile } from '../../services/fileService';
 import { createRetrySafeCaller } from '../../services/retrySafeCaller';
+import { useFileSelection } from '../compose/useFileSelection';
 import { useAction } from '../useAction';
-import { useDevice } from '../useAppParts';
 
 export type FilingSubmission = ReturnType<typeof useFilingSubmission>;
 
 /** Holds the picked receipt, uploads it, and then records the entry that references it. */
 export function useFilingSubmission(documentId: string, onRecorded: () => void) {
-  const { files } = useDevice();
   const [sendCall] = useState(createRetrySafeCaller);
-  const [receipt, setReceipt] = useState<LocalFile | null>(null);
+  const receipt = useFileSelection();
   const [progress, setProgress] = useState(0);
   // A retry after a lost reply must repeat the same input, so it reuses the finished upload.
   const uploadRef = useRef<{ file: LocalFile; receiptId: string }>(null);
-  useEffect(() => () => receipt?.release(), [receipt]);
-
-  async function pickReceipt(): Promise<void> {
-    const file = await files.pickPdf();
-    if (!file) return;
-    if (file.byteCount > LIMITS.fileBytes) {
-      file.release();
-      throw new AppError('file_too_large');
-    }
-    setReceipt(file);
-  }
 
   async function uploadReceipt(file: LocalFile): Promise<string> {
     if (uploadRef.current?.file === file) return uploadRef.current.receiptId;
@@ -42,7 +29,7 @@ export function useFilingSubmission(documentId: string, onRecorded: () => void) 
   }
 
   async function recordEntry(entry: FilingDetails | FilingOutcome): Promise<void> {
-    const target = { documentId, receiptId: receipt && (await uploadReceipt(receipt)) };
+    const target = { documentId, receiptId: receipt.file && (await uploadReceipt(receipt.file)) };
     try {
       if ('outcome' in entry) await sendCall('recordFilingOutcome', { ...target, ...entry });
       else await sendCall('recordFiling', { ...target, ...entry });
@@ -53,11 +40,5 @@ export function useFilingSubmission(documentId: string, onRecorded: () => void) 
     }
   }
 
-  return {
-    ...useAction(recordEntry, { onSuccess: onRecorded }),
-    receipt,
-    progress,
-    picker: useAction(pickReceipt, { needsConnection: false }),
-    removeReceipt: () => setReceipt(null),
-  };
+  return { ...useAction(recordEntry, { onSuccess: onRecorded }), receipt, progress };
 }

@@ -1,7 +1,6 @@
 export const signing = {
   sheet: {
     title: 'Sign this document',
-    hash: 'File hash (SHA-256)',
     hashConfirmed: 'File hash (SHA-256), checked just now',
     meaning:
       'You sign as {{name}}. Your signature says that you have read this exact file and agree to it. It cannot be taken back.',
@@ -53,8 +52,9 @@ export const signing = {
       'You sign as {{name}}. Each signature says that you have read that exact file and agree to it, and cannot be taken back. Tap a document to read it.',
     approvalMeaning:
       'Each file is checked before it is approved and moves on along its route. Tap a document to read it.',
-    empty: 'Select at least one document first.',
-    tooMany: 'You can approve or sign at most {{limits.batchDocuments}} documents at once.',
+    emptyTitle: 'Nothing is selected',
+    emptyMessage: 'Select at least one document first.',
+    backToList: 'Back to the list',
     confirm: {
       sign_one: 'Sign {{count}} document',
       sign_other: 'Sign {{count}} documents',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { documentKindSchema } from '../../../core/schemas/document';
 import { AppText } from '../../components/AppText';
+import { Callout } from '../../components/Callout';
 import { FormTextField } from '../../components/FormTextField';
 import { PillGroup } from '../../components/PillGroup';
 import { KIND_ICONS } from '../../constants/documentAppearance';
@@ -41,6 +42,7 @@ export function DetailsFields({ control }: { control: DetailsForm['control'] }) 
         isOptional
         autoCapitalize="words"
       />
+      <Callout icon="lock-closed-outline" message={t('compose.visibility')} />
     </>
   );
 }

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailsFields } from './DetailsFields';
 import { FileField } from './FileField';
-import { UploadStatus } from './UploadStatus';
+import { UploadFooter } from './UploadFooter';
 import type { DocumentState } from '../../../core/schemas/document';
-import { ActionError } from '../../components/ActionError';
-import { Button } from '../../components/Button';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { TwoColumns } from '../../components/TwoColumns';
 import { useDocumentEditing } from '../../hooks/compose/useDocumentEditing';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
 import type { ScreenProps } from '../../navigation/types';
@@ -36,23 +35,26 @@ function DocumentEditor({ state }: { state: DocumentState }) {
   const isBusy = update.isBusy || upload.isBusy;
 
   const footer = (
-    <>
-      <ActionError action={{ error: update.error, retry: saveChanges }} />
-      <UploadStatus upload={upload} onRetry={saveChanges} />
-      <Button label={t('common.save')} needsConnection isBusy={isBusy} onPress={saveChanges} />
-    </>
+    <UploadFooter
+      submitLabel={t('common.save')}
+      upload={upload}
+      update={update}
+      onSubmit={saveChanges}
+    />
+  );
+  const fileSection = (
+    <Section
+      title={t(state.file ? 'compose.file.replace' : 'document.actions.addFile')}
+      description={
+        state.file ? t('compose.file.current', { fileName: state.file.fileName }) : undefined
+      }
+    >
+      <FileField selection={selection} disabled={isBusy} onScan={openScanner} />
+    </Section>
   );
   return (
-    <Screen title={t('compose.editTitle')} footer={footer}>
-      <Section
-        title={t(state.file ? 'compose.file.replace' : 'document.actions.addFile')}
-        description={
-          state.file ? t('compose.file.current', { fileName: state.file.fileName }) : undefined
-        }
-      >
-        <FileField selection={selection} disabled={isBusy} onScan={openScanner} />
-      </Section>
-      <DetailsFields control={form.control} />
+    <Screen title={t('compose.editTitle')} width="content" footer={footer}>
+      <TwoColumns first={fileSection} second={<DetailsFields control={form.control} />} />
       <LeaveGuard hasUnsavedWork={form.formState.isDirty || selection.file !== null} />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { createStylesHook } from '../../hooks/useTheme';
 import type { RootParams } from '../../navigation/types';
 import { useDroppedFileStore } from '../../stores/droppedFileStore';
 
-/** Starts a new document from a file that is dropped anywhere on the window. */
+/** A file that is dropped on the window starts a document, or replaces the file of the one being edited. */
 export function FileDropTarget() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,6 +25,7 @@ export function FileDropTarget() {
         onDrop(file) {
           useDroppedFileStore.setState({ file });
           const currentRoute = navigation.getState().routes.at(-1);
+          if (currentRoute?.name === 'EditDocument') return;
           const params =
             currentRoute?.name === 'Folder'
               ? (currentRoute.params as RootParams['Folder'])

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PickedFileCard } from './PickedFileCard';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { type PressProps, Touchable } from '../../components/Touchable';
 import { RADIUS, SPACE } from '../../constants/theme';
 import type { useFileSelection } from '../../hooks/compose/useFileSelection';
+import { useDevice } from '../../hooks/useAppParts';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useFormat } from '../../hooks/useFormat';
+import { useIsWide } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 
 interface FileFieldProps {
@@ -28,36 +27,21 @@ export function FileField({
   onScan,
 }: FileFieldProps) {
   const { t } = useTranslation();
-  const { formatFileSize } = useFormat();
   const getErrorMessage = useErrorMessage();
   const styles = useStyles();
+  const isWide = useIsWide();
+  const acceptsDrops = useDevice().files.subscribeToDrops !== undefined && isWide;
 
   return (
     <View style={styles.field}>
       {file ? (
-        <Card isList>
-          <ListRow
-            icon="document-attach-outline"
-            tone="success"
-            title={file.name}
-            subtitle={formatFileSize(file.byteCount)}
-            trailing={
-              <Button
-                label={t('compose.file.change')}
-                variant="text"
-                isCompact
-                disabled={disabled}
-                onPress={pickFile}
-              />
-            }
-          />
-        </Card>
+        <PickedFileCard file={file} disabled={disabled} onChange={pickFile} />
       ) : (
-        <View style={styles.sources}>
+        <View style={[styles.sources, isWide && styles.wideSources]}>
           <SourceTile
             icon="cloud-upload-outline"
             label={t('compose.file.upload')}
-            hint={t('compose.file.uploadHint')}
+            hint={t(acceptsDrops ? 'compose.file.dropHint' : 'compose.file.uploadHint')}
             disabled={disabled}
             onPress={pickFile}
           />
@@ -99,11 +83,13 @@ function SourceTile({ icon, label, hint, ...pressProps }: SourceTileProps) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { gap: SPACE.sm },
+  field: { flexGrow: 1, gap: SPACE.sm },
   sources: { flexDirection: 'row', gap: SPACE.md },
+  wideSources: { flexGrow: 1, minHeight: 440, flexDirection: 'column' },
   tile: {
     flex: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.md,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.gutter,

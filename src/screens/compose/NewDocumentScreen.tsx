@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailsFields } from './DetailsFields';
 import { FileField } from './FileField';
-import { UploadStatus } from './UploadStatus';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { UploadFooter } from './UploadFooter';
 import { FieldError } from '../../components/FieldError';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { Screen } from '../../components/Screen';
+import { TwoColumns } from '../../components/TwoColumns';
 import { useNewDocument } from '../../hooks/compose/useNewDocument';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -21,24 +20,15 @@ export function NewDocumentScreen({ route }: ScreenProps<'NewDocument'>) {
   const footer = (
     <>
       {isSubmitted && !selection.file && <FieldError message={t('compose.file.required')} />}
-      <UploadStatus upload={upload} onRetry={submitDraft} />
-      {upload.error !== null && upload.draftId !== null && (
-        <AppText variant="small" isSecondary>
-          {t('compose.draftKept')}
-        </AppText>
-      )}
-      <Button
-        label={t('compose.continue')}
-        needsConnection
-        isBusy={upload.isBusy}
-        onPress={submitDraft}
-      />
+      <UploadFooter submitLabel={t('compose.continue')} upload={upload} onSubmit={submitDraft} />
     </>
   );
   return (
-    <Screen title={t('common.newDocument')} footer={footer}>
-      <FileField selection={selection} disabled={upload.isBusy} onScan={openScanner} />
-      <DetailsFields control={form.control} />
+    <Screen title={t('common.newDocument')} width="content" footer={footer}>
+      <TwoColumns
+        first={<FileField selection={selection} disabled={upload.isBusy} onScan={openScanner} />}
+        second={<DetailsFields control={form.control} />}
+      />
       <LeaveGuard hasUnsavedWork={isDirty || selection.file !== null} />
     </Screen>
   );

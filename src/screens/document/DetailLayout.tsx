@@ -8,11 +8,14 @@ import { LAYOUT, SPACE } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 
+const ALL_TAB_LABELS_MIN_WIDTH = 350;
+
 interface DetailLayoutProps {
   title: string;
   subtitle: string;
   menuButton: ReactNode;
   tab: DetailTab;
+  commentCount: string | null;
   onTabChange: (tab: DetailTab) => void;
   isFullScreen: boolean;
   summary: ReactNode;
@@ -31,6 +34,7 @@ export function DetailLayout({
   subtitle,
   menuButton,
   tab,
+  commentCount,
   onTabChange,
   isFullScreen,
   summary,
@@ -40,17 +44,24 @@ export function DetailLayout({
 }: DetailLayoutProps) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const isLandscape =
     width > height && height < LAYOUT.wideWindowHeight && width > LAYOUT.wideWindowHeight;
   const hasSidebar = (isWide || isLandscape) && !isFullScreen;
   const isStacked = !hasSidebar && !isFullScreen;
   const arePagesCovered = tab !== 'pages' && !isWide && !isFullScreen;
+  const labeledTabs = width / fontScale >= ALL_TAB_LABELS_MIN_WIDTH ? 'all' : 'selected';
 
   const footer = isStacked && actionBar;
   const tabs = (
-    <DetailTabs value={tab} onChange={onTabChange} hasPagesTab={!isWide} isIconOnly={isLandscape} />
+    <DetailTabs
+      value={tab}
+      commentCount={commentCount}
+      onChange={onTabChange}
+      hasPagesTab={!isWide}
+      labeledTabs={isLandscape ? 'none' : labeledTabs}
+    />
   );
   const summaryScroller = (
     <ScrollView tabIndex={0} style={[styles.summary, !isLandscape && styles.cappedSummary]}>

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { LAYOUT, SPACE } from '../../constants/theme';
+import { LAYOUT, RADIUS, SPACE } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 const TABS = [
@@ -18,14 +18,22 @@ export type DetailTab = (typeof TABS)[number]['name'];
 
 interface DetailTabsProps {
   value: DetailTab;
+  commentCount: string | null;
   onChange: (tab: DetailTab) => void;
   hasPagesTab: boolean;
-  isIconOnly: boolean;
+  /** Which tabs show their label. The others show an icon. */
+  labeledTabs: 'all' | 'selected' | 'none';
 }
 
-export function DetailTabs({ value, onChange, hasPagesTab, isIconOnly }: DetailTabsProps) {
+export function DetailTabs({
+  value,
+  commentCount,
+  onChange,
+  hasPagesTab,
+  labeledTabs,
+}: DetailTabsProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const styles = useStyles();
 
   return (
@@ -41,11 +49,13 @@ export function DetailTabs({ value, onChange, hasPagesTab, isIconOnly }: DetailT
           const isSelected = name === value;
           const color = isSelected ? colors.primary : colors.textSecondary;
           const label = t(`document.tabs.${name}`);
+          const isIconOnly = labeledTabs === 'none' || (labeledTabs === 'selected' && !isSelected);
+          const count = name === 'comments' ? commentCount : null;
           return (
             <Touchable
               key={name}
               role="tab"
-              aria-label={label}
+              aria-label={count === null ? label : `${label}: ${count}`}
               aria-selected={isSelected}
               onPress={() => onChange(name)}
               style={[styles.tab, isSelected && styles.selectedTab]}
@@ -57,6 +67,13 @@ export function DetailTabs({ value, onChange, hasPagesTab, isIconOnly }: DetailT
                   {label}
                 </AppText>
               )}
+              {count !== null && (
+                <View style={styles.count}>
+                  <AppText variant="badge" color={tones.primary.text}>
+                    {count}
+                  </AppText>
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -65,7 +82,7 @@ export function DetailTabs({ value, onChange, hasPagesTab, isIconOnly }: DetailT
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, tones }) => ({
   scroller: {
     flexGrow: 0,
     flexShrink: 0,
@@ -78,11 +95,21 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexGrow: 1,
     minWidth: LAYOUT.touchTarget,
     minHeight: LAYOUT.touchTarget,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
   selectedTab: { borderColor: colors.primary },
+  count: {
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 1,
+    borderRadius: RADIUS.pill,
+    backgroundColor: tones.primary.fill,
+  },
 }));

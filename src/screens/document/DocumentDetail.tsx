@@ -16,20 +16,22 @@ import type { DocumentState } from '../../../core/schemas/document';
 import { IconButton } from '../../components/IconButton';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import type { DocumentViewerHandle } from '../../components/viewer/DocumentViewer';
+import { useCommentCount } from '../../hooks/document/useCommentCount';
 import { useCommentForm } from '../../hooks/document/useCommentForm';
+import type { DraftDeletion } from '../../hooks/document/useDraftDeletion';
 import { useViewLogging } from '../../hooks/document/useViewLogging';
 import { useIsWide } from '../../hooks/useLayout';
 import { useMemberScope } from '../../hooks/useSession';
 import type { CheckedFile } from '../../services/fileService';
 import type { Loadable } from '../../types/loadable';
 
-export function DocumentDetail({
-  state,
-  file,
-}: {
+interface DocumentDetailProps {
   state: DocumentState;
   file: Loadable<CheckedFile>;
-}) {
+  deletion: DraftDeletion;
+}
+
+export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const viewerRef = useRef<DocumentViewerHandle>(null);
@@ -38,10 +40,11 @@ export function DocumentDetail({
   const [prefersFullScreen, setPrefersFullScreen] = useState(false);
   const actions = useDocumentActions(state, file.data);
   const commentForm = useCommentForm();
+  const commentCount = useCommentCount(state.id);
   useViewLogging(state.id);
 
   const pageCount = getVisibleFile(state, useMemberScope().userId)?.pageCount;
-  const facts = [
+  const subtitleParts = [
     t(`common.kind.${state.kind}`),
     pageCount && t('common.pages', { count: pageCount }),
     state.counterparty,
@@ -60,7 +63,7 @@ export function DocumentDetail({
     <>
       <DetailLayout
         title={state.title}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
         menuButton={
           <IconButton
             icon="ellipsis-horizontal"
@@ -69,6 +72,7 @@ export function DocumentDetail({
           />
         }
         tab={tab}
+        commentCount={commentCount}
         onTabChange={setSelectedTab}
         isFullScreen={isFullScreen}
         summary={<StatusSummary state={state} file={file.data} />}
@@ -95,9 +99,9 @@ export function DocumentDetail({
         )}
         {tab === 'history' && <HistoryPanel documentId={state.id} />}
       </DetailLayout>
-      <ActionSheets state={state} actions={actions} />
+      <ActionSheets state={state} actions={actions} deletion={deletion} />
       <LeaveGuard
-        hasUnsavedWork={commentForm.formState.dirtyFields.text === true}
+        hasUnsavedWork={commentForm.formState.dirtyFields.text === true && !deletion.draftSnapshot}
         title={t('document.comments.discardTitle')}
         message={t('document.comments.discardMessage')}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DocumentDetail } from './DocumentDetail';
 import { DocumentGate } from './DocumentGate';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
+import { useDraftDeletion } from '../../hooks/document/useDraftDeletion';
 import { useVisibleFile } from '../../hooks/document/useVisibleFile';
 import { usePdfPreload } from '../../hooks/viewer/usePdfPreload';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,7 +15,11 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>) {
 
 function DocumentLoader({ documentId }: { documentId: string }) {
   const { t } = useTranslation();
-  const source = useDocumentState(documentId);
+  const liveSource = useDocumentState(documentId);
+  const deletion = useDraftDeletion();
+  const source = deletion.draftSnapshot
+    ? { ...liveSource, data: deletion.draftSnapshot, error: null }
+    : liveSource;
   const file = useVisibleFile(documentId, source.data);
   usePdfPreload();
 
@@ -29,7 +34,7 @@ function DocumentLoader({ documentId }: { documentId: string }) {
       documentId={documentId}
       source={{ ...source, refetch: refetchDocument }}
     >
-      {(state) => <DocumentDetail state={state} file={file} />}
+      {(state) => <DocumentDetail state={state} file={file} deletion={deletion} />}
     </DocumentGate>
   );
 }

@@ -10,9 +10,11 @@ import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FooterButton } from '../../components/FooterButton';
 import { MemberPickerSheet } from '../../components/MemberPickerSheet';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { TwoColumns } from '../../components/TwoColumns';
 import { useCopyLink } from '../../hooks/document/useCopyLink';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
 import { useCall } from '../../hooks/useCall';
@@ -48,7 +50,7 @@ function ShareSettings({ state }: { state: DocumentState }) {
   const footer = (
     <>
       <ActionError action={share} />
-      <Button
+      <FooterButton
         label={t('document.share.addObserver')}
         icon="person-add-outline"
         needsConnection
@@ -57,24 +59,34 @@ function ShareSettings({ state }: { state: DocumentState }) {
       />
     </>
   );
+  const linkSection = (
+    <Section title={t('document.share.link')} description={t('document.share.linkHint')}>
+      <Card>
+        <AppText variant="small" isSecondary selectable numberOfLines={1}>
+          {link}
+        </AppText>
+        <Button
+          label={t('document.share.copyLink')}
+          icon="link-outline"
+          variant="secondary"
+          onPress={copyLink}
+        />
+      </Card>
+    </Section>
+  );
+  const readersSection = (
+    <Section title={t('document.share.readers')} description={t('document.share.readersHint')}>
+      <ReaderList state={state} />
+    </Section>
+  );
   return (
-    <Screen title={t('document.share.title')} subtitle={state.title} footer={footer}>
-      <Section title={t('document.share.link')} description={t('document.share.linkHint')}>
-        <Card>
-          <AppText variant="small" isSecondary selectable numberOfLines={1}>
-            {link}
-          </AppText>
-          <Button
-            label={t('document.share.copyLink')}
-            icon="link-outline"
-            variant="secondary"
-            onPress={copyLink}
-          />
-        </Card>
-      </Section>
-      <Section title={t('document.share.readers')} description={t('document.share.readersHint')}>
-        <ReaderList state={state} />
-      </Section>
+    <Screen
+      title={t('document.share.title')}
+      subtitle={state.title}
+      width="content"
+      footer={footer}
+    >
+      <TwoColumns first={linkSection} second={readersSection} />
       {isPicking && (
         <MemberPickerSheet
           title={t('document.share.addObserver')}

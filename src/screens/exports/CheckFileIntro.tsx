@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { useIsWide } from '../../hooks/useLayout';
 
 const FACTS = [
   { key: 'exact', icon: 'finger-print-outline' },
@@ -12,6 +14,7 @@ const FACTS = [
 
 export function CheckFileIntro() {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   return (
     <>
       <EmptyState
@@ -19,16 +22,19 @@ export function CheckFileIntro() {
         title={t('exporting.check.introTitle')}
         message={t('exporting.check.introMessage')}
       />
-      <Card isList>
+      <Card isList style={isWide && styles.row}>
         {FACTS.map(({ key, icon }) => (
-          <ListRow
-            key={key}
-            icon={icon}
-            title={t(`exporting.check.facts.${key}.title`)}
-            subtitle={t(`exporting.check.facts.${key}.message`)}
-          />
+          <View key={key} style={isWide && styles.column}>
+            <ListRow
+              icon={icon}
+              title={t(`exporting.check.facts.${key}.title`)}
+              subtitle={t(`exporting.check.facts.${key}.message`)}
+            />
+          </View>
         ))}
       </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, column: { flex: 1 } });

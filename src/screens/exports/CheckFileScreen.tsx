@@ -20,7 +20,7 @@ export function CheckFileScreen() {
   return (
     <Screen
       title={t('exporting.check.title')}
-      width={file ? 'content' : 'form'}
+      width="content"
       footer={
         <FooterButton
           label={t(file ? 'exporting.check.pickAnother' : 'exporting.check.pick')}

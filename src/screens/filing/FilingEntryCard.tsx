@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FilingChip } from '../../components/FilingChip';
+import { LabeledValue } from '../../components/LabeledValue';
 import { SPACE } from '../../constants/theme';
 import { useReceiptDownload } from '../../hooks/filing/useReceiptDownload';
 import { useFormat } from '../../hooks/useFormat';
@@ -19,7 +20,7 @@ export function FilingEntryCard({ entry }: { entry: FilingEntry }) {
   const { formatDate, formatDateTime } = useFormat();
   const styles = useStyles();
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.row}>
         <FilingChip status={getEntryStatus(entry)} />
       </View>
@@ -27,8 +28,11 @@ export function FilingEntryCard({ entry }: { entry: FilingEntry }) {
         <>
           <AppText variant="strong">{entry.authority}</AppText>
           <View style={styles.row}>
-            <Detail label={t('filing.filedOn')} value={formatDate(parseIsoDate(entry.filedOn))} />
-            <Detail label={t('filing.referenceNumber')} value={entry.referenceNumber} />
+            <LabeledValue
+              label={t('filing.filedOn')}
+              value={formatDate(parseIsoDate(entry.filedOn))}
+            />
+            <LabeledValue label={t('filing.referenceNumber')} value={entry.referenceNumber} />
           </View>
         </>
       )}
@@ -43,20 +47,6 @@ export function FilingEntryCard({ entry }: { entry: FilingEntry }) {
         </AppText>
       </View>
     </Card>
-  );
-}
-
-function Detail({ label, value }: { label: string; value: string }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.detail}>
-      <AppText variant="caption" isSecondary>
-        {label}
-      </AppText>
-      <AppText variant="label" selectable>
-        {value}
-      </AppText>
-    </View>
   );
 }
 
@@ -78,7 +68,12 @@ function ReceiptButton({ filingId, receipt }: { filingId: string; receipt: FileI
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  card: { flexGrow: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xxl, rowGap: SPACE.sm },
-  detail: { maxWidth: '100%' },
-  footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: colors.outline },
+  footer: {
+    marginTop: 'auto',
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
 }));

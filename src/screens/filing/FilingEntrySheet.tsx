@@ -5,7 +5,7 @@ import { ReceiptField } from './ReceiptField';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DiscardSheet } from '../../components/DiscardSheet';
 import { Sheet } from '../../components/Sheet';
 import type { FilingSubmission } from '../../hooks/filing/useFilingSubmission';
 
@@ -31,7 +31,7 @@ export function FilingEntrySheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose(): void {
-    if (isDirty || submission.receipt) setIsConfirmingDiscard(true);
+    if (isDirty || submission.receipt.file) setIsConfirmingDiscard(true);
     else onClose();
   }
 
@@ -55,15 +55,7 @@ export function FilingEntrySheet({
         {t('filing.permanence')}
       </AppText>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          isDestructive
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
     </Sheet>
   );

@@ -8,33 +8,41 @@ import { FilingOutcomeSheet } from './FilingOutcomeSheet';
 import { FilingStatusCard } from './FilingSummary';
 import { isAllowed } from '../../../core/engine/permissions';
 import { queryFilings } from '../../../core/queries/filings';
-import type { FilingStatus } from '../../../core/schemas/document';
-import { Button } from '../../components/Button';
+import type { DocumentState, FilingStatus } from '../../../core/schemas/document';
 import { Callout } from '../../components/Callout';
 import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
+import { FooterButton } from '../../components/FooterButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SPACE } from '../../constants/theme';
+import { useDocumentState } from '../../hooks/document/useDocumentState';
 import { useLiveList } from '../../hooks/useLiveList';
-import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useMemberScope } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
+import { DocumentGate } from '../document/DocumentGate';
 
 const OPERATIONS = ['recordFiling', 'recordFilingOutcome'] as const;
 
 export function FilingScreen({ route }: ScreenProps<'Filing'>) {
   const { t } = useTranslation();
   const { documentId } = route.params;
-  const { userId } = useMemberScope();
-  const stateRecord = useLiveRecord('documentStates', documentId);
-  const state = stateRecord.data;
-  const [openSheet, setOpenSheet] = useState<(typeof OPERATIONS)[number] | null>(null);
-  const sheetProps = { documentId, onClose: () => setOpenSheet(null) };
+  const source = useDocumentState(documentId);
+  return (
+    <DocumentGate title={t('filing.title')} documentId={documentId} source={source}>
+      {(state) => <FilingTracker state={state} />}
+    </DocumentGate>
+  );
+}
 
-  const nextOperation = state && OPERATIONS.find((name) => isAllowed(state, userId, name));
+function FilingTracker({ state }: { state: DocumentState }) {
+  const { t } = useTranslation();
+  const { userId } = useMemberScope();
+  const [openSheet, setOpenSheet] = useState<(typeof OPERATIONS)[number] | null>(null);
+  const sheetProps = { documentId: state.id, onClose: () => setOpenSheet(null) };
+
+  const nextOperation = OPERATIONS.find((name) => isAllowed(state, userId, name));
   const footer = nextOperation && (
-    <Button
+    <FooterButton
       label={t(`filing.${nextOperation}`)}
       icon="create-outline"
       needsConnection
@@ -43,22 +51,24 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>) {
   );
 
   return (
-    <Screen title={t('filing.title')} subtitle={state?.title} footer={footer} isScrollable={false}>
-      <Loaded source={stateRecord}>
-        {() =>
-          state?.filingStatus ? (
-            <FilingLog documentId={documentId} status={state.filingStatus} />
-          ) : (
-            <EmptyState
-              icon="business-outline"
-              title={t('filing.unavailable.title')}
-              message={t('filing.unavailable.message')}
-            />
-          )
-        }
-      </Loaded>
+    <Screen
+      title={t('filing.title')}
+      subtitle={state.title}
+      footer={footer}
+      width="content"
+      isScrollable={false}
+    >
+      {state.filingStatus ? (
+        <FilingLog documentId={state.id} status={state.filingStatus} />
+      ) : (
+        <EmptyState
+          icon="business-outline"
+          title={t('filing.unavailable.title')}
+          message={t('filing.unavailable.message')}
+        />
+      )}
       {openSheet === 'recordFiling' && (
-        <FilingDetailsSheet {...sheetProps} defaultAuthority={state?.counterparty ?? ''} />
+        <FilingDetailsSheet {...sheetProps} defaultAuthority={state.counterparty ?? ''} />
       )}
       {openSheet === 'recordFilingOutcome' && <FilingOutcomeSheet {...sheetProps} />}
     </Screen>
@@ -71,6 +81,7 @@ function FilingLog({ documentId, status }: { documentId: string; status: FilingS
   return (
     <PagedList
       source={entries}
+      isGrid
       header={
         <View style={styles.header}>
           <FilingStatusCard status={status} />

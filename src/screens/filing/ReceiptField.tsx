@@ -12,23 +12,23 @@ import type { FilingSubmission } from '../../hooks/filing/useFilingSubmission';
 
 export function ReceiptField({ submission }: { submission: FilingSubmission }) {
   const { t } = useTranslation();
-  const { receipt, picker, isBusy } = submission;
+  const { receipt, isBusy } = submission;
   return (
     <View style={styles.field}>
       <AppText variant="label">
         {t('common.optionalLabel', { label: t('filing.receipt.label') })}
       </AppText>
-      {receipt ? (
+      {receipt.file ? (
         <View style={styles.file}>
           <IconTile icon="document-attach-outline" />
           <AppText numberOfLines={2} style={styles.fileName}>
-            {receipt.name}
+            {receipt.file.name}
           </AppText>
           <IconButton
             icon="trash-outline"
             label={t('filing.receipt.remove')}
             disabled={isBusy}
-            onPress={submission.removeReceipt}
+            onPress={receipt.removeFile}
           />
         </View>
       ) : (
@@ -36,13 +36,13 @@ export function ReceiptField({ submission }: { submission: FilingSubmission }) {
           label={t('filing.receipt.attach')}
           icon="attach"
           variant="secondary"
-          onPress={picker.run}
+          onPress={receipt.pickFile}
         />
       )}
-      {receipt && isBusy && (
+      {receipt.file && isBusy && (
         <Progress label={t('filing.receipt.uploading')} fraction={submission.progress} />
       )}
-      <ActionError action={picker} />
+      <ActionError action={{ error: receipt.error, retry: receipt.pickFile }} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function AddParticipantButtons({ excludedUserIds, onAdd }: AddParticipant
           key={role}
           label={t(`common.role.${role}`)}
           aria-label={t(`route.addRole.${role}`)}
-          icon="add"
+          icon="add-circle-outline"
           variant="text"
           isCompact
           onPress={() => setPickedRole(role)}
@@ -60,5 +60,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.outline,
   },
-  button: { flexGrow: 1, gap: 2, paddingHorizontal: SPACE.xs },
+  button: {
+    flexGrow: 1,
+    flexDirection: 'column',
+    gap: 2,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.xs,
+  },
 }));

@@ -14,6 +14,7 @@ import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { FieldError } from '../../components/FieldError';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SPACE } from '../../constants/theme';
 import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
@@ -93,6 +94,14 @@ export function RouteEditor({ state, members, plan, onChange }: RouteEditorProps
       title={t('route.title')}
       subtitle={state.title}
       width={isWide ? 'content' : 'form'}
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t('compose.editTitle')}
+          needsConnection
+          onPress={() => navigation.navigate('EditDocument', { documentId: state.id })}
+        />
+      }
       footer={footer}
     >
       <View style={[styles.stack, isWide && styles.columns]}>

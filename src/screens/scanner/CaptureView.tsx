@@ -84,7 +84,7 @@ export function CaptureView({
     <ScannerLayout
       title={
         retakenPage
-          ? t('scanner.retakeTitle', { number: scan.selectedIndex + 1 })
+          ? t('scanner.retakeTitle', { pageNumber: scan.selectedIndex + 1 })
           : t('scanner.title')
       }
       subtitle={pageCount === 0 ? t('scanner.noPages') : t('common.pages', { count: pageCount })}

@@ -7,7 +7,7 @@ import { Callout } from '../../components/Callout';
 import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import { needsCropping, type ScanPage } from '../../stores/scanPage';
 
-export function PagePreview({ page, number }: { page: ScanPage; number: number }) {
+export function PagePreview({ page, pageNumber }: { page: ScanPage; pageNumber: number }) {
   const { t } = useTranslation();
   const { image, status } = page;
   if (status === 'failed') {
@@ -28,7 +28,7 @@ export function PagePreview({ page, number }: { page: ScanPage; number: number }
           {(size) => (
             <Image
               accessible
-              aria-label={t('scanner.preview', { number })}
+              aria-label={t('scanner.preview', { pageNumber })}
               source={{ uri: image.uri }}
               resizeMethod="scale"
               style={size}
@@ -44,7 +44,7 @@ export function PagePreview({ page, number }: { page: ScanPage; number: number }
       {status === 'processing' && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           <ActivityIndicator
-            aria-label={t('scanner.thumbnail.processing', { number })}
+            aria-label={t('scanner.thumbnail.processing', { pageNumber })}
             size="large"
             color={FIXED_COLORS.onDark}
             style={styles.spinner}

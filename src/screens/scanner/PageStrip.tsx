@@ -49,7 +49,7 @@ export function PageStrip({ pages, selectedIndex, onSelect }: PageStripProps) {
     <PageThumbnail
       key={page.id}
       page={page}
-      number={index + 1}
+      pageNumber={index + 1}
       isSelected={index === selectedIndex}
       onPress={() => onSelect(index)}
     />

@@ -11,17 +11,17 @@ export const THUMBNAIL_SIZE = { width: 48, height: 64 };
 
 interface PageThumbnailProps {
   page: ScanPage;
-  number: number;
+  pageNumber: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function PageThumbnail({ page, number, isSelected, onPress }: PageThumbnailProps) {
+export function PageThumbnail({ page, pageNumber, isSelected, onPress }: PageThumbnailProps) {
   const { t } = useTranslation();
   const state = page.status === 'ready' && needsCropping(page) ? 'uncropped' : page.status;
   return (
     <Touchable
-      aria-label={t(`scanner.thumbnail.${state}`, { number })}
+      aria-label={t(`scanner.thumbnail.${state}`, { pageNumber })}
       onPress={onPress}
       style={styles.thumbnail}
     >
@@ -43,9 +43,9 @@ export function PageThumbnail({ page, number, isSelected, onPress }: PageThumbna
           <Icon name="crop" size={12} color={FIXED_COLORS.onAccent} />
         </View>
       )}
-      <View style={[styles.badge, styles.number]}>
+      <View style={[styles.badge, styles.pageNumber]}>
         <AppText variant="badge" color={FIXED_COLORS.onDark} maxFontSizeMultiplier={1.4}>
-          {number}
+          {pageNumber}
         </AppText>
       </View>
     </Touchable>
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   warning: { top: SPACE.xs, backgroundColor: FIXED_COLORS.accent },
-  number: {
+  pageNumber: {
     bottom: SPACE.xs,
     paddingHorizontal: SPACE.xs,
     backgroundColor: DARK_THEME.colors.primaryFill,

@@ -29,7 +29,7 @@ interface ReviewViewProps {
 export function ReviewView({ scan, page, save, onCrop, onRetake, onBack }: ReviewViewProps) {
   const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const number = scan.selectedIndex + 1;
+  const pageNumber = scan.selectedIndex + 1;
 
   function deletePage(): void {
     setIsDeleting(false);
@@ -39,7 +39,7 @@ export function ReviewView({ scan, page, save, onCrop, onRetake, onBack }: Revie
 
   return (
     <ScannerLayout
-      title={t('scanner.pageTitle', { number, total: scan.pages.length })}
+      title={t('scanner.pageTitle', { pageNumber, pageCount: scan.pages.length })}
       actions={
         <IconButton
           icon="trash-outline"
@@ -81,10 +81,10 @@ export function ReviewView({ scan, page, save, onCrop, onRetake, onBack }: Revie
       }
       onBack={onBack}
     >
-      <PagePreview key={page.id} page={page} number={number} />
+      <PagePreview key={page.id} page={page} pageNumber={pageNumber} />
       {isDeleting && (
         <ConfirmSheet
-          title={t('scanner.deleteTitle', { number })}
+          title={t('scanner.deleteTitle', { pageNumber })}
           confirmLabel={t('common.delete')}
           isDestructive
           onConfirm={deletePage}

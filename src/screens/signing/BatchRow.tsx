@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
@@ -14,6 +14,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
+/** The status moves below a title that would be narrower than this. */
+const TITLE_MIN_WIDTH = 160;
 const ACTION_APPEARANCE: Record<BatchItem['action'], Appearance> = {
   approve: { tone: 'info', icon: 'checkmark-circle-outline' },
   sign: { tone: 'violet', icon: 'finger-print-outline' },
@@ -28,6 +30,7 @@ const RESULT_APPEARANCE: Record<Exclude<BatchItem['status'], 'queued'>, Appearan
 export const BatchRow = memo(function BatchRow({ item }: { item: BatchItem }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
@@ -41,7 +44,11 @@ export const BatchRow = memo(function BatchRow({ item }: { item: BatchItem }) {
     >
       <View style={styles.heading}>
         <View style={styles.titleAndStatus}>
-          <AppText variant="strong" numberOfLines={3} style={styles.title}>
+          <AppText
+            variant="strong"
+            numberOfLines={3}
+            style={[styles.title, { flexBasis: TITLE_MIN_WIDTH * fontScale }]}
+          >
             {row.title}
           </AppText>
           <Chip {...appearance} label={t(`signing.batch.status.${action}.${status}`)} />
@@ -74,5 +81,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: SPACE.xs,
   },
-  title: { flexGrow: 1, flexBasis: 160 },
+  title: { flexGrow: 1 },
 }));

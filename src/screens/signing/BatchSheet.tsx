@@ -6,10 +6,9 @@ import { BatchFooter } from './BatchFooter';
 import { BatchRow } from './BatchRow';
 import { ReauthenticationStep } from './ReauthenticationStep';
 import { UnlockFields } from './UnlockFields';
-import { LIMITS } from '../../../core/limits';
 import type { DocumentRow } from '../../../core/schemas/document';
 import { AppText } from '../../components/AppText';
-import { Callout } from '../../components/Callout';
+import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { SPACE } from '../../constants/theme';
 import { useBatch } from '../../hooks/signing/useBatch';
@@ -32,11 +31,14 @@ export function BatchSheet({ rows, onClose }: BatchSheetProps) {
   // A modal would cover the File screen. The batch's state stays in this component meanwhile.
   if (!isFocused) return null;
 
-  if (items.length === 0 || items.length > LIMITS.batchDocuments) {
-    const message = t(items.length === 0 ? 'signing.batch.empty' : 'signing.batch.tooMany');
+  if (items.length === 0) {
     return (
-      <Sheet title={title} onClose={onClose}>
-        <Callout tone="warning" message={message} />
+      <Sheet
+        title={t('signing.batch.emptyTitle')}
+        footer={<Button label={t('signing.batch.backToList')} onPress={onClose} />}
+        onClose={onClose}
+      >
+        <AppText isSecondary>{t('signing.batch.emptyMessage')}</AppText>
       </Sheet>
     );
   }

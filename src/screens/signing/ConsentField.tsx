@@ -1,45 +1,29 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { UnlockFormValues } from '../../../core/schemas/unlockForm';
-import { AppText } from '../../components/AppText';
+import { Checkbox } from '../../components/Checkbox';
 import { FieldError } from '../../components/FieldError';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { LAYOUT, RADIUS, SPACE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+
+/** The field is in a sheet's footer, where large text would otherwise leave no room for the content. */
+const MAX_HEIGHT_FRACTION = 0.2;
 
 export function ConsentField({ control }: { control: Control<UnlockFormValues> }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const { field, fieldState } = useController({ control, name: 'hasConsented' });
   return (
     <View>
-      <Touchable
-        role="checkbox"
-        aria-checked={field.value}
-        onPress={() => field.onChange(!field.value)}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={field.value ? 'checkbox' : 'square-outline'}
-          size={26}
-          color={fieldState.error ? colors.danger : colors.primary}
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
+        <Checkbox
+          label={t('signing.consent')}
+          isChecked={field.value}
+          hasError={fieldState.invalid}
+          onChange={field.onChange}
         />
-        <AppText variant="label">{t('signing.consent')}</AppText>
-      </Touchable>
-      {fieldState.error && <FieldError message={t('validation.consentRequired')} />}
+      </ScrollView>
+      {fieldState.invalid && <FieldError message={t('validation.consentRequired')} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  checkbox: {
-    minHeight: LAYOUT.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    borderRadius: RADIUS.sm,
-  },
-});

@@ -48,7 +48,7 @@ export function SigningSubject({ state, isHashConfirmed }: SigningSubjectProps) 
             color={statusColor}
           />
           <AppText variant="badge" color={statusColor}>
-            {t(isHashConfirmed ? 'signing.sheet.hashConfirmed' : 'signing.sheet.hash')}
+            {t(isHashConfirmed ? 'signing.sheet.hashConfirmed' : 'document.fileHash')}
           </AppText>
         </View>
         <HashText hash={sentFile.sha256} />

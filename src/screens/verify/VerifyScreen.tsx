@@ -2,19 +2,20 @@ import { useTranslation } from 'react-i18next';
 
 import { VerificationResult } from './VerificationResult';
 import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useLiveRecord } from '../../hooks/useLiveRecord';
+import { useDocumentState } from '../../hooks/document/useDocumentState';
 import type { ScreenProps } from '../../navigation/types';
+import { DocumentGate } from '../document/DocumentGate';
 
 export function VerifyScreen({ route }: ScreenProps<'Verify'>) {
   const { t } = useTranslation();
-  const document = useLiveRecord('documentStates', route.params.documentId);
+  const { documentId } = route.params;
+  const source = useDocumentState(documentId);
   return (
-    <Screen title={t('verify.title')} subtitle={document.data?.title} width="content">
-      <Loaded source={document}>
-        {(state) =>
-          state?.sentFile ? (
+    <DocumentGate title={t('verify.title')} documentId={documentId} source={source}>
+      {(state) => (
+        <Screen title={t('verify.title')} subtitle={state.title} width="content">
+          {state.sentFile ? (
             <VerificationResult state={state} sentFile={state.sentFile} />
           ) : (
             <EmptyState
@@ -22,9 +23,9 @@ export function VerifyScreen({ route }: ScreenProps<'Verify'>) {
               title={t('verify.draft.title')}
               message={t('verify.draft.message')}
             />
-          )
-        }
-      </Loaded>
-    </Screen>
+          )}
+        </Screen>
+      )}
+    </DocumentGate>
   );
 }

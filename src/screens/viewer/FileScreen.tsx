@@ -8,22 +8,29 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { PageSkeleton } from '../../components/viewer/PageSkeleton';
+import { useDocumentState } from '../../hooks/document/useDocumentState';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useMemberScope } from '../../hooks/useSession';
 import { usePdfPreload } from '../../hooks/viewer/usePdfPreload';
 import type { ScreenProps } from '../../navigation/types';
-import type { Loadable } from '../../types/loadable';
+import { DocumentGate } from '../document/DocumentGate';
 
 /** A read-only view of a document's current file or, with `round`, of the file sent in that round. */
 export function FileScreen({ route }: ScreenProps<'File'>) {
   const { t } = useTranslation();
   const { documentId, round } = route.params;
-  const { userId } = useMemberScope();
-  const source = useLiveRecord('documentStates', documentId);
+  const source = useDocumentState(documentId);
   usePdfPreload();
+  return (
+    <DocumentGate title={t('viewer.file.title')} documentId={documentId} source={source}>
+      {(state) => <RequestedFile state={state} round={round} />}
+    </DocumentGate>
+  );
+}
 
-  const state = source.data;
-  if (!state) return <UnloadedFile source={source} />;
+function RequestedFile({ state, round }: { state: DocumentState; round: number | undefined }) {
+  const { t } = useTranslation();
+  const { userId } = useMemberScope();
   if (round !== undefined && round !== state.round)
     return <EarlierFile state={state} round={round} />;
 
@@ -45,7 +52,14 @@ function EarlierFile({ state, round }: { state: DocumentState; round: number }) 
   const { userId } = useMemberScope();
   const source = useLiveRecord('rounds', getRoundId(state.id, round));
 
-  if (!source.data) return <UnloadedFile source={source} />;
+  if (!source.data) {
+    const error = source.data === null ? new AppError('not_found') : source.error;
+    return (
+      <Screen title={state.title}>
+        {error ? <ErrorState error={error} onRetry={source.refetch} /> : <PageSkeleton />}
+      </Screen>
+    );
+  }
   const { file, readerIds } = source.data;
   if (readerIds.includes(userId)) return <FileReader state={state} file={file} round={round} />;
   return (
@@ -55,17 +69,6 @@ function EarlierFile({ state, round }: { state: DocumentState; round: number }) 
         title={t('viewer.file.closedRoundTitle')}
         message={t('viewer.file.closedRoundMessage', { name: state.initiator.fullName })}
       />
-    </Screen>
-  );
-}
-
-/** The screen while `source` is loading, has failed, or has no record. */
-function UnloadedFile({ source }: { source: Loadable<unknown> }) {
-  const { t } = useTranslation();
-  const error = source.error ?? (source.data === null ? new AppError('not_found') : null);
-  return (
-    <Screen title={t('viewer.file.title')}>
-      {error ? <ErrorState error={error} onRetry={source.refetch} /> : <PageSkeleton />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { createTeam } from '../../support/team';
-import { expect, getButton, saveScan, scanPages, test } from '../support/scanner';
+import { getButton } from '../support/documents';
+import { expect, saveScan, scanPages, test } from '../support/scanner';
 import { goToPage, waitForDrawnPage } from '../support/viewer';
 
 test('three scanned pages open in the viewer as a three-page draft', async ({ openApp }) => {

@@ -33,7 +33,7 @@ export async function openTab(
   page: Page,
   name: 'Document' | 'Route' | 'Comments' | 'History',
 ): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
 
 export async function chooseMenuAction(page: Page, name: string): Promise<void> {

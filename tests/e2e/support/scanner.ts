@@ -1,9 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 
+import { getButton } from './documents';
 import { test as base, expect } from './fixtures';
 import { getChromiumLaunchOptions } from '../../support/chromium';
 import { createPhoto } from '../../support/photos';
@@ -29,15 +30,13 @@ export const test = base.extend({
   ],
 });
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Takes `pageCount` photos in a scanner that has no pages yet. */
 export async function scanPages(page: Page, pageCount: number): Promise<void> {
-  for (let number = 1; number <= pageCount; number++) {
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
     await getButton(page, 'Take photo').click();
-    await expect(page.getByRole('button', { name: new RegExp(`page ${number}\\b`) })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: new RegExp(`page ${pageNumber}\\b`) }),
+    ).toBeVisible();
   }
 }
 

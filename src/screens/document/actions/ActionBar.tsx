@@ -7,8 +7,8 @@ import type { DocumentActions } from './useDocumentActions';
 import { Button } from '../../../components/Button';
 import { SPACE } from '../../../constants/theme';
 
-/** In a narrower window, an icon would push two long labels onto two rows. */
-const ICON_MIN_WINDOW_WIDTH = 380;
+/** In a narrower window, two long labels share a row only in smaller type and without an icon. */
+const FULL_SIZE_MIN_WINDOW_WIDTH = 380;
 
 export function ActionBar({
   documentId,
@@ -20,7 +20,7 @@ export function ActionBar({
   const { t } = useTranslation();
   const { barActions } = actions;
   const mainAction = barActions.at(-1);
-  const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
+  const isCompact = useWindowDimensions().width < FULL_SIZE_MIN_WINDOW_WIDTH;
   return (
     <View style={styles.bar}>
       {barActions.length > 0 && (
@@ -29,8 +29,9 @@ export function ActionBar({
             <Button
               key={name}
               variant={ACTION_APPEARANCE[name].variant}
-              icon={hasIcon && name === mainAction ? ACTION_APPEARANCE[name].icon : undefined}
+              icon={!isCompact && name === mainAction ? ACTION_APPEARANCE[name].icon : undefined}
               label={t(`document.actions.${name}`)}
+              isCompact={isCompact}
               needsConnection
               disabled={actions.isDisabled(name)}
               isBusy={actions.isBusy(name)}

@@ -3,19 +3,20 @@ import { DecisionSheet } from './DecisionSheet';
 import { CompleteSheet, DeleteDraftSheet, RecallSheet } from './InitiatorSheets';
 import type { DocumentActions } from './useDocumentActions';
 import type { DocumentState } from '../../../../core/schemas/document';
+import type { DraftDeletion } from '../../../hooks/document/useDraftDeletion';
 import { ExportSheet } from '../../exports/ExportSheet';
 import { MoveDocumentSheet } from '../../folders/MoveDocumentSheet';
 import { SignSheet } from '../../signing/SignSheet';
 
-/** The one sheet that is open on the Document screen, if any. */
-export function ActionSheets({
-  state,
-  actions,
-}: {
+interface ActionSheetsProps {
   state: DocumentState;
   actions: DocumentActions;
-}) {
-  const { sheet, closeSheet, finishTurn } = actions;
+  deletion: DraftDeletion;
+}
+
+/** The one sheet that is open on the Document screen, if any. */
+export function ActionSheets({ state, actions, deletion }: ActionSheetsProps) {
+  const { sheet, closeSheet, completeDecision } = actions;
   switch (sheet?.name) {
     case 'menu':
       return <ActionMenuSheet title={state.title} actions={actions} />;
@@ -25,18 +26,18 @@ export function ActionSheets({
       return (
         <DecisionSheet
           decision={sheet.name}
-          state={sheet.seenState}
-          onDecided={finishTurn}
+          state={sheet.stateSnapshot}
+          onDecided={completeDecision}
           onClose={closeSheet}
         />
       );
     case 'sign':
       return (
-        sheet.seenFile && (
+        sheet.fileSnapshot && (
           <SignSheet
-            state={sheet.seenState}
-            file={sheet.seenFile}
-            onSigned={finishTurn}
+            state={sheet.stateSnapshot}
+            file={sheet.fileSnapshot}
+            onSigned={completeDecision}
             onClose={closeSheet}
           />
         )
@@ -46,7 +47,7 @@ export function ActionSheets({
     case 'complete':
       return <CompleteSheet state={state} onClose={closeSheet} />;
     case 'delete':
-      return <DeleteDraftSheet state={state} onClose={closeSheet} />;
+      return <DeleteDraftSheet state={state} deletion={deletion} onClose={closeSheet} />;
     case 'move':
       return <MoveDocumentSheet state={state} onClose={closeSheet} />;
     case 'export':

@@ -5,9 +5,8 @@ import { isAwaitingAction } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import { Callout } from '../../../components/Callout';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { DraftDeletion } from '../../../hooks/document/useDraftDeletion';
 import { useCall } from '../../../hooks/useCall';
-import { showToast } from '../../../stores/toastStore';
 
 interface InitiatorSheetProps {
   state: DocumentState;
@@ -48,23 +47,20 @@ export function CompleteSheet({ state, onClose }: InitiatorSheetProps) {
   );
 }
 
-export function DeleteDraftSheet({ state, onClose }: InitiatorSheetProps) {
+export function DeleteDraftSheet({
+  state,
+  deletion,
+  onClose,
+}: InitiatorSheetProps & { deletion: DraftDeletion }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const deleteDraft = useCall('deleteDraft', {
-    onSuccess() {
-      showToast(t('document.done.delete'));
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  });
   return (
     <ConfirmSheet
       title={t('document.delete.title')}
       message={t('document.delete.message')}
       confirmLabel={t('document.actions.delete')}
       isDestructive
-      action={deleteDraft}
-      onConfirm={() => deleteDraft.run({ documentId: state.id })}
+      action={deletion}
+      onConfirm={() => deletion.run(state)}
       onClose={onClose}
     />
   );

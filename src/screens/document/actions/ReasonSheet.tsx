@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { commentTextSchema, optionalCommentSchema } from '../../../../core/schemas/fields';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DiscardSheet } from '../../../components/DiscardSheet';
 import { FormTextField } from '../../../components/FormTextField';
 
 const reasonFormSchema = z.object({ comment: commentTextSchema });
@@ -32,12 +33,9 @@ export function ReasonSheet({ isOptional, onConfirm, onClose, ...props }: Reason
 
   if (isDiscarding)
     return (
-      <ConfirmSheet
+      <DiscardSheet
         title={t('document.comments.discardTitle')}
         message={t('document.comments.discardMessage')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        isDestructive
         onConfirm={onClose}
         onClose={() => setIsDiscarding(false)}
       />

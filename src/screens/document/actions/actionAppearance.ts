@@ -14,6 +14,7 @@ export const ACTION_APPEARANCE: Record<ActionName, { icon: IconName; variant: Bu
   share: { icon: 'person-add-outline', variant: 'secondary' },
   verify: { icon: 'shield-checkmark-outline', variant: 'secondary' },
   export: { icon: 'ribbon-outline', variant: 'secondary' },
+  filing: { icon: 'business-outline', variant: 'primary' },
   saveOriginal: { icon: 'download-outline', variant: 'secondary' },
   edit: { icon: 'create-outline', variant: 'secondary' },
   move: { icon: 'folder-outline', variant: 'secondary' },

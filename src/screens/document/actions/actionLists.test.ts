@@ -47,6 +47,15 @@ describe('listBarActions', () => {
     expect(listBarActions(driver.state, INITIATOR_ID)).toEqual(['verify', 'export', 'complete']);
     expect(listBarActions(driver.state, 'sam')).toEqual(['verify', 'export']);
   });
+
+  it('offers an open filing to a signer, but not to an observer', () => {
+    const driver = createSentDocument();
+    driver.act('cora', 'approve');
+    driver.act('sam', 'sign');
+    const state = { ...driver.state, filingStatus: 'awaiting' } as const;
+    expect(listBarActions(state, 'sam')).toContain('filing');
+    expect(listBarActions(state, 'otto')).not.toContain('filing');
+  });
 });
 
 describe('listMenuActions', () => {

@@ -7,6 +7,7 @@ const MENU_ORDER = [
   'share',
   'verify',
   'export',
+  'filing',
   'saveOriginal',
   'edit',
   'move',
@@ -22,34 +23,40 @@ export type ActionName = MenuActionName | RouteAction | 'complete' | 'addFile' |
 
 /** What the user most likely came to do. The main action is the last one. */
 export function listBarActions(state: DocumentState, userId: string): ActionName[] {
-  const allows = (operation: DocumentOperation) => isAllowed(state, userId, operation);
+  const canPerform = (operation: DocumentOperation) => isAllowed(state, userId, operation);
   // Approve and Sign stay in the bar, disabled, when the file has changed.
-  if (allows('return')) return ['return', 'approve'];
-  if (allows('decline')) return ['decline', 'sign'];
-  if (allows('edit')) {
+  if (canPerform('return')) return ['return', 'approve'];
+  if (canPerform('decline')) return ['decline', 'sign'];
+  if (canPerform('edit')) {
     if (state.isArchived) return ['restore'];
     if (!state.file) return ['addFile'];
     return ['edit', state.status === 'draft' ? 'send' : 'resend'];
   }
-  if (allows('recall')) return ['recall', 'nudge'];
+  if (canPerform('recall')) return ['recall', 'nudge'];
   if (state.status !== 'signed' && state.status !== 'completed') return [];
-  return ['verify', ...(['export', 'complete'] as const).filter(allows)];
+
+  const evidenceActions: ActionName[] = canPerform('export') ? ['verify', 'export'] : ['verify'];
+  if (canPerform('complete')) return [...evidenceActions, 'complete'];
+  if (canPerform('recordFiling') || canPerform('recordFilingOutcome'))
+    return [...evidenceActions, 'filing'];
+  return evidenceActions;
 }
 
 export function listMenuActions(state: DocumentState, userId: string): ActionName[] {
-  const allows = (operation: DocumentOperation) => isAllowed(state, userId, operation);
+  const canPerform = (operation: DocumentOperation) => isAllowed(state, userId, operation);
   const isAvailable: Record<MenuActionName, boolean> = {
-    share: allows('share'),
+    share: canPerform('share'),
     verify: state.round > 0,
-    export: allows('export'),
+    export: canPerform('export'),
+    filing: state.filingStatus !== null,
     saveOriginal: getVisibleFile(state, userId) !== null,
-    edit: allows('edit'),
-    move: allows('move'),
-    nudge: allows('nudge') && getPendingIds(state).some((pendingId) => pendingId !== userId),
-    recall: allows('recall'),
-    archive: allows('archive') && !state.isArchived,
-    restore: allows('archive') && state.isArchived,
-    delete: allows('delete'),
+    edit: canPerform('edit'),
+    move: canPerform('move'),
+    nudge: canPerform('nudge') && getPendingIds(state).some((pendingId) => pendingId !== userId),
+    recall: canPerform('recall'),
+    archive: canPerform('archive') && !state.isArchived,
+    restore: canPerform('archive') && state.isArchived,
+    delete: canPerform('delete'),
   };
   return MENU_ORDER.filter((name) => isAvailable[name]);
 }

@@ -16,8 +16,8 @@ import { showToast } from '../../../stores/toastStore';
 /** A sheet acts on the state and file at its opening, so the server refuses it after a resend. */
 interface OpenSheet {
   name: ActionName | 'menu';
-  seenState: DocumentState;
-  seenFile: CheckedFile | undefined;
+  stateSnapshot: DocumentState;
+  fileSnapshot: CheckedFile | undefined;
 }
 
 export function useDocumentActions(state: DocumentState, file: CheckedFile | undefined) {
@@ -50,6 +50,8 @@ export function useDocumentActions(state: DocumentState, file: CheckedFile | und
         return navigation.navigate('Share', { documentId });
       case 'verify':
         return navigation.navigate('Verify', { documentId });
+      case 'filing':
+        return navigation.navigate('Filing', { documentId });
       case 'saveOriginal':
         if (file && fileName) saveOriginal.run({ file, fileName });
         return;
@@ -59,7 +61,7 @@ export function useDocumentActions(state: DocumentState, file: CheckedFile | und
       case 'restore':
         return archive.run({ documentId, isArchived: name === 'archive' });
       default:
-        return setSheet({ name, seenState: state, seenFile: file });
+        return setSheet({ name, stateSnapshot: state, fileSnapshot: file });
     }
   }
 
@@ -82,9 +84,9 @@ export function useDocumentActions(state: DocumentState, file: CheckedFile | und
     isDisabled,
     isBusy: (name: ActionName) =>
       (name === 'nudge' && nudge.isBusy) || (name === 'restore' && archive.isBusy),
-    openMenu: () => setSheet({ name: 'menu', seenState: state, seenFile: file }),
+    openMenu: () => setSheet({ name: 'menu', stateSnapshot: state, fileSnapshot: file }),
     closeSheet: () => setSheet(null),
-    finishTurn() {
+    completeDecision() {
       setSheet(null);
       setHasActed(true);
     },

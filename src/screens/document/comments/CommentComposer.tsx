@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionError } from '../../../components/ActionError';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Checkbox } from '../../../components/Checkbox';
 import { FormTextField } from '../../../components/FormTextField';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { LAYOUT, RADIUS, SPACE } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import type { CommentForm } from '../../../hooks/document/useCommentForm';
 import { useCall } from '../../../hooks/useCall';
-import { useTheme } from '../../../hooks/useTheme';
 
 interface CommentComposerProps {
   documentId: string;
@@ -23,7 +20,6 @@ interface CommentComposerProps {
 
 export function CommentComposer({ documentId, form, pageNumber }: CommentComposerProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { field: pageLink } = useController({ control: form.control, name: 'isLinkedToPage' });
   const addComment = useCall('addComment', { onSuccess: () => form.reset() });
   const submitComment = form.handleSubmit(({ text, isLinkedToPage }) =>
@@ -44,23 +40,14 @@ export function CommentComposer({ documentId, form, pageNumber }: CommentCompose
       <ActionError action={{ error: addComment.error, retry: submitComment }} />
       <View style={styles.controls}>
         {pageNumber !== null && (
-          <Touchable
-            role="checkbox"
-            aria-checked={pageLink.value}
-            onPress={() => pageLink.onChange(!pageLink.value)}
-            style={styles.pageLink}
-          >
-            <Icon
-              name={pageLink.value ? 'checkbox' : 'square-outline'}
-              size={22}
-              color={colors.primary}
-            />
-            <AppText variant="label">{t('document.comments.linkToPage', { pageNumber })}</AppText>
-          </Touchable>
+          <Checkbox
+            label={t('document.comments.linkToPage', { pageNumber })}
+            isChecked={pageLink.value}
+            onChange={pageLink.onChange}
+          />
         )}
         <Button
           label={t('document.comments.post')}
-
           isCompact
           needsConnection
           isBusy={addComment.isBusy}
@@ -74,13 +61,5 @@ export function CommentComposer({ documentId, form, pageNumber }: CommentCompose
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  pageLink: {
-    minHeight: LAYOUT.touchTarget,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    borderRadius: RADIUS.sm,
-  },
   post: { minWidth: 80, marginLeft: 'auto' },
 });

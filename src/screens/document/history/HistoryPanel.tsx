@@ -1,23 +1,49 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { HistoryRow } from './HistoryRow';
-import { foldViews } from '../../../../core/audit/foldViews';
+import { foldViews, type HistoryEntry } from '../../../../core/audit/foldViews';
 import { queryAuditEvents } from '../../../../core/queries/documentRecords';
+import { Button } from '../../../components/Button';
 import { PagedList } from '../../../components/PagedList';
 import { Skeleton } from '../../../components/Skeleton';
 import { SPACE } from '../../../constants/theme';
 import { useLiveList } from '../../../hooks/useLiveList';
 
 export function HistoryPanel({ documentId }: { documentId: string }) {
+  const { t } = useTranslation();
   const { data: events, ...list } = useLiveList(queryAuditEvents({ documentId }));
   const entries = useMemo(() => events && foldViews(events), [events]);
+
+  function renderEntry(entry: HistoryEntry) {
+    return (
+      <>
+        <HistoryRow entry={entry} />
+        {list.hasMore && entry === entries?.at(-1) && (
+          <Button
+            label={t('document.history.showEarlier')}
+            variant="secondary"
+            isCompact
+            needsConnection
+            onPress={list.loadMore}
+            style={styles.loadMoreButton}
+          />
+        )}
+      </>
+    );
+  }
+
   return (
     <PagedList
-      source={{ ...list, data: entries }}
+      // A page of views folds into one row, so paging on scroll would read the whole run of them.
+      source={{ ...list, data: entries, hasMore: false }}
       rowGap={SPACE.gutter}
-      renderItem={(entry) => <HistoryRow entry={entry} />}
+      renderItem={renderEntry}
       // Every document has a `created` event, so the list is never empty for long.
       empty={<Skeleton />}
     />
   );
 }
+
+const styles = StyleSheet.create({ loadMoreButton: { marginTop: SPACE.gutter } });

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   findPendingParticipant,
+  getContributorIds,
   isAwaitingAction,
   isOverdue,
+  listParticipants,
   listPendingParticipants,
 } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import { AppText } from '../../../components/AppText';
 import { Chip, StatusChip } from '../../../components/Chip';
-import { FILING_APPEARANCE } from '../../../constants/documentAppearance';
+import { FilingChip } from '../../../components/FilingChip';
+import { ROLE_ICONS } from '../../../constants/documentAppearance';
 import { SPACE } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
@@ -22,12 +25,17 @@ export function StatusLine({ state }: { state: DocumentState }) {
   const { formatDateTime, formatDuration } = useFormat();
   const { userId } = useMemberScope();
   const now = useNow();
-  const isLate = isOverdue(state, now);
+  const isPastDeadline = isOverdue(state, now);
 
   function describeProgress(): string | null {
     if (state.status === 'draft') return t('document.status.draft');
     if (state.completesAt !== null)
       return t('document.status.completesAt', { time: formatDateTime(state.completesAt) });
+    if (state.status === 'completed') {
+      const signers = listParticipants(state).filter(({ role }) => role === 'signer');
+      const signerNames = [...new Set(signers.map(({ fullName }) => fullName))];
+      return t('document.status.signedBy', { names: formatNames(t, signerNames) });
+    }
     if (state.pendingSince === null) return null;
 
     const duration = formatDuration(now - state.pendingSince);
@@ -43,17 +51,15 @@ export function StatusLine({ state }: { state: DocumentState }) {
     <View style={styles.line}>
       <StatusChip status={state.status} />
       {state.isArchived && <Chip icon="archive-outline" label={t('document.status.archived')} />}
-      {state.filingStatus && (
-        <Chip
-          {...FILING_APPEARANCE[state.filingStatus]}
-          label={t(`common.filingStatus.${state.filingStatus}`)}
-        />
+      {state.filingStatus && <FilingChip status={state.filingStatus} />}
+      {!getContributorIds(state).includes(userId) && (
+        <Chip icon={ROLE_ICONS.observer} label={t('document.status.readOnly')} />
       )}
       {state.deadline !== null && isAwaitingAction(state) && (
         <Chip
-          icon={isLate ? 'alert-circle-outline' : 'calendar-outline'}
-          tone={isLate ? 'danger' : 'neutral'}
-          label={t(isLate ? 'document.status.overdue' : 'document.status.due', {
+          icon={isPastDeadline ? 'alert-circle-outline' : 'calendar-outline'}
+          tone={isPastDeadline ? 'danger' : 'neutral'}
+          label={t(isPastDeadline ? 'document.status.overdue' : 'document.status.due', {
             duration: formatDuration(Math.abs(state.deadline - now)),
           })}
         />

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentState } from '../../../core/schemas/document';
+import { createRetrySafeCaller } from '../../services/retrySafeCaller';
+import { showToast } from '../../stores/toastStore';
+import { useAction } from '../useAction';
+import { useAppNavigation } from '../useAppNavigation';
+
+/**
+ * Deletes a draft and closes its screen. The listener reports the deletion before the call returns,
+ * so `draftSnapshot` holds the state to show in the meantime.
+ */
+export function useDraftDeletion() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [sendCall] = useState(createRetrySafeCaller);
+  const [draftSnapshot, setDraftSnapshot] = useState<DocumentState>();
+
+  async function deleteDraft(draft: DocumentState): Promise<void> {
+    setDraftSnapshot(draft);
+    await sendCall('deleteDraft', { documentId: draft.id });
+    showToast(t('document.done.delete'));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const action = useAction(deleteDraft, { onError: () => setDraftSnapshot(undefined) });
+  return { ...action, draftSnapshot };
+}
+
+export type DraftDeletion = ReturnType<typeof useDraftDeletion>;

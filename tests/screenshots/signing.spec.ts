@@ -1,0 +1,95 @@
+import { captureScreen } from './captureScreen';
+import { createDemoCopy } from './demoCopy';
+import { getButton } from '../e2e/support/documents';
+import { openExportSheet, pickFileToCheck } from '../e2e/support/exports';
+import { test } from '../e2e/support/fixtures';
+import { openBatch } from '../e2e/support/inbox';
+import {
+  confirmBatch,
+  fillUnlockForm,
+  getBatchSheet,
+  installSigningKey,
+  openSignSheet,
+  submitSignSheet,
+} from '../e2e/support/signing';
+import { waitForDrawnPage } from '../e2e/support/viewer';
+import { alterOneByte } from '../support/exports';
+import { createSequentialStep } from '../support/routes';
+
+test('a first signature', async ({ openApp }) => {
+  const demo = await createDemoCopy();
+  const { accountant } = demo.users;
+  const page = await openApp(demo.getOpenOptions('accountant', '/devices'));
+  await page.getByText('No signing keys yet').waitFor();
+  await captureScreen(page, 'devices-empty');
+
+  await accountant.call('sendDocument', {
+    documentId: demo.getDocumentId('SQ-1190'),
+    steps: [createSequentialStep(['signer', accountant])],
+  });
+  await page.goto(demo.getDocumentPath('SQ-1190'));
+  await (await openSignSheet(page)).getByLabel('New passphrase').waitFor();
+  await captureScreen(page, 'sign', () => waitForDrawnPage(page));
+
+  await submitSignSheet(page);
+  await page.getByRole('button', { name: 'Next document' }).waitFor();
+  await page.getByText('Your signature is recorded').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'document-signed', () => waitForDrawnPage(page));
+});
+
+test('a batch, an altered file and My devices', async ({ openApp }) => {
+  const demo = await createDemoCopy();
+  const page = await openApp(demo.getOpenOptions('managingDirector'));
+  await installSigningKey(page, demo.users.managingDirector);
+  await openBatch(page, []);
+  await captureScreen(page, 'batch-empty');
+
+  await getButton(page, 'Back to the list').click();
+  await openBatch(page);
+  await fillUnlockForm(getBatchSheet(page));
+  await captureScreen(page, 'batch');
+
+  await demo.alterFile('KP-2041');
+  await getButton(page, 'Forgot your passphrase?').click();
+  await confirmBatch(page);
+  await captureScreen(page, 'batch-result');
+
+  await page.goto(demo.getDocumentPath('KP-2041'));
+  await page.getByText('File changed; cannot sign').waitFor();
+  await captureScreen(page, 'document-altered', () => waitForDrawnPage(page));
+
+  await page.goto('/devices');
+  await page.getByText('This device', { exact: true }).waitFor();
+  await captureScreen(page, 'devices');
+});
+
+test('Export, Check a file and Verify', async ({ openApp }) => {
+  const demo = await createDemoCopy();
+  const path = demo.getDocumentPath('Warehouse lease');
+  const page = await openApp(demo.getOpenOptions('lawyer', '/check'));
+  await getButton(page, 'Choose a PDF').waitFor();
+  await captureScreen(page, 'check-file');
+
+  const bytes = await demo.users.lawyer.downloadFile(demo.getDocumentId('Warehouse lease'));
+  await pickFileToCheck(page, bytes, 'Warehouse lease, Pier 4.pdf');
+  await page.getByText('This is what was signed').waitFor();
+  await captureScreen(page, 'check-file-match');
+
+  await pickFileToCheck(page, alterOneByte(bytes), 'Warehouse lease, final.pdf');
+  await page.getByText('No match').waitFor();
+  await captureScreen(page, 'check-file-no-match');
+
+  await page.goto(path);
+  await openExportSheet(page);
+  await captureScreen(page, 'export', () => waitForDrawnPage(page));
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Verify').click();
+  await page.getByText('All signatures are valid').waitFor();
+  await captureScreen(page, 'verify');
+
+  await demo.alterFile('Warehouse lease');
+  await page.reload();
+  await page.getByText('Verification failed').waitFor();
+  await captureScreen(page, 'verify-invalid');
+});
