@@ -7,27 +7,31 @@ import { chooseMenuAction, getButton, openTab } from '../e2e/support/documents';
 import { test } from '../e2e/support/fixtures';
 import { waitForDrawnPage } from '../e2e/support/viewer';
 
-async function captureDocument(page: Page, name: string): Promise<void> {
-  await waitForDrawnPage(page);
-  await captureScreen(page, name, () => waitForDrawnPage(page));
+/** A panel reloads when the layout changes. `panelText` is a user's text that shows it has loaded. */
+async function captureDocument(page: Page, name: string, panelText?: string): Promise<void> {
+  async function waitUntilReady(): Promise<void> {
+    await waitForDrawnPage(page);
+    if (panelText) await page.getByText(panelText).waitFor();
+  }
+
+  await waitUntilReady();
+  await captureScreen(page, name, waitUntilReady);
 }
 
 test('a document under review, as its signer sees it', async ({ openApp }) => {
   const demo = await createDemoCopy();
   const path = demo.getDocumentPath('Freight services');
   const page = await openApp(demo.getOpenOptions('managingDirector', path));
-  await captureDocument(page, 'document');
+  await captureDocument(page, 'document', 'We agreed on 30');
 
   await openTab(page, 'Route');
-  await captureDocument(page, 'document-route');
+  await captureDocument(page, 'document-route', 'We agreed on 30');
 
   await openTab(page, 'Comments');
-  await page.getByText('fuel surcharge?').waitFor();
-  await captureDocument(page, 'document-comments');
+  await captureDocument(page, 'document-comments', 'Do these rates include');
 
   await openTab(page, 'History');
-  await page.getByText('Omar Haddad approved the document').waitFor();
-  await captureDocument(page, 'document-history');
+  await captureDocument(page, 'document-history', 'Do these rates include');
 
   await openTab(page, 'Document');
   await getButton(page, 'Decline').click();

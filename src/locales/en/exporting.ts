@@ -26,7 +26,7 @@ export const exporting = {
     introTitle: 'Is this what was signed?',
     introMessage:
       'Choose a PDF that you were sent, an original or a signed copy, to see who signed it and when.',
-    facts: {
+    features: {
       exact: {
         title: 'Exact to the byte',
         message: 'The smallest edit makes it a different file.',

@@ -115,7 +115,7 @@ export const document = {
     current: 'Сейчас круг {{round}}',
     withNewFile: 'Круг {{round}}: файл заменён',
     withSameFile: 'Круг {{round}}: файл прежний',
-    endingWithReason: '{{ending}} — «{{comment}}»',
+    outcomeWithReason: '{{outcome}} — «{{comment}}»',
     sameFile: 'Файл тот же',
     differentFile: 'Файл потом заменён',
     openFile: 'Открыть файл круга {{round}}',

@@ -75,7 +75,7 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
         commentCount={commentCount}
         onTabChange={setSelectedTab}
         isFullScreen={isFullScreen}
-        summary={<StatusSummary state={state} file={file.data} />}
+        summary={<StatusSummary state={state} file={file.data} onOpenRounds={actions.openRounds} />}
         actionBar={actions.hasActionBar && <ActionBar documentId={state.id} actions={actions} />}
         pages={
           <PagePane
@@ -88,7 +88,7 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
           />
         }
       >
-        {tab === 'route' && <RoutePanel state={state} />}
+        {tab === 'route' && <RoutePanel state={state} onOpenRounds={actions.openRounds} />}
         {tab === 'comments' && (
           <CommentsPanel
             state={state}

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { useIsWide } from '../../hooks/useLayout';
 
-const FACTS = [
+const FEATURES = [
   { key: 'exact', icon: 'finger-print-outline' },
   { key: 'local', icon: 'phone-portrait-outline' },
   { key: 'private', icon: 'lock-closed-outline' },
@@ -23,12 +23,12 @@ export function CheckFileIntro() {
         message={t('exporting.check.introMessage')}
       />
       <Card isList style={isWide && styles.row}>
-        {FACTS.map(({ key, icon }) => (
+        {FEATURES.map(({ key, icon }) => (
           <View key={key} style={isWide && styles.column}>
             <ListRow
               icon={icon}
-              title={t(`exporting.check.facts.${key}.title`)}
-              subtitle={t(`exporting.check.facts.${key}.message`)}
+              title={t(`exporting.check.features.${key}.title`)}
+              subtitle={t(`exporting.check.features.${key}.message`)}
             />
           </View>
         ))}

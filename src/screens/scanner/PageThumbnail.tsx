@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { DARK_THEME, FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useLayout';
 import { needsCropping, type ScanPage } from '../../stores/scanPage';
 
 export const THUMBNAIL_SIZE = { width: 48, height: 64 };
@@ -18,12 +19,13 @@ interface PageThumbnailProps {
 
 export function PageThumbnail({ page, pageNumber, isSelected, onPress }: PageThumbnailProps) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const state = page.status === 'ready' && needsCropping(page) ? 'uncropped' : page.status;
   return (
     <Touchable
       aria-label={t(`scanner.thumbnail.${state}`, { pageNumber })}
       onPress={onPress}
-      style={styles.thumbnail}
+      style={[styles.thumbnail, isWide && styles.largeThumbnail]}
     >
       {page.image && (
         <Image
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xs,
     backgroundColor: FIXED_COLORS.onDarkFill,
   },
+  largeThumbnail: { width: 104, height: 140 },
   selection: { borderRadius: RADIUS.xs, borderWidth: 3, borderColor: FIXED_COLORS.accent },
   badge: {
     position: 'absolute',

@@ -7,6 +7,7 @@ import type { DraftDeletion } from '../../../hooks/document/useDraftDeletion';
 import { ExportSheet } from '../../exports/ExportSheet';
 import { MoveDocumentSheet } from '../../folders/MoveDocumentSheet';
 import { SignSheet } from '../../signing/SignSheet';
+import { RoundsSheet } from '../timeline/RoundsSheet';
 
 interface ActionSheetsProps {
   state: DocumentState;
@@ -52,6 +53,8 @@ export function ActionSheets({ state, actions, deletion }: ActionSheetsProps) {
       return <MoveDocumentSheet state={state} onClose={closeSheet} />;
     case 'export':
       return <ExportSheet state={state} onClose={closeSheet} />;
+    case 'rounds':
+      return <RoundsSheet state={state} onClose={closeSheet} />;
     default:
       return null;
   }

@@ -15,7 +15,7 @@ import { showToast } from '../../../stores/toastStore';
 
 /** A sheet acts on the state and file at its opening, so the server refuses it after a resend. */
 interface OpenSheet {
-  name: ActionName | 'menu';
+  name: ActionName | 'menu' | 'rounds';
   stateSnapshot: DocumentState;
   fileSnapshot: CheckedFile | undefined;
 }
@@ -36,6 +36,10 @@ export function useDocumentActions(state: DocumentState, file: CheckedFile | und
     onError,
   });
   const archive = useCall('archiveDocument', { onError });
+
+  function openSheet(name: OpenSheet['name']): void {
+    setSheet({ name, stateSnapshot: state, fileSnapshot: file });
+  }
 
   function startAction(name: ActionName): void {
     setSheet(null);
@@ -61,7 +65,7 @@ export function useDocumentActions(state: DocumentState, file: CheckedFile | und
       case 'restore':
         return archive.run({ documentId, isArchived: name === 'archive' });
       default:
-        return setSheet({ name, stateSnapshot: state, fileSnapshot: file });
+        return openSheet(name);
     }
   }
 
@@ -84,7 +88,8 @@ export function useDocumentActions(state: DocumentState, file: CheckedFile | und
     isDisabled,
     isBusy: (name: ActionName) =>
       (name === 'nudge' && nudge.isBusy) || (name === 'restore' && archive.isBusy),
-    openMenu: () => setSheet({ name: 'menu', stateSnapshot: state, fileSnapshot: file }),
+    openMenu: () => openSheet('menu'),
+    openRounds: () => openSheet('rounds'),
     closeSheet: () => setSheet(null),
     completeDecision() {
       setSheet(null);

@@ -15,9 +15,11 @@ import type { CheckedFile } from '../../../services/fileService';
 export function StatusSummary({
   state,
   file,
+  onOpenRounds,
 }: {
   state: DocumentState;
   file: CheckedFile | undefined;
+  onOpenRounds: () => void;
 }) {
   const { t } = useTranslation();
   const { interruption } = state;
@@ -46,7 +48,9 @@ export function StatusSummary({
         />
       )}
       {isUnsentReplacement && <Callout message={t('document.status.unsentReplacement')} />}
-      {state.round > 1 && isAwaitingAction(state) && <PreviousRoundNote state={state} />}
+      {state.round > 1 && isAwaitingAction(state) && (
+        <PreviousRoundNote state={state} onPress={onOpenRounds} />
+      )}
     </View>
   );
 }

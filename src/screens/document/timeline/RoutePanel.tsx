@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DetailsCard } from './DetailsCard';
-import { RoundsSheet } from './RoundsSheet';
 import { RouteTimeline } from './RouteTimeline';
 import type { DocumentState } from '../../../../core/schemas/document';
 import { Callout } from '../../../components/Callout';
@@ -11,9 +9,14 @@ import { ListRow } from '../../../components/ListRow';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { FilingSummary } from '../../filing/FilingSummary';
 
-export function RoutePanel({ state }: { state: DocumentState }) {
+export function RoutePanel({
+  state,
+  onOpenRounds,
+}: {
+  state: DocumentState;
+  onOpenRounds: () => void;
+}) {
   const { t } = useTranslation();
-  const [areRoundsOpen, setAreRoundsOpen] = useState(false);
   return (
     <ScreenBody isScrollable>
       {state.status === 'draft' ? (
@@ -28,12 +31,11 @@ export function RoutePanel({ state }: { state: DocumentState }) {
             icon="layers-outline"
             title={t('document.rounds.earlier')}
             subtitle={t('document.rounds.current', { round: state.round })}
-            onPress={() => setAreRoundsOpen(true)}
+            onPress={onOpenRounds}
           />
         </Card>
       )}
       <DetailsCard state={state} />
-      {areRoundsOpen && <RoundsSheet state={state} onClose={() => setAreRoundsOpen(false)} />}
     </ScreenBody>
   );
 }
