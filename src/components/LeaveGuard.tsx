@@ -1,8 +1,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useDevice } from '../hooks/useAppParts';
 
@@ -19,7 +18,6 @@ export function LeaveGuard({
   /** Takes over Back while the screen has an earlier step of its own to return to. */
   onBack?: () => void;
 }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { guardUnload } = useDevice();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -34,12 +32,9 @@ export function LeaveGuard({
 
   if (!blockedAction) return null;
   return (
-    <ConfirmSheet
-      title={title ?? t('common.discard.title')}
-      message={message ?? t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
-      isDestructive
+    <DiscardSheet
+      title={title}
+      message={message}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
