@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -8,8 +8,11 @@ import { IconButton } from './IconButton';
 import { Toast } from './Toast';
 import { FIXED_COLORS, RADIUS, SPACE } from '../constants/theme';
 import { useDeferredPresentation } from '../hooks/useDeferredPresentation';
-import { IsTabScreenContext, useIsWide } from '../hooks/useLayout';
+import { IsInactiveTabContext, IsTabScreenContext, useIsWide } from '../hooks/useLayout';
+import { useSlideIn } from '../hooks/useSlideIn';
 import { createStylesHook } from '../hooks/useTheme';
+
+const SLIDE_DISTANCE = 240;
 
 interface SheetProps {
   title: string;
@@ -22,12 +25,18 @@ interface SheetProps {
 }
 
 /** A bottom sheet, or a centred dialog in a wide window. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, footer, isScrollable = true, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  // A link or the browser's Back can leave a tab while its sheet is open.
+  return use(IsInactiveTabContext) ? null : <SheetModal {...props} />;
+}
+
+function SheetModal({ title, onClose, footer, isScrollable = true, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isPresented = useDeferredPresentation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const translateY = useSlideIn(isWide ? SPACE.xl : SLIDE_DISTANCE);
 
   return (
     <Modal
@@ -48,12 +57,12 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View
+        <Animated.View
           style={[
             styles.sheet,
             !isScrollable && styles.tallSheet,
             isWide && styles.wideSheet,
-            { paddingBottom: insets.bottom },
+            { paddingBottom: insets.bottom, transform: [{ translateY }] },
           ]}
         >
           {!isWide && <View style={styles.handle} />}
@@ -76,8 +85,10 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
               children
             )}
           </IsTabScreenContext>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+          {footer ? (
+            <View style={[styles.footer, !isScrollable && styles.listFooter]}>{footer}</View>
+          ) : null}
+        </Animated.View>
       </KeyboardAvoidingView>
       <Toast isInSheet />
     </Modal>
@@ -126,4 +137,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   aboveFooter: { paddingBottom: SPACE.sm },
   footer: { gap: SPACE.sm, padding: SPACE.gutter, paddingTop: SPACE.md },
+  listFooter: { paddingTop: SPACE.lg, borderTopWidth: 1, borderColor: colors.outline },
 }));

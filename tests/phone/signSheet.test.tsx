@@ -30,6 +30,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
+jest.mock('../../src/hooks/useSlideIn', () => ({ useSlideIn: () => 0 }));
 jest.mock('../../src/hooks/useCompleteList', () => ({ useCompleteList: jest.fn() }));
 jest.mock('../../src/screens/auth/ReauthenticationForm', () => ({
   ReauthenticationForm: () => null,

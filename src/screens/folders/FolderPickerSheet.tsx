@@ -52,7 +52,7 @@ export function FolderPickerSheet({
   }
 
   const footer = (
-    <View style={styles.footer}>
+    <>
       {action && <ActionError action={action} />}
       <Button
         label={t(action?.isBusy ? 'folders.saving' : 'folders.create.title')}
@@ -62,7 +62,7 @@ export function FolderPickerSheet({
         needsConnection
         onPress={() => setIsCreating(true)}
       />
-    </View>
+    </>
   );
 
   return (
@@ -87,7 +87,4 @@ export function FolderPickerSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  filter: { paddingHorizontal: SPACE.gutter },
-  footer: { gap: SPACE.sm, paddingTop: SPACE.md },
-});
+const styles = StyleSheet.create({ filter: { paddingHorizontal: SPACE.gutter } });
