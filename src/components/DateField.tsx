@@ -1,8 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { AppText } from './AppText';
-import { FieldError } from './FieldError';
-import { SPACE } from '../constants/theme';
+import { Field } from './Field';
 import type { DateTimeFieldProps } from '../device/dateTimeField';
 import { useDevice } from '../hooks/useAppParts';
 
@@ -10,12 +6,8 @@ import { useDevice } from '../hooks/useAppParts';
 export function DateField({ error, ...props }: DateTimeFieldProps & { error?: string }) {
   const { DateTimeField } = useDevice();
   return (
-    <View style={styles.field}>
-      <AppText variant="label">{props.label}</AppText>
+    <Field label={props.label} error={error}>
       <DateTimeField {...props} mode="date" />
-      {error !== undefined && <FieldError message={error} />}
-    </View>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACE.sm } });

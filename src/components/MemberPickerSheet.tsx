@@ -7,8 +7,8 @@ import { Avatar } from './Avatar';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
 import { PagedList } from './PagedList';
+import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
-import { TextField } from './TextField';
 import type { Membership } from '../../core/schemas/workspace';
 import { SPACE } from '../constants/theme';
 import { useMembers } from '../hooks/useMembers';
@@ -44,11 +44,8 @@ export function MemberPickerSheet({
             {description}
           </AppText>
         )}
-        <TextField
+        <SearchField
           label={t('common.memberPicker.search')}
-          placeholder={t('common.memberPicker.search')}
-          isLabelHidden
-          autoCorrect={false}
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -1,19 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { FieldError } from './FieldError';
-import { LAYOUT, RADIUS, SPACE, TYPOGRAPHY } from '../constants/theme';
+import { Field, type FieldProps, getInputBoxStyle } from './Field';
+import { LAYOUT, SPACE, TYPOGRAPHY } from '../constants/theme';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
-export interface TextFieldProps extends TextInputProps {
-  label: string;
-  /** Keeps the label for screen readers only, where a placeholder says the same. */
-  isLabelHidden?: boolean;
-  isOptional?: boolean;
-  hint?: string;
-  error?: string;
+export interface TextFieldProps extends TextInputProps, FieldProps {
   /** An icon button inside the end of the field. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -31,19 +23,18 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps) {
-  const { t } = useTranslation();
   const { isDark, colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const hasError = error !== undefined;
 
   return (
-    <View style={styles.field}>
-      {!isLabelHidden && (
-        <AppText variant="label">
-          {isOptional ? t('common.optionalLabel', { label }) : label}
-        </AppText>
-      )}
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      isOptional={isOptional}
+      hint={hint}
+      error={error}
+    >
       <View style={styles.inputFrame}>
         <TextInput
           aria-label={label}
@@ -63,34 +54,21 @@ export function TextField({
             props.multiline && styles.multiline,
             Boolean(trailing) && styles.withTrailing,
             isFocused && styles.focused,
-            hasError && styles.invalid,
+            error !== undefined && styles.invalid,
             style,
           ]}
           {...props}
         />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {hasError && <FieldError message={error} />}
-      {!hasError && hint !== undefined && (
-        <AppText variant="caption" isSecondary>
-          {hint}
-        </AppText>
-      )}
-    </View>
+    </Field>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { gap: SPACE.sm },
   inputFrame: { justifyContent: 'center' },
   input: {
-    minHeight: LAYOUT.controlHeight,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderRadius: RADIUS.md,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceVariant,
+    ...getInputBoxStyle(colors),
     color: colors.text,
     fontSize: TYPOGRAPHY.body.fontSize,
     outlineWidth: 0,

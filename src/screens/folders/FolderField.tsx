@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FolderPickerSheet } from './FolderPickerSheet';
 import { AppText } from '../../components/AppText';
+import { Field, getInputBoxStyle } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { LAYOUT, RADIUS, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useFolders } from '../../hooks/folders/useFolders';
 import { createStylesHook } from '../../hooks/useTheme';
 import { formatPath } from '../../utils/folderTree';
@@ -35,8 +35,7 @@ export function FolderField({ folderId, onChange }: FolderFieldProps) {
   }
 
   return (
-    <View style={styles.field}>
-      <AppText variant="label">{t('folders.field')}</AppText>
+    <Field label={t('folders.field')}>
       <Touchable
         aria-label={t('folders.fieldValue', { name: getValueText() })}
         onPress={() => setIsPickerOpen(true)}
@@ -56,23 +55,16 @@ export function FolderField({ folderId, onChange }: FolderFieldProps) {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </View>
+    </Field>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { gap: SPACE.sm },
   control: {
-    minHeight: LAYOUT.controlHeight,
+    ...getInputBoxStyle(colors),
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderRadius: RADIUS.md,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceVariant,
   },
   value: { flex: 1 },
 }));

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { WorkspaceRole } from '../../../core/schemas/workspace';
-import { AppText } from '../../components/AppText';
+import { Field } from '../../components/Field';
 import { PillGroup } from '../../components/PillGroup';
-import { SPACE } from '../../constants/theme';
 
 export function RolePicker({
   value,
@@ -15,8 +13,7 @@ export function RolePicker({
 }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.field}>
-      <AppText variant="label">{t('workspaces.role')}</AppText>
+    <Field label={t('workspaces.role')} hint={t(`workspaces.roleHints.${value}`)}>
       <PillGroup
         label={t('workspaces.role')}
         options={[
@@ -26,11 +23,6 @@ export function RolePicker({
         value={value}
         onChange={onChange}
       />
-      <AppText variant="small" isSecondary>
-        {t(`workspaces.roleHints.${value}`)}
-      </AppText>
-    </View>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACE.sm } });
