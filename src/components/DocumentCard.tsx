@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -26,6 +26,9 @@ interface DocumentCardProps {
 }
 
 const BORDER_WIDTH = 2;
+const TITLE_LINE_COUNT = 2;
+/** With less room than this for the counterparty, the status chip wraps below it. */
+const MIN_SUBTITLE_WIDTH = 96;
 
 export const DocumentCard = memo(function DocumentCard({
   row,
@@ -37,6 +40,7 @@ export const DocumentCard = memo(function DocumentCard({
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const now = useNow();
   usePdfPreload();
 
@@ -66,11 +70,11 @@ export const DocumentCard = memo(function DocumentCard({
           <IconTile icon={KIND_ICONS[row.kind]} tone={isOverdue(row, now) ? 'danger' : 'primary'} />
         )}
         <View style={styles.titles}>
-          <AppText variant="strong" numberOfLines={2}>
+          <AppText variant="strong" numberOfLines={Math.round(TITLE_LINE_COUNT * fontScale)}>
             {row.title}
           </AppText>
           <View style={styles.subtitleRow}>
-            <View style={styles.subtitles}>
+            <View style={[styles.subtitles, { flexBasis: MIN_SUBTITLE_WIDTH * fontScale }]}>
               {row.counterparty !== null && (
                 <AppText variant="small" numberOfLines={1}>
                   {row.counterparty}
@@ -107,5 +111,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  subtitles: { flexGrow: 1, flexBasis: 96 },
+  subtitles: { flexGrow: 1 },
 }));

@@ -31,7 +31,7 @@ export function Pill({ label, icon, count, isSelected, isDense, hasMenu, ...prop
       style={[styles.pill, isDense && styles.densePill, isSelected && styles.selectedPill]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant={isDense ? 'badge' : 'label'} color={color}>
+      <AppText variant={isDense ? 'badge' : 'label'} color={color} numberOfLines={2}>
         {label}
       </AppText>
       {count !== undefined && (
@@ -48,6 +48,7 @@ export function Pill({ label, icon, count, isSelected, isDense, hasMenu, ...prop
 
 const useStyles = createStylesHook(({ colors }) => ({
   pill: {
+    flexShrink: 1,
     minHeight: LAYOUT.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,6 +14,8 @@ import { useScreenOffset, useTopInset } from '../hooks/useLayout';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
 const MAX_WIDTHS = { form: LAYOUT.formWidth, content: LAYOUT.contentWidth, full: undefined };
+/** A longer title gets smaller type, so that its words do not break on a phone. */
+const MAX_LARGE_TITLE_LENGTH = 17;
 
 interface ScreenLayoutProps {
   title: string;
@@ -50,6 +52,7 @@ export function Screen({
   const screenOffset = useScreenOffset();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const maxWidth = MAX_WIDTHS[width];
+  const isTitleLarge = subtitle === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
 
   function goBack(): void {
     const [firstScreenName] = navigation.getState().routeNames;
@@ -77,7 +80,7 @@ export function Screen({
         <View style={styles.titles}>
           <AppText
             role="heading"
-            variant={subtitle === undefined ? 'title' : 'section'}
+            variant={isTitleLarge ? 'title' : 'section'}
             numberOfLines={subtitle === undefined ? 2 : 1}
             maxFontSizeMultiplier={1.4}
           >

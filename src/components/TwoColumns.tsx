@@ -4,12 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/theme';
 import { useIsWide } from '../hooks/useLayout';
 
+interface TwoColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+  gap?: number;
+}
+
 /** Side by side in a wide window, and one below the other on a phone. */
-export function TwoColumns({ first, second }: { first: ReactNode; second: ReactNode }) {
+export function TwoColumns({ first, second, gap = SPACE.gutter }: TwoColumnsProps) {
   const isWide = useIsWide();
-  const columnStyle = [styles.stack, isWide && styles.column];
+  const columnStyle = [{ gap }, isWide && styles.column];
   return (
-    <View style={[styles.stack, isWide && styles.row]}>
+    <View style={[{ gap }, isWide && styles.row]}>
       <View style={columnStyle}>{first}</View>
       <View style={columnStyle}>{second}</View>
     </View>
@@ -17,7 +23,6 @@ export function TwoColumns({ first, second }: { first: ReactNode; second: ReactN
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACE.gutter },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

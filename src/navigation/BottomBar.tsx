@@ -1,41 +1,50 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { TAB_NAMES, TabButton } from './TabButton';
 import { ELEVATION, LAYOUT, SPACE } from '../constants/theme';
-import { createStylesHook } from '../hooks/useTheme';
+import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { useUnreadBadge } from '../hooks/useUnreadBadge';
 
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const unreadBadge = useUnreadBadge();
+  const bottom = Math.max(insets.bottom, LAYOUT.tabBarInset);
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { bottom: Math.max(insets.bottom, LAYOUT.tabBarInset) }]}
-    >
-      {TAB_NAMES.map((name) => (
-        <TabButton
-          key={name}
-          name={name}
-          layout="bar"
-          isActive={state.routes[state.index]?.name === name}
-          unreadBadge={unreadBadge}
-          onPress={() => navigation.navigate(name)}
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background, colors.background]}
+        style={[styles.backdrop, { height: bottom + LAYOUT.tabBarHeight }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {TAB_NAMES.map((name) => (
+          <TabButton
+            key={name}
+            name={name}
+            layout="bar"
+            isActive={state.routes[state.index]?.name === name}
+            unreadBadge={unreadBadge}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  // Fades out the content that would show around and below the floating bar.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: LAYOUT.tabBarInset,
     right: LAYOUT.tabBarInset,
     height: LAYOUT.tabBarHeight,
     flexDirection: 'row',
-    padding: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderRadius: 34,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -70,6 +70,7 @@ export function TabButton({ name, layout, isActive, unreadBadge, onPress }: TabB
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
+        style={!isRail && styles.barLabel}
       >
         {label}
       </AppText>
@@ -84,8 +85,9 @@ const useStyles = createStylesHook(({ tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    borderRadius: RADIUS.xl,
+    borderRadius: RADIUS.lg,
   },
+  barLabel: { fontSize: 11 },
   barIcon: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
   rail: {
     flexDirection: 'row',

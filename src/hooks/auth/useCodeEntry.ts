@@ -12,35 +12,37 @@ export function useCodeEntry(email: string, onSignedIn?: () => void) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [code, setCode] = useState('');
-  const [fieldError, setFieldError] = useState<string>();
+  const [failure, setFailure] = useState<Error | 'incomplete' | 'clipboardEmpty'>();
   const signIn = useCodeSignIn({
     onSuccess: () => onSignedIn?.(),
     onError(error) {
       if (isTransientError(error)) return;
       setCode('');
-      setFieldError(getErrorMessage(error));
+      setFailure(error);
     },
   });
 
   function changeCode(nextCode: string): void {
     if (signIn.isBusy || nextCode === code) return;
     setCode(nextCode);
-    setFieldError(undefined);
+    setFailure(undefined);
     if (nextCode.length === SIGN_IN.codeLength) signIn.run({ email, code: nextCode });
   }
 
   function submitCode(): void {
     if (code.length === SIGN_IN.codeLength) signIn.run({ email, code });
-    else setFieldError(t('auth.code.incomplete'));
+    else setFailure('incomplete');
   }
 
   async function pasteCode(): Promise<void> {
     // A browser rejects the read when the user denies clipboard access.
     const pastedCode = parseCodeInput(await getStringAsync().catch(() => ''));
     if (pastedCode.length === SIGN_IN.codeLength) changeCode(pastedCode);
-    else setFieldError(t('auth.code.clipboardEmpty'));
+    else setFailure('clipboardEmpty');
   }
 
+  const fieldError =
+    typeof failure === 'string' ? t(`auth.code.${failure}`) : failure && getErrorMessage(failure);
   const isLinkRequired = hasErrorCode(signIn.error, 'code_link_required');
   return { code, fieldError, signIn, isLinkRequired, changeCode, submitCode, pasteCode };
 }

@@ -16,7 +16,7 @@ export const account = {
   },
   personal: {
     title: 'Personal',
-    text: 'Colleagues see your name and position, and they are recorded with each signature.',
+    text: 'Your name and position are shown to colleagues and recorded with each signature.',
     fullName: 'Full name',
     position: 'Position',
     phone: 'Phone',
@@ -48,7 +48,7 @@ export const account = {
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     emailNotices: 'E-mail notices',
-    emailNoticesHint: 'When it is your turn, and when a document ends.',
+    emailNoticesHint: 'When a document needs you, or is completed or declined.',
     on: 'On',
     off: 'Off',
   },
@@ -61,7 +61,7 @@ export const account = {
   security: { title: 'Security and data', summary: 'Export, sessions, deletion' },
   export: {
     title: 'A copy of your data',
-    text: 'One JSON file with your profile, workspaces, keys, signatures, comments and history. PDFs are saved from each document.',
+    text: 'One JSON file with your profile, workspaces, keys, signatures, comments and history. It holds no PDFs: save those from each document.',
     action: 'Export my data',
   },
   sessions: {

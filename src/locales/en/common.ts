@@ -43,6 +43,7 @@ export const common = {
   },
   unreadTab: '{{label}}, unread: {{unreadCount}}',
   newDocument: 'New document',
+  addDocument: 'Add a document',
   switchWorkspace: 'Switch workspace',
   status: {
     draft: 'Draft',

@@ -38,7 +38,6 @@ export const folders = {
   emptyFolder: {
     title: 'No documents here yet',
     message: 'Upload or scan one, or open a document of yours and move it here.',
-    action: 'Add a document',
   },
   missing: {
     title: 'Folder not found',

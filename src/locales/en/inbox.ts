@@ -2,7 +2,7 @@ export const inbox = {
   tabsLabel: 'Document lists',
   tabs: { action: 'Needs my action', sent: 'Sent by me', watching: 'Watching' },
   sentFilters: { sent: 'All', drafts: 'Drafts', returned: 'Returned', archived: 'Put away' },
-  summary: { overdue: 'Overdue', dueSoon: 'Due in 24 h', returned: 'To rework' },
+  summary: { overdue: 'Overdue', dueSoon: 'Due in 24 h', returned: 'Returned' },
   sortOrder: 'Most urgent first',
   selection: {
     start: 'Select',

@@ -16,12 +16,22 @@ export const info = {
       stuck: {
         question: 'What if a document is stuck?',
         answer:
-          'Its route shows who has it. As its initiator, you can nudge them once a day, or recall the document, change its file or route, and send it again. With a deadline, reminders go out 24 hours before it and when it arrives.',
+          'Its route shows who has it. As its initiator, you can nudge them once a day, or recall the document, change its file or route, and send it again. With a deadline, reminders go out 24 hours before it, when it arrives, and then once a day.',
+      },
+      savedRoutes: {
+        question: 'Can I reuse a route?',
+        answer:
+          'Yes. Save it under a name in the route editor. For your next document of the same kind, the route that you used last is offered first.',
       },
       files: {
         question: 'Which files can I upload?',
         answer:
           'PDFs of up to 25 MB and {{limits.filePages}} pages, and scans of up to {{limits.scanPages}} pages. A PDF that needs a password is refused, because signers could not read it.',
+      },
+      search: {
+        question: 'How do I find an old document?',
+        answer:
+          'In Search, type the beginning of any word of its title or counterparty, or filter by kind, status and date. “Export CSV” saves all the results as a register that opens in Excel.',
       },
       government: {
         question: 'Does Quillane file with authorities?',
@@ -32,6 +42,11 @@ export const info = {
         question: 'What happens when I sign?',
         answer:
           'Your device checks that the file is unchanged, then signs its hash with a key that only this device holds. A phone unlocks the key with biometrics or its passcode. A browser asks for the passphrase that you chose.',
+      },
+      batch: {
+        question: 'Can I sign many documents at once?',
+        answer:
+          'Yes. Under “Needs my action”, press Select and choose up to {{limits.batchDocuments}} documents to approve or sign with one confirmation. Each file is still checked, and gets its own signature.',
       },
       lostDevice: {
         question: 'What if I lose my phone or passphrase?',
@@ -66,7 +81,7 @@ export const info = {
       offline: {
         question: 'Can I work offline?',
         answer:
-          'Lists that you have opened stay readable. Opening a file, approving and signing need a connection.',
+          'Lists that you have opened stay readable. Searching, opening a document and every change need a connection.',
       },
     },
   },
@@ -81,7 +96,7 @@ export const info = {
         text: 'Each of your devices makes its own Ed25519 signing key. The private half never reaches the server.',
       },
       proof: {
-        title: 'Proof that you can take along',
+        title: 'Proof that travels',
         text: 'A signature is bound to the exact bytes of the file. Each entry in a document’s history is linked to the one before it, so a change shows. Both can be checked without Quillane.',
       },
       limits: {
@@ -105,7 +120,7 @@ export const info = {
       },
       documents: {
         title: 'Documents and history',
-        text: 'The server stores your files, routes and comments. Each action on a document, and each time you open it, is recorded with your name and the time. Everyone who may open that document can read this history.',
+        text: 'The server stores your files, routes and comments. Each action on a document, and each time you open it, is recorded with your name and the time. Everyone who may open that document can read this history. Once it is signed, they can also export it with your name and position, and pass it on.',
       },
       signatures: {
         title: 'Signatures and devices',
@@ -113,7 +128,7 @@ export const info = {
       },
       device: {
         title: 'On this device',
-        text: 'The app keeps your sign-in, settings and signing key, and a copy of your personal details and lists for offline reading. Signing out erases that copy. The camera is used only when you scan, and photos are processed on the device.',
+        text: 'The app keeps your sign-in, settings and signing key, and a copy of your personal details and lists for offline reading. Signing out erases that copy. The camera and the photos that you pick are used only for a scan, which is processed on the device.',
       },
       crashes: {
         title: 'Crash reports',

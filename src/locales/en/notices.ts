@@ -1,5 +1,4 @@
 export const notices = {
-  title: 'Notices',
   filter: { label: 'Show', all: 'All', unread: 'Unread' },
   markAllRead: 'Mark all read',
   unreadMark: 'Unread',

@@ -18,7 +18,7 @@ export const common = {
   pages_few: '{{count}} страницы',
   pages_many: '{{count}} страниц',
   pages_other: '{{count}} страницы',
-  offline: 'Нет сети. Сохранённые списки доступны для чтения.',
+  offline: 'Нет сети. Списки доступны только для чтения.',
   discard: {
     title: 'Выйти без сохранения?',
     message: 'То, что вы ввели, ещё не сохранено.',
@@ -40,11 +40,12 @@ export const common = {
     Inbox: 'Входящие',
     Folders: 'Папки',
     Search: 'Поиск',
-    Notices: 'События',
+    Notices: 'Уведомления',
     Account: 'Аккаунт',
   },
   unreadTab: '{{label}}, непрочитанных: {{unreadCount}}',
   newDocument: 'Новый документ',
+  addDocument: 'Добавить документ',
   switchWorkspace: 'Сменить пространство',
   status: {
     draft: 'Черновик',

@@ -1,8 +1,8 @@
 export const inbox = {
   tabsLabel: 'Списки документов',
   tabs: { action: 'Ждут меня', sent: 'От меня', watching: 'Наблюдаю' },
-  sentFilters: { sent: 'Все', drafts: 'Черновики', returned: 'Возвраты', archived: 'Архив' },
-  summary: { overdue: 'Просрочено', dueSoon: 'Скоро срок', returned: 'Доработать' },
+  sentFilters: { sent: 'Все', drafts: 'Черновики', returned: 'Возвращённые', archived: 'Архив' },
+  summary: { overdue: 'Просрочено', dueSoon: 'Скоро срок', returned: 'Возвращено' },
   sortOrder: 'Сначала срочные',
   selection: {
     start: 'Выбрать',

@@ -1,5 +1,4 @@
 export const notices = {
-  title: 'Уведомления',
   filter: { label: 'Показать', all: 'Все', unread: 'Новые' },
   markAllRead: 'Прочитать все',
   unreadMark: 'Не прочитано',

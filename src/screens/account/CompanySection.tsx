@@ -11,16 +11,16 @@ export function CompanySection({ form }: { form: ProfileForm }) {
     <PrivateSectionCard form={form} section="company" icon="business-outline">
       <FormTextField
         control={control}
-        name="company.taxId"
-        label={t('account.company.taxId')}
-        hint={t('account.company.taxIdHint')}
-        inputMode="numeric"
+        name="company.legalName"
+        label={t('account.company.legalName')}
         autoComplete="off"
       />
       <FormTextField
         control={control}
-        name="company.legalName"
-        label={t('account.company.legalName')}
+        name="company.taxId"
+        label={t('account.company.taxId')}
+        hint={t('account.company.taxIdHint')}
+        inputMode="numeric"
         autoComplete="off"
       />
       <FormTextField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/FormTextField';
 import { InfoCard } from '../../components/InfoCard';
 import { TwoColumns } from '../../components/TwoColumns';
+import { SPACE } from '../../constants/theme';
 import type { ProfileForm } from '../../hooks/account/useProfileForm';
 
 export function PersonalSection({ form: { control } }: { form: ProfileForm }) {
@@ -22,6 +23,7 @@ export function PersonalSection({ form: { control } }: { form: ProfileForm }) {
         autoCorrect={false}
       />
       <TwoColumns
+        gap={SPACE.md}
         first={
           <FormTextField
             control={control}

@@ -12,6 +12,7 @@ import { LANGUAGE_NAMES } from '../../constants/languages';
 import { SPACE } from '../../constants/theme';
 import { useUserSettingsUpdate } from '../../hooks/account/useUserSettingsUpdate';
 import { useSession } from '../../hooks/useSession';
+import { getLanguage } from '../../locales/i18n';
 import { type ThemePreference, usePreferencesStore } from '../../stores/preferencesStore';
 
 const THEMES: ThemePreference[] = ['system', 'light', 'dark'];
@@ -28,7 +29,7 @@ export function PreferencesSection() {
         <Preference
           label={t('account.preferences.language')}
           options={languageSchema.options.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-          value={user.language}
+          value={getLanguage()}
           onChange={(language) => settingsUpdate.run({ language })}
         />
         <Divider />

@@ -5,6 +5,7 @@ import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutEverywhereSheet } from './SignOutEverywhereSheet';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
+import { CardRow } from '../../components/CardRow';
 import { InfoCard } from '../../components/InfoCard';
 import { Screen } from '../../components/Screen';
 import { usePersonalDataExport } from '../../hooks/account/usePersonalDataExport';
@@ -16,46 +17,48 @@ export function SecurityScreen() {
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <Screen title={t('account.security.title')}>
-      <InfoCard
-        icon="download-outline"
-        title={t('account.export.title')}
-        text={t('account.export.text')}
-      >
-        <ActionError action={dataExport} />
-        <Button
-          label={t('account.export.action')}
-          variant="secondary"
-          needsConnection
-          isBusy={dataExport.isBusy}
-          onPress={dataExport.run}
-        />
-      </InfoCard>
-      <InfoCard
-        icon="phone-portrait-outline"
-        title={t('account.sessions.title')}
-        text={t('account.sessions.text')}
-      >
-        <Button
-          label={t('account.sessions.action')}
-          variant="secondary"
-          needsConnection
-          onPress={() => setOpenSheet('signOutEverywhere')}
-        />
-      </InfoCard>
-      <InfoCard
-        icon="trash-outline"
-        tone="danger"
-        title={t('account.deletion.title')}
-        text={t('account.deletion.text')}
-      >
-        <Button
-          label={t('account.deletion.action')}
-          variant="danger"
-          needsConnection
-          onPress={() => setOpenSheet('deleteAccount')}
-        />
-      </InfoCard>
+    <Screen title={t('account.security.title')} width="content">
+      <CardRow>
+        <InfoCard
+          icon="download-outline"
+          title={t('account.export.title')}
+          text={t('account.export.text')}
+        >
+          <ActionError action={dataExport} />
+          <Button
+            label={t('account.export.action')}
+            variant="secondary"
+            needsConnection
+            isBusy={dataExport.isBusy}
+            onPress={dataExport.run}
+          />
+        </InfoCard>
+        <InfoCard
+          icon="phone-portrait-outline"
+          title={t('account.sessions.title')}
+          text={t('account.sessions.text')}
+        >
+          <Button
+            label={t('account.sessions.action')}
+            variant="secondary"
+            needsConnection
+            onPress={() => setOpenSheet('signOutEverywhere')}
+          />
+        </InfoCard>
+        <InfoCard
+          icon="trash-outline"
+          tone="danger"
+          title={t('account.deletion.title')}
+          text={t('account.deletion.text')}
+        >
+          <Button
+            label={t('account.deletion.action')}
+            variant="danger"
+            needsConnection
+            onPress={() => setOpenSheet('deleteAccount')}
+          />
+        </InfoCard>
+      </CardRow>
       {openSheet === 'signOutEverywhere' && <SignOutEverywhereSheet onClose={closeSheet} />}
       {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={closeSheet} />}
     </Screen>

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
+import { SignInLayout } from './SignInLayout';
 import { SignInStep } from './SignInStep';
 import { hasErrorCode } from '../../../core/errors';
 import { emailSchema } from '../../../core/schemas/fields';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
 import { useLinkSignIn } from '../../hooks/auth/useSignIn';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SignInLinkScreen({ route: { params } }: ScreenProps<'SignInLink'>) {
-  const { t } = useTranslation();
   const email = emailSchema.safeParse(params?.email).data;
   return (
-    <Screen title={t('auth.signIn')}>
+    <SignInLayout>
       <LinkConfirmation key={params?.token} email={email} linkToken={params?.token} />
-    </Screen>
+    </SignInLayout>
   );
 }
 

@@ -4,13 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from './CodeForm';
+import { SignInLayout } from './SignInLayout';
 import { SignInStep } from './SignInStep';
 import { accountContracts } from '../../../core/contracts/accounts';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { FormTextField } from '../../components/FormTextField';
-import { Screen } from '../../components/Screen';
 import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
 
@@ -27,7 +27,7 @@ export function SignInScreen() {
   const submitEmail = handleSubmit(({ email }) => request.run(email));
 
   return (
-    <Screen title={t('auth.signIn')}>
+    <SignInLayout>
       {recipient === null ? (
         <SignInStep
           icon="mail-outline"
@@ -68,6 +68,6 @@ export function SignInScreen() {
           />
         </SignInStep>
       )}
-    </Screen>
+    </SignInLayout>
   );
 }

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FolderDocumentList } from './FolderDocumentList';
 import { FolderMenuSheet } from './FolderMenuSheet';
 import { SubfolderList } from './SubfolderList';
 import type { Folder } from '../../../core/schemas/folder';
-import { Button } from '../../components/Button';
-import { DocumentCard } from '../../components/DocumentCard';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { useFolderDocuments } from '../../hooks/folders/useFolderDocuments';
 import { useFolders } from '../../hooks/folders/useFolders';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../navigation/types';
@@ -46,7 +43,6 @@ export function FolderScreen({ route }: ScreenProps<'Folder'>) {
 function FolderContents({ folder, tree }: { folder: Folder | null; tree: FolderTree }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const documents = useFolderDocuments(folder?.id ?? null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function openNewDocument(): void {
@@ -81,25 +77,7 @@ function FolderContents({ folder, tree }: { folder: Folder | null; tree: FolderT
       isScrollable={false}
     >
       {folder && <SubfolderList subfolders={listChildren(tree, folder.id)} />}
-      <PagedList
-        isGrid
-        source={documents}
-        renderItem={(row) => <DocumentCard row={row} />}
-        empty={
-          <EmptyState
-            icon="folder-open-outline"
-            title={t('folders.emptyFolder.title')}
-            message={t('folders.emptyFolder.message')}
-          >
-            <Button
-              label={t('folders.emptyFolder.action')}
-              icon="add"
-              needsConnection
-              onPress={openNewDocument}
-            />
-          </EmptyState>
-        }
-      />
+      <FolderDocumentList folderId={folder?.id ?? null} isGrid />
       {folder && isMenuOpen && (
         <FolderMenuSheet
           folder={folder}

@@ -21,6 +21,8 @@ interface FolderTreeRowProps {
   browser: FolderBrowser;
   /** Set in a picker, where the row is a radio button. */
   isSelected?: boolean;
+  /** Marks the folder whose documents are shown beside the tree. */
+  isOpen?: boolean;
   onPress: () => void;
   /** An icon button at the end of the row. */
   action?: ReactNode;
@@ -30,6 +32,7 @@ export function FolderTreeRow({
   folder,
   browser,
   isSelected,
+  isOpen,
   onPress,
   action,
 }: FolderTreeRowProps) {
@@ -46,7 +49,7 @@ export function FolderTreeRow({
   const subtitle = childCount > 0 ? t('folders.subfolders', { count: childCount }) : parentPath;
 
   return (
-    <View style={[styles.row, isSelected && styles.selectedRow, { marginLeft }]}>
+    <View style={[styles.row, (isSelected || isOpen) && styles.selectedRow, { marginLeft }]}>
       <Touchable
         role={isSelected === undefined ? 'button' : 'radio'}
         aria-checked={isSelected}
@@ -77,7 +80,7 @@ export function FolderTreeRow({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, tones }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -87,7 +90,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  selectedRow: { borderColor: colors.primary },
+  selectedRow: { borderColor: colors.primary, backgroundColor: tones.primary.fill },
   main: {
     flex: 1,
     flexDirection: 'row',

@@ -1,8 +1,11 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FolderMenuSheet } from './FolderMenuSheet';
 import { CreateFolderSheet } from './FolderNameSheets';
+import { FolderPane } from './FolderPane';
 import { NO_FOLDER_ID } from './FolderScreen';
 import { FolderTreeEmptyState } from './FolderTreeEmptyState';
 import { FolderTreeRow } from './FolderTreeRow';
@@ -16,23 +19,40 @@ import { SPACE } from '../../constants/theme';
 import { useFolderBrowser } from '../../hooks/folders/useFolderBrowser';
 import { useFolderDocuments } from '../../hooks/folders/useFolderDocuments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsWide } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useSession';
+import type { TabParams } from '../../navigation/types';
+import { listChildren } from '../../utils/folderTree';
 
-export function FoldersScreen() {
+export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Folders'>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { navigate } = useAppNavigation();
   const { workspaceName } = useMembership();
-  const browser = useFolderBrowser();
+  const isWide = useIsWide();
+  const requestedId = route.params?.folderId ?? NO_FOLDER_ID;
+  const browser = useFolderBrowser(requestedId);
   const hasRootDocuments = Boolean(useFolderDocuments(null, { pageSize: 1 }).data?.length);
   const [isCreating, setIsCreating] = useState(false);
   const [menuFolder, setMenuFolder] = useState<Folder | null>(null);
+  const [firstFolder] = listChildren(browser.tree, null);
+  const defaultFolder = hasRootDocuments ? null : firstFolder;
+  // Null is the documents that are in no folder. Undefined shows no pane.
+  const paneFolder = isWide
+    ? (browser.tree.foldersById.get(requestedId) ?? defaultFolder)
+    : undefined;
+
+  function openFolder(folderId: string): void {
+    if (isWide) navigation.setParams({ folderId });
+    else navigate('Folder', { folderId });
+  }
 
   function renderRow(folder: Folder | null) {
     return (
       <FolderTreeRow
         folder={folder}
         browser={browser}
-        onPress={() => navigation.navigate('Folder', { folderId: folder?.id ?? NO_FOLDER_ID })}
+        isOpen={folder === paneFolder}
+        onPress={() => openFolder(folder?.id ?? NO_FOLDER_ID)}
         action={
           folder && (
             <IconButton
@@ -70,22 +90,27 @@ export function FoldersScreen() {
         )
       }
     >
-      <PagedList
-        source={browser.source}
-        rowGap={SPACE.sm}
-        header={hasRootDocuments && !browser.isFiltered ? renderRow(null) : undefined}
-        renderItem={renderRow}
-        empty={
-          <FolderTreeEmptyState isFiltered={browser.isFiltered}>
-            <Button
-              label={t('folders.emptyTree.action')}
-              icon="add"
-              needsConnection
-              onPress={() => setIsCreating(true)}
-            />
-          </FolderTreeEmptyState>
-        }
-      />
+      <View style={styles.panes}>
+        <View style={styles.tree}>
+          <PagedList
+            source={browser.source}
+            rowGap={SPACE.sm}
+            header={hasRootDocuments && !browser.isFiltered ? renderRow(null) : undefined}
+            renderItem={renderRow}
+            empty={
+              <FolderTreeEmptyState isFiltered={browser.isFiltered}>
+                <Button
+                  label={t('folders.emptyTree.action')}
+                  icon="add"
+                  needsConnection
+                  onPress={() => setIsCreating(true)}
+                />
+              </FolderTreeEmptyState>
+            }
+          />
+        </View>
+        {paneFolder !== undefined && <FolderPane folder={paneFolder} />}
+      </View>
       {isCreating && <CreateFolderSheet parent={null} onClose={() => setIsCreating(false)} />}
       {menuFolder && (
         <FolderMenuSheet
@@ -97,3 +122,8 @@ export function FoldersScreen() {
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  tree: { flex: 2, minWidth: 320 },
+});

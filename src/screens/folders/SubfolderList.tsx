@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Folder } from '../../../core/schemas/folder';
 import { Pill } from '../../components/Pill';
@@ -15,11 +15,13 @@ export function SubfolderList({ subfolders }: { subfolders: Folder[] }) {
       style={styles.list}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
-        <Pill
-          icon="folder"
-          label={item.name}
-          onPress={() => navigation.push('Folder', { folderId: item.id })}
-        />
+        <View style={styles.item}>
+          <Pill
+            icon="folder"
+            label={item.name}
+            onPress={() => navigation.push('Folder', { folderId: item.id })}
+          />
+        </View>
       )}
     />
   );
@@ -27,6 +29,7 @@ export function SubfolderList({ subfolders }: { subfolders: Folder[] }) {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0 },
+  item: { maxWidth: 260 },
   content: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.gutter,

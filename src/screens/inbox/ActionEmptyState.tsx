@@ -2,22 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FirstRunGuide } from './FirstRunGuide';
-import type { DocumentRow } from '../../../core/schemas/document';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Skeleton } from '../../components/Skeleton';
 import { SPACE } from '../../constants/theme';
-import type { PagedLoadable } from '../../types/loadable';
+import type { Inbox } from '../../hooks/inbox/useInbox';
 
-/** Until the user has sent a document, the message is compact and the first-run guide follows it. */
-export function ActionEmptyState({ sent }: { sent: PagedLoadable<DocumentRow> }) {
+/** Until the user has sent or received a document, the message is compact and the first-run guide follows it. */
+export function ActionEmptyState({ lists: { sent, watching } }: Pick<Inbox, 'lists'>) {
   const { t } = useTranslation();
-  if (!sent.data && !sent.error) return <Skeleton />;
+  if ([sent, watching].some(({ data, error }) => !data && !error)) return <Skeleton />;
 
   const title = t('inbox.empty.action.title');
   const message = t('inbox.empty.action.message');
-  const isFirstRun = !sent.hasMore && sent.data?.every(({ status }) => status === 'draft');
+  const hasOnlyDrafts = !sent.hasMore && sent.data?.every(({ status }) => status === 'draft');
+  const isFirstRun = hasOnlyDrafts && watching.data?.length === 0;
   if (!isFirstRun)
     return <EmptyState icon="checkmark-done" tone="success" title={title} message={message} />;
 

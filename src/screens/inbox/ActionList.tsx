@@ -11,7 +11,7 @@ import { BatchSheet } from '../signing/BatchSheet';
 
 /** "Needs my action", where several documents can be selected for one confirmation. */
 export function ActionList({ inbox }: { inbox: Inbox }) {
-  const { action: source, sent } = inbox.lists;
+  const source = inbox.lists.action;
   const selection = useBatchSelection(source);
   // A copy, because each row leaves the live list as soon as it has been acted on.
   const [batchRows, setBatchRows] = useState<DocumentRow[] | null>(null);
@@ -32,7 +32,7 @@ export function ActionList({ inbox }: { inbox: Inbox }) {
       <PagedList
         isGrid
         source={source}
-        empty={<ActionEmptyState sent={sent} />}
+        empty={<ActionEmptyState lists={inbox.lists} />}
         renderItem={(row) => (
           <DocumentCard
             row={row}

@@ -12,7 +12,7 @@ import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { countUrgentRows, formatRowCount, type RowCount } from '../../utils/rowCounts';
 
-/** In a lower window, such as a phone in landscape, the list needs the space. */
+/** In a shorter window, such as a phone in landscape or with large text, the list needs the space. */
 const MIN_WINDOW_HEIGHT = 600;
 const MAX_FONT_SCALE = 1.3;
 
@@ -29,9 +29,9 @@ interface AttentionSummaryProps {
 
 /** What is late or stuck among the documents that the user holds or has sent. */
 export function AttentionSummary({ inbox: { lists, counts }, onOpenTab }: AttentionSummaryProps) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const now = useNow();
-  if (height < MIN_WINDOW_HEIGHT) return null;
+  if (height < MIN_WINDOW_HEIGHT * fontScale) return null;
 
   const totals = lists.action.data && countUrgentRows([lists.action, lists.sent], now);
   const pendingCounts = countUrgentRows([lists.action], now);

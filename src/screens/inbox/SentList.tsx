@@ -6,13 +6,12 @@ import {
   queryDraftDocuments,
   queryReturnedDocuments,
 } from '../../../core/queries/inbox';
+import { AddDocumentButton } from '../../components/AddDocumentButton';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { PillScroller } from '../../components/PillGroup';
 import { Touchable } from '../../components/Touchable';
-import { LAYOUT, SPACE } from '../../constants/theme';
+import { LAYOUT } from '../../constants/theme';
 import type { Inbox } from '../../hooks/inbox/useInbox';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useMemberScope } from '../../hooks/useSession';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -37,22 +36,12 @@ interface SentListProps {
 export function SentList({ inbox, filter, onFilterChange }: SentListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
 
   function getFilterLabel(option: SentFilter): string {
     const label = t(`inbox.sentFilters.${option}`);
     const count = option === 'drafts' || option === 'returned' ? inbox.counts[option] : undefined;
     return count?.value ? `${label} · ${formatRowCount(count)}` : label;
   }
-
-  const addButton = (
-    <Button
-      label={t('inbox.firstRun.upload.title')}
-      icon="add"
-      needsConnection
-      onPress={() => navigation.navigate('NewDocument')}
-    />
-  );
 
   return (
     <>
@@ -72,7 +61,7 @@ export function SentList({ inbox, filter, onFilterChange }: SentListProps) {
         ))}
       </PillScroller>
       {filter === 'sent' ? (
-        <InboxList name="sent" source={inbox.lists.sent} emptyAction={addButton} />
+        <InboxList name="sent" source={inbox.lists.sent} emptyAction={<AddDocumentButton />} />
       ) : (
         <FilteredList key={filter} filter={filter} />
       )}
@@ -91,7 +80,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: LAYOUT.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: 6,
     borderBottomWidth: 2,
     borderColor: colors.background,
   },

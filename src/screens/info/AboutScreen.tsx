@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { CardRow } from '../../components/CardRow';
 import { Chip } from '../../components/Chip';
 import { InfoCard } from '../../components/InfoCard';
 import { Screen } from '../../components/Screen';
@@ -19,7 +20,7 @@ export function AboutScreen() {
   const { t } = useTranslation();
   const version = Constants.expoConfig?.version;
   return (
-    <Screen title={t('info.about.title')}>
+    <Screen title={t('info.about.title')} width="content">
       <View style={styles.introduction}>
         <Wordmark isLarge />
         <AppText isSecondary style={styles.summary}>
@@ -29,14 +30,16 @@ export function AboutScreen() {
           <Chip tone="primary" label={t('info.about.version', { version })} />
         )}
       </View>
-      {TOPICS.map(({ name, icon }) => (
-        <InfoCard
-          key={name}
-          icon={icon}
-          title={t(`info.about.topics.${name}.title`)}
-          text={t(`info.about.topics.${name}.text`)}
-        />
-      ))}
+      <CardRow>
+        {TOPICS.map(({ name, icon }) => (
+          <InfoCard
+            key={name}
+            icon={icon}
+            title={t(`info.about.topics.${name}.title`)}
+            text={t(`info.about.topics.${name}.text`)}
+          />
+        ))}
+      </CardRow>
     </Screen>
   );
 }

@@ -9,34 +9,48 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { TwoColumns } from '../../components/TwoColumns';
 import { SPACE } from '../../constants/theme';
 
-const GROUPS = [
-  { name: 'documents', topics: ['send', 'roles', 'stuck', 'files', 'government'] },
-  { name: 'signing', topics: ['sign', 'lostDevice', 'proof', 'fileChanged'] },
-  { name: 'account', topics: ['code', 'invite', 'access', 'offline'] },
-] as const;
+const TOPIC_GROUPS = {
+  documents: ['send', 'roles', 'stuck', 'savedRoutes', 'files', 'search', 'government'],
+  signing: ['sign', 'batch', 'lostDevice', 'proof', 'fileChanged'],
+  account: ['code', 'invite', 'access', 'offline'],
+} as const;
 
 export function HelpScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('info.help.title')}>
-      {GROUPS.map(({ name, topics }) => (
-        <Section key={name} title={t(`info.help.groups.${name}`)}>
-          <Card isList>
-            {topics.map((topic, index) => (
-              <Fragment key={topic}>
-                {index > 0 && <Divider horizontalInset />}
-                <HelpTopic
-                  question={t(`info.help.topics.${topic}.question`)}
-                  answer={t(`info.help.topics.${topic}.answer`)}
-                />
-              </Fragment>
-            ))}
-          </Card>
-        </Section>
-      ))}
+    <Screen title={t('info.help.title')} width="content">
+      <TwoColumns
+        first={<TopicGroup name="documents" />}
+        second={
+          <>
+            <TopicGroup name="signing" />
+            <TopicGroup name="account" />
+          </>
+        }
+      />
     </Screen>
+  );
+}
+
+function TopicGroup({ name }: { name: keyof typeof TOPIC_GROUPS }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t(`info.help.groups.${name}`)}>
+      <Card isList>
+        {TOPIC_GROUPS[name].map((topic, index) => (
+          <Fragment key={topic}>
+            {index > 0 && <Divider horizontalInset />}
+            <HelpTopic
+              question={t(`info.help.topics.${topic}.question`)}
+              answer={t(`info.help.topics.${topic}.answer`)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </Section>
   );
 }
 

@@ -75,6 +75,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.primary,
   },
   quote: {
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
     marginTop: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
@@ -84,7 +86,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACE.md,
     marginTop: SPACE.xs,
   },

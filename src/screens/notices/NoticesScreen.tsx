@@ -61,7 +61,7 @@ export function NoticesScreen() {
   );
 
   return (
-    <HeroScreen title={t('notices.title')} subtitle={workspaceName} isScrollable={false}>
+    <HeroScreen title={t('common.tabs.Notices')} subtitle={workspaceName} isScrollable={false}>
       <PagedList
         source={notices}
         header={header}

@@ -6,6 +6,7 @@ import { ResultsHeader } from './ResultsHeader';
 import { NO_FILTERS, SearchFilterBar } from './SearchFilterBar';
 import type { SearchCriteria } from '../../../core/schemas/searchEntry';
 import { ActionError } from '../../components/ActionError';
+import { AddDocumentButton } from '../../components/AddDocumentButton';
 import { Button } from '../../components/Button';
 import { DocumentCard } from '../../components/DocumentCard';
 import { EmptyState } from '../../components/EmptyState';
@@ -68,6 +69,7 @@ export function SearchScreen() {
             title={t(`search.${emptyKey}.title`)}
             message={t(`search.${emptyKey}.message`)}
           >
+            {!hasCriteria && <AddDocumentButton />}
             {hasFilters && (
               <Button
                 label={t('search.resetFilters')}

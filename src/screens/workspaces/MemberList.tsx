@@ -10,6 +10,7 @@ import { PagedList } from '../../components/PagedList';
 import { PillGroup } from '../../components/PillGroup';
 import { SearchField } from '../../components/SearchField';
 import { SPACE } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useLayout';
 import { useMembers } from '../../hooks/useMembers';
 import { matchesMemberSearch } from '../../utils/matchesMemberSearch';
 
@@ -24,6 +25,7 @@ const FILTER_PREDICATES: Record<MemberFilter, (member: Membership) => boolean> =
 
 export function MemberList() {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const members = useMembers();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('all');
@@ -44,6 +46,7 @@ export function MemberList() {
       </View>
       <PillGroup
         role="tab"
+        isDense={!isWide}
         label={t('workspaces.members.title')}
         options={FILTERS.map((value) => ({
           value,

@@ -4,7 +4,7 @@ import { WorkspaceChooser } from './WorkspaceChooser';
 import { Callout } from '../../components/Callout';
 import { HeroScreen } from '../../components/HeroScreen';
 import { Screen } from '../../components/Screen';
-import { LAYOUT } from '../../constants/theme';
+import { TwoColumns } from '../../components/TwoColumns';
 import { useSession } from '../../hooks/useSession';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { AccountLinks } from '../account/AccountLinks';
@@ -28,13 +28,18 @@ export function WorkspacesScreen() {
     <HeroScreen
       title={t('workspaces.title')}
       subtitle={t('account.signedInAs', { email: user.email })}
-      maxWidth={LAYOUT.formWidth}
     >
       {hasSelectedWorkspace && <Callout tone="warning" message={t('workspaces.accessEnded')} />}
-      <WorkspaceChooser />
-      <AccountLinks />
-      <InfoLinks />
-      <SignOutButton />
+      <TwoColumns
+        first={<WorkspaceChooser />}
+        second={
+          <>
+            <AccountLinks />
+            <InfoLinks />
+            <SignOutButton />
+          </>
+        }
+      />
     </HeroScreen>
   );
 }
