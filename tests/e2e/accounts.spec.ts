@@ -18,6 +18,7 @@ import {
   signUp,
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { readDeviceStorage } from './support/offline';
 
 const BANK_FIELDS = {
   'Bank name': 'Northern Bank',
@@ -27,10 +28,6 @@ const BANK_FIELDS = {
 
 async function expectWelcome(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: 'Continue with e-mail' })).toBeVisible();
-}
-
-function readDeviceStorage(page: Page): Promise<string> {
-  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 test('a new user stays signed in over a reload, until a sign-out wipes the device', async ({

@@ -1,20 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
 import { getFolderRow, openFoldersTab } from './support/folders';
 import { getDocumentCard, openInboxTab } from './support/inbox';
-import { getStackAddresses } from '../../dev/stack/environment';
+import { readDeviceStorage, reconnectBackend, reloadWithoutBackend } from './support/offline';
 import { getPendingFields, seedDocuments } from '../support/seedDocuments';
 import { createTeam } from '../support/team';
-
-/** The app's own files stay reachable, as they are on a phone. */
-function isBackendUrl(url: URL): boolean {
-  return url.origin !== getStackAddresses().appUrl;
-}
-
-function readDeviceStorage(page: Page): Promise<string> {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}
 
 test('lists are read-only after a cold start without the server, and go live on reconnect', async ({
   openApp,
@@ -28,16 +17,14 @@ test('lists are read-only after a cold start without the server, and go live on 
   await openFoldersTab(page);
   await expect(getFolderRow(page, 'Clients')).toBeVisible();
 
-  await page.route(isBackendUrl, (route) => route.abort());
-  await page.reload();
-  await expect(page.getByText('You are offline')).toBeVisible();
+  await reloadWithoutBackend(page);
   await expect(getFolderRow(page, 'Clients')).toBeVisible();
   await openInboxTab(page, 'Sent by me');
   await expect(getDocumentCard(page, 'Waybill')).toBeVisible();
   await expect(page.getByRole('button', { name: 'New document' })).toBeDisabled();
 
   await seedDocuments(team, [{ title: 'Invoice' }]);
-  await page.unroute(isBackendUrl);
+  await reconnectBackend(page);
   await expect(getDocumentCard(page, 'Invoice')).toBeVisible();
   await expect(page.getByRole('button', { name: 'New document' })).toBeEnabled();
 });

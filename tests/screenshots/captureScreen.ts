@@ -22,7 +22,10 @@ function waitForLayout(page: Page): Promise<void> {
 }
 
 async function expectNoSeriousViolations(page: Page, variantName: string): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect
     .soft(
@@ -41,6 +44,8 @@ export async function captureScreen(
   name: string,
   waitUntilReady?: () => Promise<unknown>,
 ): Promise<void> {
+  // The pointer would leave a control in its hover state.
+  await page.mouse.move(0, 0);
   for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     await page.setViewportSize(viewport);
     for (const language of ['ru', 'en']) {
@@ -50,11 +55,17 @@ export async function captureScreen(
         await page.emulateMedia({ colorScheme });
         await waitForLayout(page);
         await waitUntilReady?.();
-        await page.screenshot({ path: `screenshots/${variantName}.png` });
+        await page.screenshot({ path: `screenshots/${variantName}.png`, animations: 'disabled' });
         if (language === 'en') await expectNoSeriousViolations(page, variantName);
       }
     }
   }
   await page.setViewportSize(VIEWPORTS.phone);
   await waitForLayout(page);
+}
+
+/** Waits until the English `text` is visible, then runs `captureScreen`. */
+export async function captureWithText(page: Page, name: string, text: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await captureScreen(page, name);
 }
