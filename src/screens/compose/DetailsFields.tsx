@@ -1,14 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { documentKindSchema } from '../../../core/schemas/document';
-import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
+import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { PillGroup } from '../../components/PillGroup';
 import { KIND_ICONS } from '../../constants/documentAppearance';
-import { SPACE } from '../../constants/theme';
 import type { DetailsForm } from '../../hooks/compose/useDetailsForm';
 import { FolderField } from '../folders/FolderField';
 
@@ -25,15 +23,14 @@ export function DetailsFields({ control }: { control: DetailsForm['control'] }) 
   return (
     <>
       <FormTextField control={control} name="title" label={t('compose.fields.title')} />
-      <View style={styles.field}>
-        <AppText variant="label">{t('compose.fields.kind')}</AppText>
+      <Field label={t('compose.fields.kind')}>
         <PillGroup
           label={t('compose.fields.kind')}
           options={kindOptions}
           value={kindField.value}
           onChange={kindField.onChange}
         />
-      </View>
+      </Field>
       <FolderField folderId={folderField.value ?? null} onChange={folderField.onChange} />
       <FormTextField
         control={control}
@@ -46,5 +43,3 @@ export function DetailsFields({ control }: { control: DetailsForm['control'] }) 
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACE.sm } });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Progress } from '../../components/Progress';
@@ -14,10 +15,7 @@ export function ReceiptField({ submission }: { submission: FilingSubmission }) {
   const { t } = useTranslation();
   const { receipt, isBusy } = submission;
   return (
-    <View style={styles.field}>
-      <AppText variant="label">
-        {t('common.optionalLabel', { label: t('filing.receipt.label') })}
-      </AppText>
+    <Field label={t('filing.receipt.label')} isOptional>
       {receipt.file ? (
         <View style={styles.file}>
           <IconTile icon="document-attach-outline" />
@@ -43,12 +41,11 @@ export function ReceiptField({ submission }: { submission: FilingSubmission }) {
         <Progress label={t('filing.receipt.uploading')} fraction={submission.progress} />
       )}
       <ActionError action={{ error: receipt.error, retry: receipt.pickFile }} />
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACE.sm },
   file: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   fileName: { flex: 1 },
 });
