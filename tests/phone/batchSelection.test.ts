@@ -1,11 +1,13 @@
 import '../../src/locales/i18n';
 
-import { beforeEach, expect, it } from '@jest/globals';
+import { beforeEach, expect, it, jest } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { LIMITS } from '../../core/limits';
 import { useBatchSelection } from '../../src/hooks/inbox/useBatchSelection';
 import { useToastStore } from '../../src/stores/toastStore';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 
 function selectAllRows(rowCount: number) {
   const data = Array.from({ length: rowCount }, (_, index) => ({ id: `document${index}` }));
