@@ -6,11 +6,14 @@ export default {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/phone'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    // The platform presets name no Babel preset, and the project has no Babel config file.
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+        {
+          // Jest runs CommonJS, which has no `import()`.
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
       ],
     },
     transformIgnorePatterns: [

@@ -1,0 +1,188 @@
+import './support/nativeModules';
+
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { getInitialURL } from 'expo-linking';
+import { deleteItemAsync } from 'expo-secure-store';
+import { Appearance, Linking, Modal, Platform } from 'react-native';
+
+import { simulateKeyStore } from './support/keyStore';
+import { APP_URL, simulateServer, simulateSession } from './support/recordedServices';
+import { applyAction } from '../../core/engine/acting';
+import { prepareCommit } from '../../core/engine/commit';
+import { verifyDocumentSignature } from '../../core/signing/documentSignature';
+import { App } from '../../src/App';
+import { createDevice } from '../../src/device/phone';
+import { writeTemporaryFile } from '../../src/device/phone/fileAccess';
+import { callServer } from '../../src/services/callService';
+import { usePreferencesStore } from '../../src/stores/preferencesStore';
+import { showToast } from '../../src/stores/toastStore';
+import recordedStore from '../stores/format-1.json';
+
+jest.mock('firebase/auth', () => ({ getReactNativePersistence: jest.fn() }));
+
+jest.useFakeTimers();
+
+const findState = (title: string) =>
+  recordedStore.documentStates.find((state) => state.title === title);
+const DRAFT = findState('Draft');
+const UNDER_REVIEW = findState('Under review');
+const COMPLETED = findState('Completed');
+const OWNER_ID = DRAFT.initiator.userId;
+const [COORDINATOR, SIGNER] = UNDER_REVIEW.steps[0].participants;
+
+const parts = { device: createDevice(), crashReporter: { reportError: jest.fn() } };
+const consoleError = jest.spyOn(console, 'error');
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  simulateKeyStore();
+  simulateServer(recordedStore);
+  usePreferencesStore.setState({ workspaceId: DRAFT.workspaceId });
+});
+
+afterEach(() => {
+  expect(parts.crashReporter.reportError).not.toHaveBeenCalled();
+  expect(consoleError).not.toHaveBeenCalled();
+});
+
+/** Mounts the app as a link to `path` does. */
+function launchApp(path: string, userId: string | null = OWNER_ID): void {
+  simulateSession(userId);
+  jest.mocked(getInitialURL).mockResolvedValue(`${APP_URL}/${path}`);
+  render(<App parts={parts} />);
+}
+
+/** React Native cannot draw a string outside a `Text`, which a browser and the test renderer accept. */
+function listBareStrings(node): string[] {
+  if (typeof node === 'string') return node === '' ? [] : [node];
+  return node.type === 'Text' ? [] : node.children.flatMap(listBareStrings);
+}
+
+async function expectScreenWithText(text: string): Promise<void> {
+  await screen.findAllByText(text);
+  expect(listBareStrings(screen.UNSAFE_root)).toEqual([]);
+}
+
+async function pressButton(name: string): Promise<void> {
+  const buttons = await screen.findAllByRole('button', { name, disabled: false });
+  fireEvent.press(buttons.at(-1));
+}
+
+it.each([
+  ['Inbox', '?tab=sent', 'Signed in round 2'],
+  ['Folders', 'folders', 'Contracts'],
+  ['Folder', `folders/${DRAFT.folderId}`, 'Draft'],
+  ['Search', 'search', 'Signed in round 2'],
+  ['Notices', 'notices', 'Signed in round 2'],
+  ['Account', 'account', 'Sign out'],
+  ['Workspaces', 'workspaces', recordedStore.workspaces[0].name],
+  ['Profile', 'profile', 'Tax ID'],
+  ['Members', 'members', COORDINATOR.fullName],
+  ['New document', 'new', 'Upload PDF'],
+  ['Edit document', `documents/${DRAFT.id}/edit`, 'Save'],
+  ['Route editor', `documents/${DRAFT.id}/route`, 'Step 1'],
+  ['Share', `documents/${COMPLETED.id}/share`, SIGNER.fullName],
+  ['Verify', `documents/${COMPLETED.id}/verify`, 'All signatures are valid'],
+  ['Filing', `documents/${COMPLETED.id}/filing`, 'Tax office'],
+])('renders %s from its link', async (_screenName, path, expectedText) => {
+  launchApp(path);
+  await expectScreenWithText(expectedText);
+});
+
+it('leads a signed-out user to the e-mail field', async () => {
+  launchApp('', null);
+  await pressButton('Continue with e-mail');
+  await screen.findByLabelText('E-mail');
+});
+
+it('opens a link that arrives while the app runs', async () => {
+  launchApp('account');
+  await screen.findByText('Sign out');
+  const [, handleLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  act(() => handleLink({ url: `${APP_URL}/documents/${COMPLETED.id}` }));
+  await screen.findByRole('heading', { name: COMPLETED.title });
+});
+
+it('applies the theme preference to native dialogs', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  launchApp('account');
+  fireEvent.press(await screen.findByText('Dark'));
+  expect(setColorScheme).toHaveBeenCalledWith('dark');
+});
+
+describe('the Document screen', () => {
+  it("gives the checked file to the phone's PDF view", async () => {
+    launchApp(`documents/${COMPLETED.id}`);
+    const pdf = await waitFor(() => screen.UNSAFE_getByType('Pdf'));
+    expect(pdf.props.source.uri).toContain(COMPLETED.file.sha256);
+  });
+
+  it.each([
+    ['Route', SIGNER.fullName],
+    ['Comments', 'Wrong date'],
+    ['History', 'Wrong date'],
+  ])('renders the %s tab', async (tabName, expectedText) => {
+    launchApp(`documents/${findState('Signed in round 2').id}`);
+    fireEvent.press(await screen.findByText(tabName));
+    await expectScreenWithText(expectedText);
+  });
+
+  it('signs through the Sign sheet', async () => {
+    const command = { actor: COORDINATOR, at: Date.now() };
+    const approval = {
+      action: 'approve',
+      round: 1,
+      sha256: UNDER_REVIEW.file.sha256,
+      comment: null,
+    };
+    const { state } = prepareCommit(applyAction(UNDER_REVIEW, command, approval), command);
+    simulateServer({ ...recordedStore, documentStates: [state] });
+    launchApp(`documents/${state.id}`, SIGNER.userId);
+
+    await pressButton('Sign');
+    await expectScreenWithText('Sign this document');
+    await pressButton('Sign document');
+    await waitFor(() => expect(screen.queryByText('Sign this document')).toBeNull());
+
+    const [, request] = jest.mocked(callServer).mock.calls.find(([name]) => name === 'act');
+    expect(verifyDocumentSignature({ ...request, ...request.signature })).toBe(true);
+  });
+
+  it('delays a sheet that replaces another one, on iOS only', async () => {
+    launchApp(`documents/${DRAFT.id}`);
+    await pressButton('More actions');
+    fireEvent.press(screen.getByText('Delete draft'));
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(Platform.OS !== 'ios');
+    await screen.findByText('Cancel');
+  });
+
+  it('shows a toast inside the open sheet', async () => {
+    launchApp(`documents/${DRAFT.id}`);
+    await pressButton('More actions');
+    act(() => showToast('Connection needed'));
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Connection needed')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting the account', () => {
+  async function deleteAccount(): Promise<void> {
+    launchApp('security');
+    await pressButton('Delete my account');
+    await pressButton('Delete for good');
+    await screen.findByText('Continue with e-mail');
+  }
+
+  it("deletes the device's signing key", async () => {
+    await deleteAccount();
+    expect(deleteItemAsync).toHaveBeenCalledWith(`signingKey.${OWNER_ID}`, expect.anything());
+  });
+
+  it('leaves no lists or shared files on the device', async () => {
+    const sharedFile = writeTemporaryFile('export.json', new Uint8Array(1));
+    await deleteAccount();
+    expect(sharedFile.exists).toBe(false);
+    expect(await AsyncStorage.getAllKeys()).toEqual(['preferences']);
+  });
+});

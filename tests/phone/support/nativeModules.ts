@@ -1,0 +1,34 @@
+// Mocks the native modules that jest-expo's preset does not, with each library's own mock where it has one.
+import { jest } from '@jest/globals';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@shopify/react-native-skia', () => ({ AlphaType: {}, BlendMode: {}, ColorType: {} }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digest: async (algorithm, bytes) => createHash(algorithm).update(bytes).digest(),
+    getRandomValues: jest.fn(),
+    randomUUID,
+  };
+});
+jest.mock('expo-linking', () => ({ createURL: () => 'quillane://', getInitialURL: jest.fn() }));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
+}));
+jest.mock('expo-secure-store', () => ({
+  deleteItemAsync: jest.fn(async () => undefined),
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+}));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-pdf-light', () => ({ PdfView: 'PdfView' }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
