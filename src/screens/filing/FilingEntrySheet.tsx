@@ -35,6 +35,10 @@ export function FilingEntrySheet({
     else onClose();
   }
 
+  // Not nested: when a modal and its child unmount together, iOS leaves the outer one blocking the screen.
+  if (isConfirmingDiscard)
+    return <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
+
   const footer = (
     <>
       <ActionError action={{ error: submission.error, retry: onSubmit }} />
@@ -54,9 +58,6 @@ export function FilingEntrySheet({
       <AppText variant="caption" isSecondary>
         {t('filing.permanence')}
       </AppText>
-      {isConfirmingDiscard && (
-        <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
     </Sheet>
   );
 }
