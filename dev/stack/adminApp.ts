@@ -1,6 +1,7 @@
 import { type App, getApps, initializeApp } from 'firebase-admin/app';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
+import { DATABASE_SETTINGS } from '../../functions/src/store/databaseSettings';
 import { PROJECT_ID } from '../addresses';
 import { getEmulatorEnvironment } from './environment';
 
@@ -8,7 +9,10 @@ import { getEmulatorEnvironment } from './environment';
 export function getAdminApp(projectId = PROJECT_ID): App {
   Object.assign(process.env, getEmulatorEnvironment());
   const existing = getApps().find((app) => app.options.projectId === projectId);
-  return existing ?? initializeApp({ projectId }, projectId === PROJECT_ID ? undefined : projectId);
+  if (existing) return existing;
+  const app = initializeApp({ projectId }, projectId === PROJECT_ID ? undefined : projectId);
+  getFirestore(app).settings(DATABASE_SETTINGS);
+  return app;
 }
 
 export function getAdminDb(projectId = PROJECT_ID): Firestore {

@@ -7,8 +7,10 @@ import { createFunctions } from '../createFunctions';
 import { readEnvironment, SECRET_NAMES } from './settings';
 import { createSmtpMailer } from '../mail/smtpMailer';
 import type { ServerParts } from '../server/parts';
+import { DATABASE_SETTINGS } from '../store/databaseSettings';
 
 initializeApp();
+getFirestore().settings(DATABASE_SETTINGS);
 setGlobalOptions({ memory: '512MiB', secrets: SECRET_NAMES });
 
 function createProductionParts(): ServerParts {
