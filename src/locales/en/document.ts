@@ -170,7 +170,7 @@ export const document = {
   share: {
     title: 'Share',
     link: 'Link',
-    linkHint: 'It opens only for the people below, after they sign in.',
+    linkHint: 'It opens only for the people on this document, after they sign in.',
     copyLink: 'Copy link',
     linkCopied: 'Link copied',
     copyFailed: 'Could not copy. Select the link and copy it by hand.',
