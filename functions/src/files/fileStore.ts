@@ -9,7 +9,7 @@ import type { ServerParts } from '../server/parts';
 /** Stays below Firestore's limit of 1 MiB per record. */
 const CHUNK_BYTES = 900 * 1024;
 /** The client holds several copies of each chunk that is in flight. */
-const CONCURRENT_CHUNK_WRITES = 8;
+const CONCURRENT_CHUNK_WRITES = 4;
 /** Longer than any request can run, so the sweep never meets an upload in progress. */
 const UNATTACHED_FILE_LIFETIME_MS = HOUR_MS;
 /** The `sweepAt` of a file whose chunks are being deleted. It can no longer be attached. */

@@ -19,6 +19,8 @@ export async function startParserThread() {
   const thread = new Worker(THREAD_SOURCE, {
     eval: true,
     execArgv: [],
+    // The default young generation adds tens of megabytes to the peak of an upload.
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
     workerData: port2,
     transferList: [port2],
   });
