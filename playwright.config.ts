@@ -23,6 +23,13 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
     { name: 'demo', testDir: 'tests/screenshots', testMatch: 'demo.setup.ts' },
-    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 480_000, dependencies: ['demo'] },
+    // One worker, because its tests share the demo's users, whose sessions end with each test.
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      workers: 1,
+      timeout: 480_000,
+      dependencies: ['demo'],
+    },
   ],
 });

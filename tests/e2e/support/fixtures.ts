@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { dropListeners } from './dropListeners';
 import { HOST } from '../../../dev/addresses';
 import type { UserClient } from '../../../dev/client/UserClient';
 import { endListenersOnClose } from '../../support/listenChannels';
@@ -21,7 +22,7 @@ export interface OpenOptions extends BrowserContextOptions {
 
 /** Chromium itself logs each refused or failed request. The app reports those on screen. */
 const BROWSER_NETWORK_MESSAGE = /^Failed to load resource/;
-/** The Firestore SDK requests this image after it loses its connection. */
+/** The Firestore SDK requests this image after it loses its connection, and the CSP blocks it. */
 const FIRESTORE_PROBE_PATH = '/images/cleardot.gif';
 
 export function getSignedInPath(
@@ -36,18 +37,22 @@ export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Pa
   /** Opens the app in a new browser context. The test fails on a console error or warning, or an outside request. */
   async openApp({ browser }, provideFixture) {
     const contexts: BrowserContext[] = [];
+    const userIds = new Set<string>();
     const problems: string[] = [];
 
     await provideFixture(
       async ({ user, workspaceId, path = '/', preparePage, ...contextOptions } = {}) => {
         const context = await browser.newContext(contextOptions);
         contexts.push(context);
+        if (user) userIds.add(user.userId);
         endListenersOnClose(context);
         context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
         context.on('console', (message) => {
           const isProblem = ['error', 'warning'].includes(message.type());
-          if (isProblem && !BROWSER_NETWORK_MESSAGE.test(message.text()))
-            problems.push(message.text());
+          const text = message.text();
+          const isExpected =
+            BROWSER_NETWORK_MESSAGE.test(text) || text.includes(FIRESTORE_PROBE_PATH);
+          if (isProblem && !isExpected) problems.push(text);
         });
         context.on('request', (request) => {
           const { protocol, hostname, pathname } = new URL(request.url());
@@ -65,6 +70,7 @@ export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Pa
 
     const problemsBeforeClose = [...problems];
     await Promise.all(contexts.map((context) => context.close()));
+    await dropListeners([...userIds]);
     expect(problemsBeforeClose).toEqual([]);
   },
 });
