@@ -3,6 +3,7 @@ import { execa } from 'execa';
 import { getChromiumLaunchOptions } from './support/chromium';
 import { ensureStack, selectTestPorts, serveDevApp } from './support/testStack';
 import { runCommand } from '../dev/stack/runCommand';
+import { warmFunctions } from '../dev/stack/warmFunctions';
 
 // Usage: npm test [-- <suite> [arguments for its test runner]]
 const SUITES = {
@@ -35,7 +36,8 @@ runCommand(async (registerCleanup) => {
     needsApp && serveDevApp(registerCleanup),
   ]);
 
-  for (const { name, command } of suites) {
+  for (const { name, command, ...suite } of suites) {
+    if (suite.needsApp) await warmFunctions();
     const [program, ...programArguments] = command;
     const { failed, durationMs } = await execa(program, [...programArguments, ...runnerArguments], {
       preferLocal: true,

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 
 import sirv from 'sirv';
 
+import { readSecurityHeaders } from './securityHeaders';
 import { HOST } from '../../dev/addresses';
 import { getStackAddresses } from '../../dev/stack/environment';
 import { isStackRunning } from '../../dev/stack/isStackRunning';
@@ -30,10 +31,11 @@ export async function serveDevApp(registerCleanup: RegisterCleanup): Promise<voi
   await copyPdfjsAssets(resolveFromRoot('dev'));
   await exportApp(resolveFromRoot('dev'), outputDirectory, ['--platform', 'web']);
 
-  const server = createServer(sirv(outputDirectory, { single: true, etag: true })).listen(
-    ports.app,
-    HOST,
-  );
+  const headers = await readSecurityHeaders();
+  const serveFile = sirv(outputDirectory, { single: true, etag: true });
+  const server = createServer((request, response) =>
+    serveFile(request, response.setHeaders(headers)),
+  ).listen(ports.app, HOST);
   await once(server, 'listening');
   registerCleanup(() => server.close());
 }
