@@ -131,7 +131,10 @@ describe('deleting a folder', () => {
     const folderId = await createFolder('Contested');
     const session = { userId: team.owner.userId, sessionEpoch: 0, signedInAt: 0 };
     const deletion = runUnitOfWork(server.parts, async (context) => {
-      await deleteFolder({ ...(await authenticateSession(context, session)), input: { folderId } });
+      await deleteFolder({
+        ...(await authenticateSession(context, session, [])),
+        input: { folderId },
+      });
       await createDraftInFolder(folderId);
     });
     await expect(deletion).rejects.toMatchObject(NOT_EMPTY);
