@@ -1,5 +1,5 @@
 export const PROJECT_ID = 'demo-quillane';
-export const REGION = 'us-central1';
+const REGION = 'us-central1';
 export const HOST = '127.0.0.1';
 
 export const DEFAULT_PORTS = {

@@ -1,7 +1,7 @@
 import { EMPTY_AUDIT_HEAD, hashAuditEvent } from './chain';
 import type { AuditEvent, AuditHead } from '../schemas/auditEvent';
 
-export interface ChainBreak {
+interface ChainBreak {
   kind: 'dropped' | 'edited' | 'reordered' | 'truncated';
   /** Sequence number of the first event that is missing or altered. */
   sequence: number;

@@ -21,7 +21,7 @@ export interface EventDraft {
   actor?: Person;
 }
 
-export interface NoticeDraft {
+interface NoticeDraft {
   type: NoticeType;
   userIds: string[];
   detail?: string | null;

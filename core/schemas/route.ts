@@ -4,7 +4,6 @@ import { idSchema, timestampSchema } from './fields';
 import { personSchema } from './user';
 
 export const stepModeSchema = z.enum(['sequential', 'parallel']);
-export type StepMode = z.infer<typeof stepModeSchema>;
 
 export const routeRoleSchema = z.enum(['coordinator', 'signer', 'observer']);
 export type RouteRole = z.infer<typeof routeRoleSchema>;
@@ -18,7 +17,7 @@ export const routePlanSchema = z.array(
 );
 export type RoutePlan = z.infer<typeof routePlanSchema>;
 
-export const participantSchema = personSchema.extend({
+const participantSchema = personSchema.extend({
   role: routeRoleSchema,
   state: z.enum(['waiting', 'pending', 'approved', 'signed', 'returned', 'declined']),
   actedAt: timestampSchema.nullable(),

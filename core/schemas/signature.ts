@@ -24,7 +24,7 @@ export const signatureSchema = personSchema.extend({
 });
 export type Signature = z.infer<typeof signatureSchema>;
 
-export const signingKeySchema = z.object({
+const signingKeySchema = z.object({
   id: idSchema,
   userId: idSchema,
   publicKey: publicKeySchema,

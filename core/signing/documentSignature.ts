@@ -13,7 +13,7 @@ export interface SignedContent {
   signedAt: number;
 }
 
-export function formatSignedMessage({ documentId, sha256, signedAt }: SignedContent): string {
+function formatSignedMessage({ documentId, sha256, signedAt }: SignedContent): string {
   return `${documentId}|${sha256}|${signedAt}`;
 }
 

@@ -6,7 +6,7 @@ import type { Round } from '../schemas/document';
 export type RoundDefinition = Pick<Round, 'round' | 'file' | 'steps'>;
 
 /** A signature that the history or the route records, and that no signature record backs. */
-export interface MissingSignature {
+interface MissingSignature {
   userId: string;
   fullName: string;
   signedAt: number | null;

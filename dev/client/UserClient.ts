@@ -23,7 +23,7 @@ export function getStackServer(): ServerHandle {
   return { functionsUrl: getStackAddresses().functionsUrl, db: getAdminDb(), clock: Date };
 }
 
-export async function exchangeCustomToken(token: string): Promise<string> {
+async function exchangeCustomToken(token: string): Promise<string> {
   const url = `${getStackAddresses().authUrl}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`;
   const body = JSON.stringify({ token, returnSecureToken: true });
   const response = await fetch(url, {

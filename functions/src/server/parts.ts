@@ -16,11 +16,11 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-export interface Clock {
+interface Clock {
   now(): number;
 }
 
-export interface ServerSettings {
+interface ServerSettings {
   /** The browser app's origin, for links in mail. */
   appUrl: string;
   /** The public URL of the `files` function. */

@@ -115,10 +115,6 @@ export function recallOpenDocument(page: Page, reason: string): Promise<void> {
   return submitAction(page, 'Recall', reason);
 }
 
-export function completeOpenDocument(page: Page): Promise<void> {
-  return submitAction(page, 'Complete');
-}
-
 export async function postComment(
   page: Page,
   text: string,
