@@ -24,7 +24,8 @@ async function runMetro(registerCleanup: RegisterCleanup): Promise<void> {
     ['start', '--dev-client', '--localhost', '--port', String(ports.app)],
     {
       cwd: projectDirectory,
-      env: EXPO_ENVIRONMENT,
+      // The root's tsconfig.json covers this directory, so Expo must not generate another.
+      env: { ...EXPO_ENVIRONMENT, EXPO_NO_TYPESCRIPT_SETUP: '1' },
       preferLocal: true,
       stdio: 'inherit',
       reject: false,
