@@ -9,7 +9,6 @@ import {
 import { dropListeners } from './dropListeners';
 import { HOST } from '../../../dev/addresses';
 import type { UserClient } from '../../../dev/client/UserClient';
-import { endListenersOnClose } from '../../support/listenChannels';
 
 export interface OpenOptions extends BrowserContextOptions {
   /** Without a user, the app opens signed out. */
@@ -45,7 +44,6 @@ export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Pa
         const context = await browser.newContext(contextOptions);
         contexts.push(context);
         if (user) userIds.add(user.userId);
-        endListenersOnClose(context);
         context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
         context.on('console', (message) => {
           const isProblem = ['error', 'warning'].includes(message.type());
