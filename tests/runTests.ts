@@ -31,22 +31,29 @@ runCommand(async (registerCleanup) => {
   const needsApp = suites.some((suite) => suite.needsApp);
   // Fails before the slow steps if Chromium is missing.
   if (needsApp) getChromiumLaunchOptions();
-  await Promise.all([
-    suites.some((suite) => suite.needsStack) && ensureStack(registerCleanup),
-    needsApp && serveDevApp(registerCleanup),
-  ]);
+  const stackReady = suites.some((suite) => suite.needsStack) && ensureStack(registerCleanup);
+  const appReady = needsApp && serveDevApp(registerCleanup);
 
-  for (const { name, command, ...suite } of suites) {
-    if (suite.needsApp) await warmFunctions();
-    const [program, ...programArguments] = command;
-    const { failed, durationMs } = await execa(program, [...programArguments, ...runnerArguments], {
-      preferLocal: true,
-      stdio: 'inherit',
-      reject: false,
-    });
-    console.log(
-      `Suite ${name} ${failed ? 'FAILED' : 'passed'} in ${Math.round(durationMs / 1000)} s\n`,
-    );
-    if (failed) process.exitCode = 1;
+  async function runSuites(): Promise<void> {
+    for (const suite of suites) {
+      if (suite.needsStack) await stackReady;
+      if (suite.needsApp) await Promise.all([appReady, warmFunctions()]);
+      await runSuite(suite.name, [...suite.command, ...runnerArguments]);
+    }
   }
+
+  // The first suites run while the stack starts and the app is exported.
+  await Promise.all([stackReady, appReady, runSuites()]);
 });
+
+async function runSuite(name: string, [program, ...programArguments]: string[]): Promise<void> {
+  const { failed, durationMs } = await execa(program, programArguments, {
+    preferLocal: true,
+    stdio: 'inherit',
+    reject: false,
+  });
+  console.log(
+    `Suite ${name} ${failed ? 'FAILED' : 'passed'} in ${Math.round(durationMs / 1000)} s\n`,
+  );
+  if (failed) process.exitCode = 1;
+}
