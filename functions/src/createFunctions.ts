@@ -4,6 +4,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { createAccountTriggers } from './accounts';
 import { createOutboxTriggers } from './outbox';
 import { runScheduledJobs } from './scheduledJobs';
+import { createTaskRunner } from './server/backgroundTask';
 import { executeCall } from './server/executeCall';
 import type { ServerParts } from './server/parts';
 import { serveFileRequest } from './server/serveFileRequest';
@@ -12,6 +13,8 @@ import { STANDALONE_CALLS } from '../../core/contracts';
 
 /** `getParts` is called per invocation, because secrets do not exist while the functions are deployed. */
 export function createFunctions(getParts: () => ServerParts) {
+  const runTask = createTaskRunner(getParts);
+
   async function serveCall(name: string, request: CallableRequest<unknown>): Promise<unknown> {
     try {
       return await executeCall(getParts(), {
@@ -36,9 +39,9 @@ export function createFunctions(getParts: () => ServerParts) {
       (request, response) => serveFileRequest(getParts(), request, response),
     ),
     runSchedule: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: 300 }, () =>
-      runScheduledJobs(getParts()),
+      runTask(runScheduledJobs),
     ),
-    ...createAccountTriggers(getParts),
-    ...createOutboxTriggers(getParts),
+    ...createAccountTriggers(runTask),
+    ...createOutboxTriggers(runTask),
   };
 }

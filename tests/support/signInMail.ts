@@ -1,3 +1,5 @@
+import { findSignInToken } from '../../core/signIn';
+
 interface MailText {
   text: string;
 }
@@ -20,6 +22,10 @@ export function readSignInCode(mail: MailText): string {
 
 export function readSignInLink(mail: MailText): string {
   return readMatch(mail, LINK_PATTERN);
+}
+
+export function readSignInToken(mail: MailText): string {
+  return String(findSignInToken(readSignInLink(mail)));
 }
 
 export function createWrongCode(mail: MailText): string {

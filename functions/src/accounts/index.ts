@@ -8,7 +8,7 @@ import { requestCode } from './requestCode';
 import { signOutEverywhere } from './signOutEverywhere';
 import { verifyCode } from './verifyCode';
 import { verifySignInLink } from './verifySignInLink';
-import type { ServerParts } from '../server/parts';
+import type { TaskRunner } from '../server/backgroundTask';
 
 export const accountHandlers = {
   deleteAccount,
@@ -23,7 +23,7 @@ export const accountJobs = [finishDueAccountDeletions];
 
 const COPIED_PROFILE_FIELDS = ['fullName', 'position'];
 
-export function createAccountTriggers(getParts: () => ServerParts) {
+export function createAccountTriggers(runTask: TaskRunner) {
   return {
     syncProfile: onDocumentUpdated(
       { document: 'users/{userId}', retry: true },
@@ -31,7 +31,7 @@ export function createAccountTriggers(getParts: () => ServerParts) {
         const hasChanged = COPIED_PROFILE_FIELDS.some(
           (field) => data?.before.get(field) !== data?.after.get(field),
         );
-        if (hasChanged) await copyProfileToMemberships(getParts(), params.userId);
+        if (hasChanged) await runTask((parts) => copyProfileToMemberships(parts, params.userId));
       },
     ),
   };

@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
 /** An error whose message names only settings, and so may be logged. */
 export class SettingsError extends Error {}

@@ -4,18 +4,18 @@ import { retryDueDeliveries } from './attemptDelivery';
 import { dispatchDueEntries, dispatchEntry } from './dispatchEntry';
 import { finishBatch } from './finishBatch';
 import type { OutboxEntry } from '../../../core/schemas/outbox';
-import type { ServerParts } from '../server/parts';
+import type { TaskRunner } from '../server/backgroundTask';
 
 export const outboxHandlers = { finishBatch };
 export const outboxJobs = [dispatchDueEntries, retryDueDeliveries];
 
-export function createOutboxTriggers(getParts: () => ServerParts) {
+export function createOutboxTriggers(runTask: TaskRunner) {
   return {
     dispatchOutbox: onDocumentCreated(
       { document: 'outbox/{entryId}', timeoutSeconds: 300 },
       async ({ data }) => {
         const entry = data?.data() as OutboxEntry | undefined;
-        if (entry && !entry.isHeld) await dispatchEntry(getParts(), entry.id);
+        if (entry && !entry.isHeld) await runTask((parts) => dispatchEntry(parts, entry.id));
       },
     ),
   };
