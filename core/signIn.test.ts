@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { findSignInToken, getSignInLink, parseCodeInput } from './signIn';
+import { findSignInEmail, findSignInToken, getSignInLink, parseCodeInput } from './signIn';
 
 describe('parseCodeInput', () => {
   it.each(['123 456', '123-456', ' 123456\n', '123\u00A0456', '１２３４５６', 'Code: 123456'])(
@@ -23,7 +23,12 @@ describe('a sign-in link', () => {
   const link = getSignInLink('https://app.example.com', 'dana+work@example.com', 'a-B_3');
 
   it('keeps a plus sign in the address', () => {
-    expect(new URL(link).searchParams.get('email')).toBe('dana+work@example.com');
+    expect(findSignInEmail(link)).toBe('dana+work@example.com');
+  });
+
+  it('sends neither its address nor its token to the web server', () => {
+    const { pathname, search } = new URL(link);
+    expect(pathname + search).toBe('/sign-in/link');
   });
 
   it('gives its token', () => {

@@ -11,8 +11,13 @@ export const SIGN_IN = {
   failuresBeforeLink: 10,
 } as const;
 
+/** A browser does not send the fragment, so the token stays out of the web server's access log. */
 export function getSignInLink(appUrl: string, email: string, token: string): string {
-  return `${appUrl}/sign-in/link?email=${encodeURIComponent(email)}&token=${token}`;
+  return `${appUrl}/sign-in/link#${new URLSearchParams({ email, token })}`;
+}
+
+export function findSignInEmail(link: string): string | null {
+  return new URLSearchParams(link.split('#')[1]).get('email');
 }
 
 /** Also reads a link that a mail filter has percent-encoded into a redirect URL. */

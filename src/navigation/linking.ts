@@ -82,7 +82,9 @@ export function createLinking(canOpenDocuments: boolean): LinkingOptions<RootPar
     prefixes: [createURL('/'), getBackend().settings.appUrl],
     config,
     getInitialURL: readLaunchUrlOnce,
-    getStateFromPath(path, options) {
+    getStateFromPath(link, options) {
+      // On a phone the fragment arrives with the path, which would then match no screen.
+      const [path = ''] = link.split('#');
       const documentId = /^\/?documents\/([\w-]+)/.exec(path)?.[1];
       if (!documentId || canOpenDocuments) return addParentTab(getStateFromPath(path, options));
       // The first link is parsed during a render, in which a store must not be updated.

@@ -17,7 +17,7 @@ type DocumentParams = { documentId: string };
 export type RootParams = {
   Welcome: undefined;
   SignIn: undefined;
-  SignInLink: { token?: string; email?: string } | undefined;
+  SignInLink: undefined;
   ProfileSetup: undefined;
   Workspaces: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;

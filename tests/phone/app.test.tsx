@@ -3,7 +3,7 @@ import './support/nativeModules';
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { getInitialURL } from 'expo-linking';
+import { getInitialURL, useLinkingURL } from 'expo-linking';
 import { deleteItemAsync } from 'expo-secure-store';
 import { Appearance, Linking, Modal, Platform } from 'react-native';
 
@@ -51,6 +51,7 @@ afterEach(() => {
 function launchApp(path: string, userId: string | null = OWNER_ID): void {
   simulateSession(userId);
   jest.mocked(getInitialURL).mockResolvedValue(`${APP_URL}/${path}`);
+  jest.mocked(useLinkingURL).mockReturnValue(`${APP_URL}/${path}`);
   render(<App parts={parts} />);
 }
 
@@ -95,6 +96,11 @@ it('leads a signed-out user to the e-mail field', async () => {
   launchApp('', null);
   await pressButton('Continue with e-mail');
   await screen.findByLabelText('E-mail');
+});
+
+it('offers to sign in the address in the fragment of a mailed link', async () => {
+  launchApp('sign-in/link#email=dana%2Bwork%40example.com&token=abc', null);
+  await screen.findByText(/dana\+work@example\.com/);
 });
 
 it('opens a link that arrives while the app runs', async () => {

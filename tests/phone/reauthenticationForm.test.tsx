@@ -83,7 +83,7 @@ it('takes the mailed link after too many wrong codes', async () => {
   jest.mocked(callServer).mockRejectedValueOnce(new AppError('code_link_required'));
   await enterText('Six-digit code', '123456');
 
-  await enterText('Sign-in link', 'https://app.example.com/sign-in/link?email=dana&token=abc');
+  await enterText('Sign-in link', 'https://app.example.com/sign-in/link#email=dana&token=abc');
   await pressButton('Confirm');
 
   expect(callServer).toHaveBeenLastCalledWith('verifySignInLink', {

@@ -47,7 +47,7 @@ test('welcome and sign-in', async ({ openApp }) => {
 });
 
 test('sign-in link', async ({ openApp }) => {
-  const page = await openApp({ path: '/sign-in/link?email=dana@harbourline.test&token=expired' });
+  const page = await openApp({ path: '/sign-in/link#email=dana@harbourline.test&token=expired' });
   await hideTestLogins(page);
   await captureWithText(page, 'sign-in-link', 'One more tap');
 

@@ -1,20 +1,23 @@
+import { useLinkingURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { SignInLayout } from './SignInLayout';
 import { SignInStep } from './SignInStep';
 import { hasErrorCode } from '../../../core/errors';
 import { emailSchema } from '../../../core/schemas/fields';
+import { findSignInEmail, findSignInToken } from '../../../core/signIn';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { useLinkSignIn } from '../../hooks/auth/useSignIn';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ScreenProps } from '../../navigation/types';
 
-export function SignInLinkScreen({ route: { params } }: ScreenProps<'SignInLink'>) {
-  const email = emailSchema.safeParse(params?.email).data;
+export function SignInLinkScreen() {
+  const link = useLinkingURL() ?? '';
+  const email = emailSchema.safeParse(findSignInEmail(link)).data;
+  const linkToken = findSignInToken(link) ?? undefined;
   return (
     <SignInLayout>
-      <LinkConfirmation key={params?.token} email={email} linkToken={params?.token} />
+      <LinkConfirmation key={linkToken} email={email} linkToken={linkToken} />
     </SignInLayout>
   );
 }

@@ -1,0 +1,56 @@
+import { expect, onTestFinished, vi } from 'vitest';
+
+import { startIsolatedServer } from './isolatedServer';
+import { createWrongCode, readSignInCode, readSignInToken } from './signInMail';
+import type { CallInput, CallName, CallOutput } from '../../core/contracts';
+import { HOUR_MS } from '../../core/durations';
+import { postCallable } from '../../dev/client/postCallable';
+import type { Mail } from '../../functions/src/server/parts';
+
+export const EMAIL = 'dana.ek@example.com';
+
+/** An isolated server for the duration of the current test, with the steps of a sign-in. */
+export async function startSignInServer() {
+  const sendMail = vi.fn<(mail: Mail) => Promise<void>>();
+  const server = await startIsolatedServer({ mailer: { send: sendMail } });
+  onTestFinished(() => server.close());
+
+  function call<Name extends CallName>(name: Name, input: CallInput<Name>) {
+    return postCallable<CallOutput<Name>>(`${server.functionsUrl}/api/${name}`, input);
+  }
+
+  async function requestMail(email = EMAIL, language?: 'ru'): Promise<Mail> {
+    sendMail.mockClear();
+    await call('requestCode', { email, language });
+    return sendMail.mock.calls[0][0];
+  }
+
+  function verifyCode(mail: Mail, code = readSignInCode(mail)) {
+    return call('verifyCode', { email: mail.to, code });
+  }
+
+  function verifyLink(mail: Mail, email = mail.to) {
+    return call('verifySignInLink', { email, linkToken: readSignInToken(mail) });
+  }
+
+  async function submitWrongCodes(mail: Mail, attemptCount: number): Promise<void> {
+    for (let index = 0; index < attemptCount; index++)
+      await expect(verifyCode(mail, createWrongCode(mail))).rejects.toThrow();
+  }
+
+  async function createAccount(email = EMAIL): Promise<void> {
+    await verifyCode(await requestMail(email));
+    server.clock.advance(HOUR_MS);
+  }
+
+  return {
+    ...server,
+    sendMail,
+    call,
+    requestMail,
+    verifyCode,
+    verifyLink,
+    submitWrongCodes,
+    createAccount,
+  };
+}
