@@ -1,6 +1,5 @@
-import { fetchFileUrl } from '../../dev/client/postCallable';
 import { startIsolatedServer } from '../support/isolatedServer';
-import { createPdf } from '../support/pdfs';
+import { uploadReceipt } from '../support/receipts';
 import { createSequentialStep } from '../support/routes';
 import { createTeam, createUser } from '../support/team';
 
@@ -40,13 +39,7 @@ export async function createAccessFixture() {
   const { documentId: filedId } = await sendDocument('signer');
   await participant.act(filedId, 'sign');
 
-  const { url } = await initiator.call('getReceiptUploadUrl', {
-    documentId: filedId,
-    fileName: 'receipt.pdf',
-  });
-  const { receiptId } = await (
-    await fetchFileUrl(url, { method: 'PUT', body: await createPdf() })
-  ).json();
+  const receiptId = await uploadReceipt(initiator, filedId);
   const filingDetails = { authority: 'Tax office', filedOn: '2025-03-01', referenceNumber: '1' };
   await initiator.call('recordFiling', { documentId: filedId, receiptId, ...filingDetails });
   const [{ id: filingId }] = await team.listRecords('filings', filedId);
@@ -65,7 +58,7 @@ export async function createAccessFixture() {
   };
   const createClaims = ({ userId }) => ({
     sub: userId,
-    auth_time: Math.floor(Date.now() / 1000),
+    signedInAt: Date.now(),
     sessionEpoch: 0,
     firebase: { sign_in_provider: 'custom' },
   });

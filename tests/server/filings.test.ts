@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { receiptUploadReplySchema } from '../../core/contracts/filings';
 import { HOUR_MS } from '../../core/durations';
 import { fetchFileUrl } from '../../dev/client/postCallable';
 import type { UserClient } from '../../dev/client/UserClient';
 import { sweepFiles } from '../../functions/src/files/sweepFiles';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
 import { createPdf } from '../support/pdfs';
+import { uploadReceipt } from '../support/receipts';
 import { createSequentialStep } from '../support/routes';
 import { createTeam, type Team } from '../support/team';
 
@@ -44,21 +44,9 @@ function recordFiling(documentId: string, receiptId?: string, user = team.owner)
   return user.call('recordFiling', { ...DETAILS, documentId, receiptId });
 }
 
-async function uploadReceipt(documentId: string, bytes?: Buffer): Promise<string> {
-  const { url } = await team.owner.call('getReceiptUploadUrl', {
-    documentId,
-    fileName: 'receipt.pdf',
-  });
-  const response = await fetchFileUrl(url, {
-    method: 'PUT',
-    body: new Uint8Array(bytes ?? (await createPdf())),
-  });
-  return receiptUploadReplySchema.parse(await response.json()).receiptId;
-}
-
 async function recordWithReceipt(bytes?: Buffer) {
   const documentId = await signDocument();
-  const receiptId = await uploadReceipt(documentId, bytes);
+  const receiptId = await uploadReceipt(team.owner, documentId, bytes);
   await recordFiling(documentId, receiptId);
   const [entry] = await team.listRecords('filings', documentId);
   return { filingId: entry.id, receiptId };
@@ -194,18 +182,18 @@ describe('a receipt', () => {
   });
 
   it('must be a PDF', async () => {
-    await expect(uploadReceipt(unfiledId, Buffer.from('text'))).rejects.toMatchObject({
+    await expect(uploadReceipt(team.owner, unfiledId, Buffer.from('text'))).rejects.toMatchObject({
       code: 'not_a_pdf',
     });
   });
 
   it('must have been uploaded for the same document', async () => {
-    const receiptId = await uploadReceipt(await signDocument());
+    const receiptId = await uploadReceipt(team.owner, await signDocument());
     await expect(recordFiling(unfiledId, receiptId)).rejects.toMatchObject({ code: 'not_found' });
   });
 
   it('cannot be recorded after it has been swept', async () => {
-    const receiptId = await uploadReceipt(unfiledId);
+    const receiptId = await uploadReceipt(team.owner, unfiledId);
     await sweepUnattachedFiles();
     await expect(recordFiling(unfiledId, receiptId)).rejects.toMatchObject({ code: 'not_found' });
   });

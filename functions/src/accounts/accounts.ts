@@ -9,6 +9,12 @@ export function getAccountId(email: string): string {
   return hashText(email);
 }
 
+/** Null for an address that has never signed in, even if an invitation has reserved its user id. */
+export async function findUser({ store }: StoreContext, email: string): Promise<User | null> {
+  const account = await store.get('accounts', getAccountId(email));
+  return account && store.get('users', account.userId);
+}
+
 /** The user id of a normalized address. An invitation reserves it before the first sign-in. */
 export async function reserveUserId({ store }: StoreContext, email: string): Promise<string> {
   const id = getAccountId(email);
@@ -52,6 +58,8 @@ export function requireUnchangedUser({ store }: StoreContext, user: User): void 
   store.save('users', user);
 }
 
-export function createSignInToken({ auth }: ServerParts, user: User): Promise<string> {
-  return auth.createCustomToken(user.id, { sessionEpoch: user.sessionEpoch });
+/** The token holds its own time, because each exchange within its hour would renew `auth_time`. */
+export function createSignInToken({ auth, clock }: ServerParts, user: User): Promise<string> {
+  const claims = { sessionEpoch: user.sessionEpoch, signedInAt: clock.now() };
+  return auth.createCustomToken(user.id, claims);
 }

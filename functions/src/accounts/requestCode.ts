@@ -1,6 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
-import { getAccountId } from './accounts';
+import { findUser, getAccountId } from './accounts';
 import { hashSecret } from './signInCodes';
 import { ADDRESS_MAIL_LIMITS, getShardId, UNKNOWN_ADDRESS_MAIL_QUOTA } from './signInLimits';
 import { renderSignInMail } from './signInMail';
@@ -23,11 +23,9 @@ export const requestCode: CallHandler<'requestCode'> = async (context) => {
   const id = getAccountId(email);
   for (const limit of ADDRESS_MAIL_LIMITS) await consumeRateLimit(context, limit, id);
 
-  const account = await store.get('accounts', id);
-  const user = account && (await store.get('users', account.userId));
+  const user = await findUser(context, email);
   const canSendMail =
-    account !== null ||
-    (await tryConsumeQuota(context, UNKNOWN_ADDRESS_MAIL_QUOTA, getShardId(id)));
+    user !== null || (await tryConsumeQuota(context, UNKNOWN_ADDRESS_MAIL_QUOTA, getShardId(id)));
 
   const language = user?.language ?? input.language ?? 'en';
   const code = canSendMail ? generateCode() : generateToken();

@@ -18,7 +18,7 @@ export const ADDRESS_MAIL_LIMITS: RateLimit[] = [
   },
 ];
 
-/** Per shard: mail to addresses that have neither signed in nor been invited. 2,000 an hour in all. */
+/** Per shard: mail to addresses that have never signed in. 2,000 an hour in all. */
 export const UNKNOWN_ADDRESS_MAIL_QUOTA: Quota = {
   name: 'unknownAddressMail',
   maxCount: 125,

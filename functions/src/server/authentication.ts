@@ -1,7 +1,6 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import type { CallerContext, Session, StoreContext } from './context';
-import { SECOND_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
 import type { RecordKey } from '../store/UnitOfWork';
 
@@ -11,7 +10,7 @@ export function readSession(token: DecodedIdToken | undefined): Session {
   return {
     userId: token.uid,
     sessionEpoch: Number(token.sessionEpoch ?? 0),
-    signedInAt: token.auth_time * SECOND_MS,
+    signedInAt: Number(token.signedInAt ?? 0),
   };
 }
 

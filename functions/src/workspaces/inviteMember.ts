@@ -1,20 +1,14 @@
+import { INVITEE_MAIL_QUOTA, INVITER_LIMIT, SERVICE_INVITATION_LIMIT } from './invitationLimits';
 import { lockWorkspace, requireAdmin } from './memberships';
-import { DAY_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
 import { queryWorkspaceMemberships } from '../../../core/queries/workspaces';
 import { getMembershipId } from '../../../core/schemas/workspace';
-import { reserveUserId } from '../accounts/accounts';
+import { getAccountId, reserveUserId } from '../accounts/accounts';
+import { getShardId } from '../accounts/signInLimits';
 import { enqueueMessages } from '../outbox/enqueueMessages';
 import type { CallHandler } from '../server/context';
-import { consumeRateLimit, type RateLimit } from '../server/rateLimit';
-
-const INVITATION_LIMIT: RateLimit = {
-  name: 'invitations',
-  maxCount: LIMITS.invitationsPerDay,
-  windowMs: DAY_MS,
-  errorCode: 'invitation_limit',
-};
+import { consumeRateLimit, tryConsumeQuota } from '../server/rateLimit';
 
 /** Inviting an address again updates its role and repeats the mail. */
 export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
@@ -22,7 +16,9 @@ export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
   const { workspaceId, email, role } = context.input;
   await lockWorkspace(context, workspaceId);
   const { workspaceName, fullName: inviterName } = await requireAdmin(context, workspaceId);
-  await consumeRateLimit(context, INVITATION_LIMIT, caller.id);
+  const accountId = getAccountId(email);
+  await consumeRateLimit(context, INVITER_LIMIT, caller.id);
+  await consumeRateLimit(context, SERVICE_INVITATION_LIMIT, getShardId(accountId));
 
   const userId = await reserveUserId(context, email);
   const id = getMembershipId(workspaceId, userId);
@@ -43,5 +39,6 @@ export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
     status: 'invited',
     createdAt: clock.now(),
   });
-  enqueueMessages(context, [{ kind: 'invitation', ...invitation, language: caller.language }]);
+  if (await tryConsumeQuota(context, INVITEE_MAIL_QUOTA, accountId))
+    enqueueMessages(context, [{ kind: 'invitation', ...invitation, language: caller.language }]);
 };
