@@ -42,13 +42,17 @@ export function queryOutstandingDocuments({
   };
 }
 
-export function queryMemberDrafts({ workspaceId, userId }: MemberScope): QuerySpec<'documents'> {
+/** The member's own documents that can hold work which has not been sent. */
+export function queryEditableDocuments({
+  workspaceId,
+  userId,
+}: MemberScope): QuerySpec<'documents'> {
   return {
     collection: 'documents',
     filters: [
       ['workspaceId', '==', workspaceId],
       ['initiatorId', '==', userId],
-      ['status', '==', 'draft'],
+      ['status', 'in', ['draft', 'returned']],
     ],
   };
 }

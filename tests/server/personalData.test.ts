@@ -7,6 +7,7 @@ import { UserClient } from '../../dev/client/UserClient';
 import { UnitOfWork } from '../../functions/src/store/UnitOfWork';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
 import { readMembership } from '../support/members';
+import { createPdf } from '../support/pdfs';
 import { createSequentialStep } from '../support/routes';
 import { createTeam, createUser, type Team } from '../support/team';
 
@@ -121,6 +122,20 @@ describe('deleting an account', () => {
     await expect(server.parts.auth.getUser(user.userId)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
+  });
+
+  it('erases a replacement file that was never sent, and keeps the sent one', async () => {
+    const steps = [createSequentialStep(['signer', team.owner])];
+    const documentId = await team.sendDocument(steps, { initiator: user });
+    const { sentFile } = await team.readState(documentId);
+    await user.call('recallDocument', { documentId, comment: 'Wrong price' });
+    await user.uploadFile(documentId, await createPdf({ text: 'Unsent terms' }));
+
+    await user.call('deleteAccount', {});
+    await server.runSchedule();
+
+    expect(await team.listRecords('files', documentId)).toMatchObject([{ id: sentFile.fileId }]);
+    expect((await team.readState(documentId)).file).toEqual(sentFile);
   });
 
   it('leaves the user’s signatures verifiable', async () => {

@@ -4,7 +4,7 @@ import { assertAllowed } from '../../../core/engine/permissions';
 import { queryAuditEvents, queryComments } from '../../../core/queries/documentRecords';
 import { queryDueDraftDeletions } from '../../../core/queries/schedule';
 import type { DocumentState } from '../../../core/schemas/document';
-import { releaseFile } from '../files/fileStore';
+import { releaseUnsentFile } from '../files/fileStore';
 import type { CallHandler, StoreContext } from '../server/context';
 import { deferCleanup } from '../server/deferCleanup';
 import type { ServerParts } from '../server/parts';
@@ -17,7 +17,7 @@ export async function stageDraftDeletion(
   state: DocumentState,
 ): Promise<void> {
   const { store, clock } = context;
-  if (state.file) await releaseFile(context, state.file.fileId);
+  await releaseUnsentFile(context, state);
   storeProjections(context, state, null);
   store.delete('documentStates', state.id);
   store.save('draftDeletions', { id: state.id, dueAt: clock.now() });

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { HOUR_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
+import type { DocumentState } from '../../../core/schemas/document';
 import type { FileInfo, StoredFile } from '../../../core/schemas/file';
 import type { StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
@@ -70,8 +71,12 @@ export async function retainFile({ store }: StoreContext, fileId: string): Promi
   store.save('files', { ...header, sweepAt: null });
 }
 
-/** Hands the file to the next sweep, as part of the commit that detaches it. */
-export async function releaseFile({ store, clock }: StoreContext, fileId: string): Promise<void> {
-  const header = await store.get('files', fileId);
+/** Hands the document's file to the next sweep, as part of the commit that detaches it. A sent file stays. */
+export async function releaseUnsentFile(
+  { store, clock }: StoreContext,
+  { file, sentFile }: DocumentState,
+): Promise<void> {
+  if (!file || file.fileId === sentFile?.fileId) return;
+  const header = await store.get('files', file.fileId);
   if (header) store.save('files', { ...header, sweepAt: clock.now() });
 }

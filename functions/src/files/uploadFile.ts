@@ -1,4 +1,4 @@
-import { releaseFile, retainFile } from './fileStore';
+import { releaseUnsentFile, retainFile } from './fileStore';
 import { storePdf, type UploadParams } from './storePdf';
 import { attachFile } from '../../../core/engine/drafting';
 import { assertAllowed } from '../../../core/engine/permissions';
@@ -34,8 +34,7 @@ export const uploadRoute: FileRoute<UploadParams> = {
       if (state.file?.fileId === file.fileId) return;
       stageTransition(context, state, (command) => attachFile(state, command, file));
       await retainFile(context, file.fileId);
-      if (state.file && state.file.fileId !== state.sentFile?.fileId)
-        await releaseFile(context, state.file.fileId);
+      await releaseUnsentFile(context, state);
     });
     return { json: { sha256: file.sha256, pageCount: file.pageCount } };
   },

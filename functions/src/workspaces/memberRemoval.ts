@@ -1,14 +1,16 @@
 import { returnForRemovedMember } from '../../../core/engine/closing';
 import { queryDueMemberRemovals } from '../../../core/queries/schedule';
-import { queryMemberDrafts, queryOutstandingDocuments } from '../../../core/queries/workspaces';
+import {
+  queryEditableDocuments,
+  queryOutstandingDocuments,
+} from '../../../core/queries/workspaces';
 import type { MemberRemoval, Membership } from '../../../core/schemas/workspace';
 import { changeDocumentAsSystem } from '../documents/changeDocumentAsSystem';
-import { stageDraftDeletion } from '../documents/deleteDraft';
+import { deleteUnsentWork } from '../documents/deleteUnsentWork';
 import type { StoreContext } from '../server/context';
 import { deferCleanup } from '../server/deferCleanup';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
-import { runUnitOfWork } from '../store/runUnitOfWork';
 
 /**
  * Access ends with the commit, and the documents are handled after it. A concurrent Send or new
@@ -24,7 +26,7 @@ export function stageMemberRemoval(context: StoreContext, membership: Membership
   deferCleanup(context, () => finishMemberRemoval(context, removal));
 }
 
-/** Returns the documents that still need the member, and deletes the member's drafts. It is idempotent. */
+/** Returns the documents that still need the member, and deletes their unsent work. It is idempotent. */
 export async function finishMemberRemoval(
   parts: ServerParts,
   removal: MemberRemoval,
@@ -35,8 +37,8 @@ export async function finishMemberRemoval(
       returnForRemovedMember(state, command, removal.userId),
     );
   });
-  await forEachRecord(parts, queryMemberDrafts(removal), async ({ id }) => {
-    if (!(await hasRejoined(parts, removal))) await deleteUnsentDraft(parts, id);
+  await forEachRecord(parts, queryEditableDocuments(removal), async ({ id }) => {
+    if (!(await hasRejoined(parts, removal))) await deleteUnsentWork(parts, id);
   });
   await parts.db.collection('memberRemovals').doc(removal.id).delete();
 }
@@ -51,11 +53,4 @@ export function finishDueMemberRemovals(parts: ServerParts): Promise<void> {
 /** Rejoining finishes the removal first, so a slower run of it can find only the member's new work. */
 async function hasRejoined({ db }: ServerParts, { id }: MemberRemoval): Promise<boolean> {
   return (await db.collection('memberships').doc(id).get()).get('status') === 'active';
-}
-
-function deleteUnsentDraft(parts: ServerParts, documentId: string): Promise<void> {
-  return runUnitOfWork(parts, async (context) => {
-    const state = await context.store.get('documentStates', documentId);
-    if (state?.status === 'draft') await stageDraftDeletion(context, state);
-  });
 }
