@@ -20,6 +20,8 @@ export default defineConfig({
           include: ['tests/{server,rules}/**/*.test.ts'],
           // The files share no state, and loading the Firebase SDKs once per worker saves seconds per file.
           isolate: false,
+          // Isolated servers run in the test's process, so this caps them at a function's memory.
+          execArgv: ['--max-old-space-size=512'],
           // The emulator starts a process for each concurrent call, which takes seconds on a small machine.
           testTimeout: 90_000,
           hookTimeout: 90_000,

@@ -24,6 +24,22 @@ export function formatStream(entries: string, data: Buffer | string): string {
   return `<< ${entries} /Length ${data.length} >>\nstream\n${data.toString('latin1')}\nendstream`;
 }
 
+export const EMPTY_STREAM = formatStream('', '');
+
+export function createOnePagePdf(contentStream = EMPTY_STREAM, ...otherObjects: string[]): Buffer {
+  return assemblePdf([
+    CATALOG_OBJECT,
+    PAGE_TREE_OBJECT,
+    PAGE_OBJECT,
+    contentStream,
+    ...otherObjects,
+  ]);
+}
+
+export function createPdfWithTree(pageTree: string): Buffer {
+  return assemblePdf([CATALOG_OBJECT, `<< /Type /Pages ${pageTree} >>`, PAGE_OBJECT, EMPTY_STREAM]);
+}
+
 export async function createPdfOfSize(byteCount: number): Promise<Buffer> {
   const pdf = await createPdf({ paddingBytes: byteCount - 2000 });
   return Buffer.concat([pdf, Buffer.alloc(byteCount - pdf.length, '\n')]);

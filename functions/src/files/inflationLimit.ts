@@ -8,8 +8,6 @@ const MAX_FILE_RATIO = 20;
 const BASE_LIMIT_BYTES = 64 * MEBIBYTE;
 /** The most that the deflate format can reach in one pass. */
 const MAX_DEFLATE_RATIO = 1032;
-/** A stream that cannot inflate beyond this size is not worth measuring. */
-const MIN_MEASURED_BYTES = 8 * MEBIBYTE;
 /** An A3 page at 600 dpi has 70 million pixels. */
 const MAX_IMAGE_PIXELS = 150e6;
 const MAX_DICTIONARY_BYTES = 4096;
@@ -22,11 +20,14 @@ interface PdfStream {
 /** Whether the file's streams, other than pictures of a usual size, inflate out of all proportion. */
 export async function exceedsInflationLimit(bytes: Buffer): Promise<boolean> {
   let remainingBytes = BASE_LIMIT_BYTES + MAX_FILE_RATIO * bytes.length;
+  // Streams are not worth measuring while even their worst cases fit into this allowance together.
+  let allowanceBytes = remainingBytes;
   for (const { dictionary, data } of listStreams(bytes)) {
     const passCount = dictionary.match(/\/Fl(ateDecode)?\b/g)?.length ?? 0;
-    const maxInflatedBytes = passCount > 0 ? data.length * MAX_DEFLATE_RATIO ** passCount : 0;
-    if (maxInflatedBytes < MIN_MEASURED_BYTES || isOrdinaryImage(dictionary)) continue;
-    remainingBytes -= await countInflatedBytes(data, passCount, remainingBytes);
+    if (passCount === 0 || isOrdinaryImage(dictionary)) continue;
+    const worstCaseBytes = data.length * MAX_DEFLATE_RATIO ** passCount;
+    if (worstCaseBytes <= allowanceBytes) allowanceBytes -= worstCaseBytes;
+    else remainingBytes -= await countInflatedBytes(data, passCount, remainingBytes);
     if (remainingBytes < 0) return true;
   }
   return false;
