@@ -4,11 +4,12 @@ import type { CallInput } from '../../core/contracts';
 import { LIMITS } from '../../core/limits';
 import { fetchFileUrl } from '../../dev/client/postCallable';
 import { countReads } from '../support/countReads';
+import { HOSTILE_TEXT, NORMALIZED_TEXT } from '../support/hostileText';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
 import { parseRegister } from '../support/register';
 import { createSequentialStep } from '../support/routes';
 import { seedDocuments } from '../support/seedDocuments';
-import { createTeam, type Team } from '../support/team';
+import { createTeam, createUser, type Team } from '../support/team';
 
 type Criteria = Omit<CallInput<'searchDocuments'> & CallInput<'getRegisterUrl'>, 'workspaceId'>;
 
@@ -163,6 +164,24 @@ describe('the register', () => {
       expect(rows.map((row) => row.Title)).toEqual([`'${title}`]);
     },
   );
+
+  it('keeps markup, quotes and placeholders inside their own cells', async () => {
+    const initiator = await createUser(`=${NORMALIZED_TEXT}`, server);
+    await team.owner.addMember(team.workspaceId, initiator);
+    await team.createDraft({ initiator, title: HOSTILE_TEXT, counterparty: HOSTILE_TEXT });
+
+    const rows = parseRegister(await downloadRegister({ text: 'bold' }, initiator));
+
+    const escapedText = NORMALIZED_TEXT.replaceAll('"', '""');
+    expect(rows).toMatchObject([
+      {
+        Title: `"${escapedText}"`,
+        Counterparty: `"${escapedText}"`,
+        Initiator: `"'=${escapedText}"`,
+        Status: 'Draft',
+      },
+    ]);
+  });
 
   it.each([
     ['Asia/Vladivostok', { 'Created (Asia/Vladivostok)': '2026-04-02 07:30' }],

@@ -2,6 +2,7 @@ import { readFile } from './fileStore';
 import type { ParsedCallInput } from '../../../core/contracts';
 import { getVisibleFile } from '../../../core/engine/selectors';
 import { assertThat } from '../../../core/errors';
+import { toSafeFileName } from '../../../core/fileNames';
 import { type DocumentState, getRoundId } from '../../../core/schemas/document';
 import type { FileInfo } from '../../../core/schemas/file';
 import { loadDocument } from '../documents/changeDocument';
@@ -31,7 +32,11 @@ export const downloadRoute: FileRoute<{ documentId: string; file: FileInfo }> = 
   method: 'GET',
   async handle(context, { documentId, file }) {
     const [bytes] = await Promise.all([readFile(context, file), loadDocument(context, documentId)]);
-    return { bytes, contentType: 'application/pdf', fileName: file.fileName };
+    return {
+      bytes,
+      contentType: 'application/pdf',
+      fileName: toSafeFileName(file.fileName, 'pdf'),
+    };
   },
 };
 

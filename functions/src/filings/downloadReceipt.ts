@@ -1,4 +1,5 @@
 import { assertThat } from '../../../core/errors';
+import { toSafeFileName } from '../../../core/fileNames';
 import type { FileInfo } from '../../../core/schemas/file';
 import { loadDocument } from '../documents/changeDocument';
 import { readFile } from '../files/fileStore';
@@ -20,7 +21,11 @@ export const receiptDownloadRoute: FileRoute<{ filingId: string }> = {
     const receipt = await loadReceipt(context, filingId);
     const bytes = await readFile(context, receipt);
     assertThat(hashBytes(bytes) === receipt.sha256, 'receipt_changed');
-    return { bytes, contentType: 'application/pdf', fileName: receipt.fileName };
+    return {
+      bytes,
+      contentType: 'application/pdf',
+      fileName: toSafeFileName(receipt.fileName, 'pdf'),
+    };
   },
 };
 
