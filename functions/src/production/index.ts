@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 
 import { createFunctions } from '../createFunctions';
-import { readEnvironment, SECRET_NAMES } from './settings';
+import { getSmtpSettings, readEnvironment, SECRET_NAMES } from './settings';
 import { createSmtpMailer } from '../mail/smtpMailer';
 import type { ServerParts } from '../server/parts';
 import { DATABASE_SETTINGS } from '../store/databaseSettings';
@@ -19,13 +19,7 @@ function createProductionParts(): ServerParts {
     db: getFirestore(),
     auth: getAuth(),
     clock: Date,
-    mailer: createSmtpMailer({
-      host: environment.SMTP_HOST,
-      port: environment.SMTP_PORT,
-      auth: { user: environment.SMTP_USER, pass: environment.SMTP_PASSWORD },
-      requireTLS: true,
-      from: environment.MAIL_FROM,
-    }),
+    mailer: createSmtpMailer(getSmtpSettings(environment)),
     settings: {
       appUrl: environment.APP_URL,
       filesUrl: environment.FILES_URL,

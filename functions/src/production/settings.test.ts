@@ -1,6 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
-import { readEnvironment } from './settings';
+import { getSmtpSettings, readEnvironment } from './settings';
+import { SAMPLE_MAIL, startSmtpServer } from '../../../tests/support/smtpServer';
+import { createSmtpMailer } from '../mail/smtpMailer';
 
 const ENVIRONMENT = {
   FILE_URL_SECRET: 'f'.repeat(32),
@@ -29,6 +31,24 @@ it('refuses an address without TLS', () => {
   expect(() => readEnvironment({ ...ENVIRONMENT, APP_URL: 'http://sign.example.com' })).toThrow(
     'APP_URL',
   );
+});
+
+it.each([
+  ['no TLS', ['STARTTLS'], /STARTTLS/],
+  ['an untrusted certificate', [], /certificate/],
+])('sends no password and no mail to a server with %s', async (_, disabledCommands, cause) => {
+  const onAuth = vi.fn((_auth, _session, callback) => callback(null, { user: 'quillane' }));
+  const { host, port } = await startSmtpServer({
+    disabledCommands,
+    allowInsecureAuth: true,
+    onAuth,
+  });
+  const environment = readEnvironment({ ...ENVIRONMENT, SMTP_HOST: host, SMTP_PORT: `${port}` });
+
+  const delivery = createSmtpMailer(getSmtpSettings(environment)).send(SAMPLE_MAIL);
+
+  await expect(delivery).rejects.toThrow(cause);
+  expect(onAuth).not.toHaveBeenCalled();
 });
 
 it('drops the trailing slash of an address', () => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { SettingsError } from '../logging/logFailure';
+import type { SmtpSettings } from '../mail/smtpMailer';
 
 const hmacKeySchema = z.string().min(32);
 const httpsUrlSchema = z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/+$/, ''));
@@ -30,4 +31,14 @@ export function readEnvironment(environment: Record<string, string | undefined>)
   if (parsed.success) return parsed.data;
   const problems = parsed.error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
   throw new SettingsError(`Missing or invalid server settings: ${problems.join('; ')}`);
+}
+
+export function getSmtpSettings(environment: z.output<typeof environmentSchema>): SmtpSettings {
+  return {
+    host: environment.SMTP_HOST,
+    port: environment.SMTP_PORT,
+    auth: { user: environment.SMTP_USER, pass: environment.SMTP_PASSWORD },
+    requireTLS: true,
+    from: environment.MAIL_FROM,
+  };
 }
