@@ -20,6 +20,10 @@ test('a short run meets every kind of fault', () => {
   expect(Object.entries(run.faultCounts).filter(([, count]) => count === 0)).toEqual([]);
 });
 
+test('the refused mail is logged', () => {
+  expect(run.evidence.log).toContain('Delivery failed');
+});
+
 test('nothing is lost, repeated or damaged under those faults', () => {
   expect(auditRun(run.evidence)).toEqual([]);
 });
@@ -41,6 +45,8 @@ test.each<[problem: string, plantFault: (evidence: RunEvidence) => unknown]>([
         1,
       ),
   ],
+  ['Missing notice', ({ ledgers: [{ turns }] }) => turns.push(turns[0])],
+  ['Logged value', (evidence) => (evidence.log += evidence.store.documentStates[0].title)],
   ['Damaged file', ({ store }) => store.fileChunks[0].bytes.reverse()],
   [
     'Unexpected chunk',

@@ -33,7 +33,16 @@ export interface RunEvidence {
   /** One per Message-ID. */
   mails: ReceivedMail[];
   pushes: SentPush[];
+  /** All that the function processes have printed. */
+  log: string;
 }
+
+const TURN_NOTICE_ROLES: Partial<Record<NoticeType, string>> = {
+  approval_required: 'coordinator',
+  signature_required: 'signer',
+};
+/** A title, an address, or the base64 of a JSON object, with which tokens and file URLs start. */
+const SENSITIVE_PATTERN = /Document \d+|@example\.com|eyJ[\w-]+/g;
 
 /** The push titles of the notices that are not mailed. */
 const PUSH_TITLES: Partial<Record<NoticeType, string>> = {
@@ -57,8 +66,10 @@ export function auditRun(evidence: RunEvidence): string[] {
     auditActions,
     auditChains,
     auditSignatures,
+    auditTurns,
     auditNotices,
     auditFiles,
+    auditLog,
   ];
   return audits.flatMap((audit) => audit(evidence));
 }
@@ -124,6 +135,24 @@ function auditSignatures({ store: { signatures, auditEvents, users } }: RunEvide
       signatures.map(({ documentId, sha256, signature }) => `${documentId} ${sha256} ${signature}`),
     ),
   ];
+}
+
+function auditTurns({ store, ledgers }: RunEvidence): string[] {
+  return compareMultisets(
+    'notice',
+    ledgers.flatMap(({ documentId, turns }) =>
+      turns.map(({ userId, role }) => `${documentId} to ${role} ${userId}`),
+    ),
+    store.notices
+      .filter(({ type }) => TURN_NOTICE_ROLES[type])
+      .map(
+        ({ documentId, type, userId }) => `${documentId} to ${TURN_NOTICE_ROLES[type]} ${userId}`,
+      ),
+  );
+}
+
+function auditLog({ log }: RunEvidence): string[] {
+  return [...log.matchAll(SENSITIVE_PATTERN)].map(([value]) => `Logged value: ${value}`);
 }
 
 function auditNotices({ store, mails, pushes }: RunEvidence): string[] {

@@ -38,6 +38,7 @@ async function breakUpload(url: string, bytes: Uint8Array): Promise<void> {
 /** Sends calls and uploads as the app does, until they are acknowledged, over a network that fails. */
 export function createFaultyNetwork() {
   const faultCounts = { droppedReplies: 0, brokenUploads: 0 };
+  let serverErrorCount = 0;
   let callCount = 0;
   let uploadCount = 0;
 
@@ -47,6 +48,9 @@ export function createFaultyNetwork() {
       minTimeout: 20,
       maxTimeout: 1000,
       shouldRetry: ({ error }) => isRetryable(error),
+      onFailedAttempt({ error }) {
+        if (error instanceof CallFailure && error.code === 'server_error') serverErrorCount++;
+      },
     });
   }
 
@@ -82,7 +86,7 @@ export function createFaultyNetwork() {
     await retryUntilAcknowledged(() => user.uploadFile(documentId, bytes));
   }
 
-  return { faultCounts, sendCall, uploadFile };
+  return { faultCounts, getServerErrorCount: () => serverErrorCount, sendCall, uploadFile };
 }
 
 export type FaultyNetwork = ReturnType<typeof createFaultyNetwork>;

@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import pLimit from 'p-limit';
@@ -98,6 +98,7 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
     ledgers,
     mails,
     pushes,
+    log: await readFile(WORKER_LOG_PATH, 'utf8'),
   };
   return {
     evidence,
@@ -106,6 +107,7 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
       killedProcesses,
       refusedMails: mailSink.status.refusalCount,
     },
+    serverErrorCount: network.getServerErrorCount(),
     repeatedMailCount: mailSink.mails.length - mails.length,
   };
 }

@@ -4,7 +4,7 @@ import { DAY_MS, SECOND_MS } from '../../core/durations';
 import { listPendingParticipants } from '../../core/engine/selectors';
 import type { AuditAction } from '../../core/schemas/auditEvent';
 import type { DocumentStatus } from '../../core/schemas/document';
-import type { RouteAction } from '../../core/schemas/route';
+import type { RouteAction, RouteRole } from '../../core/schemas/route';
 import { CallFailure } from '../../dev/client/postCallable';
 import type { UserClient } from '../../dev/client/UserClient';
 import { hashBytes } from '../../functions/src/files/hashBytes';
@@ -17,6 +17,8 @@ export interface DocumentLedger {
   sha256: string;
   finalStatus: DocumentStatus;
   actions: { userId: string; action: AuditAction }[];
+  /** One entry for each time that a participant became pending. */
+  turns: { userId: string; role: RouteRole }[];
 }
 
 const AUDIT_ACTIONS = {
@@ -40,6 +42,7 @@ export async function playScenario(
   const { steps, interruption, batch } = scenario;
   const initiator = getUser(scenario.initiatorId);
   const actions: DocumentLedger['actions'] = [];
+  const turns: DocumentLedger['turns'] = [];
   let sha256 = '';
 
   function getUser(userId: string): UserClient {
@@ -92,6 +95,7 @@ export async function playScenario(
 
     for (let turnIndex = 0; ; turnIndex++) {
       const pending = listPendingParticipants(await team.readState(documentId));
+      turns.push(...pending);
       const [holder] = pending;
       if (!holder) return 'completed';
       if (turnIndex !== interruptedTurnIndex) {
@@ -134,5 +138,5 @@ export async function playScenario(
     finalStatus = await playRound();
   }
   if (finalStatus === 'completed' && scenario.isCompletedByInitiator) await completeDocument();
-  return { documentId, sha256, finalStatus, actions };
+  return { documentId, sha256, finalStatus, actions, turns };
 }

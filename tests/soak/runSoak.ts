@@ -41,7 +41,7 @@ runCommand(async (registerCleanup) => {
   await ensureStack(registerCleanup);
   console.log(`Running ${options.documentCount} documents; the server's log is ${WORKER_LOG_PATH}`);
   const startedAt = Date.now();
-  const { evidence, faultCounts, repeatedMailCount } = await pTimeout(
+  const { evidence, faultCounts, serverErrorCount, repeatedMailCount } = await pTimeout(
     performSoak(options, registerCleanup),
     {
       milliseconds: RUN_TIMEOUT_MS,
@@ -63,6 +63,7 @@ runCommand(async (registerCleanup) => {
     'uploads broken': faultCounts.brokenUploads,
     'SMTP refusals': faultCounts.refusedMails,
     'mails repeated under one Message-ID': repeatedMailCount,
+    'server errors retried': serverErrorCount,
     problems: problems.length,
     seconds: Math.round((Date.now() - startedAt) / SECOND_MS),
   };
