@@ -227,3 +227,14 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
   getReceiptUploadUrl: [CONTRIBUTORS, forDocument('signedId', { fileName: 'receipt.pdf' })],
   getReceiptUrl: [READERS, ({ filingId }) => ({ filingId })],
 };
+
+/** Each route of the `files` function, with the call that issues its URLs. */
+export const FILE_ROUTE_CALLS = {
+  download: 'getFileUrl',
+  upload: 'getUploadUrl',
+  export: 'getExportUrl',
+  receiptDownload: 'getReceiptUrl',
+  receiptUpload: 'getReceiptUploadUrl',
+  register: 'getRegisterUrl',
+  personalData: 'getPersonalDataUrl',
+} as const;

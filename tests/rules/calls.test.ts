@@ -9,6 +9,7 @@ import { AppError } from '../../core/errors';
 import { postCallable } from '../../dev/client/postCallable';
 import { getStackAddresses } from '../../dev/stack/environment';
 import { executeCall } from '../../functions/src/server/executeCall';
+import { createPdf } from '../support/pdfs';
 import { createSequentialStep } from '../support/routes';
 
 let fixture: AccessFixture;
@@ -80,13 +81,37 @@ describe('a member of two workspaces', () => {
     }));
   });
 
-  it("cannot move a document into the other workspace's folder", async () => {
-    expect(
-      await findRefusalCode('dualMember', 'moveDocument', {
-        documentId,
-        folderId: fixture.folderId,
-      }),
-    ).toBe('folder_not_found');
+  it.each(['createDraft', 'updateDocument', 'moveDocument'])(
+    "cannot name the other workspace's folder in %s",
+    async (name) => {
+      const { otherWorkspaceId: workspaceId, folderId } = fixture;
+      const input = { workspaceId, documentId, folderId, title: 'Lease', kind: 'contract' };
+      expect(await findRefusalCode('dualMember', name, input)).toBe('folder_not_found');
+    },
+  );
+
+  it.each(['removeMember', 'changeMemberRole'])(
+    "cannot name the other workspace's member in %s",
+    async (name) => {
+      const { otherWorkspaceId: workspaceId, member } = fixture;
+      const input = { workspaceId, userId: member.userId, role: 'admin' };
+      expect(await findRefusalCode('dualMember', name, input)).toBe('not_found');
+    },
+  );
+
+  it("cannot share a document with the other workspace's member", async () => {
+    const { dualMember, member, otherWorkspaceId: workspaceId } = fixture;
+    const draft = await dualMember.call('createDraft', {
+      workspaceId,
+      title: 'Loan',
+      kind: 'other',
+    });
+    await dualMember.uploadFile(draft.documentId, await createPdf());
+    const steps = [createSequentialStep(['signer', dualMember])];
+    await dualMember.call('sendDocument', { ...draft, steps });
+
+    const input = { ...draft, userId: member.userId };
+    expect(await findRefusalCode('dualMember', 'shareDocument', input)).toBe('not_a_member');
   });
 
   it("cannot nest a folder in the other workspace's folder", async () => {

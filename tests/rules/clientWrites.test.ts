@@ -91,6 +91,26 @@ it.each([
   expect(await tryOwnerUpdate(recordName, { [field]: 'я'.repeat(maxLength + 1) })).toBe(false);
 });
 
+it('a saved route holds at most 20 steps', async () => {
+  const steps = Array(LIMITS.routeSteps).fill(environment.steps[0]);
+  expect(await tryOwnerUpdate('savedRoute', { steps })).toBe(true);
+  expect(await tryOwnerUpdate('savedRoute', { steps: [...steps, steps[0]] })).toBe(false);
+});
+
+it("nobody else can list a user's private details", async () => {
+  const allowedCallers = await listAllowedCallers(environment, (caller) =>
+    isPermitted(environment.clients[caller].collection(`${paths.user}/private`).get()),
+  );
+  expect([...allowedCallers].filter((caller) => caller !== 'initiator')).toEqual([]);
+});
+
+it('nobody can list private details across users', async () => {
+  const allowedCallers = await listAllowedCallers(environment, (caller) =>
+    isPermitted(environment.clients[caller].collectionGroup('private').get()),
+  );
+  expect(allowedCallers).toEqual(new Set());
+});
+
 describe.each(['bank', 'company'])('%s details', (recordName) => {
   it.each(['get', 'set', 'delete'])('allow %s to their owner alone', async (method) => {
     const { path, record } = createClientRecords(environment)[recordName];
