@@ -88,7 +88,7 @@ describe('an upload', () => {
   });
 
   it('keeps a Cyrillic name through to the download', async () => {
-    const fileName = 'Акт сверки №7 (копия).PDF';
+    const fileName = 'Акт сверки №7 (копия).pdf';
     const documentId = await team.createDraft({ fileName });
     const { headers } = await fetchFileUrl((await owner.call('getFileUrl', { documentId })).url);
     const { parameters } = parseContentDisposition(headers.get('Content-Disposition') ?? '');

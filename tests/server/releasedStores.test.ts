@@ -6,6 +6,7 @@ import { verifyAuditChain } from '../../core/audit/verifyChain';
 import { collections } from '../../core/collections';
 import { documentStatusSchema, FORMAT_VERSION } from '../../core/schemas/document';
 import { verifySignature } from '../../core/signing/verification';
+import { fetchFileUrl } from '../../dev/client/postCallable';
 import { readDocumentState, UserClient } from '../../dev/client/UserClient';
 import { hashBytes } from '../../functions/src/files/hashBytes';
 import { downloadEvidencePack } from '../support/exports';
@@ -48,6 +49,25 @@ describe.each(VERSIONS)('a store of format version %d', (version) => {
   it.each(documentStatusSchema.options)('serves the file of its %s document', async (status) => {
     const { id, initiator, file } = findState(status);
     expect(hashBytes(await clients[initiator.userId].downloadFile(id))).toBe(file.sha256);
+  });
+
+  it('serves the file of an earlier round', async () => {
+    const [{ documentId, round, readerIds, file }] = store.rounds;
+    expect(hashBytes(await clients[readerIds[0]].downloadFile(documentId, round))).toBe(
+      file.sha256,
+    );
+  });
+
+  it('serves a shared document to its observer', async () => {
+    const { id, shares, file } = findState('signed');
+    expect(hashBytes(await clients[shares[0].userId].downloadFile(id))).toBe(file.sha256);
+  });
+
+  it('serves the receipt of its filing', async () => {
+    const [{ id: filingId, receipt }] = store.filings;
+    const initiator = clients[findState('completed').initiator.userId];
+    const response = await fetchFileUrl((await initiator.call('getReceiptUrl', { filingId })).url);
+    expect(hashBytes(new Uint8Array(await response.arrayBuffer()))).toBe(receipt.sha256);
   });
 
   it.each(documentStatusSchema.options)(

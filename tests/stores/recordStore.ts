@@ -5,6 +5,7 @@ import { FORMAT_VERSION } from '../../core/schemas/document';
 import { runCommand } from '../../dev/stack/runCommand';
 import { startIsolatedServer } from '../support/isolatedServer';
 import { createPdf } from '../support/pdfs';
+import { uploadReceipt } from '../support/receipts';
 import { createSequentialStep } from '../support/routes';
 import { createTeam, type Team } from '../support/team';
 import { ensureStack, selectTestPorts } from '../support/testStack';
@@ -14,7 +15,7 @@ const TRANSIENT_COLLECTIONS = ['requestResults', 'rateLimits', 'outbox', 'delive
 
 async function createDocumentInEachStatus({
   owner,
-  members: [coordinator, signer],
+  members: [coordinator, signer, observer],
   workspaceId,
   createDraft,
   sendDocument,
@@ -38,9 +39,12 @@ async function createDocumentInEachStatus({
     await coordinator.act(documentId, 'approve');
     await signer.act(documentId, 'sign');
   }
+  await signer.call('addComment', { documentId: signedId, text: 'See clause 4', page: 1 });
+  await owner.call('shareDocument', { documentId: signedId, userId: observer.userId });
   await owner.call('completeDocument', { documentId: completedId });
   await owner.call('recordFiling', {
     documentId: completedId,
+    receiptId: await uploadReceipt(owner, completedId, await createPdf({ text: 'Receipt' })),
     authority: 'Tax office',
     filedOn: '2027-01-05',
     referenceNumber: '17',
@@ -53,7 +57,9 @@ runCommand(async (registerCleanup) => {
   await ensureStack(registerCleanup);
   const server = await startIsolatedServer();
   registerCleanup(() => server.close());
-  await createDocumentInEachStatus(await createTeam(['Ada Byrne', 'Пётр Dvořák 陈'], server));
+  await createDocumentInEachStatus(
+    await createTeam(['Ada Byrne', 'Пётр Dvořák 陈', 'Omar Haddad'], server),
+  );
 
   const store = {};
   for (const name of Object.keys(collections).filter(
