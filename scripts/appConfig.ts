@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 import { BRAND } from '../core/brand';
 import { version } from '../package.json';
@@ -26,13 +27,18 @@ function getVersionCode(): number {
   return version.split('.').reduce((code, part) => code * 1000 + Number(part), 0);
 }
 
+function readHttpsUrl(name: string): string | undefined {
+  const schema = z.url({ protocol: /^https$/, error: `${name} must be an https URL` }).optional();
+  return schema.parse(process.env[name])?.replace(/\/$/, '');
+}
+
 /** The public settings of a release build. The app reads them through `expo-constants`. */
 export function readBuildSettings() {
   return {
     projectId: process.env.QUILLANE_PROJECT_ID,
     apiKey: process.env.QUILLANE_API_KEY,
-    functionsUrl: process.env.QUILLANE_FUNCTIONS_URL?.replace(/\/$/, ''),
-    appUrl: process.env.QUILLANE_APP_URL?.replace(/\/$/, ''),
+    functionsUrl: readHttpsUrl('QUILLANE_FUNCTIONS_URL'),
+    appUrl: readHttpsUrl('QUILLANE_APP_URL'),
     bugsnagApiKey: process.env.QUILLANE_BUGSNAG_API_KEY,
   };
 }

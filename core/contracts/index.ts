@@ -31,30 +31,6 @@ export type CallInput<Name extends CallName> = z.input<Contracts[Name]['input']>
 export type ParsedCallInput<Name extends CallName> = z.output<Contracts[Name]['input']>;
 export type CallOutput<Name extends CallName> = z.output<Contracts[Name]['output']>;
 
-/** Calls that are deployed as functions of their own. The others share the warm instances of `api`. */
-export const STANDALONE_CALLS: readonly string[] = [
-  'requestCode',
-  'verifyCode',
-  'createWorkspace',
-  'inviteMember',
-  'answerInvitation',
-  'removeMember',
-  'createDraft',
-  'getUploadUrl',
-  'getFileUrl',
-  'sendDocument',
-  'registerKey',
-  'act',
-  'logView',
-  'recallDocument',
-  'getExportUrl',
-];
-
 export function isCallName(name: string): name is CallName {
   return Object.hasOwn(contracts, name);
-}
-
-/** The path of a call below the functions' base URL. */
-export function getCallPath(name: CallName): string {
-  return STANDALONE_CALLS.includes(name) ? name : `api/${name}`;
 }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { getStackAddresses } from './environment';
-import { STANDALONE_CALLS } from '../../core/contracts';
+import { STANDALONE_CALLS } from '../../core/contracts/callPaths';
 
 /** The emulator starts a process for each function at its first request, which takes over a second. */
 export async function warmFunctions(): Promise<void> {

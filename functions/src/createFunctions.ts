@@ -9,7 +9,7 @@ import { executeCall } from './server/executeCall';
 import type { ServerParts } from './server/parts';
 import { serveFileRequest } from './server/serveFileRequest';
 import { toHttpsError } from './server/toHttpsError';
-import { STANDALONE_CALLS } from '../../core/contracts';
+import { STANDALONE_CALLS } from '../../core/contracts/callPaths';
 
 /** `getParts` is called per invocation, because secrets do not exist while the functions are deployed. */
 export function createFunctions(getParts: () => ServerParts) {

@@ -12,16 +12,20 @@ import { usePreferencesStore } from '../stores/preferencesStore';
 /** Starts what every screen relies on. Returns true once the stored preferences are loaded. */
 export function useAppStartup(): boolean {
   const [isReady, setIsReady] = useState(false);
-  const language = usePreferencesStore((store) => store.language);
   const isOffline = useIsOffline();
 
   useFonts(Ionicons.font);
   useEffect(() => resetLaunchUrl(), []);
   useEffect(() => subscribeToNetwork(), []);
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
-  useEffect(() => applyLanguage(language), [language]);
   useEffect(() => {
-    void Promise.resolve(usePreferencesStore.persist.rehydrate()).then(() => setIsReady(true));
+    void Promise.resolve(usePreferencesStore.persist.rehydrate()).then(() => {
+      applyLanguage(usePreferencesStore.getState().language);
+      setIsReady(true);
+    });
+    return usePreferencesStore.subscribe(({ language }, previous) => {
+      if (language !== previous.language) applyLanguage(language);
+    });
   }, []);
 
   return isReady;

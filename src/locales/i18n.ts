@@ -12,7 +12,7 @@ function getDeviceLanguage(): Language {
 }
 
 void i18next.use(initReactI18next).init({
-  lng: getDeviceLanguage(),
+  lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: en }, ru: { translation: ru } },
   // React renders strings as text, so escaping would show entities. Any message can name a limit.

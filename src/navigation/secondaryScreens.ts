@@ -1,4 +1,5 @@
-// All screens but the scanner and those at which a visit starts: Welcome, Inbox and the two links in mail.
+// The Document screen's sheets, and all screens but the scanner and those at which a visit starts:
+// Welcome, Inbox and the two links in mail.
 export { AccountScreen } from '../screens/account/AccountScreen';
 export { ProfileScreen } from '../screens/account/ProfileScreen';
 export { ProfileSetupScreen } from '../screens/account/ProfileSetupScreen';
@@ -6,6 +7,7 @@ export { SecurityScreen } from '../screens/account/SecurityScreen';
 export { SignInScreen } from '../screens/auth/SignInScreen';
 export { EditDocumentScreen } from '../screens/compose/EditDocumentScreen';
 export { NewDocumentScreen } from '../screens/compose/NewDocumentScreen';
+export { ActionSheets } from '../screens/document/actions/ActionSheets';
 export { ShareScreen } from '../screens/document/ShareScreen';
 export { CheckFileScreen } from '../screens/exports/CheckFileScreen';
 export { FilingScreen } from '../screens/filing/FilingScreen';

@@ -2,13 +2,8 @@ import { type FunctionsError, httpsCallableFromURL } from 'firebase/functions';
 
 import { getBackend } from './backend';
 import { createConnectionError } from './networkService';
-import {
-  type CallInput,
-  type CallKind,
-  type CallName,
-  type CallOutput,
-  getCallPath,
-} from '../../core/contracts';
+import type { CallInput, CallKind, CallName, CallOutput } from '../../core/contracts';
+import { getCallPath } from '../../core/contracts/callPaths';
 import { AppError, isErrorCode } from '../../core/errors';
 
 type CallRequest<Name extends CallName> = CallInput<Name> &

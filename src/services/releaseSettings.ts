@@ -1,15 +1,13 @@
 import Constants from 'expo-constants';
-import { z } from 'zod';
 
-const releaseSettingsSchema = z.object({
-  projectId: z.string().min(1),
-  apiKey: z.string().min(1),
-  functionsUrl: z.url({ protocol: /^https$/ }),
-  appUrl: z.url({ protocol: /^https$/ }),
-  bugsnagApiKey: z.string().min(1),
-});
+const SETTING_NAMES = ['projectId', 'apiKey', 'functionsUrl', 'appUrl', 'bugsnagApiKey'] as const;
+type ReleaseSettings = Record<(typeof SETTING_NAMES)[number], string>;
 
-/** The settings that the app config took from the environment at build time. */
-export function readReleaseSettings() {
-  return releaseSettingsSchema.parse(Constants.expoConfig?.extra);
+/** The settings that the app config took from the environment, and validated, at build time. */
+export function readReleaseSettings(): ReleaseSettings {
+  const settings = Constants.expoConfig?.extra ?? {};
+  const missingNames = SETTING_NAMES.filter((name) => !settings[name]);
+  if (missingNames.length > 0)
+    throw new Error(`The app was built without these settings: ${missingNames.join(', ')}`);
+  return settings as ReleaseSettings;
 }

@@ -11,11 +11,11 @@ import { createStylesHook } from '../../hooks/useTheme';
 const ALL_TAB_LABELS_MIN_WIDTH = 350;
 
 interface DetailLayoutProps {
+  documentId: string;
   title: string;
   subtitle: string;
   menuButton: ReactNode;
   tab: DetailTab;
-  commentCount: string | null;
   onTabChange: (tab: DetailTab) => void;
   isFullScreen: boolean;
   summary: ReactNode;
@@ -30,11 +30,11 @@ interface DetailLayoutProps {
  * in a wide window. `pages` keeps its position in the tree, so the viewer never remounts.
  */
 export function DetailLayout({
+  documentId,
   title,
   subtitle,
   menuButton,
   tab,
-  commentCount,
   onTabChange,
   isFullScreen,
   summary,
@@ -56,8 +56,8 @@ export function DetailLayout({
   const footer = isStacked && actionBar;
   const tabs = (
     <DetailTabs
+      documentId={documentId}
       value={tab}
-      commentCount={commentCount}
       onChange={onTabChange}
       hasPagesTab={!isWide}
       labeledTabs={isLandscape ? 'none' : labeledTabs}

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { LAYOUT, RADIUS, SPACE } from '../../constants/theme';
+import { useCommentCount } from '../../hooks/document/useCommentCount';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 const TABS = [
@@ -17,8 +18,8 @@ const TABS = [
 export type DetailTab = (typeof TABS)[number]['name'];
 
 interface DetailTabsProps {
+  documentId: string;
   value: DetailTab;
-  commentCount: string | null;
   onChange: (tab: DetailTab) => void;
   hasPagesTab: boolean;
   /** Which tabs show their label. The others show an icon. */
@@ -26,8 +27,8 @@ interface DetailTabsProps {
 }
 
 export function DetailTabs({
+  documentId,
   value,
-  commentCount,
   onChange,
   hasPagesTab,
   labeledTabs,
@@ -35,6 +36,7 @@ export function DetailTabs({
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const styles = useStyles();
+  const commentCount = useCommentCount(documentId);
 
   return (
     <ScrollView

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from './actions/ActionBar';
-import { ActionSheets } from './actions/ActionSheets';
 import { useDocumentActions } from './actions/useDocumentActions';
 import { CommentsPanel } from './comments/CommentsPanel';
 import { DetailLayout } from './DetailLayout';
@@ -16,14 +15,16 @@ import type { DocumentState } from '../../../core/schemas/document';
 import { IconButton } from '../../components/IconButton';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import type { DocumentViewerHandle } from '../../components/viewer/DocumentViewer';
-import { useCommentCount } from '../../hooks/document/useCommentCount';
 import { useCommentForm } from '../../hooks/document/useCommentForm';
 import type { DraftDeletion } from '../../hooks/document/useDraftDeletion';
 import { useViewLogging } from '../../hooks/document/useViewLogging';
 import { useIsWide } from '../../hooks/useLayout';
 import { useMemberScope } from '../../hooks/useSession';
+import { deferScreen } from '../../navigation/screenChunks';
 import type { CheckedFile } from '../../services/fileService';
 import type { Loadable } from '../../types/loadable';
+
+const ActionSheets = deferScreen('ActionSheets');
 
 interface DocumentDetailProps {
   state: DocumentState;
@@ -40,7 +41,6 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
   const [prefersFullScreen, setPrefersFullScreen] = useState(false);
   const actions = useDocumentActions(state, file.data);
   const commentForm = useCommentForm();
-  const commentCount = useCommentCount(state.id);
   useViewLogging(state.id);
 
   const pageCount = getVisibleFile(state, useMemberScope().userId)?.pageCount;
@@ -62,6 +62,7 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
   return (
     <>
       <DetailLayout
+        documentId={state.id}
         title={state.title}
         subtitle={subtitleParts.filter(Boolean).join(' · ')}
         menuButton={
@@ -72,7 +73,6 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
           />
         }
         tab={tab}
-        commentCount={commentCount}
         onTabChange={setSelectedTab}
         isFullScreen={isFullScreen}
         summary={<StatusSummary state={state} file={file.data} onOpenRounds={actions.openRounds} />}
@@ -99,7 +99,7 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
         )}
         {tab === 'history' && <HistoryPanel documentId={state.id} />}
       </DetailLayout>
-      <ActionSheets state={state} actions={actions} deletion={deletion} />
+      {actions.sheet && <ActionSheets state={state} actions={actions} deletion={deletion} />}
       <LeaveGuard
         hasUnsavedWork={commentForm.formState.dirtyFields.text === true && !deletion.draftSnapshot}
         title={t('document.comments.discardTitle')}

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentDetail } from './DocumentDetail';
@@ -21,6 +22,8 @@ function DocumentLoader({ documentId }: { documentId: string }) {
     ? { ...liveSource, data: deletion.draftSnapshot, error: null }
     : liveSource;
   const file = useVisibleFile(documentId, source.data);
+  // The first render of the detail is long. Deferred, it yields to the download's callbacks.
+  const hasLoaded = useDeferredValue(source.data !== undefined);
   usePdfPreload();
 
   function refetchDocument(): void {
@@ -32,7 +35,7 @@ function DocumentLoader({ documentId }: { documentId: string }) {
     <DocumentGate
       title={t('document.title')}
       documentId={documentId}
-      source={{ ...source, refetch: refetchDocument }}
+      source={{ ...source, data: hasLoaded ? source.data : undefined, refetch: refetchDocument }}
     >
       {(state) => <DocumentDetail state={state} file={file} deletion={deletion} />}
     </DocumentGate>

@@ -1,0 +1,25 @@
+import type { CallName } from '.';
+
+/** Calls that are deployed as functions of their own. The others share the warm instances of `api`. */
+export const STANDALONE_CALLS: readonly string[] = [
+  'requestCode',
+  'verifyCode',
+  'createWorkspace',
+  'inviteMember',
+  'answerInvitation',
+  'removeMember',
+  'createDraft',
+  'getUploadUrl',
+  'getFileUrl',
+  'sendDocument',
+  'registerKey',
+  'act',
+  'logView',
+  'recallDocument',
+  'getExportUrl',
+];
+
+/** The path of a call below the functions' base URL. */
+export function getCallPath(name: CallName): string {
+  return STANDALONE_CALLS.includes(name) ? name : `api/${name}`;
+}
