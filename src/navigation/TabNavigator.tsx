@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from './BottomBar';
@@ -40,6 +40,11 @@ export function TabNavigator() {
 /** An inactive tab stays mounted. Hiding it keeps its controls out of the keyboard's focus order. */
 function TabContent({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
+  // The tab beneath a linked screen renders and reads nothing until the user returns to it.
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  if (!wasFocused) return null;
+
   return (
     <View style={styles.content} inert={!isFocused}>
       <IsInactiveTabContext value={!isFocused}>{children}</IsInactiveTabContext>
