@@ -2,7 +2,7 @@ import { type ComponentProps, memo } from 'react';
 import { Text } from 'react-native-paper';
 
 import { TYPOGRAPHY } from '../constants/theme';
-import { useTheme } from '../hooks/useTheme';
+import { createStylesHook } from '../hooks/useTheme';
 
 interface AppTextProps extends Omit<ComponentProps<typeof Text>, 'variant'> {
   variant?: keyof typeof TYPOGRAPHY;
@@ -18,12 +18,18 @@ export const AppText = memo(function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const { colors } = useTheme();
-  const defaultColor = isSecondary ? colors.textSecondary : colors.text;
+  const styles = useStyles();
+  const baseStyle = isSecondary ? styles.secondary : styles.primary;
   return (
     <Text
       {...props}
-      style={[TYPOGRAPHY[variant], { color: color ?? defaultColor, flexShrink: 1 }, style]}
+      style={[styles[variant], baseStyle, color !== undefined && { color }, style]}
     />
   );
 });
+
+const useStyles = createStylesHook(({ colors }) => ({
+  ...TYPOGRAPHY,
+  primary: { color: colors.text, flexShrink: 1 },
+  secondary: { color: colors.textSecondary, flexShrink: 1 },
+}));

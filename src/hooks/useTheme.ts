@@ -1,9 +1,17 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
 import { usePreferencesStore } from '../stores/preferencesStore';
 
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Only the root calls this, which saves every other component two subscriptions. */
+export function usePreferredTheme(): Theme {
   const preference = usePreferencesStore((store) => store.theme);
   const systemScheme = useColorScheme();
   return (preference === 'system' ? systemScheme : preference) === 'dark'
