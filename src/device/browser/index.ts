@@ -5,7 +5,7 @@ import type { Device } from '../device';
 import { DateTimeField } from './DateTimeField';
 import { browserFileAccess } from './fileAccess';
 import { browserKeyVault } from './keyVault';
-import { browserPdfRenderer } from './pdfRenderer';
+import { browserPdfRenderer, downloadPdfjs } from './pdfRenderer';
 import { browserScanTools } from './scanTools';
 
 export { authPersistence } from './authPersistence';
@@ -22,8 +22,7 @@ export function createDevice(): Device {
     document.documentElement.setAttribute('lang', language),
   );
   // For a link to a document, pdf.js loads while the session is restored.
-  if (location.href.startsWith(getDocumentLink(location.origin, '')))
-    browserPdfRenderer.preload?.();
+  if (location.href.startsWith(getDocumentLink(location.origin, ''))) void downloadPdfjs();
   return {
     files: browserFileAccess,
     keyVault: browserKeyVault,

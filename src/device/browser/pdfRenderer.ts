@@ -1,12 +1,14 @@
 import { AppError } from '../../../core/errors';
+import { yieldToEvents } from '../../utils/yieldToEvents';
 import type { PdfRenderer } from '../pdfRenderer';
 
 const ASSETS_PATH = '/pdfjs/';
 
-let openerPromise: Promise<PdfRenderer['openPdf'] | null> | undefined;
+let downloadPromise: ReturnType<typeof startDownloads> | undefined;
+let openPdf: PdfRenderer['openPdf'] | undefined;
 
 /** Loads pdf.js and its worker in parallel. Resolves to null if a download fails. */
-async function loadOpener(): Promise<PdfRenderer['openPdf'] | null> {
+async function startDownloads() {
   const worker = new Worker(`${ASSETS_PATH}pdf.worker.min.mjs`, { type: 'module' });
   const workerStarted = new Promise((resolve, reject) => {
     worker.addEventListener('message', resolve, { once: true });
@@ -17,26 +19,33 @@ async function loadOpener(): Promise<PdfRenderer['openPdf'] | null> {
       import('./pdf/createPdfOpener'),
       workerStarted,
     ]);
-    return createPdfOpener(worker, new URL(ASSETS_PATH, location.href).href);
+    return { createPdfOpener, worker };
   } catch {
     worker.terminate();
-    openerPromise = undefined;
+    downloadPromise = undefined;
     return null;
   }
 }
 
 /** One worker serves every document, because starting it takes longer than drawing a page. */
-function getOpener() {
-  openerPromise ??= loadOpener();
-  return openerPromise;
+export function downloadPdfjs() {
+  downloadPromise ??= startDownloads();
+  return downloadPromise;
+}
+
+async function getOpener() {
+  const pdfjs = await downloadPdfjs();
+  openPdf ??= pdfjs?.createPdfOpener(pdfjs.worker, new URL(ASSETS_PATH, location.href).href);
+  return openPdf;
 }
 
 export const browserPdfRenderer: PdfRenderer = {
   hasZoomControl: true,
-  preload: () => void getOpener(),
+  // Evaluating pdf.js blocks the thread, so the caller's own requests go out first.
+  preload: () => void yieldToEvents().then(getOpener),
   async openPdf(file) {
-    const openPdf = await getOpener();
-    if (!openPdf) throw new AppError('connection_needed', 'pdf.js could not be downloaded');
-    return openPdf(file);
+    const opener = await getOpener();
+    if (!opener) throw new AppError('connection_needed', 'pdf.js could not be downloaded');
+    return opener(file);
   },
 };

@@ -45,7 +45,7 @@ export function PdfPages({
   const scrollerRef = useRef<HTMLDivElement>(null);
   const { layout, viewport, pageNumber, setViewport, handleScroll, goToPage, setAspectRatio } =
     useViewport(scrollerRef, { pageCount: pdf.numPages, defaultAspectRatio, initialPageNumber });
-  const { columnRef, zoomBy } = useZoom({ scrollerRef, layout, viewport, setViewport });
+  const { columnRef, zoomBy } = useZoom({ scrollerRef, queue, layout, viewport, setViewport });
   const { zoom } = viewport;
 
   useImperativeHandle(ref, () => ({ goToPage, zoomBy }));

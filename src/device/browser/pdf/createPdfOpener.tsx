@@ -4,6 +4,8 @@ import { getAspectRatio } from './drawPage';
 import { createPageQueue } from './pageQueue';
 import { PdfPages } from './PdfPages';
 import { PdfThumbnail } from './PdfThumbnail';
+import { warmUpPdfjs } from './warmUpPdfjs';
+import type { Bytes } from '../../fileAccess';
 import type { PdfRenderer } from '../../pdfRenderer';
 
 /** `assetsUrl` is the directory that serves pdf.js's character maps, fonts and decoders. */
@@ -11,19 +13,28 @@ export function createPdfOpener(port: Worker, assetsUrl: string): PdfRenderer['o
   const verbosity = VerbosityLevel.ERRORS;
   const worker = PDFWorker.create({ port, verbosity });
 
-  return async function openPdf({ bytes }) {
+  function loadDocument(bytes: Bytes) {
     // A PDF's scripts run only in pdf.js's sandbox, which the app does not ship.
-    const loadingTask = getDocument({
+    return getDocument({
       // pdf.js transfers `data` to its worker, which would detach the caller's buffer.
       data: bytes.slice(),
       worker,
       verbosity,
       isEvalSupported: false,
+      // In Chromium, pdf.js 5 would decode JPEG in JavaScript. This is the default from version 6.
+      isImageDecoderSupported: true,
       cMapUrl: `${assetsUrl}cmaps/`,
       iccUrl: `${assetsUrl}iccs/`,
       standardFontDataUrl: `${assetsUrl}standard_fonts/`,
       wasmUrl: `${assetsUrl}wasm/`,
     });
+  }
+
+  // A failed warm-up costs only time, and a real file then reports its own error.
+  void Promise.allSettled([warmUpPdfjs(loadDocument)]);
+
+  return async function openPdf({ bytes }) {
+    const loadingTask = loadDocument(bytes);
     const close = () => void loadingTask.destroy();
 
     try {

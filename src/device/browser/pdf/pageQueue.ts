@@ -10,12 +10,20 @@ interface PageTask {
 export interface PageQueue {
   /** Returns the function that cancels the task. */
   addTask(task: PageTask): () => void;
+  /** No task starts until the returned function is called. */
+  pause(): () => void;
 }
 
 /** Runs one task at a time, so a page that scrolls away before its turn is never decoded. */
 export function createPageQueue(pdf: Pick<PDFDocumentProxy, 'getPage'>): PageQueue {
   let lastTask = Promise.resolve();
+  let resumption = Promise.resolve();
   return {
+    pause() {
+      const { promise, resolve } = Promise.withResolvers<void>();
+      resumption = promise;
+      return resolve;
+    },
     addTask({ pageNumber, run, onError }) {
       const controller = new AbortController();
       const { signal } = controller;
@@ -23,6 +31,7 @@ export function createPageQueue(pdf: Pick<PDFDocumentProxy, 'getPage'>): PageQue
         .then(async () => {
           signal.throwIfAborted();
           const page = await pdf.getPage(pageNumber);
+          await resumption;
           signal.throwIfAborted();
           await run(page, signal);
         })

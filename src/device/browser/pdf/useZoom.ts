@@ -8,6 +8,7 @@ import {
   type ZoomStep,
   zoomViewport,
 } from './pageLayout';
+import type { PageQueue } from './pageQueue';
 import { subscribeToZoomGestures } from './zoomGestures';
 import { MAX_ZOOM, MIN_ZOOM } from '../../pdfRenderer';
 
@@ -16,6 +17,7 @@ const ANIMATION_MS = 160;
 
 interface ZoomOptions {
   scrollerRef: RefObject<HTMLElement | null>;
+  queue: PageQueue;
   layout: PageLayout;
   viewport: Viewport;
   setViewport: (viewport: Viewport) => void;
@@ -23,14 +25,16 @@ interface ZoomOptions {
 
 /**
  * While a gesture lasts, the element at `columnRef` is only transformed, which needs neither layout
- * nor drawing. The viewport changes once, when the gesture ends.
+ * nor drawing, and `queue` is paused. The viewport changes once, when the gesture ends.
  */
-export function useZoom({ scrollerRef, layout, viewport, setViewport }: ZoomOptions) {
+export function useZoom({ scrollerRef, queue, layout, viewport, setViewport }: ZoomOptions) {
   const columnRef = useRef<HTMLDivElement>(null);
   const previewRef = useRef<Viewport | null>(null);
+  const resumeQueueRef = useRef<() => void>(undefined);
   const [animatedStep, setAnimatedStep] = useState<ZoomStep>();
 
   function previewZoom(step: ZoomStep, durationMs: number): void {
+    if (!previewRef.current) resumeQueueRef.current = queue.pause();
     const preview = zoomViewport(layout, previewRef.current ?? viewport, step);
     previewRef.current = preview;
     const translation = `${viewport.left - preview.left}px, ${viewport.top - preview.top}px`;
@@ -49,6 +53,7 @@ export function useZoom({ scrollerRef, layout, viewport, setViewport }: ZoomOpti
     previewRef.current = null;
     setTransform(columnRef.current, '', 0);
     flushSync(() => setViewport(preview));
+    resumeQueueRef.current?.();
   });
   const handlePinch = useEffectEvent((step: ZoomStep) => previewZoom(step, 0));
   const handleWheelZoom = useEffectEvent(animateZoom);
