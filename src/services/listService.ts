@@ -4,6 +4,7 @@ import {
   onSnapshot,
   query,
   type QueryDocumentSnapshot,
+  snapshotEqual,
   startAfter,
 } from 'firebase/firestore';
 
@@ -23,15 +24,22 @@ const MAX_PAGE_GROWTH = 8;
 interface Page<Item> {
   size: number;
   startCursor?: QueryDocumentSnapshot;
+  /** Set once a next page starts after this record. */
+  endCursor?: QueryDocumentSnapshot;
   lastSnapshot?: QueryDocumentSnapshot;
   /** Undefined until the server has answered. */
   items?: Item[];
   unsubscribe?: () => void;
 }
 
+function hasEndMoved({ endCursor, lastSnapshot }: Page<unknown>): boolean {
+  if (!endCursor) return false;
+  return !lastSnapshot || !snapshotEqual(lastSnapshot, endCursor);
+}
+
 /**
- * A live list with one listener per page. Only the last page has a limit. `loadMore` fixes that
- * page's end at its last record, so an insertion cannot push a record into a gap between pages.
+ * A live list with one listener per page. A page starts with a limit. If a change then moves its
+ * end, it listens up to the start of the next page instead, so no record falls between the two.
  */
 export function subscribeToList<Name extends CollectionName>(
   spec: QuerySpec<Name>,
@@ -74,8 +82,10 @@ export function subscribeToList<Name extends CollectionName>(
           if (snapshot.empty) onError(new AppError('connection_needed'));
           return;
         }
-        page.items = snapshot.docs.flatMap(({ id }) => itemsById.get(id) ?? []);
         page.lastSnapshot = snapshot.docs.at(-1);
+        // Each new listener is billed for its whole page, so it starts only when it is needed.
+        if (!endCursor && hasEndMoved(page)) return listenToPage(page, page.endCursor);
+        page.items = snapshot.docs.flatMap(({ id }) => itemsById.get(id) ?? []);
         publishItems();
       },
       (error) => onError(toRecordError(error)),
@@ -93,8 +103,8 @@ export function subscribeToList<Name extends CollectionName>(
     loadMore() {
       const lastPage = pages.at(-1);
       if (!lastPage || lastPage.items?.length !== lastPage.size) return;
-      listenToPage(lastPage, lastPage.lastSnapshot);
-      appendPage(lastPage.lastSnapshot);
+      lastPage.endCursor = lastPage.lastSnapshot;
+      appendPage(lastPage.endCursor);
     },
     unsubscribe() {
       for (const page of pages) page.unsubscribe?.();

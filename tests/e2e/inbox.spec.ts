@@ -67,6 +67,19 @@ test('a document that arrives beyond the first page is counted, and reached by s
     .toBe(true);
 });
 
+test('a new first row pushes no row into a gap between two loaded pages', async ({ openApp }) => {
+  const team = await createTeam();
+  await seedInvoices(team, team.owner, 22);
+  const viewport = { width: 390, height: 5000 };
+  const page = await openApp({ user: team.owner, workspaceId: team.workspaceId, viewport });
+  await expect(getDocumentCard(page, 'Invoice 22')).toBeVisible();
+
+  await seedDocuments(team, [{ ...getPendingFields(team.owner), title: 'Lease', deadline: 1 }]);
+
+  await expect(getDocumentCard(page, 'Lease')).toBeVisible();
+  await expect(page.getByText(/^Invoice \d+$/)).toHaveCount(22);
+});
+
 test('the initiator finds a returned document and a draft among forty under review', async ({
   openApp,
 }) => {
