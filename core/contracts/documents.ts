@@ -11,6 +11,7 @@ import {
   sha256Schema,
   timestampSchema,
 } from '../schemas/fields';
+import { fileNameSchema } from '../schemas/file';
 import { routeActionSchema, routePlanSchema } from '../schemas/route';
 import { deviceSignatureSchema } from '../schemas/signature';
 
@@ -23,8 +24,13 @@ function defineDocumentMutation<Shape extends z.ZodRawShape>(inputShape: Shape) 
 export const documentContracts = {
   createDraft: defineContract(
     'mutation',
-    { workspaceId: idSchema, ...documentDetailsSchema.shape },
-    z.object({ documentId: idSchema }),
+    {
+      workspaceId: idSchema,
+      ...documentDetailsSchema.shape,
+      /** Asks for an `uploadUrl`, which saves the round trip of `getUploadUrl`. */
+      fileName: allowAbsent(fileNameSchema),
+    },
+    z.object({ documentId: idSchema, uploadUrl: z.string().optional() }),
   ),
   updateDocument: defineDocumentMutation(documentDetailsSchema.shape),
   saveRoutePlan: defineDocumentMutation(planFields),

@@ -1,18 +1,23 @@
 import { stageTransition } from './changeDocument';
 import { createDraftState } from '../../../core/engine/drafting';
+import { uploadRoute } from '../files/uploadFile';
 import { addItemToFolder } from '../folders/addItemToFolder';
 import type { CallHandler } from '../server/context';
+import { createFileUrl } from '../server/fileUrl';
 import { requireMembership } from '../workspaces/memberships';
 
 export const createDraft: CallHandler<'createDraft'> = async (context) => {
-  const { input, store } = context;
-  const membership = await requireMembership(context, input.workspaceId);
+  const { store } = context;
+  const { workspaceId, fileName, ...details } = context.input;
+  const membership = await requireMembership(context, workspaceId);
   store.requireExists('memberships', membership.id);
-  await addItemToFolder(context, input.workspaceId, input.folderId);
+  await addItemToFolder(context, workspaceId, details.folderId);
 
   const documentId = store.createId('documents');
   stageTransition(context, null, (command) =>
-    createDraftState({ ...input, id: documentId }, command),
+    createDraftState({ ...details, id: documentId, workspaceId }, command),
   );
-  return { documentId };
+  if (fileName === null) return { documentId };
+  const uploadUrl = createFileUrl(context, uploadRoute, { workspaceId, documentId, fileName });
+  return { documentId, uploadUrl };
 };

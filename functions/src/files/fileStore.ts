@@ -40,12 +40,13 @@ export async function writeFile(
     sweepAt: clock.now() + UNATTACHED_FILE_LIFETIME_MS,
   };
 
-  // The header comes first, so that an interrupted upload leaves no chunk that the sweep cannot find.
-  await reference.set(header);
-  await pLimit(CONCURRENT_CHUNK_WRITES).map(listChunkIds(fileId, chunkCount), (id, index) => {
+  const [firstBatch, ...laterBatches] = listChunkIds(fileId, chunkCount).map((id, index) => {
     const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
-    return db.collection('fileChunks').doc(id).set({ id, fileId, bytes: chunk });
+    return db.batch().set(db.collection('fileChunks').doc(id), { id, fileId, bytes: chunk });
   });
+  // The header comes first, so that an interrupted upload leaves no chunk that the sweep cannot find.
+  await firstBatch?.set(reference, header).commit();
+  await pLimit(CONCURRENT_CHUNK_WRITES).map(laterBatches, (batch) => batch.commit());
   return fileId;
 }
 

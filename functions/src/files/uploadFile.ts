@@ -2,10 +2,10 @@ import { releaseUnsentFile, retainFile } from './fileStore';
 import { storePdf, type UploadParams } from './storePdf';
 import { attachFile } from '../../../core/engine/drafting';
 import { assertAllowed } from '../../../core/engine/permissions';
-import { getMembershipId } from '../../../core/schemas/workspace';
 import { loadDocument, stageTransition } from '../documents/changeDocument';
 import type { CallerContext, CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
+import { listPrefetchKeys } from '../server/listPrefetchKeys';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
 async function loadEditableDocument(context: CallerContext, documentId: string) {
@@ -14,21 +14,17 @@ async function loadEditableDocument(context: CallerContext, documentId: string) 
   return state;
 }
 
-export const uploadRoute: FileRoute<UploadParams> = {
+export const uploadRoute: FileRoute<UploadParams & { workspaceId: string }> = {
   name: 'upload',
   method: 'PUT',
   async handle(requestContext, params, body) {
-    const { workspaceId } = await loadEditableDocument(requestContext, params.documentId);
+    await loadEditableDocument(requestContext, params.documentId);
     const file = await storePdf(requestContext, params, body);
 
     // The engine checks owner and status again, because a Send may have committed during the upload.
     await runUnitOfWork(requestContext, async ({ store }) => {
       const context = { ...requestContext, store };
-      await store.prefetch([
-        ['documentStates', params.documentId],
-        ['memberships', getMembershipId(workspaceId, context.caller.id)],
-        ['files', file.fileId],
-      ]);
+      await store.prefetch([...listPrefetchKeys(params, context.session), ['files', file.fileId]]);
       const state = await loadDocument(context, params.documentId);
       // The SDK repeats a commit whose reply was lost, and the repeat then looks like a conflict.
       if (state.file?.fileId === file.fileId) return;
@@ -41,6 +37,6 @@ export const uploadRoute: FileRoute<UploadParams> = {
 };
 
 export const getUploadUrl: CallHandler<'getUploadUrl'> = async (context) => {
-  await loadEditableDocument(context, context.input.documentId);
-  return { url: createFileUrl(context, uploadRoute, context.input) };
+  const { workspaceId } = await loadEditableDocument(context, context.input.documentId);
+  return { url: createFileUrl(context, uploadRoute, { ...context.input, workspaceId }) };
 };

@@ -42,7 +42,7 @@ export async function executeCall(
 
   const session = readSession(token);
   const input = parseInput(contract.input, data);
-  const prefetchKeys = listPrefetchKeys(input);
+  const prefetchKeys = listPrefetchKeys(input, session);
   if (contract.kind === 'query') {
     return runUnitOfWork(parts, async (context) =>
       handler({ ...(await authenticateSession(context, session, prefetchKeys)), input }),

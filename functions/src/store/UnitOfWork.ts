@@ -37,8 +37,21 @@ export class UnitOfWork {
 
   /** Reads several records in one round trip. The next `get` of each one returns that version. */
   async prefetch(keys: RecordKey[]): Promise<void> {
-    const snapshots = await this.db.getAll(...keys.map((key) => this.getReference(...key)));
+    const references = keys
+      .map((key) => this.getReference(...key))
+      .filter(({ path }) => !this.prefetched.has(path));
+    if (references.length === 0) return;
+    const snapshots = await this.db.getAll(...references);
     for (const snapshot of snapshots) this.prefetched.set(snapshot.ref.path, snapshot);
+  }
+
+  listReadKeys(): RecordKey[] {
+    return [...this.readVersions.keys()].map((path) => path.split('/') as RecordKey);
+  }
+
+  /** Makes each later `get` read the current version. */
+  discardPrefetched(): void {
+    this.prefetched.clear();
   }
 
   async get<Name extends CollectionName>(

@@ -41,6 +41,8 @@ export async function lockActiveMembers(
  * Call it before reading any membership that the decision depends on.
  */
 export async function lockWorkspace({ store }: StoreContext, workspaceId: string): Promise<void> {
+  // The caller's membership was prefetched before this lock.
+  store.discardPrefetched();
   const workspace = await store.get('workspaces', workspaceId);
   assertThat(workspace, 'not_found');
   store.save('workspaces', { ...workspace, revision: workspace.revision + 1 });
