@@ -11,8 +11,12 @@ export async function seedDemoWorkspace(): Promise<void> {
   if (!demoUsers.empty) return;
 
   console.log('Filling the demo workspace…');
-  // A process of its own keeps the server's log lines out of the terminal.
-  await execaNode(resolveFromRoot('dev/demo/runSeed.ts'), {
+  await runSeedProcess();
+}
+
+/** A process of its own keeps the server's log lines out of the terminal. */
+export async function runSeedProcess(emailPrefix = ''): Promise<void> {
+  await execaNode(resolveFromRoot('dev/demo/runSeed.ts'), [emailPrefix], {
     nodeOptions: ['--import', 'tsx'],
     stdout: 'ignore',
     stderr: 'inherit',

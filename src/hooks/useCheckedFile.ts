@@ -4,9 +4,9 @@ import { useId } from 'react';
 import { type CheckedFile, fetchCheckedFile, type FileReference } from '../services/fileService';
 import type { Loadable } from '../types/loadable';
 
-/** Fetches and hashes a stored file. Each mount fetches anew, and the bytes are dropped at unmount. */
+/** Fetches and hashes a stored file, at each mount and for each `fileId`. Unmounting drops the bytes. */
 export function useCheckedFile(
-  reference: (FileReference & { fileId: string }) | null,
+  reference: (FileReference & { fileId: string | undefined }) | null,
 ): Loadable<CheckedFile> {
   const instanceId = useId();
   return useQuery({

@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { execaNode } from 'execa';
-
 import { alterStoredFile } from '../../dev/client/alterStoredFile';
 import { getStackServer, readDocumentState } from '../../dev/client/UserClient';
 import { signInDemoUsers } from '../../dev/demo/buildDemoWorkspace';
 import type { DemoUserKey } from '../../dev/demo/demoDocument';
-import { resolveFromRoot } from '../../scripts/paths';
+import { runSeedProcess } from '../../dev/demo/seedDemoWorkspace';
 
 /** A copy of the demo workspace with its own accounts, which one test is free to change. */
 export async function createDemoCopy() {
   const emailPrefix = `${randomUUID().slice(0, 8)}.`;
-  await execaNode(resolveFromRoot('dev/demo/runSeed.ts'), [emailPrefix], {
-    nodeOptions: ['--import', 'tsx'],
-  });
+  await runSeedProcess(emailPrefix);
 
   const server = getStackServer();
   const users = await signInDemoUsers(server, emailPrefix);

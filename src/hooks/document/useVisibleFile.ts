@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { useState } from 'react';
 
 import { getVisibleFile } from '../../../core/engine/selectors';
 import { AppError } from '../../../core/errors';
 import type { DocumentState } from '../../../core/schemas/document';
-import { type CheckedFile, fetchCheckedFile } from '../../services/fileService';
+import type { CheckedFile } from '../../services/fileService';
 import type { Loadable } from '../../types/loadable';
+import { useCheckedFile } from '../useCheckedFile';
 import { useMemberScope } from '../useSession';
 
 const OUT_OF_DATE_ERROR = new AppError('document_out_of_date');
@@ -18,7 +18,6 @@ export function useVisibleFile(
   documentId: string,
   state: DocumentState | undefined,
 ): Loadable<CheckedFile> {
-  const instanceId = useId();
   const { userId } = useMemberScope();
   const fileInfo = state && getVisibleFile(state, userId);
 
@@ -26,13 +25,9 @@ export function useVisibleFile(
   if (initialFileInfo === undefined && fileInfo !== undefined) setInitialFileInfo(fileInfo);
   const replacementId = fileInfo?.fileId === initialFileInfo?.fileId ? undefined : fileInfo?.fileId;
 
-  const { data, error, refetch } = useQuery({
-    queryKey: ['visibleFile', instanceId, documentId, replacementId],
-    queryFn: () => fetchCheckedFile({ documentId }),
-    enabled: fileInfo !== null,
-    staleTime: Infinity,
-    structuralSharing: false,
-  });
+  const { data, error, refetch } = useCheckedFile(
+    fileInfo === null ? null : { documentId, fileId: replacementId },
+  );
 
   // The file can be replaced between the download and the first snapshot of the state.
   const isOutOfDate = fileInfo && data?.isIntact && data.sha256 !== fileInfo.sha256;
