@@ -60,6 +60,11 @@ describe('zooming', () => {
     expect(zoomViewport(layout, zoomed, { factor: 0.1, origin })).toEqual(VIEWPORT);
   });
 
+  it('about the centre keeps the same pages mounted', () => {
+    const zoomed = zoomViewport(layout, VIEWPORT, { factor: 4, origin: { x: 200, y: 350 } });
+    expect(listNearPages(layout, zoomed)).toEqual(listNearPages(layout, VIEWPORT));
+  });
+
   it('draws in detail only the surroundings of the viewport', () => {
     const viewport = { ...VIEWPORT, left: 600, top: 1000 };
     const regions = layout.pages.map((page) => findDetailRegion(scaleRectangle(page, 5), viewport));

@@ -74,10 +74,11 @@ export function findCurrentPage(layout: PageLayout, { top, height, zoom }: Viewp
   return Math.min(Math.floor(position), layout.pages.length);
 }
 
-/** The visible pages, and those that one screen of scrolling or a zoom out would reveal. */
+/** The pages of three screens around the centre, at zoom 1. So zooming in discards no drawn page. */
 export function listNearPages({ pages }: PageLayout, { top, height, zoom }: Viewport) {
-  const start = top / zoom - height;
-  const end = (top + height) / zoom + height;
+  const center = (top + height / 2) / zoom;
+  const start = center - 1.5 * height;
+  const end = center + 1.5 * height;
   return pages.filter((page) => page.top < end && page.top + page.height > start);
 }
 

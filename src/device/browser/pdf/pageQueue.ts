@@ -20,9 +20,9 @@ export function createPageQueue(pdf: Pick<PDFDocumentProxy, 'getPage'>): PageQue
   let resumption = Promise.resolve();
   return {
     pause() {
-      const { promise, resolve } = Promise.withResolvers<void>();
-      resumption = promise;
-      return resolve;
+      let resumeQueue: () => void;
+      resumption = new Promise((resolve) => (resumeQueue = resolve));
+      return () => resumeQueue();
     },
     addTask({ pageNumber, run, onError }) {
       const controller = new AbortController();
