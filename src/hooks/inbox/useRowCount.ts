@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { QuerySpec } from '../../../core/queries/querySpec';
 import { countRecords } from '../../services/recordService';
 import { useIsOffline } from '../../stores/networkStore';
+import { useSheetStore } from '../../stores/sheetStore';
 import type { RowCount } from '../../utils/rowCounts';
 import { useRefocusEffect } from '../useRefocusEffect';
 
@@ -18,11 +19,14 @@ export function useRowCount(
   changeKey: unknown,
 ): RowCount | undefined {
   const isOffline = useIsOffline();
-  const isEnabled = hasMore && changeKey !== undefined && !isOffline;
+  // Under the batch sheet, each of up to 50 documents would otherwise start a count.
+  const isCovered = useSheetStore(({ openCount }) => openCount > 0);
+  const isEnabled = hasMore && changeKey !== undefined && !isOffline && !isCovered;
   const { data: serverCount, refetch } = useQuery({
     queryKey: ['rowCount', spec, changeKey, loadedRows?.length],
     queryFn: () => countRecords(spec, MAX_EXACT_COUNT + 1),
     enabled: isEnabled,
+    staleTime: Infinity,
     placeholderData: keepPreviousData,
   });
   // Deleting a draft that is not loaded changes no key.

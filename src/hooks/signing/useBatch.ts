@@ -4,7 +4,7 @@ import { useUnlockFlow } from './useUnlockFlow';
 import { AppError, hasErrorCode, isTransientError } from '../../../core/errors';
 import type { DocumentRow } from '../../../core/schemas/document';
 import type { Bytes } from '../../device/fileAccess';
-import { type BatchEntry, createBatchSender } from '../../services/batchService';
+import { type BatchEntry, checkEntryFiles, createBatchSender } from '../../services/batchService';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { useAction } from '../useAction';
 import { useAppParts } from '../useAppParts';
@@ -47,9 +47,13 @@ export function useBatch(rows: DocumentRow[]) {
     );
   }
 
-  async function runEntry(entry: BatchEntry, secretKey: Bytes | null): Promise<BatchResult> {
+  async function runEntry(
+    entry: BatchEntry,
+    fileCheck: Promise<string>,
+    secretKey: Bytes | null,
+  ): Promise<BatchResult> {
     try {
-      await sender.sendEntry(entry, secretKey);
+      await sender.sendEntry(entry, await fileCheck, secretKey);
       return { status: 'succeeded' };
     } catch (error) {
       if (!(error instanceof AppError)) crashReporter.reportError(error);
@@ -62,13 +66,12 @@ export function useBatch(rows: DocumentRow[]) {
     setPhase('running');
     for (const item of runnableItems) setResult(item, { status: 'queued' });
     let succeededCount = 0;
-    // Sequential, so that one file is in memory at a time.
-    for (const item of runnableItems) {
-      if (isStopRequestedRef.current) break;
-      setResult(item, { status: 'running' });
-      const result = await runEntry(item, secretKey);
-      setResult(item, result);
+    for (const { entry, fileCheck } of checkEntryFiles(runnableItems)) {
+      setResult(entry, { status: 'running' });
+      const result = await runEntry(entry, fileCheck, secretKey);
+      setResult(entry, result);
       if (result.status === 'succeeded') succeededCount += 1;
+      if (isStopRequestedRef.current) break;
     }
     if (succeededCount === runnableItems.length) playSuccessHaptic();
     await sender.finishBatch().finally(() => setPhase('finished'));
