@@ -66,6 +66,15 @@ describe('an upload', () => {
     expect(hashBytes(await owner.downloadFile(documentId))).toBe(hashBytes(bytes));
   });
 
+  it('can use the URL that came with its draft', async () => {
+    const details = { workspaceId: team.workspaceId, title: 'Lease', kind: 'contract' } as const;
+    const draft = await owner.call('createDraft', { ...details, fileName: 'lease.pdf' });
+
+    await putReplacement(draft.uploadUrl);
+
+    expect(await owner.downloadFile(draft.documentId)).toEqual(replacement);
+  });
+
   it('one byte over the limit is refused, and stores nothing', async () => {
     const documentId = await team.createDraft();
     const bytes = await createPdfOfSize(LIMITS.fileBytes + 1);
