@@ -1,4 +1,4 @@
-import { findUser, getAccountId } from './accounts';
+import { getAccountId } from './accounts';
 import { areHashesEqual, completeSignIn, findUnexpiredCode, hashSecret } from './signInCodes';
 import { getShardId, WRONG_CODE_QUOTA } from './signInLimits';
 import { AppError, assertThat, type ErrorCode } from '../../../core/errors';
@@ -39,10 +39,10 @@ function findExceededLimit({ attemptCount, failureCount }: AttemptCounts): Error
 async function recordAttempt(context: StoreContext, email: string) {
   const { store } = context;
   const id = getAccountId(email);
-  const [storedCode, failures, user] = await Promise.all([
+  const [storedCode, failures, account] = await Promise.all([
     findUnexpiredCode(context, email),
     store.get('signInFailures', id),
-    findUser(context, email),
+    store.get('accounts', id),
   ]);
   assertThat(storedCode, 'code_expired');
   const previous = {
@@ -53,7 +53,7 @@ async function recordAttempt(context: StoreContext, email: string) {
   if (errorCode) throw new AppError(errorCode);
 
   // An unknown address gets the same answer but consumes nothing, so a flood of them blocks no user.
-  const isKnownAddress = user !== null;
+  const isKnownAddress = account !== null;
   const checkQuota = isKnownAddress ? tryConsumeQuota : hasQuotaLeft;
   assertThat(await checkQuota(context, WRONG_CODE_QUOTA, getShardId(id)), 'code_link_required');
 
