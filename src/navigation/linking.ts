@@ -82,9 +82,11 @@ export function createLinking(canOpenDocuments: boolean): LinkingOptions<RootPar
     prefixes: [createURL('/'), getBackend().settings.appUrl],
     config,
     getInitialURL: readLaunchUrlOnce,
-    getStateFromPath(link, options) {
-      // On a phone the fragment arrives with the path, which would then match no screen.
-      const [path = ''] = link.split('#');
+    getStateFromPath(path, options) {
+      // A phone passes a link's fragment with its path. A browser leaves it in the address bar.
+      if (/^\/?sign-in\/link.*#/.test(path))
+        return { routes: [{ name: 'SignInLink', params: { link: path } }] };
+
       const documentId = /^\/?documents\/([\w-]+)/.exec(path)?.[1];
       if (!documentId || canOpenDocuments) return addParentTab(getStateFromPath(path, options));
       // The first link is parsed during a render, in which a store must not be updated.

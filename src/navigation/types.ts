@@ -17,7 +17,8 @@ type DocumentParams = { documentId: string };
 export type RootParams = {
   Welcome: undefined;
   SignIn: undefined;
-  SignInLink: undefined;
+  /** `link` is set only on a phone. */
+  SignInLink: { link?: string } | undefined;
   ProfileSetup: undefined;
   Workspaces: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -3,7 +3,7 @@ import './support/nativeModules';
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { getInitialURL, useLinkingURL } from 'expo-linking';
+import { getInitialURL } from 'expo-linking';
 import { deleteItemAsync } from 'expo-secure-store';
 import { Appearance, Linking, Modal, Platform } from 'react-native';
 
@@ -51,7 +51,6 @@ afterEach(() => {
 function launchApp(path: string, userId: string | null = OWNER_ID): void {
   simulateSession(userId);
   jest.mocked(getInitialURL).mockResolvedValue(`${APP_URL}/${path}`);
-  jest.mocked(useLinkingURL).mockReturnValue(`${APP_URL}/${path}`);
   render(<App parts={parts} />);
 }
 
@@ -101,6 +100,14 @@ it('leads a signed-out user to the e-mail field', async () => {
 it('offers to sign in the address in the fragment of a mailed link', async () => {
   launchApp('sign-in/link#email=dana%2Bwork%40example.com&token=abc', null);
   await screen.findByText(/dana\+work@example\.com/);
+});
+
+it('takes the newer of two sign-in links', async () => {
+  launchApp('sign-in/link#email=first%40example.com&token=abc', null);
+  await screen.findByText(/first@example\.com/);
+  const [, handleLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  act(() => handleLink({ url: `${APP_URL}/sign-in/link#email=second%40example.com&token=def` }));
+  await screen.findByText(/second@example\.com/);
 });
 
 it('opens a link that arrives while the app runs', async () => {

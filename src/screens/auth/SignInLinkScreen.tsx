@@ -1,4 +1,4 @@
-import { useLinkingURL } from 'expo-linking';
+import { getLinkingURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { SignInLayout } from './SignInLayout';
@@ -10,9 +10,10 @@ import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { useLinkSignIn } from '../../hooks/auth/useSignIn';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { ScreenProps } from '../../navigation/types';
 
-export function SignInLinkScreen() {
-  const link = useLinkingURL() ?? '';
+export function SignInLinkScreen({ route: { params } }: ScreenProps<'SignInLink'>) {
+  const link = params?.link ?? getLinkingURL() ?? '';
   const email = emailSchema.safeParse(findSignInEmail(link)).data;
   const linkToken = findSignInToken(link) ?? undefined;
   return (

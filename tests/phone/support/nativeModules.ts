@@ -15,11 +15,7 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
-jest.mock('expo-linking', () => ({
-  createURL: () => 'quillane://',
-  getInitialURL: jest.fn(),
-  useLinkingURL: jest.fn(),
-}));
+jest.mock('expo-linking', () => ({ createURL: () => 'quillane://', getInitialURL: jest.fn() }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
   authenticateAsync: jest.fn(),
