@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, use, useEffect, useMemo, useState } from 'react';
 
 import { createLinking } from './linking';
-import { useScreenPreload } from './screenChunks';
+import { useSecondaryScreens } from './screenChunks';
 import { type Stage, STAGE_SCREENS } from './stageScreens';
 import type { RootParams, ScreenName } from './types';
 import { WorkspaceLayout } from './WorkspaceLayout';
@@ -29,6 +29,12 @@ function getStage(session: Session | null): Stage {
   return session.membership ? 'inWorkspace' : 'noWorkspace';
 }
 
+/** Makes every screen open at once, also after the connection drops. */
+function ScreenPreloader() {
+  useSecondaryScreens();
+  return null;
+}
+
 export function RootNavigator() {
   const session = use(SessionContext);
   const stage = getStage(session);
@@ -40,8 +46,6 @@ export function RootNavigator() {
   const hasRestarted = useCrashStore((store) => store.hasRestarted);
   const screens = Object.entries(STAGE_SCREENS[stage]);
   const startState = { routes: screens.slice(0, 1).map(([name]) => ({ name })) };
-  // Every screen then opens at once, also after the connection drops.
-  useScreenPreload();
 
   // A stored link skips Workspace select. The document's screen then switches to its own workspace.
   const pendingDocumentId = usePreferencesStore((store) => store.pendingDocumentId);
@@ -84,6 +88,7 @@ export function RootNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <ScreenPreloader />
     </NavigationContainer>
   );
 }

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { AppError } from '../../core/errors';
 import { LaunchScreen } from '../screens/system/LaunchScreen';
 import { useIsOffline } from '../stores/networkStore';
+import type { Loadable } from '../types/loadable';
 
 /**
  * A module of screens that loads after the first screen. Unlike `React.lazy`, it renders a loaded
@@ -22,20 +23,21 @@ export function createScreenChunk<Screens extends object>(importScreens: () => P
   }
 
   /** Starts the download at mount, and again when the connection returns. */
-  function usePreload(): void {
+  function useChunk(): Loadable<Screens> {
+    const { screens, error = null } = useChunkStore();
     const isOffline = useIsOffline();
     useEffect(loadChunk, [isOffline]);
+    return { data: screens, error, refetch: loadChunk };
   }
 
   function deferScreen<Name extends keyof Screens>(name: Name): Screens[Name] {
     function DeferredScreen(props: object) {
-      const { screens, error } = useChunkStore();
-      usePreload();
+      const { data: screens, error } = useChunk();
       if (!screens) return <LaunchScreen error={error} onRetry={loadChunk} />;
       return createElement(screens[name] as ComponentType, props);
     }
     return DeferredScreen as Screens[Name];
   }
 
-  return { deferScreen, usePreload };
+  return { deferScreen, useChunk };
 }

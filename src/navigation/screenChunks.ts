@@ -1,6 +1,6 @@
 import { createScreenChunk } from './createScreenChunk';
 
-export const { deferScreen, usePreload: useScreenPreload } = createScreenChunk(
+export const { deferScreen, useChunk: useSecondaryScreens } = createScreenChunk(
   () => import('./secondaryScreens'),
 );
 

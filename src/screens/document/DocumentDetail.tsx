@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from './actions/ActionBar';
+import { DeferredActionSheets } from './actions/DeferredActionSheets';
 import { useDocumentActions } from './actions/useDocumentActions';
 import { CommentsPanel } from './comments/CommentsPanel';
 import { DetailLayout } from './DetailLayout';
@@ -20,11 +21,8 @@ import type { DraftDeletion } from '../../hooks/document/useDraftDeletion';
 import { useViewLogging } from '../../hooks/document/useViewLogging';
 import { useIsWide } from '../../hooks/useLayout';
 import { useMemberScope } from '../../hooks/useSession';
-import { deferScreen } from '../../navigation/screenChunks';
 import type { CheckedFile } from '../../services/fileService';
 import type { Loadable } from '../../types/loadable';
-
-const ActionSheets = deferScreen('ActionSheets');
 
 interface DocumentDetailProps {
   state: DocumentState;
@@ -99,7 +97,7 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
         )}
         {tab === 'history' && <HistoryPanel documentId={state.id} />}
       </DetailLayout>
-      {actions.sheet && <ActionSheets state={state} actions={actions} deletion={deletion} />}
+      <DeferredActionSheets state={state} actions={actions} deletion={deletion} />
       <LeaveGuard
         hasUnsavedWork={commentForm.formState.dirtyFields.text === true && !deletion.draftSnapshot}
         title={t('document.comments.discardTitle')}
