@@ -27,9 +27,17 @@ interface Page<Item> {
   /** Set once a next page starts after this record. */
   endCursor?: QueryDocumentSnapshot;
   lastSnapshot?: QueryDocumentSnapshot;
+  /** Unchanged records keep their identity, also under a new listener, so a change renders one row. */
+  recordsById: Map<string, { snapshot: QueryDocumentSnapshot; item: Item }>;
   /** Undefined until the server has answered. */
   items?: Item[];
   unsubscribe?: () => void;
+}
+
+function storeRecord<Item>({ recordsById }: Page<Item>, snapshot: QueryDocumentSnapshot): void {
+  const stored = recordsById.get(snapshot.id);
+  if (!stored || !snapshotEqual(stored.snapshot, snapshot))
+    recordsById.set(snapshot.id, { snapshot, item: snapshot.data() as Item });
 }
 
 function hasEndMoved({ endCursor, lastSnapshot }: Page<unknown>): boolean {
@@ -68,15 +76,13 @@ export function subscribeToList<Name extends CollectionName>(
       ...start,
       endCursor ? endAt(endCursor) : limit(page.size),
     );
-    // Unchanged records keep their identity, so that a change re-renders one row.
-    const itemsById = new Map<string, Item>();
 
     page.unsubscribe?.();
     page.unsubscribe = onSnapshot(
       pageQuery,
       { includeMetadataChanges: true },
       (snapshot) => {
-        for (const { doc } of snapshot.docChanges()) itemsById.set(doc.id, doc.data() as Item);
+        for (const { doc } of snapshot.docChanges()) storeRecord(page, doc);
         if (snapshot.metadata.fromCache) {
           // Offline, a query succeeds with no records, which must not look like an empty list.
           if (snapshot.empty) onError(new AppError('connection_needed'));
@@ -85,7 +91,7 @@ export function subscribeToList<Name extends CollectionName>(
         page.lastSnapshot = snapshot.docs.at(-1);
         // Each new listener is billed for its whole page, so it starts only when it is needed.
         if (!endCursor && hasEndMoved(page)) return listenToPage(page, page.endCursor);
-        page.items = snapshot.docs.flatMap(({ id }) => itemsById.get(id) ?? []);
+        page.items = snapshot.docs.flatMap(({ id }) => page.recordsById.get(id)?.item ?? []);
         publishItems();
       },
       (error) => onError(toRecordError(error)),
@@ -93,7 +99,8 @@ export function subscribeToList<Name extends CollectionName>(
   }
 
   function appendPage(startCursor?: QueryDocumentSnapshot): void {
-    const page = { startCursor, size: pageSize * Math.min(2 ** pages.length, MAX_PAGE_GROWTH) };
+    const size = pageSize * Math.min(2 ** pages.length, MAX_PAGE_GROWTH);
+    const page: Page<Item> = { startCursor, size, recordsById: new Map() };
     pages.push(page);
     listenToPage(page);
   }

@@ -21,11 +21,11 @@ export function useRowCount(
   const isOffline = useIsOffline();
   // Under the batch sheet, each of up to 50 documents would otherwise start a count.
   const isCovered = useSheetStore(({ openCount }) => openCount > 0);
-  const isEnabled = hasMore && changeKey !== undefined && !isOffline && !isCovered;
+  const isEnabled = hasMore && changeKey !== undefined && !isOffline;
   const { data: serverCount, refetch } = useQuery({
     queryKey: ['rowCount', spec, changeKey, loadedRows?.length],
     queryFn: () => countRecords(spec, MAX_EXACT_COUNT + 1),
-    enabled: isEnabled,
+    enabled: isEnabled && !isCovered,
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   });

@@ -21,7 +21,7 @@ export function createPdfOpener(port: Worker, assetsUrl: string): PdfRenderer['o
       worker,
       verbosity,
       isEvalSupported: false,
-      // In Chromium, pdf.js 5 would decode JPEG in JavaScript. This is the default from version 6.
+      // pdf.js 5 avoids Chromium's decoder for two bugs that have since been fixed (its PR 20961).
       isImageDecoderSupported: true,
       cMapUrl: `${assetsUrl}cmaps/`,
       iccUrl: `${assetsUrl}iccs/`,
