@@ -13,5 +13,6 @@ export const queryUserComments = defineUserQuery('comments');
 export const queryUserDocuments = defineUserQuery('documents', 'initiatorId');
 export const queryUserNotices = defineUserQuery('notices');
 export const queryUserPushTokens = defineUserQuery('pushTokens');
+export const queryUserRequestResults = defineUserQuery('requestResults');
 export const queryUserSavedRoutes = defineUserQuery('savedRoutes');
 export const queryUserSignatures = defineUserQuery('signatures');

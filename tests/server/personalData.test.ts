@@ -115,6 +115,7 @@ describe('deleting an account', () => {
       'memberships',
       'notices',
       'savedRoutes',
+      'requestResults',
     ])
       expect(await countUserRecords(collection), collection).toBe(0);
     expect((await server.db.doc(`users/${user.userId}`).get()).exists).toBe(false);

@@ -1,6 +1,7 @@
 import {
   queryUserNotices,
   queryUserPushTokens,
+  queryUserRequestResults,
   queryUserSavedRoutes,
 } from '../../../core/queries/accounts';
 import { queryDueAccountDeletions } from '../../../core/queries/schedule';
@@ -15,7 +16,12 @@ export async function finishAccountDeletion(parts: ServerParts, userId: string):
   const { auth, db } = parts;
   for (const section of PRIVATE_SECTIONS)
     await db.doc(getPrivateSectionPath(userId, section)).delete();
-  for (const createQuery of [queryUserPushTokens, queryUserSavedRoutes, queryUserNotices])
+  for (const createQuery of [
+    queryUserPushTokens,
+    queryUserSavedRoutes,
+    queryUserNotices,
+    queryUserRequestResults,
+  ])
     await deleteRecords(parts, createQuery({ userId }));
   // An invitation or a new workspace can commit after `deleteAccount` has listed the memberships.
   await deleteRecords(parts, queryUserMemberships({ userId }));
