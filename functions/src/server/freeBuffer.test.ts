@@ -8,8 +8,8 @@ it('empties a large buffer', () => {
   expect(bytes).toHaveLength(0);
 });
 
-it('leaves the pool of a small buffer intact', () => {
-  const [bytes, otherBytes] = [Buffer.from('first'), Buffer.from('second')];
-  freeBuffer(bytes);
-  expect(otherBytes.toString()).toBe('second');
+it('leaves memory that another buffer shares', () => {
+  const pool = Buffer.alloc(1_000_000);
+  freeBuffer(pool.subarray(500_000));
+  expect(pool).toHaveLength(1_000_000);
 });

@@ -18,6 +18,8 @@ export type RecordKey = [collection: CollectionName, id: string];
  * locks, so concurrent signers of one document do not wait for lock timeouts.
  */
 export class UnitOfWork {
+  /** The records that `get` was asked for, which a retry can prefetch. */
+  readonly requestedKeys: RecordKey[] = [];
   private readonly db: Firestore;
   private readonly batch: WriteBatch;
   /** The update time of each record at its first read, by path; null if it did not exist. */
@@ -45,10 +47,6 @@ export class UnitOfWork {
     for (const snapshot of snapshots) this.prefetched.set(snapshot.ref.path, snapshot);
   }
 
-  listReadKeys(): RecordKey[] {
-    return [...this.readVersions.keys()].map((path) => path.split('/') as RecordKey);
-  }
-
   /** Makes each later `get` read the current version. */
   discardPrefetched(): void {
     this.prefetched.clear();
@@ -58,6 +56,7 @@ export class UnitOfWork {
     collection: Name,
     id: string,
   ): Promise<RecordOf<Name> | null> {
+    this.requestedKeys.push([collection, id]);
     const { path } = this.getReference(collection, id);
     const snapshot = this.prefetched.get(path);
     this.prefetched.delete(path);

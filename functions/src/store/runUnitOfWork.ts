@@ -32,7 +32,7 @@ export async function runUnitOfWork<Result>(
     // A retry gets its records in one round trip, which leaves less time for another conflict.
     await store.prefetch(readKeys);
     const result = await work({ ...parts, store });
-    readKeys = store.listReadKeys();
+    readKeys = store.requestedKeys;
     await store.commit().catch((error: Error & { code?: unknown }) => {
       throw CONFLICT_CODES.includes(error.code) ? new WriteConflictError() : error;
     });
