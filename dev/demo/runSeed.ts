@@ -8,6 +8,8 @@ import { getAdminDb } from '../stack/adminApp';
 import { runCommand } from '../stack/runCommand';
 
 const UNREAD_NOTICE_AGE_MS = 2 * DAY_MS;
+/** The mail inbox should start empty, and the target may have service-wide counters of its own. */
+const SKIPPED_COLLECTIONS = ['outbox', 'rateLimits'];
 
 async function markOldNoticesRead(db: Firestore): Promise<void> {
   const readAt = Date.now() - UNREAD_NOTICE_AGE_MS;
@@ -17,11 +19,10 @@ async function markOldNoticesRead(db: Firestore): Promise<void> {
   await batch.commit();
 }
 
-/** Leaves the outbox behind, so that the mail inbox starts empty. */
 async function copyRecords(source: Firestore, target: Firestore): Promise<void> {
   const batch = target.batch();
   for (const collection of await source.listCollections()) {
-    if (collection.id === 'outbox') continue;
+    if (SKIPPED_COLLECTIONS.includes(collection.id)) continue;
     for (const snapshot of (await collection.get()).docs)
       batch.create(target.doc(snapshot.ref.path), snapshot.data());
   }
