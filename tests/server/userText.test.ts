@@ -1,5 +1,4 @@
 import { parse as parseContentDisposition } from 'content-disposition';
-import escapeHtml from 'escape-html';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { derivePublicKey } from '../../core/signing/ed25519';
@@ -53,7 +52,7 @@ describe.each([
   });
 
   it('is escaped in the HTML part', () => {
-    expect(mail.html).toContain(escapeHtml('<b>Bold</b> &amp;'));
+    expect(mail.html).toContain('&lt;b&gt;Bold&lt;/b&gt; &amp;amp;');
     expect(mail.html).not.toContain('<b>');
   });
 

@@ -3,7 +3,7 @@ import { PDFDocument, PDFString } from 'pdf-lib';
 
 import { createPdf } from './pdfs';
 
-export const CATALOG_OBJECT = '<< /Type /Catalog /Pages 2 0 R >>';
+const CATALOG_OBJECT = '<< /Type /Catalog /Pages 2 0 R >>';
 export const PAGE_TREE_OBJECT = '<< /Type /Pages /Count 1 /Kids [3 0 R] >>';
 export const PAGE_OBJECT =
   '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R >>';
