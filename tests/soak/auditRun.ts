@@ -41,8 +41,8 @@ const TURN_NOTICE_ROLES: Partial<Record<NoticeType, string>> = {
   approval_required: 'coordinator',
   signature_required: 'signer',
 };
-/** A title, an address, or the base64 of a JSON object, with which tokens and file URLs start. */
-const SENSITIVE_PATTERN = /Document \d+|@example\.com|eyJ[\w-]+/g;
+/** A title, an address, or base64 JSON as in tokens and file URLs. A random id has only 20 characters. */
+const SENSITIVE_PATTERN = /Document \d+|@example\.com|eyJ[\w-]{20,}/g;
 
 /** The push titles of the notices that are not mailed. */
 const PUSH_TITLES: Partial<Record<NoticeType, string>> = {
