@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { getSignInLink } from '../../core/signIn';
 import { getStackServer } from '../../dev/client/UserClient';
 import { getAccountId } from '../../functions/src/accounts/accounts';
 import { readMembership } from '../support/members';
@@ -155,4 +156,16 @@ test('a user takes their data and deletes the account, after a warning', async (
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expectWelcome(page);
+});
+
+test('a second sign-in link in the same tab replaces the first', async ({ openApp }) => {
+  const page = await openApp({ path: getSignInLink('', 'first@example.com', 'abc') });
+  await expect(page.getByText('first@example.com')).toBeVisible();
+
+  await page.evaluate(
+    (link) => location.assign(link),
+    getSignInLink('', 'second@example.com', 'def'),
+  );
+
+  await expect(page.getByText('second@example.com')).toBeVisible();
 });

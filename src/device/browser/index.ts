@@ -21,6 +21,8 @@ export function createDevice(): Device {
   i18next.on('languageChanged', (language) =>
     document.documentElement.setAttribute('lang', language),
   );
+  // Sign-in links differ only in their fragment, for which a browser does not load the page again.
+  window.addEventListener('hashchange', () => location.reload());
   // For a link to a document, pdf.js loads while the session is restored.
   if (location.href.startsWith(getDocumentLink(location.origin, ''))) void downloadPdfjs();
   return {
