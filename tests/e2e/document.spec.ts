@@ -14,6 +14,7 @@ import {
   postComment,
 } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { getDocumentCard } from './support/inbox';
 import { getDrawnPage, goToPage, waitForDrawnPage } from './support/viewer';
 
 /** A document that waits for its coordinator, and then for its signer. */
@@ -30,6 +31,16 @@ async function createReview(options?: DraftOptions) {
   }
   return { team, coordinator, signer, steps, documentId, link, resendWithFile };
 }
+
+test('Back from a linked document shows the Inbox', async ({ openApp }) => {
+  const { coordinator, link } = await createReview();
+  const page = await openApp({ user: coordinator, ...link });
+  await waitForDrawnPage(page);
+
+  await getButton(page, 'Back').click();
+
+  await expect(getDocumentCard(page, 'Supply contract')).toBeVisible();
+});
 
 test('a sheet whose code failed to download offers Retry, and then opens', async ({ openApp }) => {
   const { coordinator, link } = await createReview();
