@@ -24,6 +24,7 @@ jest.mock('@react-navigation/native', () => {
 jest.mock('firebase/firestore', () => ({
   limit: jest.fn(),
   onSnapshot: jest.fn(),
+  snapshotEqual: (first, second) => JSON.stringify(first.data()) === JSON.stringify(second.data()),
   query: (spec) => spec,
 }));
 jest.mock('../../src/components/DocumentCardFacts', () => ({
