@@ -15,8 +15,9 @@ export function useFormat() {
   const locale = i18n.language === 'ru' ? ru : enGB;
   return {
     formatDate: (time: number) => format(time, 'd MMM yyyy', { locale }),
-    /** Always names the zone, because the reader and the signer may be in different ones. */
-    formatDateTime: (time: number) => format(time, 'd MMM yyyy, HH:mm O', { locale }),
+    formatDateTime: (time: number) => format(time, 'd MMM yyyy, HH:mm', { locale }),
+    /** For evidence, whose reader and signer may be in different time zones. */
+    formatZonedDateTime: (time: number) => format(time, 'd MMM yyyy, HH:mm O', { locale }),
     formatRelativeTime: (time: number, now: number) =>
       Math.abs(time - now) < MINUTE_MS
         ? t('common.justNow')

@@ -45,13 +45,13 @@ test('a colleague’s draft is not listed in a folder, and still blocks its dele
   await expect(page.getByRole('dialog')).toContainText('this one is not empty');
 });
 
-test('a moved document leaves "No folder" and is listed in its new folder', async ({ openApp }) => {
+test('a moved document leaves "Unfiled" and is listed in its new folder', async ({ openApp }) => {
   const { owner, workspaceId, createDraft } = await createTeam();
   await owner.call('createFolder', { workspaceId, name: 'Clients' });
   await createDraft({ title: 'Lease' });
   const page = await openApp({ user: owner, workspaceId });
   await openFoldersTab(page);
-  await getFolderRow(page, 'No folder').click();
+  await getFolderRow(page, 'Unfiled').click();
   await getDocumentCard(page, 'Lease').click();
 
   await chooseMenuAction(page, 'Move to folder');

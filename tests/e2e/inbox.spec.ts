@@ -27,7 +27,9 @@ test('a sent row names its next holder without a reload', async ({ openApp }) =>
   await expect(getDocumentCard(page, 'Supply contract')).toContainText('With Ada Byron');
 
   await ada.act(documentId, 'approve');
-  await expect(getDocumentCard(page, 'Supply contract')).toContainText('With Ben Okri · 1 minute');
+  await expect(getDocumentCard(page, 'Supply contract')).toContainText(
+    'With Ben Okri · waiting 1 minute',
+  );
 });
 
 test('the most urgent documents come first, marked as overdue or due soon', async ({ openApp }) => {

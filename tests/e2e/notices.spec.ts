@@ -22,15 +22,15 @@ test('a notice arrives live, and a tap opens its document and marks it read', as
 }) => {
   const { requestSignature, session } = await createSigningTeam();
   const page = await openApp({ ...session, path: '/notices' });
-  await expect(page.getByText('No notices yet')).toBeVisible();
+  await expect(page.getByText('No notifications yet')).toBeVisible();
 
   const documentId = await requestSignature();
-  await expect(getNoticesTab(page)).toHaveAccessibleName('Notices, unread: 1');
+  await expect(getNoticesTab(page)).toHaveAccessibleName('Notifications, unread: 1');
   await getNoticeCards(page, SIGNATURE_REQUEST).click();
 
   await expect(page).toHaveURL(new RegExp(`/documents/${documentId}`));
   await page.goBack();
-  await expect(getNoticesTab(page)).toHaveAccessibleName('Notices');
+  await expect(getNoticesTab(page)).toHaveAccessibleName('Notifications');
 });
 
 test('Mark all read also reaches notices that the list has not loaded', async ({ openApp }) => {
@@ -44,7 +44,7 @@ test('Mark all read also reaches notices that the list has not loaded', async ({
   }
   await batch.commit();
   const page = await openApp({ ...session, path: '/notices' });
-  await expect(getNoticesTab(page)).toHaveAccessibleName('Notices, unread: 9+');
+  await expect(getNoticesTab(page)).toHaveAccessibleName('Notifications, unread: 9+');
 
   await page.getByRole('button', { name: 'Mark all read' }).click();
 

@@ -72,7 +72,7 @@ test('empty lists', async ({ openApp }) => {
   await captureWithText(page, 'search-empty', 'No documents to search yet');
 
   await getNoticesTab(page).click();
-  await captureWithText(page, 'notices-empty', 'No notices yet');
+  await captureWithText(page, 'notices-empty', 'No notifications yet');
 
   await openFoldersTab(page);
   await captureWithText(page, 'folders-empty', 'No folders yet');
@@ -89,7 +89,7 @@ test('failed lists', async ({ openApp }) => {
   await dropOfflineCopies(page, session.workspaceId);
   await reloadWithoutBackend(page);
 
-  for (const name of ['Inbox', 'Folders', 'Search', 'Notices']) {
+  for (const name of ['Inbox', 'Folders', 'Search', 'Notifications']) {
     await page.getByRole('tab', { name }).click();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     await captureScreen(page, `${name.toLowerCase()}-failed`);

@@ -13,7 +13,7 @@ const STRINGS = {
     fingerprint: 'Key fingerprint:\n{{fingerprint}}',
     warning: 'If this was not you, revoke the key now and sign out everywhere.',
     open: 'Review your devices',
-    footer: 'Security messages are sent even when e-mail notices are off.',
+    footer: 'Security messages are sent even when e-mail notifications are off.',
   },
   ru: {
     subject: 'В ваш аккаунт добавлен новый ключ подписи',

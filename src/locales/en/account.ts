@@ -47,7 +47,7 @@ export const account = {
     language: 'Language',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
-    emailNotices: 'E-mail notices',
+    emailNotices: 'E-mail notifications',
     emailNoticesHint: 'When a document needs you, or is completed or declined.',
     on: 'On',
     off: 'Off',
@@ -80,7 +80,7 @@ export const account = {
     question: 'Delete your account?',
     erasedTitle: 'Erased for good',
     erased:
-      'Your profile, banking and company details, drafts, saved routes, notices and push tokens. You leave every workspace, and documents that still need you go back to their initiators.',
+      'Your profile, banking and company details, drafts, saved routes, notifications and push tokens. You leave every workspace, and documents that still need you go back to their initiators.',
     keptTitle: 'What stays',
     kept: 'The documents that you sent. Your signatures, comments and history on sent documents stay under your name, and can still be verified.',
     confirm: 'Delete for good',

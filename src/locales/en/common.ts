@@ -38,7 +38,7 @@ export const common = {
     Inbox: 'Inbox',
     Folders: 'Folders',
     Search: 'Search',
-    Notices: 'Notices',
+    Notices: 'Notifications',
     Account: 'Account',
   },
   unreadTab: '{{label}}, unread: {{unreadCount}}',

@@ -34,7 +34,7 @@ export const errors = {
   document_already_sent: 'A document that has been sent cannot be deleted.',
   document_not_sent: 'Send the document first.',
   document_not_under_review: 'This document is no longer under review.',
-  document_not_returned: 'Only a returned document can be put away.',
+  document_not_returned: 'Only a returned document can be archived.',
   document_not_signed: 'This needs a signed document. Check its current status.',
   document_out_of_date:
     'This document has changed since you opened it. Read the new version first.',
@@ -46,7 +46,7 @@ export const errors = {
   already_has_access: 'This person can already open the document.',
   observer_limit: 'A document can be shared with at most {{limits.sharedObservers}} observers.',
   sharer_required: 'Only the initiator, or whoever added this observer, can remove them.',
-  nudge_too_soon: 'You have already sent a nudge in the last 24 hours.',
+  nudge_too_soon: 'You have already sent a reminder in the last 24 hours.',
   filing_not_allowed: 'This entry does not fit the current state of the filing.',
   filing_date_in_future: 'The filing date cannot be in the future.',
   receipt_changed: 'The stored receipt no longer matches the one that was uploaded.',

@@ -2,7 +2,7 @@ export const folders = {
   field: 'Folder',
   fieldValue: 'Folder: {{name}}',
   choose: 'Choose a folder',
-  noFolder: 'No folder',
+  noFolder: 'Unfiled',
   name: 'Folder name',
   filter: 'Find a folder',
   subfolders_one: '{{count}} subfolder',

@@ -1,7 +1,7 @@
 export const inbox = {
   tabsLabel: 'Document lists',
   tabs: { action: 'Needs my action', sent: 'Sent by me', watching: 'Watching' },
-  sentFilters: { sent: 'All', drafts: 'Drafts', returned: 'Returned', archived: 'Put away' },
+  sentFilters: { sent: 'All', drafts: 'Drafts', returned: 'Returned', archived: 'Archive' },
   summary: { overdue: 'Overdue', dueSoon: 'Due in 24 h', returned: 'Returned' },
   sortOrder: 'Most urgent first',
   selection: {
@@ -30,8 +30,8 @@ export const inbox = {
       message: 'A returned or recalled document waits here for you to edit it and send it again.',
     },
     archived: {
-      title: 'Nothing is put away',
-      message: 'If you will not send a returned document again, open it and put it away.',
+      title: 'The archive is empty',
+      message: 'If you will not send a returned document again, open it and archive it.',
     },
     watching: {
       title: 'Nothing to watch yet',
@@ -47,17 +47,17 @@ export const inbox = {
   },
   card: {
     heldByMe: {
-      coordinator: 'Yours to approve · {{duration}}',
-      signer: 'Yours to sign · {{duration}}',
+      coordinator: 'Yours to approve · waiting {{duration}}',
+      signer: 'Yours to sign · waiting {{duration}}',
     },
-    heldByOne: 'With {{name}} · {{duration}}',
-    heldByMany: 'With {{name}} and {{otherCount}} more · {{duration}}',
+    heldByOne: 'With {{name}} · waiting {{duration}}',
+    heldByMany: 'With {{name}} and {{otherCount}} more · waiting {{duration}}',
     from: 'From {{name}}',
     due: 'Due {{time}}',
     overdue: 'Overdue since {{time}}',
     updated: 'Updated {{time}}',
     noFile: 'No file yet',
-    archived: 'Put away',
+    archived: 'Archived',
     noAccess: 'Not shared with you',
   },
 };

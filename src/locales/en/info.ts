@@ -16,7 +16,7 @@ export const info = {
       stuck: {
         question: 'What if a document is stuck?',
         answer:
-          'Its route shows who has it. As its initiator, you can nudge them once a day, or recall the document, change its file or route, and send it again. With a deadline, reminders go out 24 hours before it, when it arrives, and then once a day.',
+          'Its route shows who has it. As its initiator, you can remind them once a day, or recall the document, change its file or route, and send it again. With a deadline, reminders go out 24 hours before it, when it arrives, and then once a day.',
       },
       savedRoutes: {
         question: 'Can I reuse a route?',
@@ -124,7 +124,7 @@ export const info = {
       },
       signatures: {
         title: 'Signatures and devices',
-        text: 'The server stores your signatures, and each device’s name and public key. Where push notices are set up, it also stores the device’s push token. Your private key, passphrase, fingerprint and face are never sent to it.',
+        text: 'The server stores your signatures, and each device’s name and public key. Where push notifications are set up, it also stores the device’s push token. Your private key, passphrase, fingerprint and face are never sent to it.',
       },
       device: {
         title: 'On this device',

@@ -7,12 +7,12 @@ export const notices = {
   deadline: 'Due {{time}}',
   empty: {
     all: {
-      title: 'No notices yet',
+      title: 'No notifications yet',
       message: 'When a document needs you, or one of yours moves on, you will hear about it here.',
     },
     unread: {
       title: 'You are up to date',
-      message: 'You have read every notice. Earlier ones are under All.',
+      message: 'You have read every notification. Earlier ones are under All.',
     },
   },
   openInbox: 'Go to Inbox',

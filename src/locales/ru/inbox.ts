@@ -48,11 +48,11 @@ export const inbox = {
   },
   card: {
     heldByMe: {
-      coordinator: 'Вам на согласование · {{duration}}',
-      signer: 'Вам на подпись · {{duration}}',
+      coordinator: 'Вам на согласование · ожидание: {{duration}}',
+      signer: 'Вам на подпись · ожидание: {{duration}}',
     },
-    heldByOne: 'Рассматривает {{name}} · {{duration}}',
-    heldByMany: 'Рассматривают {{name}} и ещё {{otherCount}} · {{duration}}',
+    heldByOne: 'Рассматривает {{name}} · ожидание: {{duration}}',
+    heldByMany: 'Рассматривают {{name}} и ещё {{otherCount}} · ожидание: {{duration}}',
     from: 'От: {{name}}',
     due: 'Срок {{time}}',
     overdue: 'Просрочен с {{time}}',

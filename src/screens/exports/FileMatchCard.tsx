@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 
 function SignerRow({ signature }: { signature: FileMatch['signatures'][number] }) {
-  const { formatDateTime } = useFormat();
+  const { formatZonedDateTime } = useFormat();
   return (
     <View style={styles.row}>
       <Avatar name={signature.fullName} />
@@ -28,7 +28,7 @@ function SignerRow({ signature }: { signature: FileMatch['signatures'][number] }
           </AppText>
         ) : null}
         <AppText variant="small" isSecondary>
-          {formatDateTime(signature.signedAt)}
+          {formatZonedDateTime(signature.signedAt)}
         </AppText>
       </View>
     </View>

@@ -10,7 +10,7 @@ import type { HistoryReport, VerificationReport } from '../../services/verificat
 
 function HistoryCheck({ history: { verdict, head, lastIntactEvent } }: { history: HistoryReport }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { formatZonedDateTime } = useFormat();
   if (verdict.isIntact) {
     return (
       <CheckLine
@@ -26,7 +26,7 @@ function HistoryCheck({ history: { verdict, head, lastIntactEvent } }: { history
       text={t(`verify.history.${verdict.kind}`, { sequence: verdict.sequence })}
       detail={
         lastIntactEvent &&
-        t('verify.history.lastIntact', { time: formatDateTime(lastIntactEvent.at) })
+        t('verify.history.lastIntact', { time: formatZonedDateTime(lastIntactEvent.at) })
       }
     />
   );

@@ -19,7 +19,7 @@ interface SignerCardProps {
 
 export function SignerCard({ signer, isValid, children }: SignerCardProps) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { formatZonedDateTime } = useFormat();
   const { fullName, position, signedAt } = signer;
   return (
     <Card role="group" aria-label={t('verify.signature.label', { name: fullName })}>
@@ -41,7 +41,7 @@ export function SignerCard({ signer, isValid, children }: SignerCardProps) {
           ) : null}
           {signedAt !== null && (
             <AppText variant="small" isSecondary>
-              {formatDateTime(signedAt)}
+              {formatZonedDateTime(signedAt)}
             </AppText>
           )}
         </View>

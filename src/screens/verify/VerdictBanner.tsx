@@ -29,7 +29,7 @@ function getVerdict({ currentRound, history }: VerificationReport) {
 /** The answer in one line, for the current round. */
 export function VerdictBanner({ report }: { report: VerificationReport }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { formatZonedDateTime } = useFormat();
   const styles = useStyles();
   const { currentRound, history, checkedAt } = report;
   const verdict = getVerdict(report);
@@ -56,7 +56,7 @@ export function VerdictBanner({ report }: { report: VerificationReport }) {
         {problems.length > 0 ? problems.join(' ') : t('verify.unchanged')}
       </AppText>
       <AppText variant="caption" color={color} style={styles.centered}>
-        {t('verify.checkedAt', { time: formatDateTime(checkedAt) })}
+        {t('verify.checkedAt', { time: formatZonedDateTime(checkedAt) })}
       </AppText>
     </View>
   );

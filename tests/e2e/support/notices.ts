@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 export function getNoticesTab(page: Page): Locator {
-  return page.getByRole('tab', { name: /^Notices/ });
+  return page.getByRole('tab', { name: /^Notifications/ });
 }
 
 /** The cards of the notice list whose title, sentence or quotation contains `text`. */

@@ -44,11 +44,11 @@ const EVENT_APPEARANCE: Record<AuditAction, Appearance> = {
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { formatZonedDateTime } = useFormat();
   const styles = useStyles();
   const quote = getEntryQuote(entry);
-  const startTime = formatDateTime(entry.startedAt);
-  const endTime = formatDateTime(entry.event.at);
+  const startTime = formatZonedDateTime(entry.startedAt);
+  const endTime = formatZonedDateTime(entry.event.at);
 
   return (
     <View accessible style={styles.row}>
