@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from './components/OfflineBanner';
+import { TapShield } from './components/TapShield';
 import { ThemedRoot } from './components/ThemedRoot';
 import { Toast } from './components/Toast';
 import { AppPartsContext } from './hooks/useAppParts';
@@ -44,6 +45,7 @@ export function App({ parts }: { parts: AppParts }) {
             </ErrorBoundary>
             {Overlay && <Overlay />}
             <Toast />
+            <TapShield />
           </ThemedRoot>
         </SafeAreaProvider>
       </QueryClientProvider>
