@@ -15,7 +15,6 @@ import { SPACE } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useNow } from '../hooks/useNow';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
-import { usePdfPreload } from '../hooks/viewer/usePdfPreload';
 
 interface DocumentCardProps {
   row: DocumentRow;
@@ -42,7 +41,6 @@ export const DocumentCard = memo(function DocumentCard({
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
   const now = useNow();
-  usePdfPreload();
 
   function handlePress(): void {
     if (onToggle) onToggle(row.id);

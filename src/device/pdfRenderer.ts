@@ -45,8 +45,6 @@ export interface OpenedPdf {
 export interface PdfRenderer {
   /** False where only gestures can zoom. */
   hasZoomControl: boolean;
-  /** Starts loading the renderer's code, where that takes time. */
-  preload?(): void;
   /** Leaves `bytes` untouched, because they are hashed again before signing. */
   openPdf(file: { bytes: Bytes; sha256: string }): Promise<OpenedPdf>;
 }

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, use, useEffect, useMemo, useState } from 'react';
 
 import { createLinking } from './linking';
-import { useSecondaryScreens } from './screenChunks';
 import { type Stage, STAGE_SCREENS } from './stageScreens';
 import type { RootParams, ScreenName } from './types';
 import { WorkspaceLayout } from './WorkspaceLayout';
@@ -27,12 +26,6 @@ function getStage(session: Session | null): Stage {
   if (!session) return 'signedOut';
   if (!session.user.fullName) return 'newUser';
   return session.membership ? 'inWorkspace' : 'noWorkspace';
-}
-
-/** Makes every screen open at once, also after the connection drops. */
-function ScreenPreloader() {
-  useSecondaryScreens();
-  return null;
 }
 
 export function RootNavigator() {
@@ -88,7 +81,6 @@ export function RootNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      <ScreenPreloader />
     </NavigationContainer>
   );
 }

@@ -4,17 +4,16 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from './BottomBar';
-import { deferScreen } from './screenChunks';
 import type { TabParams } from './types';
 import { IsInactiveTabContext, IsTabScreenContext, useIsWide } from '../hooks/useLayout';
 import { useMembership } from '../hooks/useSession';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { FoldersScreen } from '../screens/folders/FoldersScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { NoticesScreen } from '../screens/notices/NoticesScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
-const AccountScreen = deferScreen('AccountScreen');
-const FoldersScreen = deferScreen('FoldersScreen');
-const NoticesScreen = deferScreen('NoticesScreen');
-const SearchScreen = deferScreen('SearchScreen');
 
 export function TabNavigator() {
   const isWide = useIsWide();

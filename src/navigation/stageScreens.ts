@@ -1,55 +1,74 @@
 import type { ComponentType } from 'react';
 
-import { deferScannerScreen, deferScreen } from './screenChunks';
 import { TabNavigator } from './TabNavigator';
 import type { ScreenName, ScreenProps } from './types';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { ProfileSetupScreen } from '../screens/account/ProfileSetupScreen';
+import { SecurityScreen } from '../screens/account/SecurityScreen';
 import { SignInLinkScreen } from '../screens/auth/SignInLinkScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { EditDocumentScreen } from '../screens/compose/EditDocumentScreen';
+import { NewDocumentScreen } from '../screens/compose/NewDocumentScreen';
 import { DocumentScreen } from '../screens/document/DocumentScreen';
+import { ShareScreen } from '../screens/document/ShareScreen';
+import { CheckFileScreen } from '../screens/exports/CheckFileScreen';
+import { FilingScreen } from '../screens/filing/FilingScreen';
+import { FolderScreen } from '../screens/folders/FolderScreen';
+import { AboutScreen } from '../screens/info/AboutScreen';
+import { HelpScreen } from '../screens/info/HelpScreen';
+import { PrivacyScreen } from '../screens/info/PrivacyScreen';
+import { RouteEditorScreen } from '../screens/route/RouteEditorScreen';
+import { LazyScannerScreen } from '../screens/scanner/LazyScannerScreen';
+import { DevicesScreen } from '../screens/signing/DevicesScreen';
+import { VerifyScreen } from '../screens/verify/VerifyScreen';
+import { FileScreen } from '../screens/viewer/FileScreen';
+import { MembersScreen } from '../screens/workspaces/MembersScreen';
+import { WorkspacesScreen } from '../screens/workspaces/WorkspacesScreen';
 
 export type Stage = 'signedOut' | 'newUser' | 'noWorkspace' | 'inWorkspace';
 type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
 const INFO_SCREENS: Screens = {
-  Help: deferScreen('HelpScreen'),
-  About: deferScreen('AboutScreen'),
-  Privacy: deferScreen('PrivacyScreen'),
+  Help: HelpScreen,
+  About: AboutScreen,
+  Privacy: PrivacyScreen,
 };
 
 /** The screens that exist at each stage of a session. The first one is where the stage starts. */
 export const STAGE_SCREENS: Record<Stage, Screens> = {
   signedOut: {
     Welcome: WelcomeScreen,
-    SignIn: deferScreen('SignInScreen'),
+    SignIn: SignInScreen,
     SignInLink: SignInLinkScreen,
     ...INFO_SCREENS,
   },
-  newUser: { ProfileSetup: deferScreen('ProfileSetupScreen'), ...INFO_SCREENS },
+  newUser: { ProfileSetup: ProfileSetupScreen, ...INFO_SCREENS },
   noWorkspace: {
-    Workspaces: deferScreen('WorkspacesScreen'),
-    Profile: deferScreen('ProfileScreen'),
-    Devices: deferScreen('DevicesScreen'),
-    Security: deferScreen('SecurityScreen'),
+    Workspaces: WorkspacesScreen,
+    Profile: ProfileScreen,
+    Devices: DevicesScreen,
+    Security: SecurityScreen,
     ...INFO_SCREENS,
   },
   inWorkspace: {
     Tabs: TabNavigator,
-    Workspaces: deferScreen('WorkspacesScreen'),
-    Folder: deferScreen('FolderScreen'),
-    NewDocument: deferScreen('NewDocumentScreen'),
-    EditDocument: deferScreen('EditDocumentScreen'),
-    Scanner: deferScannerScreen('ScannerScreen'),
-    RouteEditor: deferScreen('RouteEditorScreen'),
+    Workspaces: WorkspacesScreen,
+    Folder: FolderScreen,
+    NewDocument: NewDocumentScreen,
+    EditDocument: EditDocumentScreen,
+    Scanner: LazyScannerScreen,
+    RouteEditor: RouteEditorScreen,
     Document: DocumentScreen,
-    File: deferScreen('FileScreen'),
-    Verify: deferScreen('VerifyScreen'),
-    Share: deferScreen('ShareScreen'),
-    Filing: deferScreen('FilingScreen'),
-    CheckFile: deferScreen('CheckFileScreen'),
-    Profile: deferScreen('ProfileScreen'),
-    Members: deferScreen('MembersScreen'),
-    Devices: deferScreen('DevicesScreen'),
-    Security: deferScreen('SecurityScreen'),
+    File: FileScreen,
+    Verify: VerifyScreen,
+    Share: ShareScreen,
+    Filing: FilingScreen,
+    CheckFile: CheckFileScreen,
+    Profile: ProfileScreen,
+    Members: MembersScreen,
+    Devices: DevicesScreen,
+    Security: SecurityScreen,
     ...INFO_SCREENS,
   },
 };

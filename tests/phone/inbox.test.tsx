@@ -33,7 +33,6 @@ jest.mock('../../src/components/DocumentCardFacts', () => ({
   ),
 }));
 jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
-jest.mock('../../src/hooks/viewer/usePdfPreload', () => ({ usePdfPreload: jest.fn() }));
 jest.mock('../../src/screens/signing/BatchSheet', () => ({}));
 jest.mock('../../src/services/offlineCache', () => ({
   loadOfflineCopy: async () => null,

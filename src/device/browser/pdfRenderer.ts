@@ -1,5 +1,4 @@
 import { AppError } from '../../../core/errors';
-import { yieldToEvents } from '../../utils/yieldToEvents';
 import type { PdfRenderer } from '../pdfRenderer';
 
 const ASSETS_PATH = '/pdfjs/';
@@ -33,19 +32,12 @@ export function downloadPdfjs() {
   return downloadPromise;
 }
 
-async function getOpener() {
-  const pdfjs = await downloadPdfjs();
-  openPdf ??= pdfjs?.createPdfOpener(pdfjs.worker, new URL(ASSETS_PATH, location.href).href);
-  return openPdf;
-}
-
 export const browserPdfRenderer: PdfRenderer = {
   hasZoomControl: true,
-  // Evaluating pdf.js blocks the thread, so the caller's own requests go out first.
-  preload: () => void yieldToEvents().then(getOpener),
   async openPdf(file) {
-    const opener = await getOpener();
-    if (!opener) throw new AppError('connection_needed', 'pdf.js could not be downloaded');
-    return opener(file);
+    const pdfjs = await downloadPdfjs();
+    if (!pdfjs) throw new AppError('connection_needed', 'pdf.js could not be downloaded');
+    openPdf ??= pdfjs.createPdfOpener(pdfjs.worker, new URL(ASSETS_PATH, location.href).href);
+    return openPdf(file);
   },
 };

@@ -6,7 +6,6 @@ import type { OpenedPdf } from '../../device/pdfRenderer';
 import type { CheckedFile } from '../../services/fileService';
 import type { Loadable } from '../../types/loadable';
 import { useDevice } from '../useAppParts';
-import { usePdfPreload } from './usePdfPreload';
 
 interface Result {
   file: CheckedFile;
@@ -27,9 +26,6 @@ export function useOpenedPdf(
   const file = source.data;
   const [attempt, setAttempt] = useState(0);
   const [latestResult, setLatestResult] = useState<Result>();
-
-  // The renderer loads while the file downloads.
-  usePdfPreload();
 
   useEffect(() => {
     if (!file) return;

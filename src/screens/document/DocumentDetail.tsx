@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from './actions/ActionBar';
-import { DeferredActionSheets } from './actions/DeferredActionSheets';
+import { ActionSheets } from './actions/ActionSheets';
 import { useDocumentActions } from './actions/useDocumentActions';
 import { CommentsPanel } from './comments/CommentsPanel';
 import { DetailLayout } from './DetailLayout';
@@ -97,7 +97,7 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
         )}
         {tab === 'history' && <HistoryPanel documentId={state.id} />}
       </DetailLayout>
-      <DeferredActionSheets state={state} actions={actions} deletion={deletion} />
+      <ActionSheets state={state} actions={actions} deletion={deletion} />
       <LeaveGuard
         hasUnsavedWork={commentForm.formState.dirtyFields.text === true && !deletion.draftSnapshot}
         title={t('document.comments.discardTitle')}

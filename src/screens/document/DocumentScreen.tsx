@@ -6,7 +6,6 @@ import { DocumentGate } from './DocumentGate';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
 import { useDraftDeletion } from '../../hooks/document/useDraftDeletion';
 import { useVisibleFile } from '../../hooks/document/useVisibleFile';
-import { usePdfPreload } from '../../hooks/viewer/usePdfPreload';
 import type { ScreenProps } from '../../navigation/types';
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>) {
@@ -24,7 +23,6 @@ function DocumentLoader({ documentId }: { documentId: string }) {
   const file = useVisibleFile(documentId, source.data);
   // The first render of the detail is long. Deferred, it yields to the download's callbacks.
   const hasLoaded = useDeferredValue(source.data !== undefined);
-  usePdfPreload();
 
   function refetchDocument(): void {
     source.refetch();

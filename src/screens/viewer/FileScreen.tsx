@@ -11,7 +11,6 @@ import { PageSkeleton } from '../../components/viewer/PageSkeleton';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useMemberScope } from '../../hooks/useSession';
-import { usePdfPreload } from '../../hooks/viewer/usePdfPreload';
 import type { ScreenProps } from '../../navigation/types';
 import { DocumentGate } from '../document/DocumentGate';
 
@@ -20,7 +19,6 @@ export function FileScreen({ route }: ScreenProps<'File'>) {
   const { t } = useTranslation();
   const { documentId, round } = route.params;
   const source = useDocumentState(documentId);
-  usePdfPreload();
   return (
     <DocumentGate title={t('viewer.file.title')} documentId={documentId} source={source}>
       {(state) => <RequestedFile state={state} round={round} />}

@@ -4,8 +4,6 @@ import { getAspectRatio } from './drawPage';
 import { createPageQueue } from './pageQueue';
 import { PdfPages } from './PdfPages';
 import { PdfThumbnail } from './PdfThumbnail';
-import { warmUpPdfjs } from './warmUpPdfjs';
-import type { Bytes } from '../../fileAccess';
 import type { PdfRenderer } from '../../pdfRenderer';
 
 /** `assetsUrl` is the directory that serves pdf.js's character maps, fonts and decoders. */
@@ -13,9 +11,9 @@ export function createPdfOpener(port: Worker, assetsUrl: string): PdfRenderer['o
   const verbosity = VerbosityLevel.ERRORS;
   const worker = PDFWorker.create({ port, verbosity });
 
-  function loadDocument(bytes: Bytes) {
+  return async function openPdf({ bytes }) {
     // A PDF's scripts run only in pdf.js's sandbox, which the app does not ship.
-    return getDocument({
+    const loadingTask = getDocument({
       // pdf.js transfers `data` to its worker, which would detach the caller's buffer.
       data: bytes.slice(),
       worker,
@@ -28,13 +26,6 @@ export function createPdfOpener(port: Worker, assetsUrl: string): PdfRenderer['o
       standardFontDataUrl: `${assetsUrl}standard_fonts/`,
       wasmUrl: `${assetsUrl}wasm/`,
     });
-  }
-
-  // A failed warm-up costs only time, and a real file then reports its own error.
-  void Promise.allSettled([warmUpPdfjs(loadDocument)]);
-
-  return async function openPdf({ bytes }) {
-    const loadingTask = loadDocument(bytes);
     const close = () => void loadingTask.destroy();
 
     try {

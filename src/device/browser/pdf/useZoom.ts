@@ -61,6 +61,9 @@ export function useZoom({ scrollerRef, queue, layout, viewport, setViewport }: Z
     animateZoom({ factor: viewport.zoom > MIN_ZOOM ? 1 / MAX_ZOOM : DOUBLE_TAP_ZOOM, origin }),
   );
 
+  // The queue outlives the pages, which can unmount in the middle of a gesture.
+  useEffect(() => () => resumeQueueRef.current?.(), []);
+
   useEffect(() => {
     if (!animatedStep) return;
     const timer = setTimeout(() => commitZoom(), ANIMATION_MS);

@@ -9,7 +9,7 @@ import { MoveDocumentSheet } from '../../folders/MoveDocumentSheet';
 import { SignSheet } from '../../signing/SignSheet';
 import { RoundsSheet } from '../timeline/RoundsSheet';
 
-export interface ActionSheetsProps {
+interface ActionSheetsProps {
   state: DocumentState;
   actions: DocumentActions;
   deletion: DraftDeletion;

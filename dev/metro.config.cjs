@@ -1,1 +1,0 @@
-module.exports = require('../scripts/metroConfig.cjs').createMetroConfig(module.path);
