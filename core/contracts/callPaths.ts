@@ -4,20 +4,12 @@ import type { CallName } from '.';
 export const STANDALONE_CALLS: readonly string[] = [
   'requestCode',
   'verifyCode',
-  'createWorkspace',
-  'inviteMember',
-  'answerInvitation',
-  'removeMember',
-  'createDraft',
   'getUploadUrl',
   'getFileUrl',
   'sendDocument',
-  'registerKey',
   'act',
   'logView',
-  'recallDocument',
-  'getExportUrl',
-];
+] satisfies CallName[];
 
 /** The path of a call below the functions' base URL. */
 export function getCallPath(name: CallName): string {

@@ -20,7 +20,7 @@ function getReminderType(deadline: number, now: number): NoticeType {
 }
 
 /** Does the scheduled work that is due at `command.at`. A second run finds nothing due. */
-export function applyDueWork(state: DocumentState, command: Command): Transition {
+export function applyScheduledTransitions(state: DocumentState, command: Command): Transition {
   const { completesAt, deadline, nextReminderAt } = state;
   if (completesAt !== null && completesAt <= command.at) return markCompleted(state, command);
   if (deadline === null || nextReminderAt === null || nextReminderAt > command.at)

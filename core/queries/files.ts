@@ -1,5 +1,5 @@
 import type { QuerySpec } from './querySpec';
 
-export function querySweepableFiles({ now }: { now: number }): QuerySpec<'files'> {
+export function queryOrphanedFiles({ now }: { now: number }): QuerySpec<'files'> {
   return { collection: 'files', filters: [['sweepAt', '<=', now]], orderBy: ['sweepAt', 'asc'] };
 }

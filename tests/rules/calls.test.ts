@@ -164,6 +164,6 @@ it("a password account that claims a member's address is refused by the deployed
   expect(idToken).toBeTypeOf('string');
 
   await expect(
-    postCallable(`${functionsUrl}/createWorkspace`, { requestId: '1', name: 'New' }, idToken),
+    postCallable(`${functionsUrl}/api/createWorkspace`, { requestId: '1', name: 'New' }, idToken),
   ).rejects.toMatchObject({ code: 'unauthenticated' });
 });

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { HOUR_MS } from '../../core/durations';
 import { fetchFileUrl } from '../../dev/client/postCallable';
 import type { UserClient } from '../../dev/client/UserClient';
-import { sweepFiles } from '../../functions/src/files/sweepFiles';
+import { deleteOrphanedFiles } from '../../functions/src/files/deleteOrphanedFiles';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
 import { createPdf } from '../support/pdfs';
 import { uploadReceipt } from '../support/receipts';
@@ -59,7 +59,7 @@ async function downloadReceipt(filingId: string, user = observer): Promise<Buffe
 
 async function sweepUnattachedFiles(): Promise<void> {
   server.clock.advance(2 * HOUR_MS);
-  await sweepFiles(server.parts);
+  await deleteOrphanedFiles(server.parts);
 }
 
 describe('a filing that is rejected, repeated and accepted', () => {

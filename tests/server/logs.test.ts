@@ -53,7 +53,7 @@ it('a failed delivery is logged without the title', async () => {
 
 it('a failed file request is logged without its URL', async () => {
   const { url } = await team.owner.call('getFileUrl', { documentId: await team.createDraft() });
-  vi.spyOn(UnitOfWork.prototype, 'prefetch').mockRejectedValueOnce(new Error(url));
+  vi.spyOn(UnitOfWork.prototype, 'get').mockRejectedValueOnce(new Error(url));
 
   await expect(fetchFileUrl(url)).rejects.toMatchObject({ code: 'server_error' });
 

@@ -53,11 +53,6 @@ export async function getOrCreateUser(
   return user;
 }
 
-/** Makes the commit fail if `user` has changed since it was read. The write itself changes nothing. */
-export function requireUnchangedUser({ store }: StoreContext, user: User): void {
-  store.save('users', user);
-}
-
 /** The token holds its own time, because each exchange within its hour would renew `auth_time`. */
 export function createSignInToken({ auth, clock }: ServerParts, user: User): Promise<string> {
   const claims = { sessionEpoch: user.sessionEpoch, signedInAt: clock.now() };

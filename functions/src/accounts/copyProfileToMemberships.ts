@@ -1,4 +1,3 @@
-import { requireUnchangedUser } from './accounts';
 import { queryUserMemberships } from '../../../core/queries/workspaces';
 import { toPerson } from '../../../core/schemas/user';
 import type { ServerParts } from '../server/parts';
@@ -8,14 +7,13 @@ import { runUnitOfWork } from '../store/runUnitOfWork';
 /** Reads the current user record, not the one in the event, because triggers arrive in any order. */
 export function copyProfileToMemberships(parts: ServerParts, userId: string): Promise<void> {
   return forEachRecord(parts, queryUserMemberships({ userId }), ({ id }) =>
-    runUnitOfWork(parts, async (context) => {
-      const { store } = context;
+    runUnitOfWork(parts, async ({ store }) => {
       const [user, membership] = await Promise.all([
         store.get('users', userId),
         store.get('memberships', id),
       ]);
       if (!user || membership?.status !== 'active') return;
-      requireUnchangedUser(context, user);
+      store.requireUnchanged('users', user.id);
       store.save('memberships', { ...membership, ...toPerson(user) });
     }),
   );

@@ -9,7 +9,7 @@ import type { CallerContext, CallHandler } from '../server/context';
 import { deferCleanup } from '../server/deferCleanup';
 import { fetchAllRecords } from '../store/fetchAllRecords';
 import { stageMemberRemoval } from '../workspaces/memberRemoval';
-import { isLastAdmin, lockWorkspace } from '../workspaces/memberships';
+import { isLastAdmin, incrementWorkspaceRevision } from '../workspaces/memberships';
 
 /** Signatures, signing keys, comments and audit events stay, so that sent documents remain verifiable. */
 export const deleteAccount: CallHandler<'deleteAccount'> = async (context) => {
@@ -28,7 +28,7 @@ export const deleteAccount: CallHandler<'deleteAccount'> = async (context) => {
 /** The last admin may go only from a workspace with no other member. Its invitations go too. */
 async function stageWorkspaceExit(context: CallerContext, workspaceId: string): Promise<void> {
   const { caller, store } = context;
-  await lockWorkspace(context, workspaceId);
+  await incrementWorkspaceRevision(context, workspaceId);
   const membership = await store.get('memberships', getMembershipId(workspaceId, caller.id));
   if (!membership) return;
 

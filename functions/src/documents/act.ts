@@ -20,6 +20,6 @@ export const act: CallHandler<'act'> = async (context) => {
   );
   // The signed message names no signer or step, so any reader could submit a copy of a signature.
   assertThat(!storedSignature, 'signature_invalid');
-  // Saving the key unchanged makes the commit fail if a revocation has committed since the read.
-  if (signingKey) store.save('signingKeys', signingKey);
+  // A concurrent revocation of the key must fail this commit.
+  if (signingKey) store.requireUnchanged('signingKeys', signingKey.id);
 };

@@ -1,20 +1,29 @@
 import { storeTransition } from './storeTransition';
 import { type Command, SYSTEM_ACTOR, type Transition } from '../../../core/engine/transition';
 import type { DocumentState } from '../../../core/schemas/document';
+import type { StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
 import { runUnitOfWork } from '../store/runUnitOfWork';
+
+/** Gets `context` for the reads and writes that belong to the same commit. */
+type SystemDecision = (
+  state: DocumentState,
+  command: Command,
+  context: StoreContext,
+) => Transition | Promise<Transition>;
 
 /** Commits one transition that no user asked for. A document that no longer exists is skipped. */
 export function changeDocumentAsSystem(
   parts: ServerParts,
   documentId: string,
-  decide: (state: DocumentState, command: Command) => Transition,
+  decide: SystemDecision,
   outboxBatchKey?: string,
 ): Promise<void> {
-  return runUnitOfWork(parts, async (context) => {
-    const state = await context.store.get('documentStates', documentId);
+  return runUnitOfWork(parts, async ({ store }) => {
+    const state = await store.get('documentStates', documentId);
+    if (!state) return;
+    const context = { ...parts, store, outboxBatchKey };
     const command = { actor: SYSTEM_ACTOR, at: parts.clock.now() };
-    if (state)
-      storeTransition({ ...context, outboxBatchKey }, state, decide(state, command), command);
+    storeTransition(context, state, await decide(state, command, context), command);
   });
 }

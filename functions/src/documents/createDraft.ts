@@ -1,7 +1,7 @@
 import { stageTransition } from './changeDocument';
 import { createDraftState } from '../../../core/engine/drafting';
 import { uploadRoute } from '../files/uploadFile';
-import { addItemToFolder } from '../folders/addItemToFolder';
+import { incrementFolderRevision } from '../folders/incrementFolderRevision';
 import type { CallHandler } from '../server/context';
 import { createFileUrl } from '../server/fileUrl';
 import { requireMembership } from '../workspaces/memberships';
@@ -10,14 +10,14 @@ export const createDraft: CallHandler<'createDraft'> = async (context) => {
   const { store } = context;
   const { workspaceId, fileName, ...details } = context.input;
   const membership = await requireMembership(context, workspaceId);
-  store.requireExists('memberships', membership.id);
-  await addItemToFolder(context, workspaceId, details.folderId);
+  store.requireUnchanged('memberships', membership.id);
+  await incrementFolderRevision(context, workspaceId, details.folderId);
 
   const documentId = store.createId('documents');
   stageTransition(context, null, (command) =>
     createDraftState({ ...details, id: documentId, workspaceId }, command),
   );
   if (fileName === null) return { documentId };
-  const uploadUrl = createFileUrl(context, uploadRoute, { workspaceId, documentId, fileName });
+  const uploadUrl = createFileUrl(context, uploadRoute, { documentId, fileName });
   return { documentId, uploadUrl };
 };

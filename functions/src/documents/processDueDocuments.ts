@@ -1,5 +1,5 @@
 import { changeDocumentAsSystem } from './changeDocumentAsSystem';
-import { applyDueWork } from '../../../core/engine/reminders';
+import { applyScheduledTransitions } from '../../../core/engine/reminders';
 import { queryDueDocuments } from '../../../core/queries/schedule';
 import { SYSTEM_USER_ID } from '../../../core/schemas/auditEvent';
 import { getBatchKey, releaseBatch } from '../outbox/enqueueMessages';
@@ -17,7 +17,7 @@ export async function processDueDocuments(parts: ServerParts): Promise<void> {
     await forEachRecord(parts, queryDueDocuments({ now: parts.clock.now() }), (row) => {
       const batchKey = getBatchKey(SYSTEM_USER_ID, row.workspaceId);
       batchKeys.add(batchKey);
-      return changeDocumentAsSystem(parts, row.id, applyDueWork, batchKey);
+      return changeDocumentAsSystem(parts, row.id, applyScheduledTransitions, batchKey);
     });
   } finally {
     await runUnitOfWork(parts, async (context) => {

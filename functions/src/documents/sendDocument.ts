@@ -5,7 +5,7 @@ import { startRound } from '../../../core/engine/sending';
 import { chainTransitions } from '../../../core/engine/transition';
 import { LIMITS } from '../../../core/limits';
 import type { CallHandler } from '../server/context';
-import { lockActiveMembers } from '../workspaces/memberships';
+import { requireActiveMembers } from '../workspaces/memberships';
 
 export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
   const { documentId, steps, deadline } = context.input;
@@ -16,7 +16,7 @@ export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
     0,
     LIMITS.routeParticipants,
   );
-  const members = await lockActiveMembers(context, workspaceId, userIds);
+  const members = await requireActiveMembers(context, workspaceId, userIds);
 
   stageTransition(context, state, (command) =>
     chainTransitions(editPlan(state, command, { steps, deadline }), (planned) =>

@@ -27,24 +27,22 @@ export async function loadVisibleFile(
   return { state, file: earlierRound.file };
 }
 
-export const downloadRoute: FileRoute<{ workspaceId: string; documentId: string; file: FileInfo }> =
-  {
-    name: 'download',
-    method: 'GET',
-    async handle(context, { documentId, file }) {
-      await loadDocument(context, documentId);
-      const bytes = await readFile(context, file);
-      return {
-        bytes,
-        contentType: 'application/pdf',
-        fileName: toSafeFileName(file.fileName, 'pdf'),
-      };
-    },
-  };
+export const downloadRoute: FileRoute<{ documentId: string; file: FileInfo }> = {
+  name: 'download',
+  method: 'GET',
+  async handle(context, { documentId, file }) {
+    await loadDocument(context, documentId);
+    const bytes = await readFile(context, file);
+    return {
+      bytes,
+      contentType: 'application/pdf',
+      fileName: toSafeFileName(file.fileName, 'pdf'),
+    };
+  },
+};
 
 export const getFileUrl: CallHandler<'getFileUrl'> = async (context) => {
   const { state, file } = await loadVisibleFile(context, context.input);
-  const { workspaceId, id: documentId } = state;
-  const url = createFileUrl(context, downloadRoute, { workspaceId, documentId, file });
+  const url = createFileUrl(context, downloadRoute, { documentId: state.id, file });
   return { url, sha256: file.sha256, serverTime: context.clock.now() };
 };

@@ -14,7 +14,7 @@ const CONCURRENT_CHUNK_WRITES = 4;
 /** Longer than any request can run, so the sweep never meets an upload in progress. */
 const UNATTACHED_FILE_LIFETIME_MS = HOUR_MS;
 /** The `sweepAt` of a file whose chunks are being deleted. It can no longer be attached. */
-export const SWEEP_STARTED = 0;
+export const DELETION_STARTED = 0;
 
 export function listChunkIds(fileId: string, chunkCount: number): string[] {
   return Array.from({ length: chunkCount }, (_, index) => `${fileId}_${index}`);
@@ -68,7 +68,7 @@ export async function readFile(
 /** Keeps the file for good, as part of the commit that attaches it. */
 export async function retainFile({ store }: StoreContext, fileId: string): Promise<void> {
   const header = await store.get('files', fileId);
-  assertThat(header && header.sweepAt !== SWEEP_STARTED, 'not_found');
+  assertThat(header && header.sweepAt !== DELETION_STARTED, 'not_found');
   store.save('files', { ...header, sweepAt: null });
 }
 

@@ -5,7 +5,6 @@ import { assertAllowed } from '../../../core/engine/permissions';
 import { loadDocument, stageTransition } from '../documents/changeDocument';
 import type { CallerContext, CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
-import { listPrefetchKeys } from '../server/listPrefetchKeys';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
 async function loadEditableDocument(context: CallerContext, documentId: string) {
@@ -14,7 +13,7 @@ async function loadEditableDocument(context: CallerContext, documentId: string) 
   return state;
 }
 
-export const uploadRoute: FileRoute<UploadParams & { workspaceId: string }> = {
+export const uploadRoute: FileRoute<UploadParams> = {
   name: 'upload',
   method: 'PUT',
   async handle(requestContext, params, body) {
@@ -24,7 +23,6 @@ export const uploadRoute: FileRoute<UploadParams & { workspaceId: string }> = {
     // The engine checks owner and status again, because a Send may have committed during the upload.
     await runUnitOfWork(requestContext, async ({ store }) => {
       const context = { ...requestContext, store };
-      await store.prefetch([...listPrefetchKeys(params, context.session), ['files', file.fileId]]);
       const state = await loadDocument(context, params.documentId);
       // The SDK repeats a commit whose reply was lost, and the repeat then looks like a conflict.
       if (state.file?.fileId === file.fileId) return;
@@ -37,6 +35,6 @@ export const uploadRoute: FileRoute<UploadParams & { workspaceId: string }> = {
 };
 
 export const getUploadUrl: CallHandler<'getUploadUrl'> = async (context) => {
-  const { workspaceId } = await loadEditableDocument(context, context.input.documentId);
-  return { url: createFileUrl(context, uploadRoute, { ...context.input, workspaceId }) };
+  await loadEditableDocument(context, context.input.documentId);
+  return { url: createFileUrl(context, uploadRoute, context.input) };
 };

@@ -1,4 +1,4 @@
-import { addItemToFolder } from './addItemToFolder';
+import { incrementFolderRevision } from './incrementFolderRevision';
 import { reserveFolderName } from './folderNames';
 import { assertThat } from '../../../core/errors';
 import { canAddSubfolder } from '../../../core/folderPermissions';
@@ -9,7 +9,7 @@ import { requireMembership } from '../workspaces/memberships';
 export const createFolder: CallHandler<'createFolder'> = async (context) => {
   const { input, store, caller, clock } = context;
   await requireMembership(context, input.workspaceId);
-  const parent = await addItemToFolder(context, input.workspaceId, input.parentId);
+  const parent = await incrementFolderRevision(context, input.workspaceId, input.parentId);
   assertThat(!parent || canAddSubfolder(parent), 'folder_too_deep');
 
   const folder: Folder = {

@@ -2,7 +2,6 @@ import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import type { CallerContext, Session, StoreContext } from './context';
 import { assertThat } from '../../../core/errors';
-import type { RecordKey } from '../store/UnitOfWork';
 
 /** Accepts only our own custom tokens: anyone can register any address with another provider. */
 export function readSession(token: DecodedIdToken | undefined): Session {
@@ -14,13 +13,10 @@ export function readSession(token: DecodedIdToken | undefined): Session {
   };
 }
 
-/** The records of `prefetchKeys` arrive in the same round trip as the caller's own. */
 export async function authenticateSession(
   context: StoreContext,
   session: Session,
-  prefetchKeys: RecordKey[],
 ): Promise<CallerContext> {
-  await context.store.prefetch([['users', session.userId], ...prefetchKeys]);
   const caller = await context.store.get('users', session.userId);
   assertThat(caller?.sessionEpoch === session.sessionEpoch, 'unauthenticated');
   return { ...context, caller, session };

@@ -3,7 +3,6 @@ import type { z } from 'zod';
 
 import { authenticateSession, readSession } from './authentication';
 import type { StoreContext } from './context';
-import { listPrefetchKeys } from './listPrefetchKeys';
 import type { ServerParts } from './parts';
 import { runMutation } from './runMutation';
 import { contracts, isCallName } from '../../../core/contracts';
@@ -42,18 +41,15 @@ export async function executeCall(
 
   const session = readSession(token);
   const input = parseInput(contract.input, data);
-  const prefetchKeys = listPrefetchKeys(input, session);
   if (contract.kind === 'query') {
     return runUnitOfWork(parts, async (context) =>
-      handler({ ...(await authenticateSession(context, session, prefetchKeys)), input }),
+      handler({ ...(await authenticateSession(context, session)), input }),
     );
   }
 
   const { requestId } = parseInput(requestEnvelopeSchema, data);
-  return runMutation(
-    parts,
-    { session, requestKey: `${name}/${requestId}`, prefetchKeys },
-    (context) => handler({ ...context, input }),
+  return runMutation(parts, { session, requestKey: `${name}/${requestId}` }, (context) =>
+    handler({ ...context, input }),
   );
 }
 

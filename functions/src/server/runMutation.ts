@@ -5,12 +5,10 @@ import { DAY_MS } from '../../../core/durations';
 import { AppError } from '../../../core/errors';
 import { hashText } from '../../../core/hashing';
 import { runUnitOfWork } from '../store/runUnitOfWork';
-import type { RecordKey } from '../store/UnitOfWork';
 
 interface MutationRequest {
   session: Session;
   requestKey: string;
-  prefetchKeys: RecordKey[];
 }
 
 const REQUEST_RESULT_TTL_MS = 30 * DAY_MS;
@@ -18,7 +16,7 @@ const REQUEST_RESULT_TTL_MS = 30 * DAY_MS;
 /** Runs `mutate` at most once for the caller's `requestKey`. A repeat gives the first result. */
 export async function runMutation<Result>(
   parts: ServerParts,
-  { session, requestKey, prefetchKeys }: MutationRequest,
+  { session, requestKey }: MutationRequest,
   mutate: (context: CallerContext) => Promise<Result>,
 ): Promise<Result> {
   const { userId } = session;
@@ -26,9 +24,10 @@ export async function runMutation<Result>(
 
   try {
     return await runUnitOfWork(parts, async (context) => {
-      const keys: RecordKey[] = [['requestResults', id], ...prefetchKeys];
-      const callerContext = await authenticateSession(context, session, keys);
-      const previous = await context.store.get('requestResults', id);
+      const [callerContext, previous] = await Promise.all([
+        authenticateSession(context, session),
+        context.store.get('requestResults', id),
+      ]);
       if (previous) return previous.result as Result;
 
       const result = await mutate(callerContext);

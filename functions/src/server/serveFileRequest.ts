@@ -5,8 +5,6 @@ import { assertThat } from '../../../core/errors';
 import { fileRoutes } from '../fileRoutes';
 import { authenticateSession } from './authentication';
 import { type FileResponse, verifyFileUrl } from './fileUrl';
-import { freeBuffer } from './freeBuffer';
-import { listPrefetchKeys } from './listPrefetchKeys';
 import type { ServerParts } from './parts';
 import { toHttpsError } from './toHttpsError';
 import { UnitOfWork } from '../store/UnitOfWork';
@@ -41,19 +39,9 @@ async function executeFileRoute(parts: ServerParts, request: Request): Promise<F
   assertThat(route, 'file_url_invalid');
 
   const store = new UnitOfWork(parts.db);
-  const context = await authenticateSession(
-    { ...parts, store },
-    session,
-    listPrefetchKeys(params, session),
-  );
-  const body = await readBody(request);
-  try {
-    // The URL's signature proves that `params` are the ones that `createFileUrl` type-checked.
-    return await route.handle(context, params as never, body);
-  } finally {
-    // The garbage collector would let the bodies of several uploads accumulate.
-    freeBuffer(body);
-  }
+  const context = await authenticateSession({ ...parts, store }, session);
+  // The URL's signature proves that `params` are the ones that `createFileUrl` type-checked.
+  return route.handle(context, params as never, await readBody(request));
 }
 
 /** The runtime buffers a body into `rawBody` only if the request states a Content-Type. */

@@ -1,8 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type {
   DocumentReference,
   DocumentSnapshot,
   Firestore,
-  Timestamp,
   WriteBatch,
 } from 'firebase-admin/firestore';
 
@@ -10,7 +11,7 @@ import { toAdminQuery } from './toAdminQuery';
 import type { CollectionName, RecordOf } from '../../../core/collections';
 import type { QuerySpec } from '../../../core/queries/querySpec';
 
-export type RecordKey = [collection: CollectionName, id: string];
+type StagedWrite = (batch: WriteBatch) => void;
 
 /**
  * Optimistic concurrency over Firestore. Writes are staged and committed atomically, and a write to
@@ -18,51 +19,26 @@ export type RecordKey = [collection: CollectionName, id: string];
  * locks, so concurrent signers of one document do not wait for lock timeouts.
  */
 export class UnitOfWork {
-  /** The records that `get` was asked for, which a retry can prefetch. */
-  readonly requestedKeys: RecordKey[] = [];
   private readonly db: Firestore;
-  private readonly batch: WriteBatch;
-  /** The update time of each record at its first read, by path; null if it did not exist. */
-  private readonly readVersions = new Map<string, Timestamp | null>();
-  private readonly prefetched = new Map<string, DocumentSnapshot>();
+  /** Each record as it was at its first read, by path. */
+  private readonly snapshots = new Map<string, DocumentSnapshot>();
+  /** The last write that was staged for each path. */
+  private readonly writes = new Map<string, StagedWrite>();
   private readonly afterCommitTasks: (() => Promise<void>)[] = [];
-  private hasWrites = false;
 
   constructor(db: Firestore) {
     this.db = db;
-    this.batch = db.batch();
   }
 
   createId(collection: CollectionName): string {
     return this.db.collection(collection).doc().id;
   }
 
-  /** Reads several records in one round trip. The next `get` of each one returns that version. */
-  async prefetch(keys: RecordKey[]): Promise<void> {
-    const references = keys
-      .map((key) => this.getReference(...key))
-      .filter(({ path }) => !this.prefetched.has(path));
-    if (references.length === 0) return;
-    const snapshots = await this.db.getAll(...references);
-    for (const snapshot of snapshots) this.prefetched.set(snapshot.ref.path, snapshot);
-  }
-
-  /** Makes each later `get` read the current version. */
-  discardPrefetched(): void {
-    this.prefetched.clear();
-  }
-
   async get<Name extends CollectionName>(
     collection: Name,
     id: string,
   ): Promise<RecordOf<Name> | null> {
-    this.requestedKeys.push([collection, id]);
-    const { path } = this.getReference(collection, id);
-    const snapshot = this.prefetched.get(path);
-    this.prefetched.delete(path);
-    const [record] = snapshot
-      ? this.trackReads<RecordOf<Name>>([snapshot])
-      : await this.getMany(collection, [id]);
+    const [record] = await this.getMany(collection, [id]);
     return record ?? null;
   }
 
@@ -96,23 +72,39 @@ export class UnitOfWork {
   ): void {
     const reference = this.getReference(collection, record.id);
     const fields: object = options ? { ...record, deleteAt: new Date(options.deleteAt) } : record;
-    const lastUpdateTime = this.readVersions.get(reference.path);
-    if (lastUpdateTime) this.batch.update(reference, fields, { lastUpdateTime });
-    else if (lastUpdateTime === null) this.batch.create(reference, fields);
-    else this.batch.set(reference, fields);
-    this.hasWrites = true;
+    const snapshot = this.snapshots.get(reference.path);
+    const lastUpdateTime = snapshot?.updateTime;
+    this.writes.set(reference.path, (batch) => {
+      if (!snapshot) batch.set(reference, fields);
+      else if (!lastUpdateTime) batch.create(reference, fields);
+      else batch.update(reference, pickChangedFields(snapshot, fields), { lastUpdateTime });
+    });
   }
 
   delete(collection: CollectionName, id: string): void {
     const reference = this.getReference(collection, id);
-    const lastUpdateTime = this.readVersions.get(reference.path);
-    this.batch.delete(reference, lastUpdateTime ? { lastUpdateTime } : undefined);
-    this.hasWrites = true;
+    const lastUpdateTime = this.snapshots.get(reference.path)?.updateTime;
+    this.writes.set(reference.path, (batch) =>
+      batch.delete(reference, lastUpdateTime && { lastUpdateTime }),
+    );
   }
 
-  /** Makes the commit fail if the record has been deleted. The write changes nothing and wakes no listener. */
-  requireExists(collection: CollectionName, id: string): void {
-    this.batch.update(this.getReference(collection, id), { id });
+  /**
+   * Makes the commit fail if a record that was read, but is not written, has changed since.
+   * Firestore keeps the update time when a write changes no field, so this check triggers no
+   * listener, and two commits that require the same record do not conflict.
+   */
+  requireUnchanged(collection: CollectionName, id: string): void {
+    const reference = this.getReference(collection, id);
+    const snapshot = this.snapshots.get(reference.path);
+    if (!snapshot) throw new Error(`requireUnchanged needs a prior read of ${reference.path}`);
+    if (this.writes.has(reference.path)) return;
+
+    const lastUpdateTime = snapshot.updateTime;
+    this.writes.set(reference.path, (batch) => {
+      if (lastUpdateTime) batch.update(reference, { id }, { lastUpdateTime });
+      else batch.delete(reference, { exists: false });
+    });
   }
 
   /** Defers `task` until the commit has succeeded. The call waits for it, and a repeated call skips it. */
@@ -125,7 +117,10 @@ export class UnitOfWork {
   }
 
   async commit(): Promise<void> {
-    if (this.hasWrites) await this.batch.commit();
+    if (this.writes.size === 0) return;
+    const batch = this.db.batch();
+    for (const addWrite of this.writes.values()) addWrite(batch);
+    await batch.commit();
   }
 
   private getReference(collection: CollectionName, id: string): DocumentReference {
@@ -133,11 +128,20 @@ export class UnitOfWork {
   }
 
   private trackReads<Data>(snapshots: DocumentSnapshot[]): Data[] {
-    for (const { ref, updateTime } of snapshots) {
-      if (!this.readVersions.has(ref.path)) this.readVersions.set(ref.path, updateTime ?? null);
+    for (const snapshot of snapshots) {
+      if (!this.snapshots.has(snapshot.ref.path)) this.snapshots.set(snapshot.ref.path, snapshot);
     }
     return snapshots
       .filter((snapshot) => snapshot.exists)
       .map((snapshot) => snapshot.data() as Data);
   }
+}
+
+/** The top-level fields that differ from `snapshot`, and `id`, because an update cannot be empty. */
+function pickChangedFields(snapshot: DocumentSnapshot, fields: object): object {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => name === 'id' || !isDeepStrictEqual(value, snapshot.get(name)),
+    ),
+  );
 }

@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 
-import { type RecordKey, UnitOfWork } from './UnitOfWork';
+import { UnitOfWork } from './UnitOfWork';
 import { SECOND_MS } from '../../../core/durations';
 import { AppError } from '../../../core/errors';
 import type { StoreContext } from '../server/context';
@@ -25,14 +25,9 @@ export async function runUnitOfWork<Result>(
   parts: ServerParts,
   work: (context: StoreContext) => Promise<Result>,
 ): Promise<Result> {
-  let readKeys: RecordKey[] = [];
-
   async function runAttempt() {
     const store = new UnitOfWork(parts.db);
-    // A retry gets its records in one round trip, which leaves less time for another conflict.
-    await store.prefetch(readKeys);
     const result = await work({ ...parts, store });
-    readKeys = store.requestedKeys;
     await store.commit().catch((error: Error & { code?: unknown }) => {
       throw CONFLICT_CODES.includes(error.code) ? new WriteConflictError() : error;
     });

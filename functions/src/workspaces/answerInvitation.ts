@@ -2,7 +2,6 @@ import { finishMemberRemoval } from './memberRemoval';
 import { assertThat } from '../../../core/errors';
 import { toPerson } from '../../../core/schemas/user';
 import { getMembershipId } from '../../../core/schemas/workspace';
-import { requireUnchangedUser } from '../accounts/accounts';
 import type { CallHandler } from '../server/context';
 
 export const answerInvitation: CallHandler<'answerInvitation'> = async (context) => {
@@ -19,6 +18,6 @@ export const answerInvitation: CallHandler<'answerInvitation'> = async (context)
   const unfinishedRemoval = await store.get('memberRemovals', id);
   if (unfinishedRemoval) await finishMemberRemoval(context, unfinishedRemoval);
 
-  requireUnchangedUser(context, caller);
+  store.requireUnchanged('users', caller.id);
   store.save('memberships', { ...invitation, ...toPerson(caller), status: 'active' });
 };

@@ -2,7 +2,6 @@ import { DAY_MS } from '../../../core/durations';
 import { LIMITS } from '../../../core/limits';
 import { toPerson } from '../../../core/schemas/user';
 import { getMembershipId } from '../../../core/schemas/workspace';
-import { requireUnchangedUser } from '../accounts/accounts';
 import type { CallHandler } from '../server/context';
 import { consumeRateLimit, type RateLimit } from '../server/rateLimit';
 
@@ -18,7 +17,7 @@ export const createWorkspace: CallHandler<'createWorkspace'> = async (context) =
   await consumeRateLimit(context, WORKSPACE_LIMIT, caller.id);
   const workspaceId = store.createId('workspaces');
   const createdAt = clock.now();
-  requireUnchangedUser(context, caller);
+  store.requireUnchanged('users', caller.id);
   store.save('workspaces', {
     id: workspaceId,
     name: input.name,

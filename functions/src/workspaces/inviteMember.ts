@@ -1,5 +1,5 @@
 import { INVITEE_MAIL_QUOTA, INVITER_LIMIT, SERVICE_INVITATION_LIMIT } from './invitationLimits';
-import { lockWorkspace, requireAdmin } from './memberships';
+import { incrementWorkspaceRevision, requireAdmin } from './memberships';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
 import { queryWorkspaceMemberships } from '../../../core/queries/workspaces';
@@ -14,7 +14,7 @@ import { consumeRateLimit, tryConsumeQuota } from '../server/rateLimit';
 export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
   const { store, caller, clock } = context;
   const { workspaceId, email, role } = context.input;
-  await lockWorkspace(context, workspaceId);
+  await incrementWorkspaceRevision(context, workspaceId);
   const { workspaceName, fullName: inviterName } = await requireAdmin(context, workspaceId);
   const accountId = getAccountId(email);
   await consumeRateLimit(context, INVITER_LIMIT, caller.id);

@@ -23,7 +23,7 @@ export async function requireAdmin(
 }
 
 /** The active members among `userIds`. The commit fails if one of them is removed before it. */
-export async function lockActiveMembers(
+export async function requireActiveMembers(
   { store }: StoreContext,
   workspaceId: string,
   userIds: string[],
@@ -32,7 +32,7 @@ export async function lockActiveMembers(
   const members = (await store.getMany('memberships', ids)).filter(
     ({ status }) => status === 'active',
   );
-  for (const { id } of members) store.requireExists('memberships', id);
+  for (const { id } of members) store.requireUnchanged('memberships', id);
   return members;
 }
 
@@ -40,15 +40,16 @@ export async function lockActiveMembers(
  * Serializes the changes to a workspace's members, because a count has no commit precondition.
  * Call it before reading any membership that the decision depends on.
  */
-export async function lockWorkspace({ store }: StoreContext, workspaceId: string): Promise<void> {
-  // The caller's membership was prefetched before this lock.
-  store.discardPrefetched();
+export async function incrementWorkspaceRevision(
+  { store }: StoreContext,
+  workspaceId: string,
+): Promise<void> {
   const workspace = await store.get('workspaces', workspaceId);
   assertThat(workspace, 'not_found');
   store.save('workspaces', { ...workspace, revision: workspace.revision + 1 });
 }
 
-/** Requires `lockWorkspace`. */
+/** Requires `incrementWorkspaceRevision`. */
 export async function isLastAdmin({ store }: StoreContext, member: Membership): Promise<boolean> {
   if (member.status !== 'active' || member.role !== 'admin') return false;
   return (await store.count(queryActiveAdmins(member))) <= 1;

@@ -9,7 +9,7 @@ import {
   returnForRemovedMember,
 } from '../../../core/engine/closing';
 import { isAllowed } from '../../../core/engine/permissions';
-import { applyDueWork } from '../../../core/engine/reminders';
+import { applyScheduledTransitions } from '../../../core/engine/reminders';
 import {
   getPendingIds,
   listParticipants,
@@ -80,7 +80,7 @@ function applyToEngine(driver: EngineDriver, { type, userId, action, steps, dura
     complete: () => driver.apply(userId, completeByInitiator),
     removeMember: () =>
       driver.apply('system', (state, command) => returnForRemovedMember(state, command, userId)),
-    advanceTime: () => driver.apply('system', applyDueWork),
+    advanceTime: () => driver.apply('system', applyScheduledTransitions),
   };
   try {
     return operations[type]().events.map((event) => event.action);

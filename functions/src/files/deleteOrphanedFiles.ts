@@ -1,15 +1,15 @@
-import { listChunkIds, SWEEP_STARTED } from './fileStore';
-import { querySweepableFiles } from '../../../core/queries/files';
+import { listChunkIds, DELETION_STARTED } from './fileStore';
+import { queryOrphanedFiles } from '../../../core/queries/files';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
 /** Deletes the files that were never attached, were replaced before a Send, or belonged to a deleted draft. */
-export function sweepFiles(parts: ServerParts): Promise<void> {
+export function deleteOrphanedFiles(parts: ServerParts): Promise<void> {
   const { db, clock } = parts;
   return forEachRecord(
     parts,
-    querySweepableFiles({ now: clock.now() }),
+    queryOrphanedFiles({ now: clock.now() }),
     async ({ id, chunkCount }) => {
       if (!(await claimFile(parts, id))) return;
       // Deleted records count towards the 10 MiB of a commit, so each chunk is deleted on its own.
@@ -28,7 +28,7 @@ function claimFile(parts: ServerParts, fileId: string): Promise<boolean> {
   return runUnitOfWork(parts, async ({ store }) => {
     const header = await store.get('files', fileId);
     if (!header || header.sweepAt === null) return false;
-    store.save('files', { ...header, sweepAt: SWEEP_STARTED });
+    store.save('files', { ...header, sweepAt: DELETION_STARTED });
     return true;
   });
 }

@@ -3,7 +3,7 @@ import type { Folder } from '../../../core/schemas/folder';
 import type { StoreContext } from '../server/context';
 
 /** Checks the folder that a document or subfolder goes into, and makes a concurrent delete of it fail. */
-export async function addItemToFolder(
+export async function incrementFolderRevision(
   { store }: StoreContext,
   workspaceId: string,
   folderId: string | null,
