@@ -12,9 +12,11 @@ export const ERROR_STATUSES = {
   code_attempts_exceeded: 'resource-exhausted',
   code_resend_too_soon: 'resource-exhausted',
   code_hourly_limit: 'resource-exhausted',
+  code_source_limit: 'resource-exhausted',
   code_link_required: 'failed-precondition',
   sign_in_link_invalid: 'permission-denied',
   mail_unavailable: 'unavailable',
+  email_refused: 'invalid-argument',
   recent_sign_in_required: 'failed-precondition',
 
   admin_required: 'permission-denied',
@@ -22,6 +24,7 @@ export const ERROR_STATUSES = {
   last_admin: 'failed-precondition',
   member_limit: 'resource-exhausted',
   invitation_limit: 'resource-exhausted',
+  invitation_source_limit: 'resource-exhausted',
   workspace_limit: 'resource-exhausted',
   not_a_member: 'failed-precondition',
 
@@ -50,8 +53,10 @@ export const ERROR_STATUSES = {
   observer_limit: 'resource-exhausted',
   sharer_required: 'permission-denied',
   nudge_too_soon: 'resource-exhausted',
+  nudge_no_recipient: 'failed-precondition',
   filing_not_allowed: 'failed-precondition',
   filing_date_in_future: 'invalid-argument',
+  filing_date_too_early: 'invalid-argument',
   receipt_changed: 'failed-precondition',
   evidence_invalid: 'failed-precondition',
   register_too_large: 'resource-exhausted',
@@ -99,8 +104,12 @@ export class AppError extends Error {
   }
 }
 
-export function assertThat(condition: unknown, code: ErrorCode): asserts condition {
-  if (!condition) throw new AppError(code);
+export function assertThat(
+  condition: unknown,
+  code: ErrorCode,
+  message?: string,
+): asserts condition {
+  if (!condition) throw new AppError(code, message);
 }
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {

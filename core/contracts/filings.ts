@@ -19,7 +19,12 @@ export const filingContracts = {
   ),
   recordFilingOutcome: defineContract(
     'mutation',
-    { ...entryFields, ...filingOutcomeSchema.shape },
+    {
+      ...entryFields,
+      ...filingOutcomeSchema.shape,
+      /** Replaces the recorded outcome. Without it, a second outcome is refused. */
+      isCorrection: allowAbsent(z.boolean()),
+    },
     noOutput,
   ),
   getReceiptUploadUrl: defineContract(

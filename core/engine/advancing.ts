@@ -54,6 +54,7 @@ function activateNextTurn(state: DocumentState, command: Command): Transition {
       ...updateParticipants(state, activated, { state: 'pending' }),
       currentStep: stepIndex + 1,
       pendingSince: command.at,
+      nudgedAt: null,
     },
     {
       notices: [

@@ -2,6 +2,7 @@ import { AppError, type ErrorCode } from '../errors';
 import {
   findPendingParticipant,
   getContributorIds,
+  getPendingIds,
   getReaderIds,
   isAwaitingAction,
 } from './selectors';
@@ -36,6 +37,10 @@ const FILE_INTACT: Requirement = {
 const AWAITING_ACTION: Requirement = {
   isMet: isAwaitingAction,
   errorCode: 'document_not_under_review',
+};
+const OTHER_USER_PENDING: Requirement = {
+  isMet: (state, userId) => getPendingIds(state).some((pendingId) => pendingId !== userId),
+  errorCode: 'nudge_no_recipient',
 };
 const ROUTE_FINISHED: Requirement = {
   isMet: (state) => ['signed', 'completed'].includes(state.status) && !isAwaitingAction(state),
@@ -80,13 +85,14 @@ const REQUIREMENTS = {
   decline: [PENDING, requirePendingRole('signer')],
   complete: [INITIATOR, requireStatus(['signed'], 'document_not_signed')],
   recall: [INITIATOR, requireStatus(['under_review'], 'document_not_under_review')],
-  nudge: [INITIATOR, AWAITING_ACTION],
+  nudge: [INITIATOR, AWAITING_ACTION, OTHER_USER_PENDING],
   archive: [INITIATOR, requireStatus(['returned'], 'document_not_returned')],
   comment: [CONTRIBUTOR, COMMENTS_OPEN],
   share: [CONTRIBUTOR, SENT],
   export: [READER, ROUTE_FINISHED, FILE_INTACT],
   recordFiling: [CONTRIBUTOR, requireFilingStatus(['awaiting', 'rejected'])],
   recordFilingOutcome: [CONTRIBUTOR, requireFilingStatus(['filed'])],
+  correctFilingOutcome: [CONTRIBUTOR, requireFilingStatus(['accepted', 'rejected'])],
 } satisfies Record<string, Requirement[]>;
 
 export type DocumentOperation = keyof typeof REQUIREMENTS;

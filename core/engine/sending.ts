@@ -42,7 +42,6 @@ export function startRound(
     deadline: state.plan.deadline,
     nextReminderAt: getNextReminderTime(state.plan.deadline, command.at),
     interruption: null,
-    nudgedAt: null,
     isArchived: false,
     sentAt: command.at,
   };

@@ -37,7 +37,11 @@ const entryFields = {
 /** One entry of a document's append-only filing log: a submission, or the authority's answer to it. */
 const filingEntrySchema = z.union([
   filingDetailsSchema.extend(entryFields),
-  filingOutcomeSchema.extend(entryFields),
+  filingOutcomeSchema.extend({
+    ...entryFields,
+    /** Set on an entry that replaces the outcome recorded before it. */
+    isCorrection: z.literal(true).optional(),
+  }),
 ]);
 export type FilingEntry = z.infer<typeof filingEntrySchema>;
 

@@ -17,6 +17,8 @@ const noticeTypeSchema = z.enum([
   'deadline_soon',
   'deadline_reached',
   'overdue',
+  'filing_rejected',
+  'mail_delayed',
 ]);
 export type NoticeType = z.infer<typeof noticeTypeSchema>;
 
@@ -37,7 +39,7 @@ export const noticeSchema = z.object({
   documentId: idSchema,
   documentTitle: z.string(),
   type: noticeTypeSchema,
-  /** Who caused the notice. Empty for the schedule; the departed member for `member_removed`. */
+  /** Who caused the notice; empty for the schedule. For `member_removed` and `mail_delayed`, whom it is about. */
   actorName: z.string(),
   /** The reason or comment text, if any. */
   detail: z.string().nullable(),

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { format } from 'date-fns';
+
 import { expect, test } from './support/fixtures';
 import { getDocumentCard } from './support/inbox';
 import { createPdf } from '../support/pdfs';
@@ -37,14 +39,15 @@ test('a government document is tracked from awaiting filing to accepted, with it
 
   await page.getByRole('button', { name: 'Record the filing' }).click();
   await page.getByLabel('Authority').fill('Tax Office No. 7');
-  await page.getByLabel('Date filed').fill('2025-03-20');
+  const today = new Date();
+  await page.getByLabel('Date filed').fill(format(today, 'yyyy-MM-dd'));
   await page.getByLabel('Reference number').fill('A-17');
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Attach a PDF' }).click();
   await (await fileChooser).setFiles(receipt);
   await expect(page.getByText(receipt.name)).toBeVisible();
   await saveButton.click();
-  await expect(page.getByText('20 Mar 2025')).toBeVisible();
+  await expect(page.getByText(format(today, 'd MMM yyyy'), { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: 'Record the answer' }).click();
   await saveButton.click();

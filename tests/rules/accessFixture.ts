@@ -40,7 +40,11 @@ export async function createAccessFixture() {
   await participant.act(filedId, 'sign');
 
   const receiptId = await uploadReceipt(initiator, filedId);
-  const filingDetails = { authority: 'Tax office', filedOn: '2025-03-01', referenceNumber: '1' };
+  const filingDetails = {
+    authority: 'Tax office',
+    filedOn: new Date().toISOString().slice(0, 10),
+    referenceNumber: '1',
+  };
   await initiator.call('recordFiling', { documentId: filedId, receiptId, ...filingDetails });
   const [{ id: filingId }] = await team.listRecords('filings', filedId);
   await admin.call('removeMember', { workspaceId, userId: removed.userId });

@@ -46,7 +46,7 @@ async function createDocumentInEachStatus({
     documentId: completedId,
     receiptId: await uploadReceipt(owner, completedId, await createPdf({ text: 'Receipt' })),
     authority: 'Tax office',
-    filedOn: '2027-01-05',
+    filedOn: new Date().toISOString().slice(0, 10),
     referenceNumber: '17',
   });
 }

@@ -8,8 +8,11 @@ import { runUnitOfWork } from '../store/runUnitOfWork';
 
 async function assertEntryAllowed(context: CallerContext, documentId: string): Promise<void> {
   const state = await loadDocument(context, documentId);
-  if (!isAllowed(state, context.caller.id, 'recordFilingOutcome'))
-    assertAllowed(state, context.caller.id, 'recordFiling');
+  const userId = context.caller.id;
+  const canRecordOutcome =
+    isAllowed(state, userId, 'recordFilingOutcome') ||
+    isAllowed(state, userId, 'correctFilingOutcome');
+  if (!canRecordOutcome) assertAllowed(state, userId, 'recordFiling');
 }
 
 export const receiptUploadRoute: FileRoute<UploadParams> = {

@@ -11,15 +11,20 @@ export const errors = {
   code_attempts_exceeded: 'Too many wrong tries. Ask for a new code.',
   code_resend_too_soon: 'A code has just been sent. Wait 30 seconds before asking again.',
   code_hourly_limit: 'This address has had 5 codes in the last hour. Try again later.',
+  code_source_limit:
+    'Too many codes have been requested from your network in the last hour. Try again later, or from another network.',
   code_link_required: 'After too many wrong codes, only the link in our e-mail can sign you in.',
   sign_in_link_invalid: 'This sign-in link has expired or has been used. Ask for a new one.',
-  mail_unavailable: 'We could not send the e-mail. Check the address, or try again in a moment.',
+  mail_unavailable: 'We could not send the e-mail just now. Try again in a moment.',
+  email_refused: 'The mail server does not accept this address. Check it for typing mistakes.',
   recent_sign_in_required: 'Confirm that it is you with a new e-mail code.',
   admin_required: 'Only a workspace admin can do this.',
   already_member: 'This person is already a member.',
   last_admin: 'A workspace needs an admin. Make someone else an admin first.',
   member_limit: 'A workspace can have at most {{limits.workspaceMembers}} members.',
   invitation_limit: 'You can send at most {{limits.invitationsPerDay}} invitations a day.',
+  invitation_source_limit:
+    'Too many invitations have been sent from your network today. Try again tomorrow.',
   workspace_limit: 'You can create at most {{limits.workspacesPerDay}} workspaces a day.',
   not_a_member: 'Someone you chose is no longer a member of this workspace.',
   folder_not_found: 'That folder no longer exists. Choose another.',
@@ -47,7 +52,10 @@ export const errors = {
   observer_limit: 'A document can be shared with at most {{limits.sharedObservers}} observers.',
   sharer_required: 'Only the initiator, or whoever added this observer, can remove them.',
   nudge_too_soon: 'You have already sent a reminder in the last 24 hours.',
+  nudge_no_recipient: 'The document is waiting only for you.',
   filing_not_allowed: 'This entry does not fit the current state of the filing.',
+  filing_date_too_early:
+    'The filing date cannot be before the day on which the document was added.',
   filing_date_in_future: 'The filing date cannot be in the future.',
   receipt_changed: 'The stored receipt no longer matches the one that was uploaded.',
   evidence_invalid:
