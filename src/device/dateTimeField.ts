@@ -4,5 +4,9 @@ export interface DateTimeFieldProps {
   mode?: 'date' | 'datetime';
   /** Milliseconds since the Unix epoch. */
   value: number;
+  disabled?: boolean;
   onChange: (value: number) => void;
+  /** For a field that is typed in: its text has become empty or incomplete. */
+  onClear?: () => void;
+  onBlur?: () => void;
 }

@@ -54,7 +54,7 @@ if (Platform.OS === 'ios') {
     const confirmDialog = (date: Date) => getOpenDialog()?.onValueChange?.(PICKER_EVENT, date);
 
     beforeEach(() => {
-      fireEvent.press(screen.getByText('Change date and time'));
+      fireEvent.press(screen.getByText('4 Mar 2030, 18:00'));
     });
 
     it('opens the date dialog at the value', () => {

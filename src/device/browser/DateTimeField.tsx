@@ -4,6 +4,7 @@ import { type CSSProperties, useState } from 'react';
 
 import { timestampSchema } from '../../../core/schemas/fields';
 import { LAYOUT, RADIUS, SPACE, type Theme, TYPOGRAPHY } from '../../constants/theme';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useTheme } from '../../hooks/useTheme';
 import type { DateTimeFieldProps } from '../dateTimeField';
 
@@ -13,8 +14,17 @@ const INPUTS = {
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm", max: '2199-12-31T23:59' },
 };
 
-export function DateTimeField({ label, mode = 'datetime', value, onChange }: DateTimeFieldProps) {
+export function DateTimeField({
+  label,
+  mode = 'datetime',
+  value,
+  disabled,
+  onChange,
+  onClear,
+  onBlur,
+}: DateTimeFieldProps) {
   const theme = useTheme();
+  const isDisabled = useIsLocked() || disabled;
   const { type, pattern, max } = INPUTS[mode];
   // Typing passes through incomplete dates, which stay in the field until it loses focus.
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -23,6 +33,12 @@ export function DateTimeField({ label, mode = 'datetime', value, onChange }: Dat
     setTypedText(text);
     const timestamp = timestampSchema.safeParse(parseISO(text).getTime());
     if (timestamp.success) onChange(timestamp.data);
+    else onClear?.();
+  }
+
+  function handleBlur(): void {
+    setTypedText(null);
+    onBlur?.();
   }
 
   return (
@@ -30,10 +46,11 @@ export function DateTimeField({ label, mode = 'datetime', value, onChange }: Dat
       type={type}
       aria-label={label}
       max={max}
+      disabled={isDisabled}
       value={typedText ?? format(value, pattern)}
       onChange={(event) => handleTextChange(event.target.value)}
-      onBlur={() => setTypedText(null)}
-      style={getInputStyle(theme)}
+      onBlur={handleBlur}
+      style={{ ...getInputStyle(theme), opacity: isDisabled ? 0.5 : 1 }}
     />
   );
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useTheme } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
 import type { DateTimeFieldProps } from '../dateTimeField';
@@ -12,15 +13,17 @@ export function DateTimeField(props: DateTimeFieldProps) {
   return Platform.OS === 'android' ? <AndroidField {...props} /> : <IosField {...props} />;
 }
 
-function IosField({ label, mode = 'datetime', value, onChange }: DateTimeFieldProps) {
+function IosField({ label, mode = 'datetime', value, disabled, onChange }: DateTimeFieldProps) {
   const { i18n } = useTranslation();
   const { colors, isDark } = useTheme();
+  const isLocked = useIsLocked();
   return (
     <DateTimePicker
       accessibilityLabel={label}
       mode={mode}
       display="compact"
       value={new Date(value)}
+      disabled={isLocked || disabled}
       locale={i18n.language}
       accentColor={colors.primary}
       themeVariant={isDark ? 'dark' : 'light'}
@@ -31,9 +34,10 @@ function IosField({ label, mode = 'datetime', value, onChange }: DateTimeFieldPr
 }
 
 /** Android has no combined picker. The value changes only when both dialogs are confirmed. */
-function AndroidField({ label, mode, value, onChange }: DateTimeFieldProps) {
+function AndroidField({ label, mode, value, disabled, onChange }: DateTimeFieldProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDate, formatDateTime } = useFormat();
+  const text = mode === 'date' ? formatDate(value) : formatDateTime(value);
 
   function openDialog(
     dialogMode: 'date' | 'time',
@@ -49,29 +53,21 @@ function AndroidField({ label, mode, value, onChange }: DateTimeFieldProps) {
     });
   }
 
-  function pickDateTime(): void {
-    openDialog('date', new Date(value), (date) =>
-      openDialog('time', date, (dateTime) => onChange(dateTime.getTime())),
-    );
+  function pickValue(): void {
+    openDialog('date', new Date(value), (date) => {
+      if (mode === 'date') onChange(date.getTime());
+      else openDialog('time', date, (dateTime) => onChange(dateTime.getTime()));
+    });
   }
 
-  if (mode === 'date') {
-    return (
-      <Button
-        label={formatDate(value)}
-        aria-label={`${label}: ${formatDate(value)}`}
-        icon="calendar-outline"
-        variant="secondary"
-        onPress={() => openDialog('date', new Date(value), (date) => onChange(date.getTime()))}
-      />
-    );
-  }
   return (
     <Button
-      label={t('route.deadline.change')}
-      icon="time-outline"
+      label={text}
+      aria-label={`${label}: ${text}`}
+      icon="calendar-outline"
       variant="secondary"
-      onPress={pickDateTime}
+      disabled={disabled}
+      onPress={pickValue}
     />
   );
 }

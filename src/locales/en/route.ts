@@ -39,7 +39,6 @@ export const route = {
     add: 'Add a deadline',
     hint: 'Optional. People are reminded a day before it.',
     remove: 'Remove the deadline',
-    change: 'Change date and time',
   },
   saved: {
     title: 'Saved routes',
