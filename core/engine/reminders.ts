@@ -3,7 +3,7 @@ import { assertThat } from '../errors';
 import { markCompleted } from './closing';
 import { assertAllowed } from './permissions';
 import { getPendingIds, getUniqueUserIds, listPendingParticipants } from './selectors';
-import { type Command, createTransition, type Transition } from './transition';
+import { type Command, createTransition, excludeActor, type Transition } from './transition';
 import type { DocumentState } from '../schemas/document';
 import type { NoticeType } from '../schemas/notice';
 
@@ -35,6 +35,7 @@ export function applyScheduledTransitions(state: DocumentState, command: Command
   );
 }
 
+/** Once a day for each turn: `nudgedAt` is reset when the next participants become pending. */
 export function nudgePending(state: DocumentState, command: Command): Transition {
   assertAllowed(state, command.actor.userId, 'nudge');
   assertThat(state.nudgedAt === null || command.at - state.nudgedAt >= DAY_MS, 'nudge_too_soon');
@@ -42,7 +43,7 @@ export function nudgePending(state: DocumentState, command: Command): Transition
     { ...state, nudgedAt: command.at },
     {
       events: [{ action: 'nudged' }],
-      notices: [{ type: 'nudged', userIds: getPendingIds(state) }],
+      notices: [{ type: 'nudged', userIds: excludeActor(getPendingIds(state), command) }],
     },
   );
 }

@@ -16,3 +16,20 @@ export function queryUnreadNotices(scope: MemberScope): QuerySpec<'notices'> {
   const spec = queryNotices(scope);
   return { ...spec, filters: [...spec.filters, ['readAt', '==', null]] };
 }
+
+export function queryUnreadDocumentNotices({
+  documentId,
+  userId,
+}: {
+  documentId: string;
+  userId: string;
+}): QuerySpec<'notices'> {
+  return {
+    collection: 'notices',
+    filters: [
+      ['documentId', '==', documentId],
+      ['userId', '==', userId],
+      ['readAt', '==', null],
+    ],
+  };
+}

@@ -10,7 +10,11 @@ import { uploadReceipt } from '../support/receipts';
 import { createSequentialStep } from '../support/routes';
 import { createTeam, type Team } from '../support/team';
 
-const DETAILS = { authority: 'Tax Office No. 7', filedOn: '2025-03-20', referenceNumber: 'A-17' };
+const DETAILS = {
+  authority: 'Tax Office No. 7',
+  filedOn: new Date().toISOString().slice(0, 10),
+  referenceNumber: 'A-17',
+};
 
 let server: IsolatedServer;
 let team: Team;

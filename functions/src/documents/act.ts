@@ -1,4 +1,5 @@
 import { loadDocument, stageTransition } from './changeDocument';
+import { markNoticesRead } from './markNoticesRead';
 import { applyAction } from '../../../core/engine/acting';
 import { assertThat } from '../../../core/errors';
 import { getSignatureId } from '../../../core/signing/documentSignature';
@@ -13,6 +14,7 @@ export const act: CallHandler<'act'> = async (context) => {
     loadDocument(context, documentId),
     signature && store.get('signingKeys', getSigningKeyId(caller.id, signature.publicKey)),
     signature && store.get('signatures', getSignatureId(documentId, signature)),
+    markNoticesRead(context, documentId),
   ]);
   const outboxBatchKey = input.batchId ? getBatchKey(caller.id, input.batchId) : undefined;
   stageTransition({ ...context, outboxBatchKey }, state, (command) =>

@@ -1,3 +1,4 @@
+import { markNoticesRead } from './markNoticesRead';
 import { storeTransition } from './storeTransition';
 import { assertAllowed } from '../../../core/engine/permissions';
 import type { Command, Transition } from '../../../core/engine/transition';
@@ -35,6 +36,10 @@ export async function changeDocument(
   context: CallerContext & { input: { documentId: string } },
   decide: (state: DocumentState, command: Command) => Transition,
 ): Promise<void> {
-  const state = await loadDocument(context, context.input.documentId);
+  const { documentId } = context.input;
+  const [state] = await Promise.all([
+    loadDocument(context, documentId),
+    markNoticesRead(context, documentId),
+  ]);
   stageTransition(context, state, (command) => decide(state, command));
 }

@@ -1,4 +1,5 @@
 import { loadDocument, stageTransition } from './changeDocument';
+import { markNoticesRead } from './markNoticesRead';
 import { createTransition } from '../../../core/engine/transition';
 import type { DocumentState } from '../../../core/schemas/document';
 import { loadVisibleFile } from '../files/downloadFile';
@@ -9,7 +10,10 @@ import type { ServerParts } from '../server/parts';
 
 export const logView: CallHandler<'logView'> = async (context) => {
   const { input } = context;
-  const state = await loadDocument(context, input.documentId);
+  const [state] = await Promise.all([
+    loadDocument(context, input.documentId),
+    markNoticesRead(context, input.documentId),
+  ]);
   const roundFile = input.round === null ? null : (await loadVisibleFile(context, input)).file;
   const corruptFileId = await recheckCorruptFile(context, state);
   stageTransition(context, state, () =>

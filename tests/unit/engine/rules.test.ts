@@ -177,6 +177,29 @@ describe('sharing', () => {
 });
 
 describe('nudging', () => {
+  it('reaches the next holder on the same day', () => {
+    const driver = createSentDocument([
+      createSequentialStep(['coordinator', coordinator], ['signer', signer]),
+    ]);
+    driver.apply(INITIATOR_ID, nudgePending);
+    driver.act('coordinator', 'approve');
+    expect(driver.apply(INITIATOR_ID, nudgePending).notices).toMatchObject([{ userId: 'signer' }]);
+  });
+
+  it('leaves out an initiator who is pending too', () => {
+    const driver = createSentDocument([
+      createParallelStep(['signer', createPerson(INITIATOR_ID)], ['signer', signer]),
+    ]);
+    expect(driver.apply(INITIATOR_ID, nudgePending).notices).toMatchObject([{ userId: 'signer' }]);
+  });
+
+  it('is refused when only the initiator is pending', () => {
+    const driver = createSentDocument([
+      createSequentialStep(['signer', createPerson(INITIATOR_ID)]),
+    ]);
+    expectRefusal(() => driver.apply(INITIATOR_ID, nudgePending), 'nudge_no_recipient');
+  });
+
   it('is refused within a day of the last nudge', () => {
     const driver = createSentDocument();
     driver.apply(INITIATOR_ID, nudgePending);
