@@ -15,8 +15,8 @@ import { fileInfoSchema } from './file';
 import { routePlanSchema, stepSchema } from './route';
 import { personSchema } from './user';
 
-/** Version of the stored records. A change to their shape needs a new version and a migration. */
-export const FORMAT_VERSION = 1;
+/** Version of the stored records. A new one makes the schedule rewrite every document's projections. */
+export const FORMAT_VERSION = 2;
 
 export const documentKindSchema = z.enum([
   'contract',
@@ -75,7 +75,8 @@ const documentBaseSchema = documentDetailsSchema.extend({
 
 /** The route engine's state: the one source of truth for a document. */
 const documentStateSchema = documentBaseSchema.extend({
-  formatVersion: z.literal(FORMAT_VERSION),
+  /** The version in which this state and its projections were last written. */
+  formatVersion: z.int().min(1).max(FORMAT_VERSION),
   /** Number of commits so far. Child records derive their ids from it. */
   revision: z.int().nonnegative(),
   initiator: personSchema,

@@ -21,6 +21,8 @@ const membershipSchema = personSchema.extend({
   workspaceName: nameSchema,
   email: emailSchema,
   role: workspaceRoleSchema,
+  /** Someone from another company. Their `role` is always `member`. */
+  isGuest: z.boolean(),
   status: z.enum(['invited', 'active']),
   inviterName: z.string().nullable(),
   createdAt: timestampSchema,

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 
 import { useSubscription } from './useSubscription';
 import type { CollectionName, RecordOf } from '../../core/collections';
+import { upgradeRecord } from '../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../core/queries/querySpec';
 import { type ListSnapshot, subscribeToList } from '../services/listService';
 import type { PagedLoadable } from '../types/loadable';
@@ -29,6 +30,10 @@ export function useLiveList<Name extends CollectionName>(
           hasMore: hasMore || items.length > offlineItemCount,
         })
       : undefined,
+    upgradeOfflineCopy: (copy) => ({
+      ...copy,
+      items: copy.items.map((item) => upgradeRecord(spec.collection, item)),
+    }),
   });
   return {
     ...state,

@@ -1,5 +1,6 @@
 import { useSubscription } from './useSubscription';
 import type { CollectionName, RecordOf } from '../../core/collections';
+import { upgradeRecord } from '../../core/format/upgradeRecord';
 import { subscribeToRecord } from '../services/recordService';
 import type { Loadable } from '../types/loadable';
 
@@ -12,7 +13,12 @@ export function useLiveRecord<Name extends CollectionName>(
   const path = `${collection}/${id}`;
   return useSubscription<RecordOf<Name> | null>({
     key: path,
-    subscribe: (observer) => subscribeToRecord(path, observer),
+    subscribe: ({ onData, onError }) =>
+      subscribeToRecord<object>(path, {
+        onData: (stored) => onData(stored && upgradeRecord(collection, stored)),
+        onError,
+      }),
     toOfflineCopy: keepOffline ? (record) => record : undefined,
+    upgradeOfflineCopy: (copy) => upgradeRecord(collection, copy),
   });
 }

@@ -13,6 +13,8 @@ interface Subscription<Data> {
   subscribe: (observer: Observer<Data>) => () => void;
   /** Selects what to keep for offline use. Without it nothing is written to the device. */
   toOfflineCopy?: (data: Data) => Data;
+  /** Gives today's shape to a copy that an earlier version of the app saved. */
+  upgradeOfflineCopy?: (copy: NonNullable<Data>) => Data;
 }
 
 interface Result<Data> {
@@ -28,13 +30,17 @@ export function useSubscription<Data>({
   key,
   subscribe,
   toOfflineCopy,
+  upgradeOfflineCopy = (copy) => copy,
 }: Subscription<Data>): Loadable<Data> & { isRefetching: boolean } {
   const isOffline = useIsOffline();
   const [attempt, setAttempt] = useState(0);
   const [latestResult, setLatestResult] = useState<Result<Data>>();
   const offlineCopy = useQuery({
     queryKey: ['offlineCopy', key],
-    queryFn: () => loadOfflineCopy<Data>(key),
+    async queryFn() {
+      const copy = await loadOfflineCopy<Data>(key);
+      return copy ? upgradeOfflineCopy(copy) : null;
+    },
     enabled: toOfflineCopy !== undefined,
     networkMode: 'always',
   });

@@ -11,6 +11,7 @@ import {
 import { type Observer, toClientQuery, toRecordError } from './recordService';
 import type { CollectionName, RecordOf } from '../../core/collections';
 import { AppError } from '../../core/errors';
+import { upgradeRecord } from '../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../core/queries/querySpec';
 
 export interface ListSnapshot<Item> {
@@ -34,10 +35,14 @@ interface Page<Item> {
   unsubscribe?: () => void;
 }
 
-function storeRecord<Item>({ recordsById }: Page<Item>, snapshot: QueryDocumentSnapshot): void {
+function storeRecord<Name extends CollectionName>(
+  collection: Name,
+  { recordsById }: Page<RecordOf<Name>>,
+  snapshot: QueryDocumentSnapshot,
+): void {
   const stored = recordsById.get(snapshot.id);
   if (!stored || !snapshotEqual(stored.snapshot, snapshot))
-    recordsById.set(snapshot.id, { snapshot, item: snapshot.data() as Item });
+    recordsById.set(snapshot.id, { snapshot, item: upgradeRecord(collection, snapshot.data()) });
 }
 
 function hasEndMoved({ endCursor, lastSnapshot }: Page<unknown>): boolean {
@@ -82,7 +87,7 @@ export function subscribeToList<Name extends CollectionName>(
       pageQuery,
       { includeMetadataChanges: true },
       (snapshot) => {
-        for (const { doc } of snapshot.docChanges()) storeRecord(page, doc);
+        for (const { doc } of snapshot.docChanges()) storeRecord(spec.collection, page, doc);
         if (snapshot.metadata.fromCache) {
           // Offline, a query succeeds with no records, which must not look like an empty list.
           if (snapshot.empty) onError(new AppError('connection_needed'));

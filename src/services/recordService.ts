@@ -21,6 +21,7 @@ import { getBackend } from './backend';
 import { createConnectionError } from './networkService';
 import type { CollectionName, RecordOf } from '../../core/collections';
 import { AppError } from '../../core/errors';
+import { upgradeRecord } from '../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../core/queries/querySpec';
 import { recordAccessDenial } from '../stores/accessStore';
 
@@ -73,7 +74,7 @@ export async function fetchRecords<Name extends CollectionName>(
   spec: QuerySpec<Name>,
 ): Promise<RecordOf<Name>[]> {
   const { docs } = await getDocsFromServer(toClientQuery(spec)).catch(rethrowRecordError);
-  return docs.map((snapshot) => snapshot.data() as RecordOf<Name>);
+  return docs.map((snapshot) => upgradeRecord(spec.collection, snapshot.data()));
 }
 
 /** Stops counting at `maxCount`. Up to 1,000, a count is billed as one read. */

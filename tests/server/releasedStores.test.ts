@@ -1,10 +1,11 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { verifyAuditChain } from '../../core/audit/verifyChain';
 import { collections } from '../../core/collections';
-import { documentStatusSchema, FORMAT_VERSION } from '../../core/schemas/document';
+import { upgradeRecord } from '../../core/format/upgradeRecord';
+import { documentStatusSchema } from '../../core/schemas/document';
 import { verifySignature } from '../../core/signing/verification';
 import { fetchFileUrl } from '../../dev/client/postCallable';
 import { readDocumentState, UserClient } from '../../dev/client/UserClient';
@@ -12,18 +13,17 @@ import { hashBytes } from '../../functions/src/files/hashBytes';
 import { downloadEvidencePack } from '../support/exports';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
 
-const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);
+const STORE_FILES = (await readdir('tests/stores')).filter((name) => name.endsWith('.json'));
 
-describe.each(VERSIONS)('a store of format version %d', (version) => {
+describe.each(STORE_FILES)('the released store %s', (fileName) => {
   let server: IsolatedServer;
   let store;
   let clients: Record<string, UserClient>;
 
   beforeAll(async () => {
     server = await startIsolatedServer();
-    store = JSON.parse(
-      await readFile(`tests/stores/format-${version}.json`, 'utf8'),
-      (key, value) => (key === 'bytes' ? Buffer.from(value, 'base64') : value),
+    store = JSON.parse(await readFile(`tests/stores/${fileName}`, 'utf8'), (key, value) =>
+      key === 'bytes' ? Buffer.from(value, 'base64') : value,
     );
     const batch = server.db.batch();
     for (const [name, records] of Object.entries(store)) {
@@ -40,9 +40,10 @@ describe.each(VERSIONS)('a store of format version %d', (version) => {
   const listEvents = (id: string) =>
     store.auditEvents.filter(({ documentId }) => documentId === id);
 
-  it("has records that match today's schemas", () => {
+  it("has records that upgrade to today's schemas", () => {
     for (const [name, records] of Object.entries(store)) {
-      for (const record of records) expect(collections[name].parse(record)).toEqual(record);
+      for (const record of records.map((stored) => upgradeRecord(name, stored)))
+        expect(collections[name].parse(record)).toEqual(record);
     }
   });
 

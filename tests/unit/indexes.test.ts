@@ -42,17 +42,23 @@ function listRequiredIndexes(spec: QuerySpec) {
   return conjunctions.flatMap((filters) => getRequiredIndex(spec, filters) ?? []);
 }
 
+/** A field's own override takes precedence over the wildcard of its collection. */
+function isExempt(collection: string, field: string): boolean {
+  const overrides = fieldOverrides.filter(({ collectionGroup }) => collectionGroup === collection);
+  const override =
+    overrides.find(({ fieldPath }) => fieldPath === field) ??
+    overrides.find(({ fieldPath }) => fieldPath === '*');
+  return override?.indexes.length === 0;
+}
+
 it.each(builders)('%s has the composite indexes that it needs', (_, buildQuery) => {
   expect(indexes).toEqual(expect.arrayContaining(listRequiredIndexes(buildQuery(ALL_PARAMETERS))));
 });
 
 it.each(builders)('%s filters on no field that is exempt from indexing', (_, buildQuery) => {
   const { collection, filters, anyOf = [] } = buildQuery(ALL_PARAMETERS);
-  const fieldPaths = ['*', ...[...filters, ...anyOf].map(([field]) => field.split('.')[0])];
-  const exemptions = fieldOverrides.filter(
-    ({ collectionGroup, indexes }) => collectionGroup === collection && indexes.length === 0,
-  );
-  expect(exemptions.filter(({ fieldPath }) => fieldPaths.includes(fieldPath))).toEqual([]);
+  const fields = [...filters, ...anyOf].map(([field]) => field.split('.')[0]);
+  expect(fields.filter((field) => isExempt(collection, field))).toEqual([]);
 });
 
 it('every composite index serves a query', () => {

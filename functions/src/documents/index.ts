@@ -6,6 +6,7 @@ import { createDraft } from './createDraft';
 import { deleteDraft, finishDueDraftDeletions } from './deleteDraft';
 import { logDownload } from './logDownload';
 import { logView } from './logView';
+import { migrateDocuments } from './migrateDocuments';
 import { moveDocument } from './moveDocument';
 import { nudgeDocument } from './nudgeDocument';
 import { processDueDocuments } from './processDueDocuments';
@@ -34,4 +35,4 @@ export const documentHandlers = {
   unshareDocument,
   updateDocument,
 };
-export const documentJobs = [finishDueDraftDeletions, processDueDocuments];
+export const documentJobs = [finishDueDraftDeletions, migrateDocuments, processDueDocuments];

@@ -4,7 +4,7 @@ import type { CollectionRecord } from '../../../core/collections';
 import { prepareCommit } from '../../../core/engine/commit';
 import { projectState } from '../../../core/engine/projections';
 import { type Command, createTransition, type Transition } from '../../../core/engine/transition';
-import type { DocumentState } from '../../../core/schemas/document';
+import { type DocumentState, FORMAT_VERSION } from '../../../core/schemas/document';
 import { enqueueMessages } from '../outbox/enqueueMessages';
 import type { StoreContext } from '../server/context';
 
@@ -19,8 +19,7 @@ export function storeTransition(
 
   const { store } = context;
   const { state, events, notices, records } = prepareCommit(transition, command);
-  store.save('documentStates', state);
-  storeProjections(context, previous, state);
+  storeState(context, previous, state);
   for (const event of events) store.save('auditEvents', event);
   for (const { collection, record } of records) store.save(collection, record);
   for (const notice of notices) store.save('notices', notice);
@@ -32,7 +31,20 @@ export function storeTransition(
   );
 }
 
-/** Writes only the projections that differ, so that a view or a comment wakes no list. */
+/** Stages `next` and its projections in the current format version. */
+export function storeState(
+  context: StoreContext,
+  previous: DocumentState | null,
+  next: DocumentState,
+): void {
+  context.store.save('documentStates', { ...next, formatVersion: FORMAT_VERSION });
+  storeProjections(context, previous, next);
+}
+
+/**
+ * Writes only the projections that differ, so that a view or a comment triggers no list's snapshot
+ * listener. Those of an earlier format version are all written, because their stored shape differs.
+ */
 export function storeProjections(
   { store }: StoreContext,
   previous: DocumentState | null,
@@ -40,9 +52,10 @@ export function storeProjections(
 ): void {
   const previousRecords = indexProjections(previous);
   const nextRecords = indexProjections(next);
+  const isOutdated = previous !== null && previous.formatVersion < FORMAT_VERSION;
 
   for (const [path, { collection, record }] of nextRecords) {
-    if (!isDeepStrictEqual(previousRecords.get(path)?.record, record))
+    if (isOutdated || !isDeepStrictEqual(previousRecords.get(path)?.record, record))
       store.save(collection, record);
   }
   for (const [path, { collection, record }] of previousRecords) {

@@ -9,6 +9,7 @@ import type {
 
 import { toAdminQuery } from './toAdminQuery';
 import type { CollectionName, RecordOf } from '../../../core/collections';
+import { upgradeRecord } from '../../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../../core/queries/querySpec';
 
 type StagedWrite = (batch: WriteBatch) => void;
@@ -49,6 +50,7 @@ export class UnitOfWork {
   ): Promise<RecordOf<Name>[]> {
     if (ids.length === 0) return [];
     return this.trackReads(
+      collection,
       await this.db.getAll(...ids.map((id) => this.getReference(collection, id))),
     );
   }
@@ -57,7 +59,8 @@ export class UnitOfWork {
     spec: QuerySpec<Name>,
     limit: number,
   ): Promise<RecordOf<Name>[]> {
-    return this.trackReads((await toAdminQuery(this.db, spec).limit(limit).get()).docs);
+    const { docs } = await toAdminQuery(this.db, spec).limit(limit).get();
+    return this.trackReads(spec.collection, docs);
   }
 
   async count(spec: QuerySpec): Promise<number> {
@@ -127,13 +130,16 @@ export class UnitOfWork {
     return this.db.collection(collection).doc(id);
   }
 
-  private trackReads<Data>(snapshots: DocumentSnapshot[]): Data[] {
+  private trackReads<Name extends CollectionName>(
+    collection: Name,
+    snapshots: DocumentSnapshot[],
+  ): RecordOf<Name>[] {
     for (const snapshot of snapshots) {
       if (!this.snapshots.has(snapshot.ref.path)) this.snapshots.set(snapshot.ref.path, snapshot);
     }
     return snapshots
-      .filter((snapshot) => snapshot.exists)
-      .map((snapshot) => snapshot.data() as Data);
+      .flatMap((snapshot) => snapshot.data() ?? [])
+      .map((stored) => upgradeRecord(collection, stored));
   }
 }
 

@@ -1,5 +1,6 @@
 import { toAdminQuery } from './toAdminQuery';
 import type { CollectionName, RecordOf } from '../../../core/collections';
+import { upgradeRecord } from '../../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../../core/queries/querySpec';
 import type { ServerParts } from '../server/parts';
 
@@ -9,5 +10,5 @@ export async function fetchAllRecords<Name extends CollectionName>(
   spec: QuerySpec<Name>,
 ): Promise<RecordOf<Name>[]> {
   const { docs } = await toAdminQuery(db, spec).get();
-  return docs.map((snapshot) => snapshot.data() as RecordOf<Name>);
+  return docs.map((snapshot) => upgradeRecord(spec.collection, snapshot.data()));
 }

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { toAdminQuery } from './toAdminQuery';
 import type { CollectionName, RecordOf } from '../../../core/collections';
+import { upgradeRecord } from '../../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../../core/queries/querySpec';
 import type { ServerParts } from '../server/parts';
 
@@ -20,7 +21,7 @@ export async function forEachRecord<Name extends CollectionName>(
 
   for (;;) {
     await pLimit(CONCURRENCY).map(page.docs, (snapshot) =>
-      processRecord(snapshot.data() as RecordOf<Name>).catch((error: unknown) =>
+      processRecord(upgradeRecord(spec.collection, snapshot.data())).catch((error: unknown) =>
         errors.push(error),
       ),
     );

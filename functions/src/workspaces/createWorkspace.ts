@@ -32,6 +32,7 @@ export const createWorkspace: CallHandler<'createWorkspace'> = async (context) =
     workspaceName: input.name,
     email: caller.email,
     role: 'admin',
+    isGuest: false,
     status: 'active',
     inviterName: null,
     createdAt,

@@ -36,6 +36,7 @@ export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
     id,
     workspaceId,
     role,
+    isGuest: false,
     status: 'invited',
     createdAt: clock.now(),
   });
