@@ -18,6 +18,7 @@ export async function seedMembers(
       position: null,
       email: `${userId}@example.com`,
       role: 'member',
+      isGuest: false,
       status: 'active',
       inviterName: null,
       createdAt: server.clock.now(),
