@@ -12,12 +12,18 @@ function createEvents(...pairs: [userName: string, action: AuditAction][]): Audi
 }
 
 describe('foldViews', () => {
-  it('folds consecutive views into one entry that names each viewer once', () => {
+  it('folds consecutive views into one entry that keeps the name and time of each', () => {
     const entries = foldViews(
       createEvents(['Ada', 'viewed'], ['Ben', 'viewed'], ['Ada', 'viewed']),
     );
     expect(entries).toMatchObject([
-      { eventCount: 3, userNames: ['Ada', 'Ben'], startedAt: 1, event: { at: 3 } },
+      {
+        events: [
+          { userName: 'Ada', at: 3 },
+          { userName: 'Ben', at: 2 },
+          { userName: 'Ada', at: 1 },
+        ],
+      },
     ]);
   });
 
@@ -25,7 +31,7 @@ describe('foldViews', () => {
     const entries = foldViews(
       createEvents(['Ada', 'viewed'], ['Ada', 'signed'], ['Ada', 'viewed']),
     );
-    expect(entries.map(({ event }) => event.action)).toEqual(['viewed', 'signed', 'viewed']);
+    expect(entries.map(({ events }) => events[0].action)).toEqual(['viewed', 'signed', 'viewed']);
   });
 
   it('does not fold repeats of other actions', () => {

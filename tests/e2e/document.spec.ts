@@ -94,7 +94,7 @@ test('shows the reason for a decline at the top of the document', async ({ openA
   await declineOpenDocument(page, 'We chose another supplier');
 
   await expect(getStatusSummary(page)).toContainText(
-    /Declined by Sam Hale\s*We chose another supplier/,
+    /Declined by Sam Hale.*We chose another supplier/,
   );
 });
 

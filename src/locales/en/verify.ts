@@ -7,10 +7,15 @@ export const verify = {
     valid: 'All signatures are valid',
     partlySigned: 'Valid, but not signed by everyone',
     unsigned: 'Nobody has signed',
+    earlierRoundInvalid: 'An earlier round failed its check',
     invalid: 'Verification failed',
   },
   unchanged: 'Neither the file nor its history has been altered.',
+  currentRoundUnaffected: 'The current round is not affected.',
+  technicalDetails: 'Technical details',
   problems: {
+    earlierFile: 'The file of round {{round}} has been altered.',
+    earlierSignature: 'A signature of round {{round}} is invalid.',
     file: 'The file has been altered.',
     signatures_one: '{{count}} signature is invalid.',
     signatures_other: '{{count}} signatures are invalid.',
@@ -21,6 +26,7 @@ export const verify = {
   unsigned: 'Not signed by',
   signature: {
     label: 'Signature of {{name}}',
+    fingerprint: 'Key fingerprint of {{name}}',
     valid: 'Valid',
     invalid: 'Invalid',
     missing: 'This person is recorded as having signed, but the signature is missing',

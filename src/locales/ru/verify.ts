@@ -7,10 +7,15 @@ export const verify = {
     valid: 'Все подписи действительны',
     partlySigned: 'Подписи верны, но подписали не все',
     unsigned: 'Подписей нет',
+    earlierRoundInvalid: 'Прошлый круг не прошёл проверку',
     invalid: 'Проверка не пройдена',
   },
   unchanged: 'Ни файл, ни его история не изменялись.',
+  currentRoundUnaffected: 'Текущий круг это не затрагивает.',
+  technicalDetails: 'Технические подробности',
   problems: {
+    earlierFile: 'Файл круга {{round}} изменён.',
+    earlierSignature: 'В круге {{round}} есть недействительная подпись.',
     file: 'Файл изменён.',
     signatures_one: '{{count}} подпись недействительна.',
     signatures_few: '{{count}} подписи недействительны.',
@@ -23,6 +28,7 @@ export const verify = {
   unsigned: 'Нет подписи',
   signature: {
     label: 'Подпись: {{name}}',
+    fingerprint: 'Отпечаток ключа: {{name}}',
     valid: 'Действительна',
     invalid: 'Недействительна',
     missing: 'Подписание зафиксировано, но самой подписи нет',

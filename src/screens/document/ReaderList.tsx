@@ -8,20 +8,32 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { Loaded } from '../../components/Loaded';
 import { useCall } from '../../hooks/useCall';
 import { useErrorToast } from '../../hooks/useErrorMessage';
+import { useMembers } from '../../hooks/useMembers';
 import { useMemberScope } from '../../hooks/useSession';
 
 /** Everyone who may open the document, once each: shared observers first, since only they can be removed. */
 export function ReaderList({ state }: { state: DocumentState }) {
+  const members = useMembers();
   const people = [...state.shares, state.initiator, ...listParticipants(state)];
   const peopleById = new Map(people.map((person) => [person.userId, person]));
+  // A sent route keeps the people who have left the workspace, but they can no longer open it.
+  const activeIds = new Set(
+    members.data?.filter(({ status }) => status === 'active').map(({ userId }) => userId),
+  );
+  const readers = [...peopleById.values()].filter(({ userId }) => activeIds.has(userId));
   return (
-    <Card isList>
-      {[...peopleById.values()].map((person) => (
-        <ReaderRow key={person.userId} state={state} person={person} />
-      ))}
-    </Card>
+    <Loaded source={members}>
+      {() => (
+        <Card isList>
+          {readers.map((person) => (
+            <ReaderRow key={person.userId} state={state} person={person} />
+          ))}
+        </Card>
+      )}
+    </Loaded>
   );
 }
 

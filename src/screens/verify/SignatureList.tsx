@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { CheckLine, toCheckOutcome } from './CheckLine';
 import { SignerCard } from './SignerCard';
-import { getKeyFingerprint } from '../../../core/signing/ed25519';
 import type { RoundReport } from '../../../core/signing/roundReport';
 import type { SignatureChecks } from '../../../core/signing/verification';
-import { LabeledHash } from '../../components/LabeledHash';
 import { SPACE } from '../../constants/theme';
 
 function SignatureCheck({
@@ -49,10 +47,6 @@ export const SignatureList = memo(function SignatureList({ round }: { round: Rou
             <SignatureCheck checks={checks} name="wasKeyActive" />
             {!checks.isInAuditLog && <SignatureCheck checks={checks} name="isInAuditLog" />}
           </View>
-          <LabeledHash
-            label={t('signing.key.fingerprint')}
-            hash={getKeyFingerprint(signature.publicKey)}
-          />
         </SignerCard>
       ))}
     </>

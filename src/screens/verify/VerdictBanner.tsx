@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { countInvalidSignatures, hasFileChanged } from '../../../core/signing/roundReport';
+import {
+  countInvalidSignatures,
+  hasFileChanged,
+  type RoundReport,
+} from '../../../core/signing/roundReport';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import type { Appearance } from '../../constants/documentAppearance';
 import { RADIUS, SPACE } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import type { VerificationReport } from '../../services/verificationService';
@@ -14,24 +19,27 @@ const VERDICT_APPEARANCE = {
   valid: { tone: 'success', icon: 'shield-checkmark' },
   partlySigned: { tone: 'info', icon: 'shield-half' },
   unsigned: { tone: 'primary', icon: 'shield-outline' },
+  earlierRoundInvalid: { tone: 'warning', icon: 'warning' },
   invalid: { tone: 'danger', icon: 'warning' },
 } satisfies Record<string, Appearance>;
 
-function getVerdict({ currentRound, history }: VerificationReport) {
-  const hasInvalidSignature = countInvalidSignatures(currentRound) > 0;
-  if (hasInvalidSignature || hasFileChanged(currentRound) || !history.verdict.isIntact) {
-    return 'invalid';
-  }
+function hasRoundFailed(round: RoundReport): boolean {
+  return hasFileChanged(round) || countInvalidSignatures(round) > 0;
+}
+
+function getVerdict({ currentRound, earlierRounds, history }: VerificationReport) {
+  if (hasRoundFailed(currentRound) || !history.verdict.isIntact) return 'invalid';
+  if (earlierRounds.some(hasRoundFailed)) return 'earlierRoundInvalid';
   if (currentRound.verdicts.length === 0) return 'unsigned';
   return currentRound.unsignedNames.length > 0 ? 'partlySigned' : 'valid';
 }
 
-/** The answer in one line, for the current round. */
+/** The answer in one line. */
 export function VerdictBanner({ report }: { report: VerificationReport }) {
   const { t } = useTranslation();
   const { formatZonedDateTime } = useFormat();
   const styles = useStyles();
-  const { currentRound, history, checkedAt } = report;
+  const { currentRound, earlierRounds, history, checkedAt } = report;
   const verdict = getVerdict(report);
   const { tone, icon } = VERDICT_APPEARANCE[verdict];
   const { text: color, fill } = useTheme().tones[tone];
@@ -42,15 +50,25 @@ export function VerdictBanner({ report }: { report: VerificationReport }) {
     invalidCount > 0 && t('verify.problems.signatures', { count: invalidCount }),
     !history.verdict.isIntact &&
       t('verify.problems.history', { sequence: history.verdict.sequence }),
+    ...earlierRounds
+      .filter(hasRoundFailed)
+      .map((round) =>
+        t(`verify.problems.${hasFileChanged(round) ? 'earlierFile' : 'earlierSignature'}`, {
+          round: round.round,
+        }),
+      ),
+    verdict === 'earlierRoundInvalid' && t('verify.currentRoundUnaffected'),
   ].filter(Boolean);
+  const title = t(`verify.verdict.${verdict}`);
+  useAnnouncement(title);
 
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: fill }]}>
+    <View role="status" style={[styles.banner, { backgroundColor: fill }]}>
       <View style={styles.emblem}>
         <Icon name={icon} size={32} color={color} />
       </View>
       <AppText role="heading" variant="title" color={color} style={styles.centered}>
-        {t(`verify.verdict.${verdict}`)}
+        {title}
       </AppText>
       <AppText variant="small" color={color} style={styles.centered}>
         {problems.length > 0 ? problems.join(' ') : t('verify.unchanged')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IntegrityCard } from './IntegrityCard';
 import { SignatureList } from './SignatureList';
+import { TechnicalDetails } from './TechnicalDetails';
 import { VerdictBanner } from './VerdictBanner';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { FileInfo } from '../../../core/schemas/file';
@@ -65,6 +66,7 @@ export function VerificationResult({
     const integritySection = (
       <Section title={t('verify.integrity')}>
         <IntegrityCard report={report} />
+        <TechnicalDetails report={report} />
         <Button
           label={t('verify.checkAgain')}
           icon="refresh"

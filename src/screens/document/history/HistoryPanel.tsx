@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,11 +15,17 @@ export function HistoryPanel({ documentId }: { documentId: string }) {
   const { t } = useTranslation();
   const { data: events, ...list } = useLiveList(queryAuditEvents({ documentId }));
   const entries = useMemo(() => events && foldViews(events), [events]);
+  // An event's id, because a new view changes the id of the entry that it joins.
+  const [expandedEventId, setExpandedEventId] = useState<string | null>(null);
 
   function renderEntry(entry: HistoryEntry) {
     return (
       <>
-        <HistoryRow entry={entry} />
+        <HistoryRow
+          entry={entry}
+          isExpanded={entry.events.some(({ id }) => id === expandedEventId)}
+          onExpandedChange={(isExpanded) => setExpandedEventId(isExpanded ? entry.id : null)}
+        />
         {list.hasMore && entry === entries?.at(-1) && (
           <Button
             label={t('document.history.showEarlier')}

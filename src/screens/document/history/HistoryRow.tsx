@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getEntryQuote, getEntrySentence } from './describeEntry';
+import { ViewList } from './ViewList';
 import type { HistoryEntry } from '../../../../core/audit/foldViews';
 import type { AuditAction } from '../../../../core/schemas/auditEvent';
 import { AppText } from '../../../components/AppText';
+import { Disclosure } from '../../../components/Disclosure';
 import { IconTile } from '../../../components/IconTile';
 import {
   type Appearance,
@@ -42,27 +44,47 @@ const EVENT_APPEARANCE: Record<AuditAction, Appearance> = {
   filing_rejected: FILING_APPEARANCE.rejected,
 };
 
-export function HistoryRow({ entry }: { entry: HistoryEntry }) {
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  /** Whether a run of views lists each of them. */
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+}
+
+export function HistoryRow({ entry, isExpanded, onExpandedChange }: HistoryRowProps) {
   const { t } = useTranslation();
   const { formatZonedDateTime } = useFormat();
   const styles = useStyles();
+  const { events } = entry;
+  const [newestEvent] = events;
   const quote = getEntryQuote(entry);
-  const startTime = formatZonedDateTime(entry.startedAt);
-  const endTime = formatZonedDateTime(entry.event.at);
+  const startTime = formatZonedDateTime((events.at(-1) ?? newestEvent).at);
+  const endTime = formatZonedDateTime(newestEvent.at);
 
   return (
-    <View accessible style={styles.row}>
-      <IconTile {...EVENT_APPEARANCE[entry.event.action]} size={36} />
-      <View style={styles.text}>
-        <AppText variant="label">{getEntrySentence(t, entry)}</AppText>
-        {quote !== null && (
-          <View style={styles.quote}>
-            <AppText variant="small">{quote}</AppText>
-          </View>
+    <View style={styles.row}>
+      <IconTile {...EVENT_APPEARANCE[newestEvent.action]} size={36} />
+      <View style={styles.body}>
+        <View accessible style={styles.text}>
+          <AppText variant="label">{getEntrySentence(t, entry)}</AppText>
+          {quote !== null && (
+            <View style={styles.quote}>
+              <AppText variant="small">{quote}</AppText>
+            </View>
+          )}
+          <AppText variant="caption" isSecondary>
+            {startTime === endTime ? endTime : `${startTime} – ${endTime}`}
+          </AppText>
+        </View>
+        {events.length > 1 && (
+          <Disclosure
+            label={t('document.history.eachView')}
+            isExpanded={isExpanded}
+            onChange={onExpandedChange}
+          >
+            <ViewList events={events} />
+          </Disclosure>
         )}
-        <AppText variant="caption" isSecondary>
-          {startTime === endTime ? endTime : `${startTime} – ${endTime}`}
-        </AppText>
       </View>
     </View>
   );
@@ -70,7 +92,8 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', gap: SPACE.md },
-  text: { flex: 1, gap: 2 },
+  body: { flex: 1 },
+  text: { gap: 2 },
   quote: {
     marginVertical: SPACE.xs,
     paddingLeft: SPACE.sm,

@@ -8,9 +8,14 @@ import { en } from '../../../locales/en';
 
 const t = await createInstance().init({ lng: 'en', resources: { en: { translation: en } } });
 
-function createEntry(fields: Partial<AuditEvent>): HistoryEntry {
-  const event = { userId: 'ada', detail: null, ...fields } as AuditEvent;
-  return { id: '1', event, eventCount: 1, userNames: ['Ada'], startedAt: 0 };
+function createEntry(...eventFields: Partial<AuditEvent>[]): HistoryEntry {
+  const events = eventFields.map((fields) => ({
+    userId: 'ada',
+    userName: 'Ada',
+    detail: null,
+    ...fields,
+  }));
+  return { id: '1', events } as HistoryEntry;
 }
 
 describe('getEntrySentence', () => {
@@ -30,12 +35,11 @@ describe('getEntrySentence', () => {
   });
 
   it('names two viewers of a run and counts the rest', () => {
-    const entry = {
-      ...createEntry({ action: 'viewed' }),
-      eventCount: 9,
-      userNames: ['Ada', 'Ben', 'Cy', 'Di'],
-    };
-    expect(getEntrySentence(t, entry)).toBe('Ada, Ben and 2 more viewed the document 9 times');
+    const userNames = ['Ada', 'Ben', 'Ada', 'Cy', 'Di'];
+    const entry = createEntry(
+      ...userNames.map((userName) => ({ action: 'viewed' as const, userName })),
+    );
+    expect(getEntrySentence(t, entry)).toBe('Ada, Ben and 2 more viewed the document 5 times');
   });
 });
 

@@ -16,15 +16,14 @@ const QUOTED_ACTIONS: AuditAction[] = [
   'filing_rejected',
 ];
 
-export function getEntrySentence(
-  t: TFunction,
-  { event, eventCount, userNames }: HistoryEntry,
-): string {
+export function getEntrySentence(t: TFunction, { events }: HistoryEntry): string {
+  const [event] = events;
   const { action, detail } = event;
+  const userNames = [...new Set(events.map(({ userName }) => userName))];
   const values = { name: formatNames(t, userNames), detail };
   const isAutomatic = event.userId === SYSTEM_USER_ID;
 
-  if (eventCount > 1) return t('document.history.views', { ...values, count: eventCount });
+  if (events.length > 1) return t('document.history.views', { ...values, count: events.length });
   if (action === 'completed' && isAutomatic) return t('document.history.completedAutomatically');
   if (action === 'returned' && isAutomatic)
     return t('document.history.returnedAutomatically', values);
@@ -34,7 +33,7 @@ export function getEntrySentence(
   return t(`document.history.actions.${action}`, values);
 }
 
-export function getEntryQuote({ event }: HistoryEntry): string | null {
+export function getEntryQuote({ events: [event] }: HistoryEntry): string | null {
   return event.userId !== SYSTEM_USER_ID && QUOTED_ACTIONS.includes(event.action)
     ? event.detail
     : null;

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PreviousRoundNote } from './PreviousRoundNote';
+import { ReasonNote } from './ReasonNote';
 import { StatusLine } from './StatusLine';
 import { getVisibleFile, isAwaitingAction } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import { Callout } from '../../../components/Callout';
-import { STATUS_APPEARANCE } from '../../../constants/documentAppearance';
 import { SPACE } from '../../../constants/theme';
 import { useMemberScope } from '../../../hooks/useSession';
 import type { CheckedFile } from '../../../services/fileService';
@@ -39,12 +39,9 @@ export function StatusSummary({
       )}
       <StatusLine state={state} />
       {interruption && (
-        <Callout
-          {...STATUS_APPEARANCE[state.status]}
-          title={t(`document.interruption.${interruption.cause}`, {
-            name: interruption.person.fullName,
-          })}
-          message={interruption.comment ?? t('document.status.needsNewRoute')}
+        <ReasonNote
+          status={state.status}
+          reason={interruption.comment ?? t('document.status.needsNewRoute')}
         />
       )}
       {isUnsentReplacement && <Callout message={t('document.status.unsentReplacement')} />}
@@ -56,5 +53,5 @@ export function StatusSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  summary: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { LAYOUT, RADIUS, SPACE, type Tone } from '../../../constants/theme';
+import { useTheme } from '../../../hooks/useTheme';
+
+interface StatusNoteProps {
+  tone: Tone;
+  title?: string;
+  text: string;
+  icon: IconName;
+  /** Present if a press shows the whole text. */
+  isExpanded?: boolean;
+  onPress: () => void;
+}
+
+/** A note above the page. It takes two lines however long `text` is, and a press leads to the rest. */
+export function StatusNote({ tone, title, text, icon, isExpanded, onPress }: StatusNoteProps) {
+  const { text: color, fill } = useTheme().tones[tone];
+  const textLineCount = title === undefined ? 2 : 1;
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={[styles.note, { backgroundColor: fill }]}
+    >
+      <View style={styles.text}>
+        {title !== undefined && (
+          <AppText variant="label" color={color}>
+            {title}
+          </AppText>
+        )}
+        <AppText
+          variant="small"
+          color={color}
+          numberOfLines={isExpanded ? undefined : textLineCount}
+        >
+          {text}
+        </AppText>
+      </View>
+      <Icon name={icon} size={18} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    minHeight: LAYOUT.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.md,
+  },
+  text: { flex: 1 },
+});
