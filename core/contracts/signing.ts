@@ -1,13 +1,18 @@
 import { z } from 'zod';
 
 import { defineContract, noOutput } from './defineContract';
-import { idSchema, nameSchema } from '../schemas/fields';
+import { allowAbsent, idSchema, nameSchema } from '../schemas/fields';
 import { keyValiditySchema, publicKeySchema } from '../schemas/signature';
 
 export const signingContracts = {
+  /** `replacedPublicKey` is the key that the device held before, which is revoked. */
   registerKey: defineContract(
     'mutation',
-    { publicKey: publicKeySchema, deviceName: nameSchema },
+    {
+      publicKey: publicKeySchema,
+      deviceName: nameSchema,
+      replacedPublicKey: allowAbsent(publicKeySchema),
+    },
     noOutput,
   ),
   revokeKey: defineContract('mutation', { publicKey: publicKeySchema }, noOutput),

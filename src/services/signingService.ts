@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues, randomUUID } from 'expo-crypto';
 
 import { callServer } from './callService';
 import { createRetrySafeCaller } from './retrySafeCaller';
@@ -6,9 +6,9 @@ import { getServerTime } from './serverClock';
 import { isTransientError } from '../../core/errors';
 import type { DeviceSignature } from '../../core/schemas/signature';
 import { signDocument } from '../../core/signing/documentSignature';
-import { derivePublicKey } from '../../core/signing/ed25519';
+import { derivePublicKey, SECRET_KEY_BYTES } from '../../core/signing/ed25519';
 import type { Bytes } from '../device/fileAccess';
-import type { KeyVault } from '../device/keyVault';
+import type { KeyPrompt, KeyVault } from '../device/keyVault';
 
 /** The round and file hash that the signer saw. */
 interface SignatureTarget {
@@ -41,34 +41,36 @@ export function createSignatureSender() {
   };
 }
 
-/** The server ignores a key that it already has. */
-export function registerKey(vault: KeyVault, secretKey: Bytes): Promise<void> {
+/** The server ignores a key that it already has. It revokes `replacedPublicKey` in the same commit. */
+export function registerKey(
+  vault: KeyVault,
+  secretKey: Bytes,
+  replacedPublicKey?: string | null,
+): Promise<void> {
   return callServer('registerKey', {
     requestId: randomUUID(),
     publicKey: derivePublicKey(secretKey),
     deviceName: vault.getDeviceName(),
+    replacedPublicKey,
   });
-}
-
-export function revokeKey(publicKey: string): Promise<void> {
-  return callServer('revokeKey', { requestId: randomUUID(), publicKey });
 }
 
 /**
  * Returns a function that gives the user a new key on this device, or null if they cancel. The key
  * replaces the stored one only after the server has accepted it.
  */
-export function createKeyEnroller(vault: KeyVault, userId: string) {
+export function createKeyEnroller(vault: KeyVault, prompt: KeyPrompt) {
   // A failed attempt may have registered its key, so the next attempt continues with that key.
   let unsavedKey: Bytes | null = null;
 
-  return async function enrollKey(passphrase: string): Promise<Bytes | null> {
-    const generatedKey = await vault.generateKey();
-    if (!generatedKey) return null;
-    const secretKey = unsavedKey ?? generatedKey;
+  return async function enrollKey(replacedPublicKey?: string | null): Promise<Bytes | null> {
+    const saveKey = await prompt.authorizeNewKey();
+    if (!saveKey) return null;
+    // `getRandomBytes` can fall back to `Math.random` in a development build.
+    const secretKey = unsavedKey ?? getRandomValues(new Uint8Array(SECRET_KEY_BYTES));
     unsavedKey = secretKey;
-    await registerKey(vault, secretKey);
-    await vault.saveKey(userId, secretKey, passphrase);
+    await registerKey(vault, secretKey, replacedPublicKey);
+    await saveKey(secretKey);
     unsavedKey = null;
     return secretKey;
   };

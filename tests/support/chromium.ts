@@ -34,8 +34,8 @@ export function getChromiumLaunchOptions(extraArguments: string[] = []) {
       '--disable-component-update',
       '--disable-sync',
       `--disable-features=${DISABLED_FEATURES.join()}`,
-      // No name resolves, so nothing that a page or the browser requests can leave loopback.
-      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+      // Only localhost resolves, so nothing that a page or the browser requests can leave loopback.
+      `--host-resolver-rules=MAP localhost ${HOST}, MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
       ...extraArguments,
     ],
   };

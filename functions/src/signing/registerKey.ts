@@ -21,7 +21,7 @@ const KEY_LIMIT: RateLimit = {
 
 export const registerKey: CallHandler<'registerKey'> = async (context) => {
   const { store, caller, clock } = context;
-  const { publicKey, deviceName } = context.input;
+  const { publicKey, deviceName, replacedPublicKey } = context.input;
   assertThat(isValidPublicKey(publicKey), 'key_invalid');
   const id = getSigningKeyId(caller.id, publicKey);
   const existing = await store.get('signingKeys', id);
@@ -36,6 +36,12 @@ export const registerKey: CallHandler<'registerKey'> = async (context) => {
   await consumeRateLimit(context, KEY_LIMIT, caller.id);
 
   const now = clock.now();
+  const replacedKey = replacedPublicKey
+    ? await store.get('signingKeys', getSigningKeyId(caller.id, replacedPublicKey))
+    : null;
+  if (replacedKey?.revokedAt === null)
+    store.save('signingKeys', { ...replacedKey, revokedAt: now });
+
   const key = { userId: caller.id, deviceName, createdAt: now };
   store.save('signingKeys', { ...key, id, publicKey, consentedAt: now, revokedAt: null });
   store.save('users', { ...caller, publicKey });

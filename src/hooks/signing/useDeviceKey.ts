@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useSigningKeys } from './useSigningKeys';
 import type { Bytes } from '../../device/fileAccess';
-import { createKeyEnroller, registerKey, revokeKey } from '../../services/signingService';
+import { createKeyEnroller, registerKey } from '../../services/signingService';
 import { useDevice } from '../useAppParts';
 import { useSession } from '../useSession';
 
@@ -12,9 +12,10 @@ type NewKeyReason = 'missing' | 'revoked' | 'discarded';
 /** This device's signing key: whether a new one is needed, and access to the secret key. */
 export function useDeviceKey() {
   const { keyVault } = useDevice();
-  const userId = useSession().user.id;
+  const { user } = useSession();
   const { registeredKeys, storedPublicKey } = useSigningKeys();
-  const [enrollKey] = useState(() => createKeyEnroller(keyVault, userId));
+  const [prompt] = useState(() => keyVault.createPrompt(user));
+  const [enrollKey] = useState(() => createKeyEnroller(keyVault, prompt));
   const [isDiscarded, setIsDiscarded] = useState(false);
   const registration = registeredKeys.data?.find((key) => key.publicKey === storedPublicKey.data);
   const newKeyReason = getNewKeyReason();
@@ -27,23 +28,20 @@ export function useDeviceKey() {
     return registration?.revokedAt ? 'revoked' : null;
   }
 
-  async function unlockStoredKey(passphrase: string): Promise<Bytes | null> {
-    const secretKey = await keyVault.unlockKey(userId, passphrase);
+  async function unlockStoredKey(): Promise<Bytes | null> {
+    const secretKey = await prompt.unlockKey();
     if (secretKey && registeredKeys.data && !registration) await registerKey(keyVault, secretKey);
     return secretKey;
   }
 
-  async function replaceStoredKey(passphrase: string): Promise<Bytes | null> {
-    const secretKey = await enrollKey(passphrase);
-    if (!secretKey) return null;
-    setIsDiscarded(false);
-    // The previous key no longer exists on this device, so it must not stay listed as active.
-    if (registration?.revokedAt === null) await revokeKey(registration.publicKey);
+  async function replaceStoredKey(): Promise<Bytes | null> {
+    const secretKey = await enrollKey(storedPublicKey.data);
+    if (secretKey) setIsDiscarded(false);
     return secretKey;
   }
 
   return {
-    protection: keyVault.protection,
+    prompt,
     isLoading: storedPublicKey.isPending,
     isUnreadable: storedPublicKey.isError && !isDiscarded,
     newKeyReason,

@@ -6,7 +6,8 @@ export const signing = {
       'You sign as {{name}}. Your signature says that you have read this exact file and agree to it. It cannot be taken back.',
     confirm: 'Sign document',
   },
-  consent: 'I agree to sign electronically, and to be bound as if I had signed by hand.',
+  consent:
+    'By signing, you agree to sign electronically, and to be bound as if you had signed by hand.',
   key: {
     prompt: 'Confirm that it is you to sign',
     fingerprint: 'Key fingerprint',
@@ -17,13 +18,15 @@ export const signing = {
       revoked: 'This device’s key was revoked',
       discarded: 'Your key will be replaced. Past signatures stay valid.',
     },
-    newMessage: {
-      screenLock:
-        'Signing creates a new key that only you hold. It stays on this phone, behind your face, fingerprint or passcode.',
-      passphrase:
-        'Signing creates a new key that only you hold. It stays in this browser, locked by a passphrase.',
+    newMessage: 'Signing creates a new key that only you hold.',
+    protection: {
+      screenLock: 'The key stays on this phone, behind your face, fingerprint or passcode.',
+      passkey:
+        'The key stays in this browser, behind your face, fingerprint or passcode. Your device will ask to save a passkey for it.',
+      passphrase: 'The key stays in this browser, locked by a passphrase.',
     },
   },
+  passkey: { reject: 'Use a passphrase instead', lost: 'Can’t unlock your key?' },
   passphrase: {
     label: 'Passphrase',
     newLabel: 'New passphrase',
@@ -43,7 +46,9 @@ export const signing = {
     screenLockMissing:
       'Signing needs a screen lock. Set a passcode in your phone’s settings, then try again.',
     lockedOut: 'Too many tries. Lock your phone, unlock it with its passcode, and try again.',
-    ownerUnconfirmed: 'Your phone could not confirm that it is you. Try again.',
+    ownerUnconfirmed: 'Your device could not confirm that it is you. Try again.',
+    passkeyUnsupported:
+      'This device’s passkeys cannot lock a signing key. Choose a passphrase instead.',
   },
   batch: {
     title_one: 'Your batch: {{count}} document',

@@ -6,7 +6,8 @@ export const validation = {
   taxId: 'A tax ID has 10 or 12 digits.',
   accountNumber: 'An account number has 20 digits.',
   bankCode: 'A bank code has 9 digits.',
-  passphraseTooShort: 'Use at least {{limits.passphraseMinLength}} characters.',
+  passphraseTooShort:
+    'Use at least {{limits.passphraseMinLength}} characters, not counting spaces.',
   passphraseMismatch: 'The two passphrases differ.',
   passphraseWrong: 'That passphrase is not right.',
   consentRequired: 'To sign, agree to this first.',

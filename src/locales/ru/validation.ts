@@ -6,7 +6,7 @@ export const validation = {
   taxId: 'ИНН состоит из 10 или 12 цифр.',
   accountNumber: 'Номер счёта состоит из 20 цифр.',
   bankCode: 'БИК состоит из 9 цифр.',
-  passphraseTooShort: 'Не менее {{limits.passphraseMinLength}} символов.',
+  passphraseTooShort: 'Не менее {{limits.passphraseMinLength}} символов, не считая пробелов.',
   passphraseMismatch: 'Парольные фразы не совпадают.',
   passphraseWrong: 'Неверная парольная фраза.',
   consentRequired: 'Чтобы подписать, дайте согласие.',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConsentField } from './ConsentField';
+import { ConsentNotice } from './ConsentNotice';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -45,9 +45,7 @@ export function BatchFooter({ batch, onClose }: { batch: Batch; onClose: () => v
         />
       )}
       <ActionError action={{ error: batch.error, retry: batch.submit }} />
-      {phase === 'review' && needsKey && flow.requirements.needsConsent && (
-        <ConsentField control={flow.control} />
-      )}
+      {needsKey && <ConsentNotice flow={flow} />}
       {canRun && (
         <Button
           label={t(`signing.batch.confirm.${getCombinedAction(runnableItems)}`, {

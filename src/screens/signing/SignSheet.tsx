@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConsentField } from './ConsentField';
+import { ConsentNotice } from './ConsentNotice';
 import { ReauthenticationStep } from './ReauthenticationStep';
 import { SigningSubject } from './SigningSubject';
 import { UnlockFields } from './UnlockFields';
@@ -42,7 +42,7 @@ export function SignSheet({ state: currentState, file, onSigned, onClose }: Sign
   const footer = (
     <>
       <ActionError action={{ error: fileHash.error ?? flow.error, retry: flow.submit }} />
-      {flow.requirements.needsConsent && <ConsentField control={flow.control} />}
+      <ConsentNotice flow={flow} />
       <Button
         label={t('signing.sheet.confirm')}
         icon="finger-print"

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PassphraseFields } from './PassphraseFields';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
+import { InlineButton } from '../../components/InlineButton';
 import { SPACE } from '../../constants/theme';
 import type { UnlockFlow } from '../../hooks/signing/useUnlockFlow';
 
-/** Explains the state of this device's key, and asks for the passphrase where one protects it. */
+/** Explains the state of this device's key, above the device's own part of the prompt. */
 export function UnlockFields({ flow }: { flow: UnlockFlow }) {
   const { t } = useTranslation();
-  const { isLoading, isUnreadable, newKeyReason, protection, refetch } = flow.deviceKey;
+  const { isLoading, isUnreadable, newKeyReason, prompt, refetch } = flow.deviceKey;
+  const discardKey = () => flow.setIsKeyDiscarded(true);
   if (isLoading) return null;
 
   if (isUnreadable) {
@@ -18,12 +19,7 @@ export function UnlockFields({ flow }: { flow: UnlockFlow }) {
       <Callout tone="warning" icon="key-outline" message={t('signing.errors.keyUnreadable')}>
         <View style={styles.buttons}>
           <Button label={t('common.retry')} icon="refresh" isCompact onPress={refetch} />
-          <Button
-            label={t('signing.key.replace')}
-            variant="text"
-            isCompact
-            onPress={() => flow.setIsKeyDiscarded(true)}
-          />
+          <Button label={t('signing.key.replace')} variant="text" isCompact onPress={discardKey} />
         </View>
       </Callout>
     );
@@ -36,25 +32,25 @@ export function UnlockFields({ flow }: { flow: UnlockFlow }) {
           tone={newKeyReason === 'missing' ? 'primary' : 'warning'}
           icon="key-outline"
           title={t(`signing.key.newTitle.${newKeyReason}`)}
-          message={t(`signing.key.newMessage.${protection}`)}
+          message={t('signing.key.newMessage')}
         >
           {newKeyReason === 'discarded' && (
-            <Button
+            <InlineButton
               label={t('signing.key.keep')}
-              variant="text"
-              isCompact
               onPress={() => flow.setIsKeyDiscarded(false)}
-              style={styles.link}
             />
           )}
         </Callout>
       )}
-      {flow.requirements.passphrase !== 'none' && <PassphraseFields flow={flow} />}
+      {prompt.renderContent({
+        isNewKey: newKeyReason !== null,
+        onSubmit: flow.submit,
+        onDiscardKey: discardKey,
+      })}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

@@ -1,4 +1,3 @@
-import { getRandomValues } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import {
   authenticateAsync,
@@ -16,13 +15,10 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { publicKeySchema } from '../../../core/schemas/signature';
-import {
-  decodeBase64,
-  derivePublicKey,
-  encodeBase64,
-  SECRET_KEY_BYTES,
-} from '../../../core/signing/ed25519';
+import { decodeBase64, derivePublicKey, encodeBase64 } from '../../../core/signing/ed25519';
+import { AppText } from '../../components/AppText';
 import { DeviceError } from '../DeviceError';
+import type { Bytes } from '../fileAccess';
 import type { KeyVault } from '../keyVault';
 
 // `requireAuthentication` would exclude phones that have a passcode and no biometrics.
@@ -66,36 +62,44 @@ async function authenticateOwner(): Promise<boolean> {
   );
 }
 
-export const phoneKeyVault: KeyVault = {
-  protection: 'screenLock',
+async function unlockKey(userId: string): Promise<Bytes | null> {
+  if (!(await authenticateOwner())) return null;
+  const keyPair = await readKeyPair(userId);
+  if (!keyPair) throw new DeviceError('signing.errors.keyUnreadable');
+  return decodeBase64(keyPair.secretKey);
+}
 
+async function saveKey(userId: string, secretKey: Bytes): Promise<void> {
+  const keyPair = { publicKey: derivePublicKey(secretKey), secretKey: encodeBase64(secretKey) };
+  try {
+    await setItemAsync(getItemName(userId), JSON.stringify(keyPair), STORE_OPTIONS);
+  } catch (cause) {
+    throw new DeviceError('signing.errors.keyUnsaved', { cause });
+  }
+}
+
+export const phoneKeyVault: KeyVault = {
   getDeviceName: () => modelName || t('signing.devices.phone'),
 
   async getPublicKey(userId) {
     return (await readKeyPair(userId))?.publicKey ?? null;
   },
 
-  async unlockKey(userId) {
-    if (!(await authenticateOwner())) return null;
-    const keyPair = await readKeyPair(userId);
-    if (!keyPair) throw new DeviceError('signing.errors.keyUnreadable');
-    return decodeBase64(keyPair.secretKey);
-  },
+  createPrompt: (owner) => ({
+    unlockKey: () => unlockKey(owner.id),
 
-  async generateKey() {
-    if (!(await authenticateOwner())) return null;
-    // `getRandomBytes` can fall back to `Math.random` in a development build.
-    return getRandomValues(new Uint8Array(SECRET_KEY_BYTES));
-  },
+    async authorizeNewKey() {
+      if (!(await authenticateOwner())) return null;
+      return (secretKey) => saveKey(owner.id, secretKey);
+    },
 
-  async saveKey(userId, secretKey) {
-    const keyPair = { publicKey: derivePublicKey(secretKey), secretKey: encodeBase64(secretKey) };
-    try {
-      await setItemAsync(getItemName(userId), JSON.stringify(keyPair), STORE_OPTIONS);
-    } catch (cause) {
-      throw new DeviceError('signing.errors.keyUnsaved', { cause });
-    }
-  },
+    renderContent: ({ isNewKey }) =>
+      isNewKey && (
+        <AppText variant="small" isSecondary>
+          {t('signing.key.protection.screenLock')}
+        </AppText>
+      ),
+  }),
 
   deleteKey: (userId) => deleteItemAsync(getItemName(userId), STORE_OPTIONS),
 };
