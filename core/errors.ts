@@ -66,6 +66,7 @@ export const ERROR_STATUSES = {
   route_duplicate_user: 'invalid-argument',
   route_too_many_steps: 'invalid-argument',
   route_too_many_participants: 'invalid-argument',
+  route_out_of_date: 'failed-precondition',
   deadline_in_past: 'invalid-argument',
 
   file_missing: 'failed-precondition',

@@ -15,7 +15,12 @@ import { fileNameSchema } from '../schemas/file';
 import { routeActionSchema, routePlanSchema } from '../schemas/route';
 import { deviceSignatureSchema } from '../schemas/signature';
 
-const planFields = { steps: routePlanSchema, deadline: allowAbsent(timestampSchema) };
+const planFields = {
+  steps: routePlanSchema,
+  deadline: allowAbsent(timestampSchema),
+  /** The `hashPlan` of each plan that this one derives from. Any other stored plan refuses the call. */
+  basePlanHashes: allowAbsent(z.array(sha256Schema)),
+};
 
 function defineDocumentMutation<Shape extends z.ZodRawShape>(inputShape: Shape) {
   return defineContract('mutation', { documentId: idSchema, ...inputShape }, noOutput);
@@ -33,7 +38,14 @@ export const documentContracts = {
     z.object({ documentId: idSchema, uploadUrl: z.string().optional() }),
   ),
   updateDocument: defineDocumentMutation(documentDetailsSchema.shape),
-  saveRoutePlan: defineDocumentMutation(planFields),
+  saveRoutePlan: defineContract(
+    'mutation',
+    { documentId: idSchema, ...planFields },
+    z.object({
+      /** A revision of the state that holds the saved plan. */
+      revision: z.int().nonnegative(),
+    }),
+  ),
   deleteDraft: defineDocumentMutation({}),
   moveDocument: defineDocumentMutation({ folderId: allowAbsent(idSchema) }),
   sendDocument: defineDocumentMutation(planFields),

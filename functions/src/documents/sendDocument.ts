@@ -1,5 +1,6 @@
 import { loadDocument, stageTransition } from './changeDocument';
 import { editPlan } from '../../../core/engine/drafting';
+import { assertPlanIsCurrent } from '../../../core/engine/planEditing';
 import { getUniqueUserIds } from '../../../core/engine/selectors';
 import { startRound } from '../../../core/engine/sending';
 import { chainTransitions } from '../../../core/engine/transition';
@@ -8,8 +9,9 @@ import type { CallHandler } from '../server/context';
 import { requireActiveMembers } from '../workspaces/memberships';
 
 export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
-  const { documentId, steps, deadline } = context.input;
+  const { documentId, steps, deadline, basePlanHashes } = context.input;
   const state = await loadDocument(context, documentId);
+  assertPlanIsCurrent(state, { steps, deadline }, basePlanHashes);
   const { workspaceId, kind } = state;
   // The engine refuses a longer route, so the ids past the limit need not be read.
   const userIds = getUniqueUserIds(steps.flatMap((step) => step.participants)).slice(

@@ -68,6 +68,7 @@ export const errors = {
   route_too_many_steps: 'A route can have at most {{limits.routeSteps}} steps.',
   route_too_many_participants:
     'A route can have at most {{limits.routeParticipants}} participants.',
+  route_out_of_date: 'The route was changed on another device. Check it before you send.',
   deadline_in_past: 'The deadline has already passed. Choose a later one.',
   file_missing: 'This document has no file yet.',
   file_too_large: 'This file is over the 25 MB limit. Compress it or split it in parts.',

@@ -70,6 +70,7 @@ export const errors = {
   route_too_many_steps: 'В маршруте может быть не более {{limits.routeSteps}} шагов.',
   route_too_many_participants:
     'В маршруте может быть не более {{limits.routeParticipants}} участников.',
+  route_out_of_date: 'Маршрут изменили на другом устройстве. Проверьте его перед отправкой.',
   deadline_in_past: 'Этот срок уже прошёл. Выберите более поздний.',
   file_missing: 'У документа ещё нет файла.',
   file_too_large: 'Файл больше 25 МБ. Сожмите его или разделите на части.',
