@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 
-import { AppText } from './AppText';
-import { RADIUS, type Tone } from '../constants/theme';
+import type { Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
 const AVATAR_TONES: Tone[] = ['primary', 'info', 'violet', 'success', 'warning'];
@@ -16,20 +15,14 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const { text, fill } =
     useTheme().tones[AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary'];
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: fill }]}>
-      <AppText
-        variant="strong"
-        color={text}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.38, lineHeight: size }}
-      >
-        {initials}
-      </AppText>
-    </View>
+    <PaperAvatar.Text
+      aria-hidden
+      label={initials}
+      size={size}
+      color={text}
+      maxFontSizeMultiplier={1}
+      style={{ backgroundColor: fill }}
+      labelStyle={{ fontSize: size * 0.38, lineHeight: size, fontWeight: '700' }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
-});

@@ -1,9 +1,11 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
 
 import { AppText } from './AppText';
+import { ControlFrame } from './ControlFrame';
 import { Icon, type IconName } from './Icon';
-import { type PressProps, Touchable } from './Touchable';
-import { FIXED_COLORS, LAYOUT, RADIUS, SPACE, type Theme } from '../constants/theme';
+import { FIXED_COLORS, LAYOUT, SPACE, type Theme } from '../constants/theme';
+import type { PressProps } from '../hooks/usePressHandler';
 import { useTheme } from '../hooks/useTheme';
 
 export function getButtonColors({ colors, tones }: Theme) {
@@ -39,7 +41,8 @@ export function Button({
   isCompact,
   style,
   onPress,
-  ...props
+  'aria-label': accessibilityLabel,
+  ...pressProps
 }: ButtonProps) {
   const { text, fill } = getButtonColors(useTheme())[variant];
 
@@ -47,36 +50,55 @@ export function Button({
     if (!isBusy) onPress();
   }
 
-  return (
-    <Touchable
-      {...props}
-      aria-busy={isBusy}
-      onPress={handlePress}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor: fill }, style]}
-    >
+  // Paper cuts its own label after one line. In the icon's slot, long or enlarged text can wrap.
+  const renderContent = () => (
+    <View style={styles.row}>
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={text} />
+        <ActivityIndicator aria-hidden size={20} color={text} />
       ) : (
         icon && <Icon name={icon} color={text} />
       )}
       <AppText variant={isCompact ? 'label' : 'strong'} color={text} style={styles.label}>
         {label}
       </AppText>
-    </Touchable>
+    </View>
+  );
+
+  return (
+    <ControlFrame {...pressProps} onPress={handlePress} style={style}>
+      {(controlProps) => (
+        <PaperButton
+          {...controlProps}
+          mode="contained"
+          compact
+          accessibilityLabel={accessibilityLabel}
+          aria-busy={isBusy}
+          icon={renderContent}
+          textColor={text}
+          style={[styles.button, { backgroundColor: fill }]}
+          contentStyle={[styles.content, isCompact && styles.compactContent]}
+          labelStyle={styles.hidden}
+        >
+          {null}
+        </PaperButton>
+      )}
+    </ControlFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  button: { flexGrow: 1, justifyContent: 'center' },
+  // Paper adds a margin of 8 on the left.
+  content: {
     minHeight: LAYOUT.controlHeight,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
+    flexDirection: 'column',
+    alignItems: 'stretch',
     paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.md,
+    paddingLeft: SPACE.sm,
+    paddingRight: SPACE.lg,
   },
-  compact: { minHeight: LAYOUT.touchTarget, paddingHorizontal: SPACE.md },
+  compactContent: { minHeight: LAYOUT.touchTarget, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
   label: { textAlign: 'center' },
+  hidden: { display: 'none' },
 });

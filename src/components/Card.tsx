@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Surface } from 'react-native-paper';
 
 import { Touchable } from './Touchable';
 import { ELEVATION, RADIUS, SPACE } from '../constants/theme';
@@ -10,6 +11,7 @@ interface CardProps extends AccessibilityProps {
   isList?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
+  /** Put `maxWidth` and `flexBasis` on a parent: on iOS, Paper applies them to an inner view. */
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -20,7 +22,7 @@ export function Card({ isList, onPress, onLongPress, style, ...props }: CardProp
   return onPress ? (
     <Touchable {...props} onPress={onPress} onLongPress={onLongPress} style={cardStyle} />
   ) : (
-    <View {...props} style={cardStyle} />
+    <Surface {...props} mode="flat" elevation={0} style={cardStyle} />
   );
 }
 

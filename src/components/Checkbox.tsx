@@ -13,6 +13,7 @@ interface CheckboxProps {
   onChange: (isChecked: boolean) => void;
 }
 
+/** Paper's Checkbox ignores `settings.icon`, and always draws Material's glyph. */
 export function Checkbox({ label, isChecked, hasError, onChange }: CheckboxProps) {
   const { colors } = useTheme();
   return (

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import type { DocumentStatus } from '../../core/schemas/document';
 import { STATUS_APPEARANCE } from '../constants/documentAppearance';
-import { RADIUS, SPACE, type Tone } from '../constants/theme';
+import { RADIUS, SPACE, type Tone, TYPOGRAPHY } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
 export function Chip({
@@ -20,12 +20,14 @@ export function Chip({
 }) {
   const { text, fill } = useTheme().tones[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: fill }]}>
-      {icon && <Icon name={icon} size={14} color={text} />}
-      <AppText variant="badge" color={text}>
-        {label}
-      </AppText>
-    </View>
+    <PaperChip
+      accessibilityRole="text"
+      icon={icon && (() => <Icon name={icon} size={14} color={text} />)}
+      style={[styles.chip, { backgroundColor: fill }]}
+      textStyle={[styles.label, icon && styles.labelAfterIcon, { color: text }]}
+    >
+      {label}
+    </PaperChip>
   );
 }
 
@@ -35,13 +37,7 @@ export const StatusChip = memo(function StatusChip({ status }: { status: Documen
 });
 
 const styles = StyleSheet.create({
-  chip: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: 10,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.pill,
-  },
+  chip: { maxWidth: '100%', borderWidth: 0, borderRadius: RADIUS.pill },
+  label: { ...TYPOGRAPHY.badge, marginVertical: SPACE.xs, marginLeft: 10, marginRight: 10 },
+  labelAfterIcon: { marginLeft: SPACE.xs },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { List } from 'react-native-paper';
 
-import { AppText } from './AppText';
+import { ControlFrame } from './ControlFrame';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { type PressProps, Touchable } from './Touchable';
-import { SPACE, type Tone } from '../constants/theme';
+import { SPACE, type Tone, TYPOGRAPHY } from '../constants/theme';
+import type { PressProps } from '../hooks/usePressHandler';
 
 interface ListRowProps extends Partial<PressProps>, AccessibilityProps {
   title: string;
@@ -25,41 +26,60 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  ...pressProps
+  disabled,
+  needsConnection,
+  isRepeatable,
+  ...accessibilityProps
 }: ListRowProps) {
-  const content = (
-    <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={3}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="small" isSecondary>
-            {subtitle}
-          </AppText>
-        ) : null}
+  const itemProps = {
+    title,
+    description: subtitle,
+    titleNumberOfLines: 3,
+    descriptionNumberOfLines: 0,
+    left: () => (icon ? <IconTile icon={icon} tone={tone} /> : leading),
+    titleStyle: TYPOGRAPHY.strong,
+    descriptionStyle: TYPOGRAPHY.small,
+    containerStyle: styles.columns,
+    contentStyle: styles.text,
+  };
+
+  // Paper marks an item with no `onPress` as disabled, which a control inside it would inherit.
+  if (!onPress) {
+    return (
+      <View style={[styles.row, styles.columns]}>
+        <List.Item {...itemProps} accessible={false} style={styles.staticItem} />
+        {trailing}
       </View>
-      {trailing === undefined ? onPress && <Icon name="chevron-forward" size={18} /> : trailing}
-    </>
-  );
-  return onPress ? (
-    <Touchable {...pressProps} onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    );
+  }
+
+  return (
+    <ControlFrame {...{ onPress, disabled, needsConnection, isRepeatable }}>
+      {(controlProps) => (
+        <List.Item
+          role="button"
+          {...accessibilityProps}
+          {...controlProps}
+          {...itemProps}
+          right={() =>
+            trailing === undefined ? <Icon name="chevron-forward" size={18} /> : trailing
+          }
+          style={styles.row}
+        />
+      )}
+    </ControlFrame>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
     minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
+    justifyContent: 'center',
     paddingVertical: SPACE.md,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.lg,
   },
-  text: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginVertical: 0 },
+  staticItem: { flex: 1, paddingVertical: 0, paddingRight: 0 },
+  text: { flex: 1, paddingLeft: 0 },
 });

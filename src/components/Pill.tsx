@@ -1,9 +1,11 @@
-import { type AccessibilityProps, View } from 'react-native';
+import type { AccessibilityProps } from 'react-native';
 
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../constants/theme';
+import type { PressProps } from '../hooks/usePressHandler';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
 export interface PillContent {
@@ -12,15 +14,15 @@ export interface PillContent {
   count?: number | string;
 }
 
-interface PillProps extends PillContent, AccessibilityProps {
+interface PillProps extends PillContent, PressProps, AccessibilityProps {
   isSelected?: boolean;
   /** Smaller type and padding. The pill then grows to take its share of the row. */
   isDense?: boolean;
   /** Adds a chevron, for a pill that opens a sheet of choices. */
   hasMenu?: boolean;
-  onPress: () => void;
 }
 
+/** Paper's Chip has no slot for a count, and cannot tell a browser that it is selected. */
 export function Pill({ label, icon, count, isSelected, isDense, hasMenu, ...props }: PillProps) {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -35,11 +37,7 @@ export function Pill({ label, icon, count, isSelected, isDense, hasMenu, ...prop
         {label}
       </AppText>
       {count !== undefined && (
-        <View style={[styles.count, isSelected && styles.selectedCount]}>
-          <AppText variant="badge" color={isSelected ? colors.primaryFill : color}>
-            {count}
-          </AppText>
-        </View>
+        <Badge count={count} variant={isSelected ? 'onPrimary' : 'neutral'} />
       )}
       {hasMenu && <Icon name="chevron-down" size={14} color={color} />}
     </Touchable>
@@ -62,13 +60,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   densePill: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: 7 },
   selectedPill: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
-  count: {
-    minWidth: 20,
-    alignItems: 'center',
-    paddingHorizontal: SPACE.xs,
-    paddingVertical: 2,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surfaceVariant,
-  },
-  selectedCount: { backgroundColor: FIXED_COLORS.onDark },
 }));

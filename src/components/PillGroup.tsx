@@ -2,11 +2,12 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Pill, type PillContent } from './Pill';
 import { SPACE } from '../constants/theme';
+import type { PressProps } from '../hooks/usePressHandler';
 
 /** A scroll view would clip the outline that a browser draws around a focused pill. */
 const FOCUS_RING_WIDTH = 2;
 
-interface PillGroupProps<Value> {
+interface PillGroupProps<Value> extends Omit<PressProps, 'onPress'> {
   /** Names the group for screen readers. */
   label: string;
   options: (PillContent & { value: Value })[];
@@ -25,6 +26,7 @@ export function PillGroup<Value>({
   onChange,
   role = 'radio',
   isDense,
+  ...pressProps
 }: PillGroupProps<Value>) {
   const pills = options.map((option) => {
     const isSelected = option.value === value;
@@ -34,6 +36,7 @@ export function PillGroup<Value>({
       <Pill
         key={option.label}
         role={role}
+        {...pressProps}
         {...selection}
         label={option.label}
         icon={option.icon}

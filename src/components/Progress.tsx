@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { RADIUS, SPACE } from '../constants/theme';
@@ -6,7 +7,6 @@ import { createStylesHook } from '../hooks/useTheme';
 
 export function Progress({ label, fraction }: { label: string; fraction: number }) {
   const styles = useStyles();
-  const percent = Math.round(fraction * 100);
   return (
     <View
       accessible
@@ -14,14 +14,14 @@ export function Progress({ label, fraction }: { label: string; fraction: number 
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent}
+      aria-valuenow={Math.round(fraction * 100)}
       style={styles.progress}
     >
       <AppText variant="label" isSecondary>
         {label}
       </AppText>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
+      <View aria-hidden>
+        <ProgressBar progress={fraction} style={styles.track} fillStyle={styles.fill} />
       </View>
     </View>
   );
@@ -29,11 +29,6 @@ export function Progress({ label, fraction }: { label: string; fraction: number 
 
 const useStyles = createStylesHook(({ colors }) => ({
   progress: { gap: SPACE.sm },
-  track: {
-    height: 8,
-    overflow: 'hidden',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.outline,
-  },
-  bar: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+  track: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
+  fill: { borderRadius: RADIUS.pill },
 }));

@@ -1,11 +1,14 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { type TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput as PaperTextInput } from 'react-native-paper';
 
-import { Field, type FieldProps, getInputBoxStyle } from './Field';
-import { LAYOUT, SPACE, TYPOGRAPHY } from '../constants/theme';
+import { Field, type FieldProps } from './Field';
+import { LAYOUT, RADIUS, SPACE } from '../constants/theme';
+import { useIsLocked } from '../hooks/useIsLocked';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
-export interface TextFieldProps extends TextInputProps, FieldProps {
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'cursorColor' | 'selectionColor'>, FieldProps {
   /** An icon button inside the end of the field. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -19,13 +22,12 @@ export function TextField({
   error,
   trailing,
   style,
-  onFocus,
-  onBlur,
+  readOnly,
   ...props
 }: TextFieldProps) {
-  const { isDark, colors } = useTheme();
+  const { isDark } = useTheme();
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const isLocked = useIsLocked();
 
   return (
     <Field
@@ -36,25 +38,19 @@ export function TextField({
       error={error}
     >
       <View style={styles.inputFrame}>
-        <TextInput
+        <PaperTextInput
+          mode="outlined"
+          dense
           aria-label={label}
+          error={error !== undefined}
+          readOnly={isLocked || readOnly}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primary}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
+          maxFontSizeMultiplier={2}
+          outlineStyle={styles.outline}
+          contentStyle={[
             styles.input,
             props.multiline && styles.multiline,
             Boolean(trailing) && styles.withTrailing,
-            isFocused && styles.focused,
-            error !== undefined && styles.invalid,
             style,
           ]}
           {...props}
@@ -67,16 +63,15 @@ export function TextField({
 
 const useStyles = createStylesHook(({ colors }) => ({
   inputFrame: { justifyContent: 'center' },
+  outline: { borderRadius: RADIUS.md, borderWidth: 1.5, backgroundColor: colors.surfaceVariant },
+  // Paper's fixed height would cut enlarged text.
   input: {
-    ...getInputBoxStyle(colors),
-    color: colors.text,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+    height: 'auto',
+    minHeight: LAYOUT.controlHeight,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.md,
   },
-  multiline: { maxHeight: 160, textAlignVertical: 'top' },
+  multiline: { maxHeight: 160 },
   withTrailing: { paddingRight: LAYOUT.touchTarget + SPACE.sm },
-  focused: { borderColor: colors.primary },
-  invalid: { borderColor: colors.danger },
   trailing: { position: 'absolute', right: SPACE.xs },
 }));

@@ -1,30 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import {
-  type AccessibilityProps,
-  type NativeSyntheticEvent,
-  Platform,
-  Pressable,
-  type Role,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
-import { useTheme } from '../hooks/useTheme';
-import { useNetworkStore } from '../stores/networkStore';
-import { showToast } from '../stores/toastStore';
+import { OfflineTapTarget } from './ControlFrame';
+import { DISABLED_STYLE } from '../constants/theme';
+import { type PressProps, usePressHandler } from '../hooks/usePressHandler';
 
-const SPACE_KEY_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab'];
-const HAS_RIPPLE = Platform.OS === 'android';
-
-export interface PressProps {
-  onPress: () => void;
-  disabled?: boolean;
-  /** Offline, the control is disabled and a tap on it shows "Connection needed". */
-  needsConnection?: boolean;
-}
+export type { PressProps };
 
 interface TouchableProps extends PressProps, AccessibilityProps {
   onLongPress?: () => void;
@@ -32,87 +14,32 @@ interface TouchableProps extends PressProps, AccessibilityProps {
   children: ReactNode;
 }
 
-/**
- * The base of every control. It shows the press, and its role defaults to "button". Paper's
- * TouchableRipple is not used, because it adds a second icon set to the bundle.
- */
+/** Makes any content pressable. Its role defaults to "button". */
 export function Touchable({
   onPress,
-  onLongPress,
   disabled,
   needsConnection,
+  isRepeatable,
+  role = 'button',
   style,
   children,
-  role = 'button',
-  ...accessibility
+  ...props
 }: TouchableProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isBlockedOffline = useNetworkStore((store) => store.isOffline && needsConnection === true);
-
-  if (isBlockedOffline) {
-    // A disabled pressable gets no events, so a plain view takes the tap.
-    return (
-      <View
-        {...accessibility}
-        accessible
-        role={role}
-        aria-disabled
-        style={[style, styles.disabled]}
-      >
-        {children}
-        <View
-          style={StyleSheet.absoluteFill}
-          onTouchEnd={showConnectionToast}
-          onPointerUp={showConnectionToast}
-        />
-      </View>
-    );
-  }
-
-  function showConnectionToast(): void {
-    showToast(t('errors.connection_needed'));
-  }
-
-  // In a browser, react-native-web lets Space press only the role "button".
-  const keyboardProps = SPACE_KEY_ROLES.includes(role) && {
-    onKeyDown(event: NativeSyntheticEvent<{ key: string }>) {
-      if (event.nativeEvent.key !== ' ' || disabled) return;
-      event.preventDefault();
-      onPress();
-    },
-  };
-
+  const press = usePressHandler({ onPress, disabled, needsConnection, isRepeatable });
+  const isUnavailable = press.isDisabled || press.isBlockedOffline;
   return (
-    <Pressable
-      {...accessibility}
-      {...keyboardProps}
+    <TouchableRipple
+      {...props}
+      borderless
       role={role}
-      disabled={disabled}
-      onPress={() => onPress()}
-      onLongPress={onLongPress}
-      android_ripple={HAS_RIPPLE ? { color: colors.pressed, foreground: true } : undefined}
-      style={({ hovered }) => [
-        styles.clipped,
-        hovered && { backgroundColor: colors.hovered },
-        style,
-        disabled && styles.disabled,
-      ]}
+      disabled={isUnavailable}
+      onPress={press.handlePress}
+      style={[style, isUnavailable && DISABLED_STYLE]}
     >
-      {({ pressed }) => (
-        <>
-          {children}
-          {pressed && !HAS_RIPPLE && (
-            <View style={[styles.overlay, { backgroundColor: colors.pressed }]} />
-          )}
-        </>
-      )}
-    </Pressable>
+      <>
+        {children}
+        {press.isBlockedOffline && <OfflineTapTarget onTap={press.handlePress} />}
+      </>
+    </TouchableRipple>
   );
 }
-
-const styles = StyleSheet.create({
-  clipped: { overflow: 'hidden' },
-  disabled: { opacity: 0.5 },
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-});

@@ -42,6 +42,8 @@ export const ELEVATION = {
   high: { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.12)' },
 } as const;
 
+export const DISABLED_STYLE = { opacity: 0.5 } as const;
+
 /** Colours that are the same in both themes: on the brand gradient, over the camera, and paper. */
 export const FIXED_COLORS = {
   gradient: [BRAND.primary, BRAND.navy],
@@ -66,8 +68,6 @@ type ColorName =
   | 'outline'
   | 'text'
   | 'textSecondary'
-  | 'hovered'
-  | 'pressed'
   | 'danger';
 
 export interface Theme {
@@ -88,8 +88,6 @@ export const LIGHT_THEME: Theme = {
     outline: BRAND.outline,
     text: BRAND.text,
     textSecondary: BRAND.textSecondary,
-    hovered: 'rgba(15, 23, 42, 0.06)',
-    pressed: 'rgba(15, 23, 42, 0.12)',
     danger: '#B91C1C',
   },
   tones: {
@@ -114,8 +112,6 @@ export const DARK_THEME: Theme = {
     outline: '#3A3A4C',
     text: '#E2E8F0',
     textSecondary: '#94A3B8',
-    hovered: 'rgba(226, 232, 240, 0.06)',
-    pressed: 'rgba(226, 232, 240, 0.12)',
     danger: '#FCA5A5',
   },
   tones: {

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import type { TabParams } from './types';
 import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { FIXED_COLORS, RADIUS, SPACE } from '../constants/theme';
+import { RADIUS, SPACE } from '../constants/theme';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
 type TabName = keyof TabParams;
@@ -53,14 +54,7 @@ export function TabButton({ name, layout, isActive, unreadBadge, onPress }: TabB
           />
           {badge !== null && (
             <View style={styles.badge}>
-              <AppText
-                variant="badge"
-                color={FIXED_COLORS.onAccent}
-                allowFontScaling={false}
-                numberOfLines={1}
-              >
-                {badge}
-              </AppText>
+              <Badge count={badge} />
             </View>
           )}
         </View>
@@ -97,13 +91,5 @@ const useStyles = createStylesHook(({ tones }) => ({
     borderRadius: RADIUS.md,
   },
   active: { backgroundColor: tones.primary.fill },
-  badge: {
-    position: 'absolute',
-    top: -5,
-    left: 11,
-    width: 22,
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.accent,
-  },
+  badge: { position: 'absolute', top: -7, left: 11, width: 48, flexDirection: 'row' },
 }));

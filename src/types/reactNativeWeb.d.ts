@@ -5,9 +5,4 @@ declare module 'react-native' {
     /** In a browser, takes the subtree out of the tab order. A phone ignores it. */
     inert?: boolean;
   }
-
-  interface PressableStateCallbackType {
-    /** Absent on a phone. */
-    readonly hovered?: boolean;
-  }
 }

@@ -7,6 +7,7 @@ import { browserFileAccess } from './fileAccess';
 import { browserKeyVault } from './keyVault';
 import { browserPdfRenderer, downloadPdfjs } from './pdfRenderer';
 import { browserScanTools } from './scanTools';
+import { pressControlOnSpace } from './spaceKey';
 
 export { authPersistence } from './authPersistence';
 
@@ -23,6 +24,7 @@ export function createDevice(): Device {
   );
   // Sign-in links differ only in their fragment, for which a browser does not load the page again.
   window.addEventListener('hashchange', () => location.reload());
+  window.addEventListener('keydown', pressControlOnSpace);
   // For a link to a document, pdf.js loads while the session is restored.
   if (location.href.startsWith(getDocumentLink(location.origin, ''))) void downloadPdfjs();
   return {

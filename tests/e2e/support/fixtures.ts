@@ -23,6 +23,12 @@ export interface OpenOptions extends BrowserContextOptions {
 const BROWSER_NETWORK_MESSAGE = /^Failed to load resource/;
 /** The Firestore SDK requests this image after it loses its connection, and the CSP blocks it. */
 const FIRESTORE_PROBE_PATH = '/images/cleardot.gif';
+/** react-native-web logs these for Paper's components. A phone does not. */
+const PAPER_WARNINGS = [
+  'Animated: `useNativeDriver` is not supported',
+  'props.pointerEvents is deprecated',
+  '"shadow*" style props are deprecated',
+];
 
 export function getSignedInPath(
   user: UserClient,
@@ -49,7 +55,9 @@ export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Pa
           const isProblem = ['error', 'warning'].includes(message.type());
           const text = message.text();
           const isExpected =
-            BROWSER_NETWORK_MESSAGE.test(text) || text.includes(FIRESTORE_PROBE_PATH);
+            BROWSER_NETWORK_MESSAGE.test(text) ||
+            text.includes(FIRESTORE_PROBE_PATH) ||
+            PAPER_WARNINGS.some((warning) => text.startsWith(warning));
           if (isProblem && !isExpected) problems.push(text);
         });
         context.on('request', (request) => {

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
+
+import { ControlFrame } from './ControlFrame';
+import { FIXED_COLORS, LAYOUT, RADIUS } from '../constants/theme';
+import type { PressProps } from '../hooks/usePressHandler';
+
+/** The amber "+" in a screen's header. */
+export function AddButton({ label, ...pressProps }: PressProps & { label: string }) {
+  return (
+    <ControlFrame {...pressProps}>
+      {(controlProps) => (
+        <FAB
+          {...controlProps}
+          accessibilityLabel={label}
+          icon="add"
+          mode="flat"
+          animated={false}
+          customSize={LAYOUT.touchTarget}
+          color={FIXED_COLORS.onAccent}
+          style={styles.button}
+        />
+      )}
+    </ControlFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS.pill, backgroundColor: FIXED_COLORS.accent },
+});
