@@ -20,12 +20,14 @@ export function createCommentRecords(
 ): CollectionRecord[] {
   if (text === null) return [];
   const id = getNextRecordId(state);
+  const linkedFile = page === null ? null : getVisibleFile(state, actor.userId);
   const record = {
     ...actor,
     id,
     documentId: state.id,
     round: state.round,
     page,
+    ...(linkedFile && { sha256: linkedFile.sha256 }),
     text,
     createdAt: at,
   };

@@ -144,6 +144,8 @@ const commentSchema = personSchema.extend({
   documentId: idSchema,
   round: z.int().nonnegative(),
   page: z.int().positive().nullable(),
+  /** Hash of the file that `page` belongs to. Without it, that is the file of `round`. */
+  sha256: sha256Schema.optional(),
   text: commentTextSchema,
   createdAt: timestampSchema,
 });

@@ -5,6 +5,7 @@ import {
   doc,
   type FirestoreError,
   getCountFromServer,
+  getDocFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -68,6 +69,14 @@ export function subscribeToRecord<Data>(
     },
     (error) => onError(toRecordError(error)),
   );
+}
+
+export async function fetchRecord<Name extends CollectionName>(
+  name: Name,
+  id: string,
+): Promise<RecordOf<Name> | null> {
+  const snapshot = await getDocFromServer(doc(getBackend().db, name, id)).catch(rethrowRecordError);
+  return snapshot.exists() ? upgradeRecord(name, snapshot.data()) : null;
 }
 
 export async function fetchRecords<Name extends CollectionName>(
