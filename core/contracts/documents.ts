@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
 import { defineContract, noOutput } from './defineContract';
-import { documentDetailsSchema } from '../schemas/document';
+import { documentDetailsSchema, documentKindSchema } from '../schemas/document';
 import {
   allowAbsent,
   allowEmpty,
   commentTextSchema,
   idSchema,
   optionalCommentSchema,
+  optionalTitleSchema,
   sha256Schema,
   timestampSchema,
+  titleSchema,
 } from '../schemas/fields';
 import { fileNameSchema } from '../schemas/file';
 import { routeActionSchema, routePlanSchema } from '../schemas/route';
@@ -37,7 +39,13 @@ export const documentContracts = {
     },
     z.object({ documentId: idSchema, uploadUrl: z.string().optional() }),
   ),
-  updateDocument: defineDocumentMutation(documentDetailsSchema.shape),
+  /** An absent field is unchanged. Null, as which `undefined` arrives, clears a field that can be empty. */
+  updateDocument: defineDocumentMutation({
+    title: titleSchema.nullish(),
+    kind: documentKindSchema.nullish(),
+    folderId: idSchema.nullish(),
+    counterparty: optionalTitleSchema.nullish(),
+  }),
   saveRoutePlan: defineContract(
     'mutation',
     { documentId: idSchema, ...planFields },

@@ -16,8 +16,15 @@ export const fileContracts = {
   ),
   getFileUrl: defineContract(
     'query',
-    { documentId, round },
-    z.object({ url: z.string(), sha256: sha256Schema, serverTime: timestampSchema }),
+    { documentId, round, checkStoredCopy: allowAbsent(z.boolean()) },
+    z.object({
+      url: z.string(),
+      /** The hash that was recorded at upload. */
+      sha256: sha256Schema,
+      /** The hash of the bytes that are stored now; null unless `checkStoredCopy` is set. */
+      storedSha256: sha256Schema.nullable(),
+      serverTime: timestampSchema,
+    }),
   ),
   reportIntegrityFailure: defineContract(
     'mutation',

@@ -46,6 +46,8 @@ export function editDetails(
   details: DocumentDetails,
 ): Transition {
   assertAllowed(state, command.actor.userId, 'edit');
+  const fieldNames = Object.keys(details) as (keyof DocumentDetails)[];
+  if (fieldNames.every((name) => details[name] === state[name])) return createTransition(state);
   return createTransition(
     { ...state, ...details, updatedAt: command.at },
     { events: [{ action: 'edited', detail: details.title }] },

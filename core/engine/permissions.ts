@@ -83,7 +83,7 @@ const REQUIREMENTS = {
   return: [PENDING, requirePendingRole('coordinator')],
   sign: [PENDING, requirePendingRole('signer'), FILE_INTACT],
   decline: [PENDING, requirePendingRole('signer')],
-  complete: [INITIATOR, requireStatus(['signed'], 'document_not_signed')],
+  complete: [INITIATOR, requireStatus(['signed'], 'document_not_signed'), FILE_INTACT],
   recall: [INITIATOR, requireStatus(['under_review'], 'document_not_under_review')],
   nudge: [INITIATOR, AWAITING_ACTION, OTHER_USER_PENDING],
   archive: [INITIATOR, requireStatus(['returned'], 'document_not_returned')],

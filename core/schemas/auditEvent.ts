@@ -17,6 +17,7 @@ const auditActionSchema = z.enum([
   'commented',
   'viewed',
   'downloaded',
+  'receipt_downloaded',
   'exported',
   'shared',
   'unshared',

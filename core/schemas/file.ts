@@ -14,6 +14,13 @@ export const fileInfoSchema = z.object({
 });
 export type FileInfo = z.infer<typeof fileInfoSchema>;
 
+/** The hash of a file's chunks, with the update time that each had then; null for a missing one. */
+const fileCheckSchema = z.object({
+  sha256: sha256Schema,
+  chunkUpdateTimes: z.array(z.string().nullable()),
+});
+export type FileCheck = z.infer<typeof fileCheckSchema>;
+
 /** The header of a stored file. Its bytes are in `fileChunks`. */
 const storedFileSchema = z.object({
   id: idSchema,
@@ -21,6 +28,7 @@ const storedFileSchema = z.object({
   chunkCount: z.int().positive(),
   /** When the schedule may delete the file; null while it is attached. */
   sweepAt: timestampSchema.nullable(),
+  lastCheck: fileCheckSchema.optional(),
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
 
@@ -30,4 +38,16 @@ const fileChunkSchema = z.object({
   bytes: z.custom<Uint8Array>((value) => value instanceof Uint8Array),
 });
 
-export const fileCollections = { files: storedFileSchema, fileChunks: fileChunkSchema };
+/** A logged view whose other half may still arrive. The id joins the reader's and the file's. */
+const unpairedViewSchema = z.object({
+  id: idSchema,
+  source: z.enum(['logView', 'download']),
+  expiresAt: timestampSchema,
+});
+export type ViewSource = z.infer<typeof unpairedViewSchema>['source'];
+
+export const fileCollections = {
+  files: storedFileSchema,
+  fileChunks: fileChunkSchema,
+  unpairedViews: unpairedViewSchema,
+};

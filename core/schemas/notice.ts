@@ -17,6 +17,7 @@ const noticeTypeSchema = z.enum([
   'deadline_soon',
   'deadline_reached',
   'overdue',
+  'integrity_failed',
   'filing_rejected',
   'mail_delayed',
 ]);

@@ -107,6 +107,7 @@ export const COLLECTION_ACCESS: Record<string, CollectionRow> = {
   searchEntries: SERVER_ONLY_ROW,
   signInCodes: SERVER_ONLY_ROW,
   signInFailures: SERVER_ONLY_ROW,
+  unpairedViews: SERVER_ONLY_ROW,
 };
 
 /** Valid examples of the records that a client creates, all owned by the initiator, by path. */

@@ -4,6 +4,7 @@ import { applyAction } from '../../../core/engine/acting';
 import { assertThat } from '../../../core/errors';
 import { getSignatureId } from '../../../core/signing/documentSignature';
 import { getSigningKeyId } from '../../../core/signing/ed25519';
+import { requireIntactFile } from '../files/requireIntactFile';
 import { getBatchKey } from '../outbox/enqueueMessages';
 import type { CallHandler } from '../server/context';
 
@@ -16,9 +17,11 @@ export const act: CallHandler<'act'> = async (context) => {
     signature && store.get('signatures', getSignatureId(documentId, signature)),
     markNoticesRead(context, documentId),
   ]);
+  const isEndorsement = input.action === 'approve' || input.action === 'sign';
+  const checkedState = isEndorsement ? await requireIntactFile(context, state) : state;
   const outboxBatchKey = input.batchId ? getBatchKey(caller.id, input.batchId) : undefined;
   stageTransition({ ...context, outboxBatchKey }, state, (command) =>
-    applyAction(state, command, { ...input, signingKey }),
+    applyAction(checkedState, command, { ...input, signingKey }),
   );
   // The signed message names no signer or step, so any reader could submit a copy of a signature.
   assertThat(!storedSignature, 'signature_invalid');

@@ -1,40 +1,26 @@
 import { readFile } from './fileStore';
-import type { ParsedCallInput } from '../../../core/contracts';
-import { getVisibleFile } from '../../../core/engine/selectors';
-import { assertThat } from '../../../core/errors';
+import { hashStoredFile } from './hashStoredFile';
+import { loadVisibleFile } from './visibleFile';
 import { toSafeFileName } from '../../../core/fileNames';
-import { type DocumentState, getRoundId } from '../../../core/schemas/document';
 import type { FileInfo } from '../../../core/schemas/file';
 import { loadDocument } from '../documents/changeDocument';
-import type { CallerContext, CallHandler } from '../server/context';
+import { stageView } from '../documents/stageView';
+import type { CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
-
-/** The file that the caller may open: the current one, or that of an earlier round that they were on. */
-export async function loadVisibleFile(
-  context: CallerContext,
-  { documentId, round }: ParsedCallInput<'getFileUrl'>,
-): Promise<{ state: DocumentState; file: FileInfo }> {
-  const state = await loadDocument(context, documentId);
-  if (round === null || round === state.round) {
-    const file = round === null ? getVisibleFile(state, context.caller.id) : state.sentFile;
-    assertThat(file, 'file_missing');
-    return { state, file };
-  }
-
-  const earlierRound = await context.store.get('rounds', getRoundId(documentId, round));
-  assertThat(earlierRound, 'not_found');
-  assertThat(earlierRound.readerIds.includes(context.caller.id), 'document_access_denied');
-  return { state, file: earlierRound.file };
-}
+import { runUnitOfWork } from '../store/runUnitOfWork';
 
 export const downloadRoute: FileRoute<{ documentId: string; file: FileInfo }> = {
   name: 'download',
   method: 'GET',
-  async handle(context, { documentId, file }) {
-    await loadDocument(context, documentId);
-    const bytes = await readFile(context, file);
+  async handle(requestContext, { documentId, file }) {
+    // No byte is read before the view is in the audit log.
+    await runUnitOfWork(requestContext, async ({ store }) => {
+      const context = { ...requestContext, store };
+      const state = await loadDocument(context, documentId);
+      await stageView(context, state, { source: 'download', file });
+    });
     return {
-      bytes,
+      bytes: await readFile(requestContext, file),
       contentType: 'application/pdf',
       fileName: toSafeFileName(file.fileName, 'pdf'),
     };
@@ -42,7 +28,12 @@ export const downloadRoute: FileRoute<{ documentId: string; file: FileInfo }> = 
 };
 
 export const getFileUrl: CallHandler<'getFileUrl'> = async (context) => {
-  const { state, file } = await loadVisibleFile(context, context.input);
-  const url = createFileUrl(context, downloadRoute, { documentId: state.id, file });
-  return { url, sha256: file.sha256, serverTime: context.clock.now() };
+  const { input } = context;
+  const { file } = await loadVisibleFile(context, input);
+  return {
+    url: createFileUrl(context, downloadRoute, { documentId: input.documentId, file }),
+    sha256: file.sha256,
+    storedSha256: input.checkStoredCopy ? await hashStoredFile(context, file) : null,
+    serverTime: context.clock.now(),
+  };
 };

@@ -1,5 +1,4 @@
 import { writeFile } from './fileStore';
-import { hashBytes } from './hashBytes';
 import { inspectPdf } from './inspectPdf';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
@@ -19,6 +18,5 @@ export async function storePdf(
 ): Promise<FileInfo> {
   assertThat(bytes.length <= LIMITS.fileBytes, 'file_too_large');
   const { pageCount } = await inspectPdf(bytes);
-  const fileId = await writeFile(parts, documentId, bytes);
-  return { fileId, fileName, pageCount, sha256: hashBytes(bytes), byteCount: bytes.length };
+  return { ...(await writeFile(parts, documentId, bytes)), fileName, pageCount };
 }

@@ -13,6 +13,7 @@ const en = {
   'label.deadline_soon': 'Due within a day',
   'label.deadline_reached': 'Deadline reached',
   'label.overdue': 'Overdue',
+  'label.integrity_failed': 'File changed',
   'label.filing_rejected': 'Filing rejected',
   'label.mail_delayed': 'E-mail delayed',
   'label.mixed': 'Updates',
@@ -31,6 +32,8 @@ const en = {
   'sentence.deadline_soon': 'This document is waiting for you and is due within a day.',
   'sentence.deadline_reached': 'This document has reached its deadline and still needs action.',
   'sentence.overdue': 'This document is past its deadline and still needs action.',
+  'sentence.integrity_failed':
+    'The stored file is no longer the one that was uploaded, so nobody can approve, sign, complete or export this document. Ask whoever runs the service to restore it, or send the original again.',
   'sentence.filing_rejected': '{{name}} recorded that the authority rejected this filing.',
   'sentence.mail_delayed':
     '{{name}} has not accepted the invitation yet, and has had all the e-mails that one day allows. This one goes out within a day, or when they accept.',
@@ -62,6 +65,7 @@ const ru = {
   'label.deadline_soon': 'До срока меньше суток',
   'label.deadline_reached': 'Срок наступил',
   'label.overdue': 'Просрочено',
+  'label.integrity_failed': 'Файл изменён',
   'label.filing_rejected': 'Госорган не принял документ',
   'label.mail_delayed': 'Письмо задерживается',
   'label.mixed': 'Обновления',
@@ -80,6 +84,8 @@ const ru = {
   'sentence.deadline_soon': 'Документ ждёт вашего решения, а до срока осталось меньше суток.',
   'sentence.deadline_reached': 'Срок наступил, а документ всё ещё ждёт решения.',
   'sentence.overdue': 'Срок прошёл, а документ всё ещё ждёт решения.',
+  'sentence.integrity_failed':
+    'Сохранённый файл отличается от загруженного, поэтому документ нельзя согласовать, подписать, завершить или выгрузить. Попросите оператора сервиса восстановить файл или отправьте оригинал заново.',
   'sentence.filing_rejected': '{{name}} отмечает, что госорган не принял документ.',
   'sentence.mail_delayed':
     'Дневной лимит писем для {{name}} исчерпан, пока приглашение не принято. Письмо уйдёт в течение суток или сразу после принятия приглашения.',

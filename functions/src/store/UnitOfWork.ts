@@ -20,6 +20,8 @@ type StagedWrite = (batch: WriteBatch) => void;
  * locks, so concurrent signers of one document do not wait for lock timeouts.
  */
 export class UnitOfWork {
+  /** After a conflict, `low` waits longer between attempts. */
+  retryPriority: 'normal' | 'low' = 'normal';
   private readonly db: Firestore;
   /** Each record as it was at its first read, by path. */
   private readonly snapshots = new Map<string, DocumentSnapshot>();
@@ -108,6 +110,10 @@ export class UnitOfWork {
       if (lastUpdateTime) batch.update(reference, { id }, { lastUpdateTime });
       else batch.delete(reference, { exists: false });
     });
+  }
+
+  findWrittenPath(collection: CollectionName): string | undefined {
+    return [...this.writes.keys()].find((path) => path.startsWith(`${collection}/`));
   }
 
   /** Defers `task` until the commit has succeeded. The call waits for it, and a repeated call skips it. */

@@ -156,6 +156,7 @@ export const document = {
       nudged: '{{name}} sent a reminder',
       commented: '{{name}} commented',
       viewed: '{{name}} viewed the document',
+      receipt_downloaded: '{{name}} downloaded a filing receipt',
       downloaded: '{{name}} saved the original file',
       exported: '{{name}} exported the signed copy',
       shared: '{{name}} added {{detail}} as an observer',

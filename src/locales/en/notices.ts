@@ -30,6 +30,7 @@ export const notices = {
     nudged: '{{name}} is waiting for your decision',
     deadline_soon: 'Due within a day',
     deadline_reached: 'The deadline has arrived',
+    integrity_failed: 'The stored file has changed, so the document is blocked',
     filing_rejected: '{{name}} recorded that the filing was rejected',
     mail_delayed: 'The e-mail to {{name}} is delayed: the daily limit is reached',
     overdue: 'Overdue and still waiting',

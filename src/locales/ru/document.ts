@@ -159,6 +159,7 @@ export const document = {
       nudged: '{{name}}: отправлено напоминание',
       commented: '{{name}}: добавлен комментарий',
       viewed: '{{name}}: документ просмотрен',
+      receipt_downloaded: '{{name}}: скачана квитанция о подаче',
       downloaded: '{{name}}: сохранён оригинал файла',
       exported: '{{name}}: выгружена подписанная копия',
       shared: '{{name}}: добавлен наблюдатель {{detail}}',

@@ -30,6 +30,7 @@ export const notices = {
     nudged: '{{name}} ждёт вашего решения',
     deadline_soon: 'До срока меньше суток',
     deadline_reached: 'Срок наступил',
+    integrity_failed: 'Сохранённый файл изменён, документ заблокирован',
     filing_rejected: '{{name}} отмечает, что госорган не принял документ',
     mail_delayed: 'Письмо для {{name}} задерживается: исчерпан дневной лимит',
     overdue: 'Просрочен и ждёт решения',

@@ -16,6 +16,7 @@ export const NOTICE_APPEARANCE: Record<NoticeType, Appearance> = {
   deadline_soon: { tone: 'warning', icon: 'alarm-outline' },
   deadline_reached: { tone: 'danger', icon: 'alarm-outline' },
   overdue: { tone: 'danger', icon: 'alert-circle-outline' },
+  integrity_failed: { tone: 'danger', icon: 'warning-outline' },
   filing_rejected: { tone: 'danger', icon: 'business-outline' },
   mail_delayed: { tone: 'warning', icon: 'mail-outline' },
 };

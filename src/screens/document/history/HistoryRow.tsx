@@ -31,6 +31,7 @@ const EVENT_APPEARANCE: Record<AuditAction, Appearance> = {
   nudged: { tone: 'primary', icon: 'notifications-outline' },
   commented: { tone: 'primary', icon: 'chatbubble-outline' },
   viewed: { tone: 'neutral', icon: 'eye-outline' },
+  receipt_downloaded: { tone: 'neutral', icon: 'receipt-outline' },
   downloaded: { tone: 'neutral', icon: 'download-outline' },
   exported: { tone: 'neutral', icon: 'download-outline' },
   shared: { tone: 'primary', icon: 'person-add-outline' },

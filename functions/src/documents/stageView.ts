@@ -1,0 +1,56 @@
+import { stageTransition } from './changeDocument';
+import { MINUTE_MS } from '../../../core/durations';
+import { clearIntegrityFailure } from '../../../core/engine/integrity';
+import { createTransition } from '../../../core/engine/transition';
+import type { DocumentState } from '../../../core/schemas/document';
+import type { FileInfo, ViewSource } from '../../../core/schemas/file';
+import { hashStoredFile } from '../files/hashStoredFile';
+import type { CallerContext } from '../server/context';
+
+const PAIRING_WINDOW_MS = MINUTE_MS;
+
+interface View {
+  source: ViewSource;
+  /** Null for a draft that has no file yet. */
+  file: FileInfo | null;
+}
+
+/** Stages the `viewed` event of an open. A view of a file that has been restored lifts its block. */
+export async function stageView(
+  context: CallerContext,
+  state: DocumentState,
+  view: View,
+): Promise<void> {
+  // An open must not make a concurrent signature run out of retries.
+  context.store.retryPriority = 'low';
+  const { file } = view;
+  const isLogged = await pairWithLoggedView(context, state.id, view);
+  const isRestored =
+    file?.fileId === state.corruptFileId && (await hashStoredFile(context, file)) === file.sha256;
+
+  stageTransition(context, state, ({ at }) =>
+    createTransition(isRestored ? clearIntegrityFailure(state, file, at) : state, {
+      events: isLogged ? [] : [{ action: 'viewed', sha256: file?.sha256 }],
+    }),
+  );
+}
+
+/**
+ * One open reaches the server as a `logView` call and a download, in either order, and a client
+ * can omit either. The first logs the event. This returns true, once, for the other.
+ */
+async function pairWithLoggedView(
+  { store, caller, clock }: CallerContext,
+  documentId: string,
+  { source, file }: View,
+): Promise<boolean> {
+  const id = `${caller.id}_${file?.fileId ?? documentId}`;
+  const loggedView = await store.get('unpairedViews', id);
+  if (loggedView && loggedView.source !== source && loggedView.expiresAt > clock.now()) {
+    store.delete('unpairedViews', id);
+    return true;
+  }
+  const expiresAt = clock.now() + PAIRING_WINDOW_MS;
+  store.save('unpairedViews', { id, source, expiresAt }, { deleteAt: expiresAt });
+  return false;
+}
