@@ -5,6 +5,7 @@ export default {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/phone'],
+    setupFiles: ['<rootDir>/tests/phone/support/animationLibraries.ts'],
     testMatch: ['**/*.test.{ts,tsx}'],
     transform: {
       '\\.[jt]sx?$': [

@@ -3,9 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from './components/OfflineBanner';
-import { TapShield } from './components/TapShield';
+import { Overlays } from './components/Overlays';
 import { ThemedRoot } from './components/ThemedRoot';
-import { Toast } from './components/Toast';
 import { AppPartsContext } from './hooks/useAppParts';
 import { useAppStartup } from './hooks/useAppStartup';
 import { SessionGate } from './navigation/SessionGate';
@@ -36,16 +35,16 @@ export function App({ parts }: { parts: AppParts }) {
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
           <ThemedRoot>
-            <OfflineBanner />
             <ErrorBoundary
               FallbackComponent={CrashScreen}
               onError={(error) => crashReporter.reportError(error)}
             >
-              <SessionGate />
+              <Overlays>
+                <OfflineBanner />
+                <SessionGate />
+                {Overlay && <Overlay />}
+              </Overlays>
             </ErrorBoundary>
-            {Overlay && <Overlay />}
-            <Toast />
-            <TapShield />
           </ThemedRoot>
         </SafeAreaProvider>
       </QueryClientProvider>

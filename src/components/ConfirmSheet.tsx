@@ -1,54 +1,55 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionError } from './ActionError';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 import type { Action } from '../hooks/useAction';
 
-interface ConfirmSheetProps {
-  title: string;
+export interface ConfirmSheetProps extends Omit<SheetProps, 'isScrollable'> {
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   /** The action that `onConfirm` runs, for its progress and its error. */
-  action?: Pick<Action, 'isBusy' | 'error' | 'retry'>;
+  action?: Pick<Action, 'isBusy' | 'error' | 'cancel'>;
+  /** Also serves as Retry, which therefore sends what is on screen. */
   onConfirm: () => void;
-  onClose: () => void;
-  children?: ReactNode;
 }
 
-/** A question or a short form with one confirming button. */
+/** A question with one confirming button, which stands below `footer`. */
 export function ConfirmSheet({
-  title,
   message,
   confirmLabel,
   cancelLabel,
   isDestructive,
   action,
+  footer,
   onConfirm,
-  onClose,
   children,
+  ...props
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
-  const buttons = (
+  const confirmation = (
     <>
+      {action && <ActionError action={{ error: action.error, retry: onConfirm }} />}
+      {footer}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isBusy={action?.isBusy}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onClose} />
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={buttons}>
+    <Sheet
+      {...props}
+      action={action}
+      footer={confirmation}
+      cancelLabel={cancelLabel ?? t('common.cancel')}
+    >
       {message !== undefined && <AppText isSecondary>{message}</AppText>}
       {children}
-      {action && <ActionError action={action} />}
     </Sheet>
   );
 }

@@ -7,17 +7,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LeaveGuard } from './LeaveGuard';
 import { ScreenBody } from './ScreenBody';
+import { ToastAnchor } from './ToastAnchor';
 import { LAYOUT, SPACE } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { IsLockedContext } from '../hooks/useIsLocked';
 import { useScreenOffset, useTopInset } from '../hooks/useLayout';
+import type { LeaveGuardOptions } from '../hooks/useLeaveGuard';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
 const MAX_WIDTHS = { form: LAYOUT.formWidth, content: LAYOUT.contentWidth, full: undefined };
 /** A longer title gets smaller type, so that its words do not break on a phone. */
 const MAX_LARGE_TITLE_LENGTH = 17;
 
-interface ScreenLayoutProps {
+interface ScreenLayoutProps extends LeaveGuardOptions {
   title: string;
   subtitle?: string;
   /** Icon buttons at the end of the header. */
@@ -32,7 +36,10 @@ interface ScreenLayoutProps {
   children: ReactNode;
 }
 
-/** The frame of a stacked screen: a header with Back, the content, and an optional footer. */
+/**
+ * The frame of a stacked screen: a header with Back, the content, and an optional footer. Like a
+ * sheet, it is locked while `action` runs, and asks before it discards unsaved input.
+ */
 export function Screen({
   title,
   subtitle,
@@ -41,6 +48,8 @@ export function Screen({
   isScrollable = true,
   isHeaderHidden,
   width = 'form',
+  action,
+  hasUnsavedInput,
   children,
 }: ScreenLayoutProps) {
   const { t } = useTranslation();
@@ -95,13 +104,14 @@ export function Screen({
         {actions}
       </View>
       <ScreenBody isScrollable={isScrollable} maxWidth={maxWidth}>
-        {children}
+        <IsLockedContext value={action?.isBusy === true}>{children}</IsLockedContext>
       </ScreenBody>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACE.md }]}>
+        <ToastAnchor style={[styles.footer, { paddingBottom: bottomInset + SPACE.md }]}>
           <View style={[styles.footerContent, { maxWidth }]}>{footer}</View>
-        </View>
+        </ToastAnchor>
       ) : null}
+      <LeaveGuard action={action} hasUnsavedInput={hasUnsavedInput} />
     </KeyboardAvoidingView>
   );
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 import type { DateTimeFieldProps } from './dateTimeField';
 import type { FileAccess } from './fileAccess';
@@ -13,6 +14,8 @@ export interface Device {
   pdfRenderer: PdfRenderer;
   scanTools: ScanTools;
   DateTimeField: ComponentType<DateTimeFieldProps>;
+  /** Focuses a dialog's `heading`. Back or Escape calls `onDismiss`, until the returned function is called. */
+  captureFocus: (heading: View, onDismiss: () => void) => () => void;
   /** In a browser, asks before a reload or the closing of the tab, until the returned function is called. */
   guardUnload?: () => () => void;
 }

@@ -1,15 +1,17 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
+export interface TransferOptions {
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
 /** A file on this device that has been picked or scanned. */
 export interface LocalFile {
   name: string;
   byteCount: number;
   readBytes(): Promise<Bytes>;
   /** Sends the raw bytes by PUT. Resolves for every HTTP status, and rejects if no response arrives. */
-  upload(
-    url: string,
-    onProgress: (fraction: number) => void,
-  ): Promise<{ status: number; body: string }>;
+  upload(url: string, options: TransferOptions): Promise<{ status: number; body: string }>;
   /** Deletes the app's temporary copy, if it made one. */
   release(): void;
 }

@@ -1,12 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAppParts } from './useAppParts';
 import { AppError, assertThat } from '../../core/errors';
 import { DeviceError } from '../device/DeviceError';
+import type { TransferOptions } from '../device/fileAccess';
 import { useNetworkStore } from '../stores/networkStore';
+import { CancelledError } from '../utils/CancelledError';
+import { bypassLeaveGuards } from '../utils/leaveGuardBypass';
 
 export interface ActionOptions<Input, Output> {
+  /** The place to leave the screen after a save: a navigation that starts here asks no question. */
   onSuccess?: (output: Output, input: Input) => void;
   onError?: (error: Error) => void;
   /** False for work that stays on the device. */
@@ -16,48 +20,64 @@ export interface ActionOptions<Input, Output> {
 export interface Action<Input = void> {
   /** Does nothing while an earlier run is in progress. */
   run: (input: Input) => void;
-  /** Runs again with the last input. */
+  /** Runs again with the last input. A form replaces it through `useFormSubmission`. */
   retry: () => void;
+  /** Present only while the work can be stopped, which is from `progress` 0 until it reaches 1. */
+  cancel?: () => void;
   reset: () => void;
   isBusy: boolean;
+  /** The fraction that the running work has last reported, if any. */
+  progress: number | null;
   error: Error | null;
 }
 
-/** Something that the user starts and waits for. Unexpected errors also go to the crash reporter. */
+/**
+ * Something that the user starts and waits for. `perform` passes `transfer` on to an upload or a
+ * download, which `cancel` or an unmount then aborts. Unexpected errors also go to the crash reporter.
+ */
 export function useAction<Input = void, Output = void>(
-  perform: (input: Input) => Promise<Output>,
+  perform: (input: Input, transfer: TransferOptions) => Promise<Output>,
   { onSuccess, onError, needsConnection = true }: ActionOptions<Input, Output> = {},
 ): Action<Input> {
   const { crashReporter } = useAppParts();
+  const [progress, setProgress] = useState<number | null>(null);
   // A ref, because a second tap can arrive before the busy state has rendered.
-  const isRunningRef = useRef(false);
+  const runningRef = useRef<AbortController>(null);
+  useEffect(() => () => runningRef.current?.abort(), []);
+
   const mutation = useMutation({
-    mutationFn(input: Input) {
+    mutationFn({ input, signal }: { input: Input; signal: AbortSignal }) {
       assertThat(!needsConnection || !useNetworkStore.getState().isOffline, 'connection_needed');
-      return perform(input);
+      return perform(input, { signal, onProgress: setProgress });
     },
-    onSuccess: (output, input) => onSuccess?.(output, input),
+    onSuccess: (output, { input }) => bypassLeaveGuards(() => onSuccess?.(output, input)),
     onError(error) {
+      if (error instanceof CancelledError) return;
       if (!(error instanceof AppError || error instanceof DeviceError))
         crashReporter.reportError(error);
       onError?.(error);
     },
     onSettled() {
-      isRunningRef.current = false;
+      runningRef.current = null;
     },
   });
+  const { isPending, variables } = mutation;
 
   function run(input: Input): void {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    mutation.mutate(input);
+    if (runningRef.current) return;
+    runningRef.current = new AbortController();
+    setProgress(null);
+    mutation.mutate({ input, signal: runningRef.current.signal });
   }
 
+  const isCancellable = isPending && progress !== null && progress < 1;
   return {
     run,
-    retry: () => run(mutation.variables as Input),
+    retry: () => run(variables?.input as Input),
+    cancel: isCancellable ? () => runningRef.current?.abort() : undefined,
     reset: mutation.reset,
-    isBusy: mutation.isPending,
-    error: mutation.error,
+    isBusy: isPending,
+    progress: isPending ? progress : null,
+    error: mutation.error instanceof CancelledError ? null : mutation.error,
   };
 }

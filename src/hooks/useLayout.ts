@@ -8,9 +8,6 @@ import { useIsOffline, useNetworkStore } from '../stores/networkStore';
 /** True below the tab navigator, whose bar floats over the content. */
 export const IsTabScreenContext = createContext(false);
 
-/** True in a tab that is mounted but not shown. */
-export const IsInactiveTabContext = createContext(false);
-
 export function useIsWide(): boolean {
   const { width, height } = useWindowDimensions();
   return width >= LAYOUT.wideWindowWidth && height >= LAYOUT.wideWindowHeight;

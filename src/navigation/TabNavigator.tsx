@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from './BottomBar';
 import type { TabParams } from './types';
-import { IsInactiveTabContext, IsTabScreenContext, useIsWide } from '../hooks/useLayout';
+import { IsTabScreenContext, useIsWide } from '../hooks/useLayout';
 import { useMembership } from '../hooks/useSession';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { FoldersScreen } from '../screens/folders/FoldersScreen';
@@ -46,7 +46,7 @@ function TabContent({ children }: { children: ReactNode }) {
 
   return (
     <View style={styles.content} inert={!isFocused}>
-      <IsInactiveTabContext value={!isFocused}>{children}</IsInactiveTabContext>
+      {children}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { fetchCheckedFile } from './fileService';
-import { createRetrySafeCaller } from './retrySafeCaller';
+import { createIdempotentCaller } from './idempotentCaller';
 import { createSignatureSender } from './signingService';
 import { assertThat } from '../../core/errors';
 import type { DocumentRow } from '../../core/schemas/document';
@@ -39,7 +39,7 @@ export function* checkEntryFiles(entries: BatchEntry[]) {
 /** The calls of one batch. An entry that is sent again after a lost reply takes effect once. */
 export function createBatchSender() {
   const batchId = randomUUID();
-  const sendCall = createRetrySafeCaller();
+  const sendCall = createIdempotentCaller();
   const sendSignature = createSignatureSender();
 
   return {

@@ -1,10 +1,14 @@
 import { type FunctionsError, httpsCallableFromURL } from 'firebase/functions';
+import pTimeout from 'p-timeout';
 
 import { getBackend } from './backend';
 import { createConnectionError } from './networkService';
 import type { CallInput, CallKind, CallName, CallOutput } from '../../core/contracts';
 import { getCallPath } from '../../core/contracts/callPaths';
+import { SECOND_MS } from '../../core/durations';
 import { AppError, isErrorCode } from '../../core/errors';
+
+const CALL_TIMEOUT_MS = 20 * SECOND_MS;
 
 type CallRequest<Name extends CallName> = CallInput<Name> &
   (CallKind<Name> extends 'mutation' ? { requestId: string } : unknown);
@@ -20,12 +24,18 @@ export async function callServer<Name extends CallName>(
   name: Name,
   request: CallRequest<Name>,
 ): Promise<CallOutput<Name>> {
-  const { functions, settings } = getBackend();
+  const { auth, functions, settings } = getBackend();
   const callable = httpsCallableFromURL<unknown, CallOutput<Name>>(
     functions,
     `${settings.functionsUrl}/${getCallPath(name)}`,
+    { timeout: CALL_TIMEOUT_MS },
   );
   try {
+    // The SDK's timeout leaves out the refresh of an expired token, which can hang for a minute.
+    await pTimeout(
+      auth.authStateReady().then(() => auth.currentUser?.getIdToken()),
+      { milliseconds: CALL_TIMEOUT_MS },
+    );
     return (await callable(request)).data;
   } catch (error) {
     throw toServerError((error as FunctionsError).details);

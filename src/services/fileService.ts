@@ -1,12 +1,11 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { fetch } from 'expo/fetch';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 
-import { callServer, toServerError } from './callService';
-import { createConnectionError } from './networkService';
+import { callServer } from './callService';
 import { recordServerTime } from './serverClock';
+import { downloadBytes } from './transferService';
 import { AppError } from '../../core/errors';
-import type { Bytes, LocalFile } from '../device/fileAccess';
+import type { Bytes } from '../device/fileAccess';
 
 export interface FileReference {
   documentId: string;
@@ -25,38 +24,6 @@ export interface CheckedFile {
 
 export async function hashFileBytes(bytes: Bytes): Promise<string> {
   return bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
-}
-
-/** A transfer that broke off, or a reply that is not ours, is a connection failure. */
-async function runTransfer<Result>(transfer: () => Promise<Result>): Promise<Result> {
-  try {
-    return await transfer();
-  } catch (error) {
-    throw error instanceof AppError ? error : createConnectionError();
-  }
-}
-
-/** `expo/fetch` yields raw bytes, where React Native's own fetch would pass them through base64. */
-export function downloadBytes(url: string): Promise<Bytes> {
-  return runTransfer(async () => {
-    const response = await fetch(url);
-    if (!response.ok) throw toServerError(await response.json());
-    return new Uint8Array(await response.arrayBuffer());
-  });
-}
-
-/** Resolves to the server's JSON reply. */
-export function uploadFile(
-  url: string,
-  file: LocalFile,
-  onProgress: (fraction: number) => void,
-): Promise<unknown> {
-  return runTransfer(async () => {
-    const { status, body } = await file.upload(url, onProgress);
-    const reply: unknown = JSON.parse(body);
-    if (status !== 200) throw toServerError(reply);
-    return reply;
-  });
 }
 
 /**

@@ -1,10 +1,8 @@
 import { getRandomValues, randomUUID } from 'expo-crypto';
 
 import { callServer } from './callService';
-import { createRetrySafeCaller } from './retrySafeCaller';
+import { createIdempotentCaller } from './idempotentCaller';
 import { getServerTime } from './serverClock';
-import { isTransientError } from '../../core/errors';
-import type { DeviceSignature } from '../../core/schemas/signature';
 import { signDocument } from '../../core/signing/documentSignature';
 import { derivePublicKey, SECRET_KEY_BYTES } from '../../core/signing/ed25519';
 import type { Bytes } from '../device/fileAccess';
@@ -23,21 +21,11 @@ interface SignatureTarget {
  * gets the same signature and `requestId`, so a retry after a lost reply stores one signature.
  */
 export function createSignatureSender() {
-  const sendCall = createRetrySafeCaller();
-  const unresolvedSignatures = new Map<string, DeviceSignature>();
-
-  return async function sendSignature(target: SignatureTarget, secretKey: Bytes): Promise<void> {
-    const targetKey = JSON.stringify(target);
-    const signature =
-      unresolvedSignatures.get(targetKey) ??
-      signDocument({ ...target, signedAt: getServerTime() }, secretKey);
-    unresolvedSignatures.delete(targetKey);
-    try {
-      await sendCall('act', { ...target, action: 'sign', signature });
-    } catch (error) {
-      if (isTransientError(error)) unresolvedSignatures.set(targetKey, signature);
-      throw error;
-    }
+  const sendCall = createIdempotentCaller();
+  return function sendSignature(target: SignatureTarget, secretKey: Bytes): Promise<void> {
+    return sendCall('act', { ...target, action: 'sign' }, () => ({
+      signature: signDocument({ ...target, signedAt: getServerTime() }, secretKey),
+    }));
   };
 }
 

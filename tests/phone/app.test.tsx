@@ -2,10 +2,10 @@ import './support/nativeModules';
 
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getInitialURL } from 'expo-linking';
 import { deleteItemAsync } from 'expo-secure-store';
-import { Appearance, Linking, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, Linking } from 'react-native';
 
 import { simulateKeyStore } from './support/keyStore';
 import { APP_URL, simulateServer, simulateSession } from './support/recordedServices';
@@ -162,20 +162,39 @@ describe('the Document screen', () => {
     const [, request] = jest.mocked(callServer).mock.calls.find(([name]) => name === 'act');
     expect(verifyDocumentSignature({ ...request, ...request.signature })).toBe(true);
   });
+});
 
-  it('delays a sheet that replaces another one, on iOS only', async () => {
+describe('an open sheet', () => {
+  async function openMenu(): Promise<void> {
     launchApp(`documents/${DRAFT.id}`);
     await pressButton('More actions');
-    fireEvent.press(screen.getByText('Delete draft'));
-    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(Platform.OS !== 'ios');
-    await screen.findByText('Cancel');
+  }
+
+  it('hides the screen beneath it from screen readers', async () => {
+    await openMenu();
+    expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
   });
 
-  it('shows a toast inside the open sheet', async () => {
-    launchApp(`documents/${DRAFT.id}`);
-    await pressButton('More actions');
+  it("moves the screen reader's focus", async () => {
+    await openMenu();
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+      expect.anything(),
+      'focus',
+    );
+  });
+
+  it('closes on the Back button, which leaves its screen open', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openMenu();
+    const [, handleBack] = addBackListener.mock.lastCall;
+    act(() => expect(handleBack()).toBe(true));
+    expect(screen.getByRole('button', { name: 'More actions' })).toBeOnTheScreen();
+  });
+
+  it('does not hide the toast', async () => {
+    await openMenu();
     act(() => showToast('Connection needed'));
-    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Connection needed')).toBeOnTheScreen();
+    expect(screen.getByText('Connection needed')).toBeOnTheScreen();
   });
 });
 

@@ -6,13 +6,14 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { File } from 'expo-file-system';
 import { createRef, type ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { ScreenHost } from './support/ScreenHost';
 import { AppError } from '../../core/errors';
 import {
   DocumentViewer,
   type DocumentViewerHandle,
 } from '../../src/components/viewer/DocumentViewer';
+import { captureFocus } from '../../src/device/phone/captureFocus';
 import { phonePdfRenderer } from '../../src/device/phone/pdfRenderer';
 import { AppPartsContext } from '../../src/hooks/useAppParts';
 
@@ -30,16 +31,18 @@ jest.mock('react-native-pdf-light', () => {
   const { View } = jest.requireActual('react-native');
   return { PdfView: (props) => <View testID="thumbnail" {...props} /> };
 });
-jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
-jest.mock('../../src/hooks/useSlideIn', () => ({ useSlideIn: () => 0 }));
 
 const FILE = { bytes: new Uint8Array([1, 2, 3]), sha256: 'a'.repeat(64), isIntact: true };
-const PARTS = { device: { pdfRenderer: phonePdfRenderer } };
+const PARTS = { device: { pdfRenderer: phonePdfRenderer, captureFocus } };
 const viewerRef = createRef<DocumentViewerHandle>();
 const refetch = jest.fn();
 
@@ -52,9 +55,7 @@ beforeEach(() => {
 function Providers({ children }: { children: ReactNode }) {
   return (
     <AppPartsContext value={PARTS}>
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-        {children}
-      </SafeAreaInsetsContext>
+      <ScreenHost>{children}</ScreenHost>
     </AppPartsContext>
   );
 }

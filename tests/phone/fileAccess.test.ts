@@ -33,7 +33,7 @@ function spyOnUpload() {
 }
 
 function uploadScan(onProgress = jest.fn()) {
-  return phoneFileAccess.createPdf('Scan.pdf', BYTES).upload(UPLOAD_URL, onProgress);
+  return phoneFileAccess.createPdf('Scan.pdf', BYTES).upload(UPLOAD_URL, { onProgress });
 }
 
 describe('picking a PDF', () => {
@@ -85,7 +85,9 @@ describe('an upload', () => {
   it('that breaks off rejects, and keeps the file for Retry', async () => {
     spyOnUpload().mockRejectedValue(new Error('The network connection was lost'));
     const file = phoneFileAccess.createPdf('Scan.pdf', BYTES);
-    await expect(file.upload(UPLOAD_URL, jest.fn())).rejects.toThrow('connection was lost');
+    await expect(file.upload(UPLOAD_URL, { onProgress: jest.fn() })).rejects.toThrow(
+      'connection was lost',
+    );
     expect(await file.readBytes()).toEqual(BYTES);
   });
 });

@@ -5,12 +5,13 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { getItemAsync } from 'expo-secure-store';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { simulateKeyStore } from './support/keyStore';
+import { ScreenHost } from './support/ScreenHost';
 import { AppError } from '../../core/errors';
 import { verifyDocumentSignature } from '../../core/signing/documentSignature';
 import { derivePublicKey } from '../../core/signing/ed25519';
+import { captureFocus } from '../../src/device/phone/captureFocus';
 import { phoneKeyVault } from '../../src/device/phone/keyVault';
 import { AppPartsContext } from '../../src/hooks/useAppParts';
 import { useCompleteList } from '../../src/hooks/useCompleteList';
@@ -30,7 +31,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
-jest.mock('../../src/hooks/useSlideIn', () => ({ useSlideIn: () => 0 }));
 jest.mock('../../src/hooks/useCompleteList', () => ({ useCompleteList: jest.fn() }));
 jest.mock('../../src/screens/auth/ReauthenticationForm', () => ({
   ReauthenticationForm: () => null,
@@ -71,7 +71,10 @@ function createSheet(state = STATE) {
 }
 
 function renderSheet({ publicKey = PUBLIC_KEY } = {}): void {
-  const parts = { device: { keyVault: phoneKeyVault }, crashReporter: { reportError: jest.fn() } };
+  const parts = {
+    device: { keyVault: phoneKeyVault, captureFocus },
+    crashReporter: { reportError: jest.fn() },
+  };
   const queryClient = new QueryClient({
     defaultOptions: { queries: { retry: false, gcTime: 0 }, mutations: { gcTime: 0 } },
   });
@@ -79,9 +82,9 @@ function renderSheet({ publicKey = PUBLIC_KEY } = {}): void {
     wrapper: ({ children }) => (
       <AppPartsContext value={parts}>
         <SessionContext value={{ user: { id: USER_ID, fullName: 'Ada Byron', publicKey } }}>
-          <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
-            <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-          </SafeAreaInsetsContext>
+          <QueryClientProvider client={queryClient}>
+            <ScreenHost>{children}</ScreenHost>
+          </QueryClientProvider>
         </SessionContext>
       </AppPartsContext>
     ),

@@ -9,7 +9,7 @@ function toLocalFile(file: File): LocalFile {
     byteCount: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     // XMLHttpRequest, because fetch reports no upload progress.
-    upload: (url, onProgress) =>
+    upload: (url, { signal, onProgress }) =>
       new Promise((resolve, reject) => {
         const request = new XMLHttpRequest();
         request.open('PUT', url);
@@ -17,6 +17,8 @@ function toLocalFile(file: File): LocalFile {
         request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
         request.onload = () => resolve({ status: request.status, body: request.responseText });
         request.onerror = () => reject(new Error('The upload received no response'));
+        request.onabort = () => reject(new Error('The upload was aborted'));
+        signal.addEventListener('abort', () => request.abort());
         request.send(file);
       }),
     release: () => undefined,

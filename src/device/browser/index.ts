@@ -2,6 +2,7 @@ import i18next from 'i18next';
 
 import { getDocumentLink } from '../../../core/links';
 import type { Device } from '../device';
+import { createFocusCapture } from './captureFocus';
 import { DateTimeField } from './DateTimeField';
 import { browserFileAccess } from './fileAccess';
 import { browserKeyVault } from './keyVault';
@@ -33,6 +34,7 @@ export function createDevice(): Device {
     pdfRenderer: browserPdfRenderer,
     scanTools: browserScanTools,
     DateTimeField,
+    captureFocus: createFocusCapture(),
     guardUnload,
   };
 }

@@ -37,11 +37,12 @@ function toLocalFile(file: File, name: string): LocalFile {
     name,
     byteCount: file.size,
     readBytes: () => file.bytes(),
-    upload: (url, onProgress) =>
+    upload: (url, { signal, onProgress }) =>
       file.upload(url, {
         httpMethod: 'PUT',
         headers: { 'Content-Type': 'application/pdf' },
         sessionType: 'foreground',
+        signal,
         onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
       }),
     release() {

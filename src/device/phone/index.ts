@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 
 import type { Device } from '../device';
+import { captureFocus } from './captureFocus';
 import { DateTimeField } from './DateTimeField';
 import { deleteTemporaryFiles, phoneFileAccess } from './fileAccess';
 import { phoneKeyVault } from './keyVault';
@@ -20,5 +21,6 @@ export function createDevice(): Device {
     pdfRenderer: phonePdfRenderer,
     scanTools: phoneScanTools,
     DateTimeField,
+    captureFocus,
   };
 }

@@ -5,8 +5,8 @@ import { useSaveDownload } from '../useSaveDownload';
 
 export function usePersonalDataExport(): Action {
   const saveDownload = useSaveDownload();
-  return useAction(async () => {
+  return useAction(async (_input: void, transfer) => {
     const { url } = await callServer('getPersonalDataUrl', {});
-    await saveDownload(url, PERSONAL_DATA_FILE);
+    await saveDownload(url, PERSONAL_DATA_FILE, transfer);
   });
 }

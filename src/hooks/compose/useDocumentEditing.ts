@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDetailsForm } from './useDetailsForm';
 import { useFileSelection } from './useFileSelection';
 import type { DocumentDetails, DocumentState } from '../../../core/schemas/document';
-import { createRetrySafeCaller } from '../../services/retrySafeCaller';
+import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDraftUpload } from '../useDraftUpload';
@@ -17,7 +17,7 @@ interface DetailsUpdate {
 export function useDocumentEditing(state: DocumentState) {
   const documentId = state.id;
   const navigation = useAppNavigation();
-  const [sendCall] = useState(createRetrySafeCaller);
+  const [sendCall] = useState(createIdempotentCaller);
   const form = useDetailsForm(state);
   const { isDirty } = form.formState;
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentState } from '../../../core/schemas/document';
-import { createRetrySafeCaller } from '../../services/retrySafeCaller';
+import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { showToast } from '../../stores/toastStore';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
@@ -14,17 +14,23 @@ import { useAppNavigation } from '../useAppNavigation';
 export function useDraftDeletion() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [sendCall] = useState(createRetrySafeCaller);
+  const [sendCall] = useState(createIdempotentCaller);
   const [draftSnapshot, setDraftSnapshot] = useState<DocumentState>();
 
   async function deleteDraft(draft: DocumentState): Promise<void> {
     setDraftSnapshot(draft);
     await sendCall('deleteDraft', { documentId: draft.id });
+  }
+
+  function closeScreen(): void {
     showToast(t('document.done.delete'));
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const action = useAction(deleteDraft, { onError: () => setDraftSnapshot(undefined) });
+  const action = useAction(deleteDraft, {
+    onSuccess: closeScreen,
+    onError: () => setDraftSnapshot(undefined),
+  });
   return { ...action, draftSnapshot };
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { assertThat } from '../../../core/errors';
 import { toSafeFileName } from '../../../core/fileNames';
 import type { CheckedFile } from '../../services/fileService';
-import { createRetrySafeCaller } from '../../services/retrySafeCaller';
+import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { useAction } from '../useAction';
 import { useDevice } from '../useAppParts';
 import { useErrorToast } from '../useErrorMessage';
@@ -11,7 +11,7 @@ import { useErrorToast } from '../useErrorMessage';
 /** Hands the checked bytes to the user, but only after the download is in the audit log. */
 export function useSaveOriginal(documentId: string) {
   const { files } = useDevice();
-  const [sendCall] = useState(createRetrySafeCaller);
+  const [sendCall] = useState(createIdempotentCaller);
 
   async function saveOriginal({ file, fileName }: { file: CheckedFile; fileName: string }) {
     assertThat(file.isIntact, 'file_changed');

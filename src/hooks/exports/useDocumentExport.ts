@@ -21,13 +21,13 @@ export function useDocumentExport({ id: documentId, title }: DocumentState) {
   const [latestFormat, setLatestFormat] = useState<ExportFormat | null>(null);
   const [savedFormats, setSavedFormats] = useState<ExportFormat[]>([]);
 
-  const action = useAction(async (format: ExportFormat) => {
+  const action = useAction(async (format: ExportFormat, transfer) => {
     setLatestFormat(format);
     const [{ timeZone }] = getCalendars();
     const { url } = await callServer('getExportUrl', { documentId, format, timeZone });
     const { extension, mimeType } = FILE_TYPES[format];
     const name = toSafeFileName(t(`exporting.formats.${format}.fileName`, { title }), extension);
-    await saveDownload(url, { name, mimeType });
+    await saveDownload(url, { name, mimeType }, transfer);
     setSavedFormats((formats) => [...formats, format]);
   });
 

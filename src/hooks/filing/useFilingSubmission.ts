@@ -3,9 +3,9 @@ import { useRef, useState } from 'react';
 import { receiptUploadReplySchema } from '../../../core/contracts/filings';
 import { isTransientError } from '../../../core/errors';
 import type { FilingDetails, FilingOutcome } from '../../../core/schemas/filing';
-import type { LocalFile } from '../../device/fileAccess';
-import { uploadFile } from '../../services/fileService';
-import { createRetrySafeCaller } from '../../services/retrySafeCaller';
+import type { LocalFile, TransferOptions } from '../../device/fileAccess';
+import { uploadFile } from '../../services/transferService';
+import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { useFileSelection } from '../compose/useFileSelection';
 import { useAction } from '../useAction';
 
@@ -13,23 +13,28 @@ export type FilingSubmission = ReturnType<typeof useFilingSubmission>;
 
 /** Holds the picked receipt, uploads it, and then records the entry that references it. */
 export function useFilingSubmission(documentId: string, onRecorded: () => void) {
-  const [sendCall] = useState(createRetrySafeCaller);
+  const [sendCall] = useState(createIdempotentCaller);
   const receipt = useFileSelection();
-  const [progress, setProgress] = useState(0);
   // A retry after a lost reply must repeat the same input, so it reuses the finished upload.
   const uploadRef = useRef<{ file: LocalFile; receiptId: string }>(null);
 
-  async function uploadReceipt(file: LocalFile): Promise<string> {
+  async function uploadReceipt(file: LocalFile, transfer: TransferOptions): Promise<string> {
     if (uploadRef.current?.file === file) return uploadRef.current.receiptId;
-    setProgress(0);
+    transfer.onProgress(0);
     const { url } = await sendCall('getReceiptUploadUrl', { documentId, fileName: file.name });
-    const { receiptId } = receiptUploadReplySchema.parse(await uploadFile(url, file, setProgress));
+    const { receiptId } = receiptUploadReplySchema.parse(await uploadFile(url, file, transfer));
     uploadRef.current = { file, receiptId };
     return receiptId;
   }
 
-  async function recordEntry(entry: FilingDetails | FilingOutcome): Promise<void> {
-    const target = { documentId, receiptId: receipt.file && (await uploadReceipt(receipt.file)) };
+  async function recordEntry(
+    entry: FilingDetails | FilingOutcome,
+    transfer: TransferOptions,
+  ): Promise<void> {
+    const target = {
+      documentId,
+      receiptId: receipt.file && (await uploadReceipt(receipt.file, transfer)),
+    };
     try {
       if ('outcome' in entry) await sendCall('recordFilingOutcome', { ...target, ...entry });
       else await sendCall('recordFiling', { ...target, ...entry });
@@ -40,5 +45,5 @@ export function useFilingSubmission(documentId: string, onRecorded: () => void) 
     }
   }
 
-  return { ...useAction(recordEntry, { onSuccess: onRecorded }), receipt, progress };
+  return { ...useAction(recordEntry, { onSuccess: onRecorded }), receipt };
 }

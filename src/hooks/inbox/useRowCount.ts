@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { QuerySpec } from '../../../core/queries/querySpec';
 import { countRecords } from '../../services/recordService';
 import { useIsOffline } from '../../stores/networkStore';
-import { useSheetStore } from '../../stores/sheetStore';
+import { useHasOpenSheet } from '../../stores/sheetStore';
 import type { RowCount } from '../../utils/rowCounts';
 import { useRefocusEffect } from '../useRefocusEffect';
 
@@ -20,7 +20,7 @@ export function useRowCount(
 ): RowCount | undefined {
   const isOffline = useIsOffline();
   // Under the batch sheet, each of up to 50 documents would otherwise start a count.
-  const isCovered = useSheetStore(({ openCount }) => openCount > 0);
+  const isCovered = useHasOpenSheet();
   const isEnabled = hasMore && changeKey !== undefined && !isOffline;
   const { data: serverCount, refetch } = useQuery({
     queryKey: ['rowCount', spec, changeKey, loadedRows?.length],

@@ -62,7 +62,7 @@ export function useSaveScan(scan: Scan, target: ScanTarget, onSaved: (documentId
     isBusy: merge.isBusy || upload.isBusy,
     error: isPageRepaired ? null : (merge.error ?? upload.error),
     isUploading: upload.isBusy,
-    progress: upload.isBusy ? upload.progress : readyCount / Math.max(1, scan.pages.length),
+    progress: upload.progress ?? readyCount / Math.max(1, scan.pages.length),
   };
 }
 

@@ -15,13 +15,13 @@ export function useRegisterExport(): Action<SearchCriteria> {
   const { t } = useTranslation();
   const { workspaceName } = useMembership();
   const saveDownload = useSaveDownload();
-  return useAction(async (criteria: SearchCriteria) => {
+  return useAction(async (criteria: SearchCriteria, transfer) => {
     const { timeZone } = getCalendars()[0];
     const { url } = await callServer('getRegisterUrl', { ...criteria, timeZone });
     const name = t('search.registerFileName', {
       workspaceName,
       date: formatIsoDate(getServerTime()),
     });
-    await saveDownload(url, { name: toSafeFileName(name, 'csv'), mimeType: 'text/csv' });
+    await saveDownload(url, { name: toSafeFileName(name, 'csv'), mimeType: 'text/csv' }, transfer);
   });
 }

@@ -17,9 +17,14 @@ export const common = {
   pages_one: '{{count}} page',
   pages_other: '{{count}} pages',
   offline: 'You are offline. Saved lists are read-only.',
+  cannotStop: 'This cannot be stopped now. Wait for the result.',
+  cancelTransfer: 'Cancel the transfer',
+  downloading: 'Downloading',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
+    outcomeUnknown:
+      'No answer came from the server, so what you sent may or may not have been saved. Check once you are connected.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -45,7 +45,7 @@ function ProfileEditor({ initialProfile }: { initialProfile: Profile }) {
     <Screen title={t('account.profile.title')} width="content" footer={footer}>
       <PersonalSection form={form} />
       <TwoColumns first={<BankSection form={form} />} second={<CompanySection form={form} />} />
-      <LeaveGuard hasUnsavedWork={form.isDirty} />
+      <LeaveGuard hasUnsavedInput={form.isDirty} />
     </Screen>
   );
 }

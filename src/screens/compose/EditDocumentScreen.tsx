@@ -55,7 +55,7 @@ function DocumentEditor({ state }: { state: DocumentState }) {
   return (
     <Screen title={t('compose.editTitle')} width="content" footer={footer}>
       <TwoColumns first={fileSection} second={<DetailsFields control={form.control} />} />
-      <LeaveGuard hasUnsavedWork={form.formState.isDirty || selection.file !== null} />
+      <LeaveGuard hasUnsavedInput={form.formState.isDirty || selection.file !== null} />
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ export function NewDocumentScreen({ route }: ScreenProps<'NewDocument'>) {
         first={<FileField selection={selection} disabled={upload.isBusy} onScan={openScanner} />}
         second={<DetailsFields control={form.control} />}
       />
-      <LeaveGuard hasUnsavedWork={isDirty || selection.file !== null} />
+      <LeaveGuard hasUnsavedInput={isDirty || selection.file !== null} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isTransientError } from '../../../core/errors';
 import { Callout } from '../../components/Callout';
 import { FooterButton } from '../../components/FooterButton';
-import { Progress } from '../../components/Progress';
+import { TransferProgress } from '../../components/TransferProgress';
 import type { Action } from '../../hooks/useAction';
 import type { useDraftUpload } from '../../hooks/useDraftUpload';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -26,12 +26,10 @@ export function UploadFooter({ submitLabel, upload, update, onSubmit }: UploadFo
 
   return (
     <>
-      {upload.isBusy && (
-        <Progress
-          label={t(upload.progress < 1 ? 'compose.uploading' : 'compose.checking')}
-          fraction={upload.progress}
-        />
-      )}
+      <TransferProgress
+        label={t(upload.cancel ? 'compose.uploading' : 'compose.checking')}
+        action={upload}
+      />
       {error && (
         <Callout
           tone="danger"

@@ -99,7 +99,7 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
       </DetailLayout>
       <ActionSheets state={state} actions={actions} deletion={deletion} />
       <LeaveGuard
-        hasUnsavedWork={commentForm.formState.dirtyFields.text === true && !deletion.draftSnapshot}
+        hasUnsavedInput={commentForm.formState.dirtyFields.text === true && !deletion.draftSnapshot}
         title={t('document.comments.discardTitle')}
         message={t('document.comments.discardMessage')}
       />

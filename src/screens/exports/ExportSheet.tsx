@@ -8,6 +8,7 @@ import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
 import { Sheet } from '../../components/Sheet';
+import { TransferProgress } from '../../components/TransferProgress';
 import { useDocumentExport } from '../../hooks/exports/useDocumentExport';
 
 export function ExportSheet({ state, onClose }: { state: DocumentState; onClose: () => void }) {
@@ -16,7 +17,15 @@ export function ExportSheet({ state, onClose }: { state: DocumentState; onClose:
   const { busyFormat, savedFormats, error } = exportAction;
 
   return (
-    <Sheet title={t('exporting.title')} onClose={onClose}>
+    <Sheet
+      title={t('exporting.title')}
+      footer={
+        exportAction.isBusy && (
+          <TransferProgress label={t('common.downloading')} action={exportAction} />
+        )
+      }
+      onClose={onClose}
+    >
       {hasErrorCode(error, 'file_changed') ? (
         <Callout tone="danger" icon="alert-circle-outline" message={t('exporting.fileChanged')} />
       ) : (

@@ -25,7 +25,7 @@ export function FilingDetailsSheet({
   const { t } = useTranslation();
   const now = useNow();
   const submission = useFilingSubmission(documentId, onClose);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(
       filingDetailsSchema.refine(({ filedOn }) => hasDateBegun(filedOn, now), {
         path: ['filedOn'],
@@ -37,14 +37,15 @@ export function FilingDetailsSheet({
       referenceNumber: '',
     },
   });
+  const { control } = form;
   const { field: dateField, fieldState: dateState } = useController({ control, name: 'filedOn' });
 
   return (
     <FilingEntrySheet
       title={t('filing.recordFiling')}
-      submission={submission}
-      isDirty={formState.isDirty}
-      onSubmit={handleSubmit(submission.run)}
+      form={form}
+      action={submission}
+      onSubmit={submission.run}
       onClose={onClose}
     >
       <FormTextField

@@ -1,63 +1,35 @@
-import { type ReactNode, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ReceiptField } from './ReceiptField';
-import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { DiscardSheet } from '../../components/DiscardSheet';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet, type FormSheetProps } from '../../components/FormSheet';
 import type { FilingSubmission } from '../../hooks/filing/useFilingSubmission';
 
-interface FilingEntrySheetProps {
-  title: string;
-  submission: FilingSubmission;
-  isDirty: boolean;
-  onSubmit: () => void;
-  onClose: () => void;
-  children: ReactNode;
+interface FilingEntrySheetProps<Values extends FieldValues, Output> extends Omit<
+  FormSheetProps<Values, Output>,
+  'confirmLabel'
+> {
+  action: FilingSubmission;
 }
 
-/** The frame of both filing forms: their fields, the receipt and Save. It asks before it discards input. */
-export function FilingEntrySheet({
-  title,
-  submission,
-  isDirty,
-  onSubmit,
-  onClose,
+/** The frame of both filing forms: their fields, the receipt and Save. */
+export function FilingEntrySheet<Values extends FieldValues, Output>({
   children,
-}: FilingEntrySheetProps) {
+  ...props
+}: FilingEntrySheetProps<Values, Output>) {
   const { t } = useTranslation();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-
-  function requestClose(): void {
-    if (isDirty || submission.receipt.file) setIsConfirmingDiscard(true);
-    else onClose();
-  }
-
-  // Not nested: when a modal and its child unmount together, iOS leaves the outer one blocking the screen.
-  if (isConfirmingDiscard)
-    return <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
-
-  const footer = (
-    <>
-      <ActionError action={{ error: submission.error, retry: onSubmit }} />
-      <Button
-        label={t('common.save')}
-        isBusy={submission.isBusy}
-        needsConnection
-        onPress={onSubmit}
-      />
-    </>
-  );
-
   return (
-    <Sheet title={title} footer={footer} onClose={requestClose}>
+    <FormSheet
+      {...props}
+      confirmLabel={t('common.save')}
+      hasUnsavedInput={props.action.receipt.file !== null}
+    >
       {children}
-      <ReceiptField submission={submission} />
+      <ReceiptField submission={props.action} />
       <AppText variant="caption" isSecondary>
         {t('filing.permanence')}
       </AppText>
-    </Sheet>
+    </FormSheet>
   );
 }

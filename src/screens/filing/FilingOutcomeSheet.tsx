@@ -23,19 +23,20 @@ interface FilingOutcomeSheetProps {
 export function FilingOutcomeSheet({ documentId, onClose }: FilingOutcomeSheetProps) {
   const { t } = useTranslation();
   const submission = useFilingSubmission(documentId, onClose);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { outcome: 'accepted', reason: '' },
   });
+  const { control } = form;
   const { field: outcomeField } = useController({ control, name: 'outcome' });
   const isAccepted = outcomeField.value === 'accepted';
 
   return (
     <FilingEntrySheet
       title={t('filing.recordFilingOutcome')}
-      submission={submission}
-      isDirty={formState.isDirty}
-      onSubmit={handleSubmit(submission.run)}
+      form={form}
+      action={submission}
+      onSubmit={submission.run}
       onClose={onClose}
     >
       <PillGroup

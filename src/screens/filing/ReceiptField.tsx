@@ -7,13 +7,13 @@ import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
-import { Progress } from '../../components/Progress';
+import { TransferProgress } from '../../components/TransferProgress';
 import { SPACE } from '../../constants/theme';
 import type { FilingSubmission } from '../../hooks/filing/useFilingSubmission';
 
 export function ReceiptField({ submission }: { submission: FilingSubmission }) {
   const { t } = useTranslation();
-  const { receipt, isBusy } = submission;
+  const { receipt } = submission;
   return (
     <Field label={t('filing.receipt.label')} isOptional>
       {receipt.file ? (
@@ -25,7 +25,6 @@ export function ReceiptField({ submission }: { submission: FilingSubmission }) {
           <IconButton
             icon="trash-outline"
             label={t('filing.receipt.remove')}
-            disabled={isBusy}
             onPress={receipt.removeFile}
           />
         </View>
@@ -37,9 +36,7 @@ export function ReceiptField({ submission }: { submission: FilingSubmission }) {
           onPress={receipt.pickFile}
         />
       )}
-      {receipt.file && isBusy && (
-        <Progress label={t('filing.receipt.uploading')} fraction={submission.progress} />
-      )}
+      <TransferProgress label={t('filing.receipt.uploading')} action={submission} />
       <ActionError action={{ error: receipt.error, retry: receipt.pickFile }} />
     </Field>
   );

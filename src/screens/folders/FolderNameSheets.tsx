@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ComponentProps } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type Folder, folderDetailsSchema } from '../../../core/schemas/folder';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import type { ConfirmSheetProps } from '../../components/ConfirmSheet';
+import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
+import type { Action } from '../../hooks/useAction';
 import { useCall } from '../../hooks/useCall';
 import { useMembership } from '../../hooks/useSession';
 
@@ -52,28 +53,29 @@ export function RenameFolderSheet({ folder, onClose }: { folder: Folder; onClose
   );
 }
 
-interface FolderNameSheetProps extends Omit<ComponentProps<typeof ConfirmSheet>, 'onConfirm'> {
+interface FolderNameSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
+  action: Omit<Action, 'run'>;
   initialName: string;
   onSubmit: (name: string) => void;
 }
 
 function FolderNameSheet({ initialName, onSubmit, ...sheetProps }: FolderNameSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(folderDetailsSchema),
     defaultValues: { name: initialName },
   });
-  const submitForm = handleSubmit(({ name }) => onSubmit(name));
+  const submitName = ({ name }: { name: string }) => onSubmit(name);
   return (
-    <ConfirmSheet {...sheetProps} onConfirm={submitForm}>
+    <FormSheet {...sheetProps} form={form} onSubmit={submitName}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="name"
         label={t('folders.name')}
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={form.handleSubmit(submitName)}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CaptureView } from './CaptureView';
 import { CropView } from './CropView';
@@ -94,14 +93,14 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
     crop: showReview,
   };
   return (
-    <GestureHandlerRootView>
+    <>
       {renderMode()}
       <LeaveGuard
-        hasUnsavedWork={scan.pages.length > 0}
+        hasUnsavedInput={scan.pages.length > 0}
         title={t('scanner.discard.title')}
         message={t('scanner.discard.message', { count: scan.pages.length })}
         onBack={save.isBusy ? undefined : backHandlers[mode]}
       />
-    </GestureHandlerRootView>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { workspaceContracts } from '../../../core/contracts/workspaces';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useCall } from '../../hooks/useCall';
 
@@ -20,19 +20,20 @@ export function CreateWorkspaceSheet({ onCreated, onClose }: CreateWorkspaceShee
       onCreated(workspaceId);
     },
   });
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(workspaceContracts.createWorkspace.input),
     defaultValues: { name: '' },
   });
-  const submitName = handleSubmit((input) => creation.run(input));
+  const { control } = form;
 
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('workspaces.create.title')}
       message={t('workspaces.create.message')}
       confirmLabel={t('workspaces.create.submit')}
-      action={{ ...creation, retry: submitName }}
-      onConfirm={submitName}
+      form={form}
+      action={creation}
+      onSubmit={creation.run}
       onClose={onClose}
     >
       <FormTextField
@@ -42,8 +43,8 @@ export function CreateWorkspaceSheet({ onCreated, onClose }: CreateWorkspaceShee
         placeholder={t('workspaces.create.placeholder')}
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={() => submitName()}
+        onSubmitEditing={form.handleSubmit(creation.run)}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

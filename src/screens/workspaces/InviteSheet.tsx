@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RolePicker } from './RolePicker';
 import { workspaceContracts } from '../../../core/contracts/workspaces';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
 import { useMembership } from '../../hooks/useSession';
@@ -14,18 +14,19 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { workspaceId } = useMembership();
   const invitation = useInvitation(onClose);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(workspaceContracts.inviteMember.input),
     defaultValues: { workspaceId, email: '', role: 'member' as const },
   });
-  const submitInvitation = handleSubmit((input) => invitation.run(input));
+  const { control } = form;
 
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('workspaces.invite.action')}
       confirmLabel={t('workspaces.invite.submit')}
-      action={{ ...invitation, retry: submitInvitation }}
-      onConfirm={submitInvitation}
+      form={form}
+      action={invitation}
+      onSubmit={invitation.run}
       onClose={onClose}
     >
       <FormTextField
@@ -37,13 +38,13 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         hint={t('workspaces.invite.hint')}
         autoComplete="off"
         autoFocus
-        onSubmitEditing={() => submitInvitation()}
+        onSubmitEditing={form.handleSubmit(invitation.run)}
       />
       <Controller
         control={control}
         name="role"
         render={({ field }) => <RolePicker value={field.value} onChange={field.onChange} />}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

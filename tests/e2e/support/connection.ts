@@ -1,4 +1,8 @@
+import { EventEmitter, once } from 'node:events';
+
 import type { Page } from '@playwright/test';
+
+import type { CallName } from '../../../core/contracts';
 
 /** Fails every file upload until `page.unrouteAll()`. */
 export async function abortUploads(page: Page): Promise<void> {
@@ -11,4 +15,22 @@ export async function abortUploads(page: Page): Promise<void> {
 export async function disconnectPage(page: Page): Promise<void> {
   await page.context().setOffline(true);
   await page.getByText('You are offline').waitFor();
+}
+
+/** Makes the page's requests of one call hang until `release`. `started` resolves at the first of them. */
+export async function holdCall(page: Page, name: CallName) {
+  const events = new EventEmitter();
+  const started = once(events, 'start');
+  const released = once(events, 'release');
+  await page.route(`**/${name}`, async (route) => {
+    events.emit('start');
+    await released;
+    await route.fallback();
+  });
+  return { started, release: () => events.emit('release') };
+}
+
+/** Fails the page's next request of one call before it reaches the server. */
+export async function dropNextCall(page: Page, name: CallName): Promise<void> {
+  await page.route(`**/${name}`, (route) => route.abort(), { times: 1 });
 }

@@ -2,6 +2,7 @@
 import { jest } from '@jest/globals';
 import { fetch } from 'expo/fetch';
 
+import { createNativeResponse } from './nativeResponse';
 import type { FieldFilter, QuerySpec } from '../../../core/queries/querySpec';
 import { getRoundId } from '../../../core/schemas/document';
 import { signOutUser, subscribeToUserId } from '../../../src/services/authService';
@@ -68,10 +69,10 @@ export function simulateServer(store: Store): void {
     searchDocuments: () => ({ rows: store.documents, nextCursor: null }),
   };
   jest.mocked(callServer).mockImplementation(async (name, input) => handlers[name]?.(input));
-  jest.mocked(fetch).mockImplementation(async (url) => ({
-    ok: true,
-    arrayBuffer: async () => Buffer.from(findRecord(store, url).bytes, 'base64'),
-  }));
+  jest.mocked(fetch).mockImplementation(async (url) => {
+    const bytes = new Uint8Array(Buffer.from(findRecord(store, url).bytes, 'base64'));
+    return createNativeResponse([bytes], bytes.length);
+  });
 }
 
 export function simulateSession(userId: string | null): void {

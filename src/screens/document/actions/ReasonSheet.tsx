@@ -1,60 +1,43 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ComponentProps, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { commentTextSchema, optionalCommentSchema } from '../../../../core/schemas/fields';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { DiscardSheet } from '../../../components/DiscardSheet';
+import type { ConfirmSheetProps } from '../../../components/ConfirmSheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
+import type { Action } from '../../../hooks/useAction';
 
 const reasonFormSchema = z.object({ comment: commentTextSchema });
 const optionalReasonFormSchema = z.object({ comment: optionalCommentSchema });
 
-interface ReasonSheetProps extends Omit<ComponentProps<typeof ConfirmSheet>, 'onConfirm'> {
+interface ReasonSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
+  action: Omit<Action, 'run'>;
   isOptional?: boolean;
   onConfirm: (comment: string) => void;
 }
 
-/** A confirmation that takes a comment, and asks before it discards one. */
-export function ReasonSheet({ isOptional, onConfirm, onClose, ...props }: ReasonSheetProps) {
+/** A confirmation that takes a comment. */
+export function ReasonSheet({ isOptional, onConfirm, ...props }: ReasonSheetProps) {
   const { t } = useTranslation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
+  const form = useForm({
     resolver: zodResolver(isOptional ? optionalReasonFormSchema : reasonFormSchema),
     defaultValues: { comment: '' },
   });
 
-  if (isDiscarding)
-    return (
-      <DiscardSheet
-        title={t('document.comments.discardTitle')}
-        message={t('document.comments.discardMessage')}
-        onConfirm={onClose}
-        onClose={() => setIsDiscarding(false)}
-      />
-    );
   return (
-    <ConfirmSheet
-      {...props}
-      onConfirm={handleSubmit(({ comment }) => onConfirm(comment))}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
-    >
+    <FormSheet {...props} form={form} onSubmit={({ comment }) => onConfirm(comment)}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="comment"
         label={t(isOptional ? 'document.comments.field' : 'document.reason')}
         isOptional={isOptional}
         multiline
         style={styles.field}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }
 

@@ -1,0 +1,84 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { fetch } from 'expo/fetch';
+
+import { createNativeResponse } from './support/nativeResponse';
+import { downloadBytes, uploadFile } from '../../src/services/transferService';
+import { CancelledError } from '../../src/utils/CancelledError';
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+jest.mock('../../src/services/callService', () => ({}));
+jest.mock('../../src/services/networkService', () => {
+  const { AppError } = jest.requireActual('../../core/errors');
+  return { createConnectionError: () => new AppError('connection_needed') };
+});
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
+const FILE_URL = 'http://127.0.0.1/files/document';
+const CHUNKS = [new Uint8Array([1, 2]), new Uint8Array([3, 4])];
+const CONNECTION_ERROR = { code: 'connection_needed' };
+
+function simulateStalledDownload(): void {
+  jest
+    .mocked(fetch)
+    .mockImplementation(async (_url, { signal }) => createNativeResponse(CHUNKS, 8, signal));
+}
+
+describe('a download', () => {
+  it('joins the chunks of the body', async () => {
+    jest.mocked(fetch).mockResolvedValue(createNativeResponse(CHUNKS, 4));
+    expect([...(await downloadBytes(FILE_URL))]).toEqual([1, 2, 3, 4]);
+  });
+
+  it('reports the fraction that has arrived', async () => {
+    const onProgress = jest.fn();
+    jest.mocked(fetch).mockResolvedValue(createNativeResponse(CHUNKS, 4));
+    await downloadBytes(FILE_URL, { onProgress });
+    expect(onProgress).toHaveBeenCalledWith(0.5);
+  });
+
+  it('that ends before Content-Length is a connection failure', async () => {
+    jest.mocked(fetch).mockResolvedValue(createNativeResponse(CHUNKS, 8));
+    await expect(downloadBytes(FILE_URL)).rejects.toMatchObject(CONNECTION_ERROR);
+  });
+
+  it('whose body never ends fails after 20 seconds', async () => {
+    simulateStalledDownload();
+    const outcome = downloadBytes(FILE_URL).catch((error) => error);
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(await outcome).toMatchObject(CONNECTION_ERROR);
+  });
+
+  it('stops at its signal', async () => {
+    simulateStalledDownload();
+    const controller = new AbortController();
+    const outcome = downloadBytes(FILE_URL, { signal: controller.signal }).catch((error) => error);
+    await jest.advanceTimersByTimeAsync(1);
+    controller.abort();
+    expect(await outcome).toBeInstanceOf(CancelledError);
+  });
+});
+
+describe('an upload', () => {
+  function startUpload() {
+    const upload = jest.fn(
+      (_url, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+    const outcome = uploadFile(FILE_URL, { upload }, {}).catch((error) => error);
+    return { outcome, ...upload.mock.lastCall[1] };
+  }
+
+  it('that sends nothing for 20 seconds is a connection failure', async () => {
+    const { outcome } = startUpload();
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(await outcome).toMatchObject(CONNECTION_ERROR);
+  });
+
+  it('goes on for as long as it makes progress', async () => {
+    const { signal, onProgress } = startUpload();
+    await jest.advanceTimersByTimeAsync(15_000);
+    onProgress(0.1);
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect(signal.aborted).toBe(false);
+  });
+});
