@@ -64,8 +64,9 @@ export function MemberPickerSheet({
           <View style={styles.row}>
             <ListRow
               title={member.fullName}
-              subtitle={member.position ?? member.email}
+              subtitle={[member.position, member.email].filter(Boolean).join(' · ')}
               leading={<Avatar name={member.fullName} />}
+              needsConnection
               onPress={() => onPick(member)}
             />
           </View>

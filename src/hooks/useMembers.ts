@@ -7,11 +7,16 @@ import type { Membership } from '../../core/schemas/workspace';
 import type { PagedLoadable } from '../types/loadable';
 import { compareNames } from '../utils/compareNames';
 
-/** The workspace's active and invited members, by name. */
+/** The workspace's active and invited members, by name and then by address. */
 export function useMembers(): PagedLoadable<Membership> {
   const { data, ...list } = useCompleteList(queryWorkspaceMemberships(useMemberScope()));
   const sorted = useMemo(
-    () => data && [...data].sort((first, second) => compareNames(first.fullName, second.fullName)),
+    () =>
+      data &&
+      [...data].sort(
+        (first, second) =>
+          compareNames(first.fullName, second.fullName) || compareNames(first.email, second.email),
+      ),
     [data],
   );
   return { ...list, data: sorted };

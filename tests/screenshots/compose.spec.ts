@@ -37,12 +37,14 @@ test('New document, the route editor and Edit document', async ({ openApp }) => 
   ]);
   await page.getByRole('button', { name: 'Add a deadline' }).click();
   await getButton(page, 'Remove the deadline').waitFor();
-  await page.reload();
-  await getStepCard(page, 2).waitFor();
+  await getStepCard(page, 1).scrollIntoViewIfNeeded();
   await captureScreen(page, 'route');
 
   await page.getByRole('button', { name: 'Irina Volkova' }).click();
   await captureScreen(page, 'route-participant');
+  await getButton(page, 'Replace person').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Omar Haddad' }).waitFor();
+  await captureScreen(page, 'route-replace-person');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Edit document').click();
@@ -50,7 +52,14 @@ test('New document, the route editor and Edit document', async ({ openApp }) => 
   await captureScreen(page, 'edit-document');
 
   await page.goBack();
+  await page.route('**/saveRoutePlan', (route) => route.abort(), { times: 1 });
   await getButton(page, 'Add step').click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'route-unsaved');
+
+  const saveReply = page.waitForResponse('**/saveRoutePlan');
+  await getButton(page, 'Retry').click();
+  await saveReply;
   await getButton(page, 'Send').click();
   await disconnectPage(page);
   await captureScreen(page, 'route-invalid-offline');

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import type { Person } from '../../../core/schemas/user';
+import type { Membership } from '../../../core/schemas/workspace';
 import type { Loadable } from '../../types/loadable';
 import { useMembers } from '../useMembers';
 
 /** The workspace's active members by user id. A route's user who is absent here has left. */
-export type ActiveMembers = ReadonlyMap<string, Person>;
+export type ActiveMembers = ReadonlyMap<string, Membership>;
 
 export function useActiveMembers(): Loadable<ActiveMembers> {
   const { data: members, error, refetch } = useMembers();

@@ -1,21 +1,30 @@
 export const route = {
   title: 'Route',
   send: 'Send',
+  saving: 'Saving…',
+  undo: 'Undo',
   preview: 'Preview the file',
   checkStep: 'Check step {{stepNumber}} before you send.',
   formerMember: 'Former member',
+  unsaved: {
+    title: 'Your last change is not saved',
+    conflict: 'The route was changed on another device. You now see that version.',
+    keepStored: 'Keep this version',
+    restoreMine: 'Use mine',
+  },
   step: {
     title: 'Step {{stepNumber}}',
     add: 'Add step',
     moveUp: 'Move step {{stepNumber}} up',
     moveDown: 'Move step {{stepNumber}} down',
     remove: 'Remove step {{stepNumber}}',
-    removeMessage: 'Everyone in this step is removed with it.',
+    removed: 'Step {{stepNumber}} removed',
+    emptyHint: 'Add one person, or several who act in sequence or in parallel.',
   },
   mode: { label: 'Order', sequential: 'Sequential', parallel: 'Parallel' },
   modeHint: {
     sequential: 'People act one at a time, from the top down.',
-    parallel: 'Everyone gets it at once. The step ends when all have acted.',
+    parallel: 'Everyone gets it at once, and all must act.',
   },
   addRole: { coordinator: 'Add coordinator', signer: 'Add signer', observer: 'Add observer' },
   roleHint: {
@@ -27,6 +36,8 @@ export const route = {
     role: 'Role',
     moveUp: 'Move up',
     moveDown: 'Move down',
+    replace: 'Replace person',
+    replaceHint: 'Choose who takes the role and place of {{name}}.',
     remove: 'Remove from step',
   },
   lateCoordinator: {
@@ -37,8 +48,9 @@ export const route = {
   deadline: {
     label: 'Deadline',
     add: 'Add a deadline',
-    hint: 'Optional. People are reminded a day before it.',
+    hint: 'Optional, with reminders',
     remove: 'Remove the deadline',
+    incomplete: 'There is no deadline until the date is complete.',
   },
   saved: {
     title: 'Saved routes',
@@ -50,6 +62,7 @@ export const route = {
     name: 'Route name',
     replaces: 'This replaces the route that already has this name.',
     done: 'Route saved',
+    applied: 'Route replaced',
     delete: 'Delete “{{name}}”',
     deleteMessage: 'Documents that already use this route keep it.',
     emptyTitle: 'No saved routes yet',

@@ -26,9 +26,10 @@ export function AddParticipantButtons({ excludedUserIds, onAdd }: AddParticipant
           key={role}
           label={t(`common.role.${role}`)}
           aria-label={t(`route.addRole.${role}`)}
-          icon="add-circle-outline"
+          icon="add"
           variant="text"
           isCompact
+          needsConnection
           onPress={() => setPickedRole(role)}
           style={styles.button}
         />
@@ -53,18 +54,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginHorizontal: -SPACE.lg,
-    marginBottom: -SPACE.sm,
-    paddingHorizontal: SPACE.sm,
-    paddingTop: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderTopWidth: 1,
     borderColor: colors.outline,
   },
-  button: {
-    flexGrow: 1,
-    flexDirection: 'column',
-    gap: 2,
-    paddingHorizontal: SPACE.xs,
-    paddingVertical: SPACE.xs,
-  },
+  button: { flexGrow: 1 },
 }));

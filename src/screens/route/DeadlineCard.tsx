@@ -1,9 +1,11 @@
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
@@ -11,11 +13,13 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { SPACE } from '../../constants/theme';
 import { useDevice } from '../../hooks/useAppParts';
-import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { useIsOffline } from '../../stores/networkStore';
 
 const DEFAULT_BUSINESS_DAY_COUNT = 3;
 const DEFAULT_HOUR = 18;
+/** With less room beside the label, the field wraps to its own line. */
+const MIN_CONTROLS_WIDTH = 248;
 
 function getDefaultDeadline(now: number): number {
   return setHours(
@@ -32,11 +36,24 @@ interface DeadlineCardProps {
 
 export function DeadlineCard({ deadline, isInPast, onChange }: DeadlineCardProps) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
   const { DateTimeField } = useDevice();
   const now = useNow();
+  const isOffline = useIsOffline();
+  // An incomplete date is no deadline, but the field stays mounted while it is typed in.
+  const [clearedDeadline, setClearedDeadline] = useState<number | null>(null);
+  const fieldValue = deadline ?? clearedDeadline;
 
-  if (deadline === null)
+  function clearField(): void {
+    setClearedDeadline(fieldValue);
+    if (deadline !== null) onChange(null);
+  }
+
+  function removeDeadline(): void {
+    setClearedDeadline(null);
+    onChange(null);
+  }
+
+  if (fieldValue === null)
     return (
       <Card isList>
         <ListRow
@@ -44,32 +61,52 @@ export function DeadlineCard({ deadline, isInPast, onChange }: DeadlineCardProps
           title={t('route.deadline.add')}
           subtitle={t('route.deadline.hint')}
           trailing={<Icon name="add" size={22} />}
+          needsConnection
           onPress={() => onChange(getDefaultDeadline(now))}
         />
       </Card>
     );
   return (
-    <Card isList>
-      <ListRow
-        icon="calendar-outline"
-        title={t('route.deadline.label')}
-        subtitle={formatDateTime(deadline)}
-        trailing={
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <AppText variant="strong">{t('route.deadline.label')}</AppText>
+        <View style={styles.controls}>
+          <View style={styles.field}>
+            <DateTimeField
+              label={t('route.deadline.label')}
+              value={fieldValue}
+              disabled={isOffline}
+              onChange={onChange}
+              onClear={clearField}
+              onBlur={() => setClearedDeadline(null)}
+            />
+          </View>
           <IconButton
             icon="close"
             label={t('route.deadline.remove')}
-            onPress={() => onChange(null)}
+            needsConnection
+            onPress={removeDeadline}
           />
-        }
-      />
-      <View style={styles.field}>
-        <DateTimeField label={t('route.deadline.label')} value={deadline} onChange={onChange} />
-        {isInPast && <FieldError message={t('errors.deadline_in_past')} />}
+        </View>
       </View>
+      {deadline === null && (
+        <AppText variant="caption" isSecondary>
+          {t('route.deadline.incomplete')}
+        </AppText>
+      )}
+      {isInPast && <FieldError message={t('errors.deadline_in_past')} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  card: { gap: SPACE.sm, paddingVertical: SPACE.md, paddingRight: SPACE.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  controls: {
+    flexGrow: 1,
+    flexBasis: MIN_CONTROLS_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  field: { flex: 1 },
 });

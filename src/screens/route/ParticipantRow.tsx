@@ -1,122 +1,96 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { type RouteRole, routeRoleSchema } from '../../../core/schemas/route';
-import type { Person } from '../../../core/schemas/user';
+import { ParticipantSheet } from './ParticipantSheet';
+import {
+  moveItem,
+  type PlanParticipant,
+  removeItem,
+  replaceItem,
+} from '../../../core/engine/planEditing';
+import { getUniqueUserIds } from '../../../core/engine/selectors';
+import type { Membership } from '../../../core/schemas/workspace';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { ROLE_ICONS } from '../../constants/documentAppearance';
-import { SPACE } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { MemberPickerSheet } from '../../components/MemberPickerSheet';
+import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
 
 interface ParticipantRowProps {
-  /** Undefined for a user who has left the workspace. */
-  member: Person | undefined;
-  role: RouteRole;
-  index: number;
-  participantCount: number;
-  onRoleChange: (role: RouteRole) => void;
-  onMove: (targetIndex: number) => void;
-  onRemove: () => void;
+  participant: PlanParticipant;
+  /** Everyone in the step, `participant` included. */
+  participants: PlanParticipant[];
+  members: ActiveMembers;
+  onChange: (participants: PlanParticipant[]) => void;
 }
 
-/** A participant of a step. A tap opens the sheet that changes their role or position. */
+/** The position, or the e-mail address where another member has the same name. */
+function describeMember(member: Membership, members: ActiveMembers): string | null {
+  const hasNamesake = [...members.values()].some(
+    ({ userId, fullName }) => fullName === member.fullName && userId !== member.userId,
+  );
+  return hasNamesake ? member.email : member.position;
+}
+
+/** A participant of a step. A tap opens the sheet that changes, replaces or removes them. */
 export function ParticipantRow({
-  member,
-  role,
-  index,
-  participantCount,
-  onRoleChange,
-  onMove,
-  onRemove,
+  participant,
+  participants,
+  members,
+  onChange,
 }: ParticipantRowProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const [isEditing, setIsEditing] = useState(false);
+  const [sheet, setSheet] = useState<'options' | 'replacement' | null>(null);
+  const index = participants.indexOf(participant);
+  const member = members.get(participant.userId);
   const name = member?.fullName ?? t('route.formerMember');
+  const details = [t(`common.role.${participant.role}`), member && describeMember(member, members)];
+  const closeSheet = () => setSheet(null);
 
-  function selectRole(nextRole: RouteRole): void {
-    setIsEditing(false);
-    onRoleChange(nextRole);
+  function applyChange(nextParticipants: PlanParticipant[]): void {
+    closeSheet();
+    onChange(nextParticipants);
   }
 
-  function moveParticipant(targetIndex: number): void {
-    setIsEditing(false);
-    onMove(targetIndex);
+  function updateParticipant(changes: Partial<PlanParticipant>): void {
+    applyChange(replaceItem(participants, index, { ...participant, ...changes }));
   }
 
   return (
     <>
       <ListRow
         title={name}
-        subtitle={[t(`common.role.${role}`), member?.position].filter(Boolean).join(' · ')}
+        subtitle={details.filter(Boolean).join(' · ')}
         leading={
           member ? <Avatar name={name} /> : <IconTile icon="person-remove-outline" tone="danger" />
         }
         trailing={<Icon name="ellipsis-horizontal" />}
-        onPress={() => setIsEditing(true)}
+        needsConnection
+        onPress={() => setSheet('options')}
       />
-      {isEditing && (
-        <Sheet title={name} onClose={() => setIsEditing(false)}>
-          <View role="radiogroup" aria-label={t('route.participant.role')} style={styles.roles}>
-            {routeRoleSchema.options.map((option) => (
-              <ListRow
-                key={option}
-                role="radio"
-                aria-checked={option === role}
-                icon={ROLE_ICONS[option]}
-                title={t(`common.role.${option}`)}
-                subtitle={t(`route.roleHint.${option}`)}
-                trailing={
-                  <Icon
-                    name={option === role ? 'radio-button-on' : 'radio-button-off'}
-                    size={22}
-                    color={colors.primary}
-                  />
-                }
-                onPress={() => selectRole(option)}
-              />
-            ))}
-          </View>
-          {participantCount > 1 && (
-            <View style={styles.moves}>
-              <Button
-                label={t('route.participant.moveUp')}
-                icon="arrow-up"
-                variant="secondary"
-                disabled={index === 0}
-                onPress={() => moveParticipant(index - 1)}
-                style={styles.move}
-              />
-              <Button
-                label={t('route.participant.moveDown')}
-                icon="arrow-down"
-                variant="secondary"
-                disabled={index === participantCount - 1}
-                onPress={() => moveParticipant(index + 1)}
-                style={styles.move}
-              />
-            </View>
-          )}
-          <Button
-            label={t('route.participant.remove')}
-            icon="trash-outline"
-            variant="dangerText"
-            onPress={onRemove}
-          />
-        </Sheet>
+      {sheet === 'options' && (
+        <ParticipantSheet
+          name={name}
+          role={participant.role}
+          index={index}
+          participantCount={participants.length}
+          onRoleChange={(role) => updateParticipant({ role })}
+          onMove={(targetIndex) => applyChange(moveItem(participants, index, targetIndex))}
+          onReplace={() => setSheet('replacement')}
+          onRemove={() => applyChange(removeItem(participants, index))}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'replacement' && (
+        <MemberPickerSheet
+          title={t('route.participant.replace')}
+          description={t('route.participant.replaceHint', { name })}
+          excludedUserIds={getUniqueUserIds(participants)}
+          onPick={({ userId }) => updateParticipant({ userId })}
+          onClose={closeSheet}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  roles: { marginHorizontal: -SPACE.lg },
-  moves: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  move: { flexGrow: 1 },
-});

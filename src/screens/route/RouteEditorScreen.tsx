@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { RouteEditor } from './RouteEditor';
-import type { DocumentState } from '../../../core/schemas/document';
+import { DocumentRouteForm } from './DocumentRouteForm';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
-import { type ActiveMembers, useActiveMembers } from '../../hooks/route/useActiveMembers';
-import { useRoutePlan } from '../../hooks/route/useRoutePlan';
+import { useActiveMembers } from '../../hooks/route/useActiveMembers';
 import type { ScreenProps } from '../../navigation/types';
-import type { Loadable } from '../../types/loadable';
 import { DocumentGate } from '../document/DocumentGate';
 
 export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>) {
@@ -19,25 +15,15 @@ export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>) {
   const members = useActiveMembers();
   return (
     <DocumentGate title={t('route.title')} documentId={documentId} source={source} operation="edit">
-      {(state) => <PlanLoader state={state} members={members} />}
+      {(state) =>
+        members.data ? (
+          <DocumentRouteForm state={state} members={members.data} />
+        ) : (
+          <Screen title={t('route.title')}>
+            <Loaded source={members}>{() => null}</Loaded>
+          </Screen>
+        )
+      }
     </DocumentGate>
-  );
-}
-
-function PlanLoader({
-  state,
-  members,
-}: {
-  state: DocumentState;
-  members: Loadable<ActiveMembers>;
-}) {
-  const { t } = useTranslation();
-  const { plan, setPlan } = useRoutePlan(state);
-  if (plan && members.data)
-    return <RouteEditor state={state} members={members.data} plan={plan} onChange={setPlan} />;
-  return (
-    <Screen title={t('route.title')}>
-      <Loaded source={members}>{() => <Skeleton />}</Loaded>
-    </Screen>
   );
 }

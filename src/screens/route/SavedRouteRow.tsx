@@ -34,7 +34,7 @@ export function SavedRouteRow({
     .join(NAME_SEPARATORS.sequential);
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable needsConnection onPress={onPress} style={styles.row}>
       <IconTile icon={name === null ? 'refresh-outline' : 'bookmark-outline'} />
       <View style={styles.text}>
         <AppText variant="strong" numberOfLines={2}>

@@ -3,13 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AddParticipantButtons } from './AddParticipantButtons';
 import { ParticipantRow } from './ParticipantRow';
-import {
-  moveItem,
-  type PlanParticipant,
-  type PlanStep,
-  removeItem,
-  replaceItem,
-} from '../../../core/engine/planEditing';
+import type { PlanParticipant, PlanStep } from '../../../core/engine/planEditing';
 import type { RouteError } from '../../../core/engine/routeValidation';
 import { getUniqueUserIds } from '../../../core/engine/selectors';
 import { stepModeSchema } from '../../../core/schemas/route';
@@ -49,7 +43,7 @@ export function StepCard({
   const setParticipants = (next: PlanParticipant[]) => onChange({ mode, participants: next });
 
   return (
-    <Card role="group" aria-label={title}>
+    <Card isList role="group" aria-label={title} style={styles.card}>
       <View style={styles.header}>
         <AppText role="heading" variant="section" style={styles.title}>
           {title}
@@ -60,75 +54,79 @@ export function StepCard({
               icon="arrow-up"
               label={t('route.step.moveUp', { stepNumber })}
               disabled={stepIndex === 0}
+              needsConnection
               onPress={() => onMove(stepIndex - 1)}
             />
             <IconButton
               icon="arrow-down"
               label={t('route.step.moveDown', { stepNumber })}
               disabled={stepNumber === stepCount}
+              needsConnection
               onPress={() => onMove(stepIndex + 1)}
             />
             <IconButton
               icon="trash-outline"
               label={t('route.step.remove', { stepNumber })}
               variant="dangerText"
+              needsConnection
               onPress={onRemove}
             />
           </>
         )}
       </View>
-      <View style={styles.mode}>
-        <PillGroup
-          label={t('route.mode.label')}
-          options={stepModeSchema.options.map((value) => ({
-            value,
-            label: t(`route.mode.${value}`),
-          }))}
-          value={mode}
-          onChange={(nextMode) => onChange({ mode: nextMode, participants })}
-        />
-        <AppText variant="caption" isSecondary>
-          {t(`route.modeHint.${mode}`)}
+      {participants.length === 0 && (
+        <AppText variant="small" isSecondary style={styles.note}>
+          {t('route.step.emptyHint')}
         </AppText>
-      </View>
-      {participants.length > 0 && (
-        <View style={styles.participants}>
-          {participants.map((participant, index) => (
-            <ParticipantRow
-              key={participant.userId}
-              member={members.get(participant.userId)}
-              role={participant.role}
-              index={index}
-              participantCount={participants.length}
-              onRoleChange={(role) =>
-                setParticipants(replaceItem(participants, index, { ...participant, role }))
-              }
-              onMove={(targetIndex) => setParticipants(moveItem(participants, index, targetIndex))}
-              onRemove={() => setParticipants(removeItem(participants, index))}
-            />
-          ))}
+      )}
+      {participants.length > 1 && (
+        <View style={styles.mode}>
+          <PillGroup
+            label={t('route.mode.label')}
+            options={stepModeSchema.options.map((value) => ({
+              value,
+              label: t(`route.mode.${value}`),
+            }))}
+            value={mode}
+            onChange={(nextMode) => onChange({ mode: nextMode, participants })}
+          />
+          <AppText variant="caption" isSecondary>
+            {t(`route.modeHint.${mode}`)}
+          </AppText>
         </View>
       )}
+      {participants.map((participant) => (
+        <ParticipantRow
+          key={participant.userId}
+          participant={participant}
+          participants={participants}
+          members={members}
+          onChange={setParticipants}
+        />
+      ))}
+      {errors.map(({ code }) => (
+        <View key={code} style={styles.note}>
+          <FieldError message={t(`errors.${code}`)} />
+        </View>
+      ))}
       <AddParticipantButtons
         excludedUserIds={getUniqueUserIds(participants)}
         onAdd={(participant) => setParticipants([...participants, participant])}
       />
-      {errors.map(({ code }) => (
-        <FieldError key={code} message={t(`errors.${code}`)} />
-      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingBottom: 0 },
   header: {
     minHeight: LAYOUT.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    marginVertical: -SPACE.sm,
-    marginRight: -SPACE.sm,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
   },
   title: { flex: 1 },
-  mode: { gap: SPACE.sm },
-  participants: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.sm },
+  mode: { gap: SPACE.xs, paddingHorizontal: SPACE.lg },
+  note: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 });

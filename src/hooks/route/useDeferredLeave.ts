@@ -1,0 +1,24 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useAppNavigation } from '../useAppNavigation';
+
+/**
+ * Holds Back until the save in flight has succeeded, and drops it if the save fails.
+ * Returns whether a navigation is being held.
+ */
+export function useDeferredLeave(isSaving: boolean, hasSaveFailed: boolean): boolean {
+  const navigation = useAppNavigation();
+  const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);
+  if (deferredAction && hasSaveFailed) setDeferredAction(null);
+
+  usePreventRemove(isSaving, ({ data: { action } }) => {
+    if (action.type === 'POP_TO') navigation.dispatch(action);
+    else setDeferredAction(action);
+  });
+  useEffect(() => {
+    if (deferredAction && !isSaving) navigation.dispatch(deferredAction);
+  }, [deferredAction, isSaving, navigation]);
+
+  return deferredAction !== null && isSaving;
+}
