@@ -8,11 +8,17 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/$(collection)/$(id)).data;
     }
 
-    // Only the server's custom tokens count. Signing out everywhere increments the user's epoch.
+    // Signing out everywhere increments the user's epoch. Revoking a key lists its device's sign-in.
+    function isSessionActive(user, token) {
+      return token.get('sessionEpoch', 0) == user.sessionEpoch
+        && !(token.get('signedInAt', 0) in user.get('revokedSignIns', []));
+    }
+
+    // Only the server's custom tokens count.
     function isSignedIn() {
       return request.auth != null
         && request.auth.token.firebase.sign_in_provider == 'custom'
-        && request.auth.token.get('sessionEpoch', 0) == getRecord('users', request.auth.uid).sessionEpoch;
+        && isSessionActive(getRecord('users', request.auth.uid), request.auth.token);
     }
 
     function isUser(userId) {
@@ -63,7 +69,7 @@ service cloud.firestore {
         return hasExactly(['userId', 'legalName', 'taxId', 'address', 'updatedAt'])
           && isLine(company.legalName, 200)
           && company.taxId.matches('[0-9]{10}|[0-9]{12}')
-          && isLine(company.address, 500);
+          && isLine(company.address.replace('\\n', ' '), 500);
       }
 
       allow get: if isUser(userId);

@@ -17,7 +17,7 @@ export const languageSchema = z.enum(['en', 'ru']);
 export type Language = z.infer<typeof languageSchema>;
 
 export const singleLineSchema = z.string().overwrite(normalizeSingleLine);
-const multilineSchema = z.string().overwrite(normalizeMultiline);
+export const multilineSchema = z.string().overwrite(normalizeMultiline);
 export const digitsSchema = z.string().overwrite(normalizeDigits);
 
 export const optionalNameSchema = singleLineSchema.max(LIMITS.nameLength, 'nameTooLong');

@@ -33,11 +33,17 @@ const signingKeySchema = z.object({
   /** When the user agreed to sign electronically with this key. */
   consentedAt: timestampSchema,
   revokedAt: timestampSchema.nullable(),
+  /** Identifies the session of the device that holds the key. Absent until a key of 1.0.0 is claimed. */
+  signedInAt: timestampSchema.optional(),
 });
 export type SigningKey = z.infer<typeof signingKeySchema>;
 
-/** What a document's readers may know of a signer's key: no device name. */
-export const keyValiditySchema = signingKeySchema.omit({ id: true, deviceName: true });
+/** What a document's readers may know of a signer's key: nothing about the device. */
+export const keyValiditySchema = signingKeySchema.omit({
+  id: true,
+  deviceName: true,
+  signedInAt: true,
+});
 export type KeyValidity = z.infer<typeof keyValiditySchema>;
 
 export const signingCollections = { signatures: signatureSchema, signingKeys: signingKeySchema };

@@ -37,6 +37,20 @@ describe('profileSchema', () => {
     ]);
   });
 
+  it.each([
+    ['+44 (0)20 7946 0958', '+442079460958'],
+    ['0049 (0) 30 901820', '004930901820'],
+    ['+39 (0)6 6988 4857', '+390669884857'],
+    ['(020) 7946 0958', '02079460958'],
+  ])('reads the phone number %s as %s', (text, phone) => {
+    expect(parseWithField('personal', 'phone', text).data?.personal.phone).toBe(phone);
+  });
+
+  it('keeps the line breaks of an address', () => {
+    const { data } = parseWithField('company', 'address', '1 Quay Street\r\nBristol');
+    expect(data?.company?.address).toBe('1 Quay Street\nBristol');
+  });
+
   it('accepts a tax ID of 12 digits', () => {
     expect(parseWithField('company', 'taxId', '500100732259').success).toBe(true);
   });

@@ -7,15 +7,18 @@ import {
   emailSchema,
   idSchema,
   languageSchema,
+  multilineSchema,
   nameSchema,
   optionalNameSchema,
-  singleLineSchema,
   timestampSchema,
   titleSchema,
 } from './fields';
 
+/** The trunk prefix in "+44 (0)20", which is not dialled after a country code. Italy's zero is dialled. */
+const TRUNK_PREFIX_PATTERN = /^((?:\+|00)(?!39)\d{1,3})\(0\)/;
+
 const phoneSchema = digitsSchema
-  .overwrite((phone) => phone.replace(/[().]/g, ''))
+  .overwrite((phone) => phone.replace(TRUNK_PREFIX_PATTERN, '$1').replace(/[().]/g, ''))
   .regex(/^(\+?\d{5,15})?$/, 'phone');
 
 const personalDetailsSchema = z.object({
@@ -36,6 +39,8 @@ export const userSchema = personalDetailsSchema.extend({
   emailNoticesEnabled: z.boolean(),
   /** A token is valid only while its `sessionEpoch` claim equals this value. */
   sessionEpoch: z.int(),
+  /** The `signedInAt` claim of each session that was ended by the revocation of its key. */
+  revokedSignIns: z.array(timestampSchema).optional(),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -49,7 +54,7 @@ const bankDetailsSchema = z.object({
 const companyDetailsSchema = z.object({
   legalName: titleSchema,
   taxId: digitsSchema.regex(/^(\d{10}|\d{12})$/, 'taxId'),
-  address: singleLineSchema.min(1, 'required').max(LIMITS.addressLength, 'addressTooLong'),
+  address: multilineSchema.min(1, 'required').max(LIMITS.addressLength, 'addressTooLong'),
 });
 
 /** A section of a form that parses to null when all of its fields are blank. */

@@ -35,6 +35,7 @@ it.each([
   ['user', { fullName: 'Пётр Dvořák 陈', position: 'Юрист', phone: '+79991234567' }],
   ['user', { language: 'ru', emailNoticesEnabled: false }],
   ['company', { taxId: '500100732259' }],
+  ['company', { address: '1 Quay Street\nBristol' }],
   ['notice', { readAt: 1 }],
 ])('the owner of a %s record can store %j', async (recordName, changes) => {
   expect(await tryOwnerUpdate(recordName, changes)).toBe(true);
@@ -44,6 +45,7 @@ it.each([
   ['user', { email: 'other@example.com' }],
   ['user', { publicKey: 'other' }],
   ['user', { sessionEpoch: 7 }],
+  ['user', { revokedSignIns: [] }],
   ['user', { fullName: ' ' }],
   ['user', { fullName: 'One\nTwo' }],
   ['user', { fullName: 'Dana\u202E' }],
@@ -55,6 +57,8 @@ it.each([
   ['bank', { bankCode: 144525225 }],
   ['bank', { userId: 'other' }],
   ['company', { taxId: '12345' }],
+  ['company', { address: '\n' }],
+  ['company', { address: 'Quay\n\u202E' }],
   ['company', { taxId: '12345678901' }],
   ['notice', { readAt: 'now' }],
   ['notice', { documentTitle: 'Other' }],

@@ -19,5 +19,10 @@ export async function authenticateSession(
 ): Promise<CallerContext> {
   const caller = await context.store.get('users', session.userId);
   assertThat(caller?.sessionEpoch === session.sessionEpoch, 'unauthenticated');
+  assertThat(
+    !caller.revokedSignIns?.includes(session.signedInAt),
+    'unauthenticated',
+    `The session with signedInAt ${session.signedInAt} was revoked`,
+  );
   return { ...context, caller, session };
 }

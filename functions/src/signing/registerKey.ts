@@ -20,7 +20,7 @@ const KEY_LIMIT: RateLimit = {
 };
 
 export const registerKey: CallHandler<'registerKey'> = async (context) => {
-  const { store, caller, clock } = context;
+  const { store, caller, session, clock } = context;
   const { publicKey, deviceName, replacedPublicKey } = context.input;
   assertThat(isValidPublicKey(publicKey), 'key_invalid');
   const id = getSigningKeyId(caller.id, publicKey);
@@ -43,7 +43,14 @@ export const registerKey: CallHandler<'registerKey'> = async (context) => {
     store.save('signingKeys', { ...replacedKey, revokedAt: now });
 
   const key = { userId: caller.id, deviceName, createdAt: now };
-  store.save('signingKeys', { ...key, id, publicKey, consentedAt: now, revokedAt: null });
+  store.save('signingKeys', {
+    ...key,
+    id,
+    publicKey,
+    consentedAt: now,
+    revokedAt: null,
+    signedInAt: session.signedInAt,
+  });
   store.save('users', { ...caller, publicKey });
   enqueueMessages(context, [
     { kind: 'new_key', ...key, fingerprint: getKeyFingerprint(publicKey) },
