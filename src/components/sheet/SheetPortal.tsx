@@ -18,6 +18,8 @@ export interface SheetPortalProps {
   footer?: ReactNode;
   /** False gives the sheet a fixed height and no padding, for content that scrolls by itself. */
   isScrollable?: boolean;
+  /** A new value remounts the content, scrolled to its top. */
+  scrollKey?: string;
   isDismissible?: boolean;
   /** The host renders it one commit later, so a text field's value must be state inside it, or the caret jumps. */
   children?: ReactNode;
@@ -53,12 +55,13 @@ export function SheetPortal(props: SheetPortalProps) {
   return null;
 }
 
-function SheetBody({ footer, isScrollable = true, children }: SheetPortalProps) {
+function SheetBody({ footer, isScrollable = true, scrollKey, children }: SheetPortalProps) {
   const styles = useStyles();
   return (
     <>
       {isScrollable ? (
         <ScrollView
+          key={scrollKey}
           tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

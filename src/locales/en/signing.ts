@@ -5,6 +5,12 @@ export const signing = {
     meaning:
       'You sign as {{name}}. Your signature says that you have read this exact file and agree to it. It cannot be taken back.',
     confirm: 'Sign document',
+    backToDocument: 'Back to the document',
+  },
+  facts: {
+    sender: 'From {{name}}',
+    approvers: 'Approved by {{names}}',
+    noApprovers: 'No approvals',
   },
   consent:
     'By signing, you agree to sign electronically, and to be bound as if you had signed by hand.',
@@ -85,7 +91,9 @@ export const signing = {
       },
     },
     progress: 'Working: {{settledCount}} of {{totalCount}}',
+    hash: 'Hash',
     stop: 'Stop',
+    stopped: 'The batch is stopped. Go back to it to see the results or continue.',
     outcome: '{{succeededCount}} of {{totalCount}} done',
     incomplete: 'The list shows each result.',
   },
