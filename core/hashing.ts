@@ -5,3 +5,8 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 export function hashText(text: string): string {
   return bytesToHex(sha256(utf8ToBytes(text)));
 }
+
+/** Groups of eight digits, so that people can compare a hash and it can wrap. */
+export function formatHash(hash: string): string {
+  return hash.replace(/.{8}(?!$)/g, '$& ');
+}

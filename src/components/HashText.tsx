@@ -1,12 +1,12 @@
 import { Platform, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
+import { formatHash } from '../../core/hashing';
 
-/** A whole hash or fingerprint in groups of eight digits, so that people can compare it and it can wrap. */
 export function HashText({ hash }: { hash: string }) {
   return (
     <AppText variant="caption" selectable style={styles.hash}>
-      {hash.match(/.{1,8}/g)?.join(' ')}
+      {formatHash(hash)}
     </AppText>
   );
 }

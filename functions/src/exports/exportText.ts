@@ -1,6 +1,7 @@
 import { exportStrings } from './exportStrings';
 import type { Language } from '../../../core/schemas/fields';
 import { createTranslator } from '../i18n/createTranslator';
+import { resolveTimeZone } from '../i18n/resolveTimeZone';
 
 const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', ru: 'ru' };
 
@@ -11,16 +12,6 @@ export interface ExportLocale {
 
 export function createExportTranslator(language: Language) {
   return createTranslator(exportStrings, language);
-}
-
-/** A device can report a zone that is newer than the server's time zone database. */
-function resolveTimeZone(timeZone: string | null): string {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone: timeZone ?? 'UTC' }).resolvedOptions()
-      .timeZone;
-  } catch {
-    return 'UTC';
-  }
 }
 
 /** The translator and the time format of a certificate. Every time names its zone. */

@@ -5,6 +5,7 @@ import { getDocumentLink } from '../../../core/links';
 import type { DocumentRow } from '../../../core/schemas/document';
 import type { Language } from '../../../core/schemas/fields';
 import { createTranslator } from '../i18n/createTranslator';
+import { resolveTimeZone } from '../i18n/resolveTimeZone';
 
 interface RegisterOptions {
   language: Language;
@@ -15,15 +16,6 @@ interface RegisterOptions {
 /** The Swedish locale writes "2027-01-08 13:50", which Excel reads as a time in any locale. */
 function createTimeFormat(timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('sv-SE', { dateStyle: 'short', timeStyle: 'short', timeZone });
-}
-
-function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    createTimeFormat(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /** Excel would turn text without a letter, such as "12/03" or "007", into a date or a number. */
@@ -40,7 +32,7 @@ export function renderRegister(
   { language, timeZone, appUrl }: RegisterOptions,
 ): Buffer {
   const t = createTranslator(REGISTER_STRINGS, language);
-  const zone = timeZone !== null && isKnownTimeZone(timeZone) ? timeZone : 'UTC';
+  const zone = resolveTimeZone(timeZone);
   const timeFormat = createTimeFormat(zone);
   const formatTime = (time: number | null) => (time === null ? null : timeFormat.format(time));
 

@@ -49,8 +49,6 @@ export const account = {
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     emailNotices: 'E-mail notifications',
     emailNoticesHint: 'When a document needs you, or is completed or declined.',
-    on: 'On',
-    off: 'Off',
   },
   signOut: {
     action: 'Sign out',

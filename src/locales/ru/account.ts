@@ -53,8 +53,6 @@ export const account = {
     themes: { system: 'Авто', light: 'Светлая', dark: 'Тёмная' },
     emailNotices: 'Уведомления на почту',
     emailNoticesHint: 'Когда документ ждёт вас, завершён или отклонён.',
-    on: 'Включены',
-    off: 'Выключены',
   },
   signOut: {
     action: 'Выйти',

@@ -6,8 +6,9 @@ import { Divider } from 'react-native-paper';
 import { languageSchema } from '../../../core/schemas/fields';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { PillGroup } from '../../components/PillGroup';
 import { Section } from '../../components/Section';
+import { SegmentedButtons } from '../../components/SegmentedButtons';
+import { SwitchRow } from '../../components/SwitchRow';
 import { LANGUAGE_NAMES } from '../../constants/languages';
 import { SPACE } from '../../constants/theme';
 import { useUserSettingsUpdate } from '../../hooks/account/useUserSettingsUpdate';
@@ -25,7 +26,7 @@ export function PreferencesSection() {
 
   return (
     <Section title={t('account.sections.preferences')}>
-      <Card style={styles.card}>
+      <Card isList>
         <Preference
           label={t('account.preferences.language')}
           options={languageSchema.options.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
@@ -43,13 +44,10 @@ export function PreferencesSection() {
           onChange={(theme) => usePreferencesStore.setState({ theme })}
         />
         <Divider />
-        <Preference
-          label={t('account.preferences.emailNotices')}
-          hint={t('account.preferences.emailNoticesHint')}
-          options={[
-            { value: true, label: t('account.preferences.on') },
-            { value: false, label: t('account.preferences.off') },
-          ]}
+        <SwitchRow
+          title={t('account.preferences.emailNotices')}
+          subtitle={t('account.preferences.emailNoticesHint')}
+          needsConnection
           value={user.emailNoticesEnabled}
           onChange={(emailNoticesEnabled) => settingsUpdate.run({ emailNoticesEnabled })}
         />
@@ -58,23 +56,15 @@ export function PreferencesSection() {
   );
 }
 
-function Preference<Value>({
-  hint,
-  ...props
-}: ComponentProps<typeof PillGroup<Value>> & { hint?: string }) {
+function Preference<Value extends string>(props: ComponentProps<typeof SegmentedButtons<Value>>) {
   return (
     <View style={styles.preference}>
-      <View>
-        <AppText variant="strong">{props.label}</AppText>
-        {hint !== undefined && (
-          <AppText variant="small" isSecondary>
-            {hint}
-          </AppText>
-        )}
-      </View>
-      <PillGroup {...props} />
+      <AppText variant="strong">{props.label}</AppText>
+      <SegmentedButtons {...props} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACE.lg }, preference: { gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  preference: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.md },
+});

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import type { ExportFormat } from '../../../core/schemas/exportedFile';
 import { AppText } from '../../components/AppText';

@@ -51,6 +51,7 @@ export function CornerArrows({
             icon={icon}
             label={t(`scanner.crop.move.${direction}`)}
             variant="onDark"
+            isRepeatable
             onPress={() => onMove({ x: corner.x + x, y: corner.y + y })}
           />
         ))}

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
-import { type PressProps, Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/Touchable';
 import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../../constants/theme';
+import type { PressProps } from '../../hooks/usePressHandler';
 import type { ScanPage } from '../../stores/scanPage';
 import type { Scan } from '../../stores/scanStore';
 
@@ -49,6 +50,7 @@ export function PageToolbar({ scan, page, onCrop, onRetake }: PageToolbarProps) 
         icon="refresh-outline"
         label={t('scanner.tools.rotate')}
         disabled={!page.photo}
+        isRepeatable
         onPress={rotatePage}
       />
       <ToolButton
@@ -61,6 +63,7 @@ export function PageToolbar({ scan, page, onCrop, onRetake }: PageToolbarProps) 
         label={t('scanner.tools.earlier')}
         aria-label={t('scanner.tools.moveEarlier')}
         disabled={index === 0}
+        isRepeatable
         onPress={() => scan.movePage(page.id, index - 1)}
       />
       <ToolButton
@@ -68,6 +71,7 @@ export function PageToolbar({ scan, page, onCrop, onRetake }: PageToolbarProps) 
         label={t('scanner.tools.later')}
         aria-label={t('scanner.tools.moveLater')}
         disabled={index === scan.pages.length - 1}
+        isRepeatable
         onPress={() => scan.movePage(page.id, index + 1)}
       />
     </View>

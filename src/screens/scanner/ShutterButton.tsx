@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type PressProps, Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/Touchable';
 import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
+import type { PressProps } from '../../hooks/usePressHandler';
 
 const SHUTTER_SIZE = 76;
 
@@ -12,6 +13,7 @@ export function ShutterButton({ isBusy, ...props }: PressProps & { isBusy: boole
     <Touchable
       {...props}
       aria-label={t('scanner.takePhoto')}
+      isRepeatable
       aria-busy={isBusy}
       style={styles.ring}
     >

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,14 +9,16 @@ import { SPACE } from '../../constants/theme';
 export function StageNotice(props: ComponentProps<typeof EmptyState>) {
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-      <Card isList style={styles.card}>
-        <EmptyState {...props} />
-      </Card>
+      <View style={styles.frame}>
+        <Card isList>
+          <EmptyState {...props} />
+        </Card>
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
-  card: { width: '100%', maxWidth: 440 },
+  frame: { width: '100%', maxWidth: 440 },
 });

@@ -3,13 +3,13 @@ import {
   type CertificateContext,
   COLORS,
   CONTENT_WIDTH,
-  formatHash,
   MARGIN,
   PANEL_PADDING,
   PANEL_RADIUS,
   TEXT_STYLES,
   VALUE_LEFT,
 } from './layout';
+import { formatHash } from '../../../../core/hashing';
 import { ORIGINAL_FILE_NAME } from '../exportSource';
 import type { AppendBlocker } from '../pdf/appending';
 

@@ -45,11 +45,6 @@ export interface Block {
   draw: (top: number) => void;
 }
 
-/** Groups of eight digits, as the app shows a hash. */
-export function formatHash(hash: string): string {
-  return hash.replace(/.{8}(?!$)/g, '$& ');
-}
-
 export function drawDivider(canvas: Canvas, top: number): void {
   canvas.fillBox({ left: MARGIN, top, width: CONTENT_WIDTH, height: 0.6 }, COLORS.outline);
 }

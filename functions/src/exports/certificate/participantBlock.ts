@@ -4,12 +4,12 @@ import {
   COLORS,
   CONTENT_WIDTH,
   drawDivider,
-  formatHash,
   MARGIN,
   PANEL_PADDING,
   TEXT_STYLES,
   VALUE_LEFT,
 } from './layout';
+import { formatHash } from '../../../../core/hashing';
 import { getKeyFingerprint } from '../../../../core/signing/ed25519';
 import type { EvidenceParticipant } from '../evidence/evidenceSchema';
 
