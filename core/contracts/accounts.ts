@@ -1,11 +1,19 @@
 import { z } from 'zod';
 
 import { defineContract, noOutput } from './defineContract';
-import { allowAbsent, digitsSchema, emailSchema, languageSchema } from '../schemas/fields';
+import {
+  allowAbsent,
+  digitsSchema,
+  emailSchema,
+  idSchema,
+  languageSchema,
+} from '../schemas/fields';
+import { publicKeySchema } from '../schemas/signature';
 import { SIGN_IN } from '../signIn';
 
 const email = emailSchema;
 const code = digitsSchema.regex(/^\d+$/).length(SIGN_IN.codeLength);
+const pushToken = z.string().min(1).max(4096);
 /** A Firebase custom token. */
 const signInOutput = z.object({ token: z.string() });
 
@@ -21,6 +29,15 @@ export const accountContracts = {
     { email, linkToken: z.string().max(200) },
     signInOutput,
   ),
+  registerDevice: defineContract(
+    'mutation',
+    {
+      publicKey: allowAbsent(publicKeySchema),
+      pushToken: allowAbsent(z.object({ token: pushToken, platform: z.string().max(20) })),
+    },
+    noOutput,
+  ),
+  deletePushToken: defineContract('public', { userId: idSchema, token: pushToken }, noOutput),
   getPersonalDataUrl: defineContract('query', {}, z.object({ url: z.string() })),
   signOutEverywhere: defineContract('mutation', {}, noOutput),
   deleteAccount: defineContract('mutation', {}, noOutput),

@@ -55,6 +55,8 @@ const pushTokenSchema = z.object({
   userId: idSchema,
   token: z.string(),
   platform: z.string(),
+  /** Identifies the session that registered the token. Absent if a client wrote the record. */
+  signedInAt: timestampSchema.optional(),
 });
 
 export const noticeCollections = { notices: noticeSchema, pushTokens: pushTokenSchema };

@@ -158,6 +158,8 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
     ({ initiator }) => ({ email: initiator.profile.email, linkToken: 'x' }),
   ],
   getPersonalDataUrl: [SIGNED_IN, () => ({})],
+  registerDevice: [SIGNED_IN, () => ({ pushToken: { token: 'token', platform: 'ios' } })],
+  deletePushToken: [EVERYONE, ({ initiator }) => ({ userId: initiator.userId, token: 'token' })],
   signOutEverywhere: [SIGNED_IN, () => ({})],
   // The last admin of a workspace that has other members can neither leave it nor delete the account.
   deleteAccount: [SIGNED_IN.filter((name) => name !== 'admin'), () => ({})],

@@ -4,6 +4,8 @@ import { copyProfileToMemberships } from './copyProfileToMemberships';
 import { deleteAccount } from './deleteAccount';
 import { getPersonalDataUrl, personalDataRoute } from './exportPersonalData';
 import { finishDueAccountDeletions } from './finishAccountDeletion';
+import { deletePushToken } from './pushTokens';
+import { registerDevice } from './registerDevice';
 import { requestCode } from './requestCode';
 import { signOutEverywhere } from './signOutEverywhere';
 import { verifyCode } from './verifyCode';
@@ -12,7 +14,9 @@ import type { TaskRunner } from '../server/backgroundTask';
 
 export const accountHandlers = {
   deleteAccount,
+  deletePushToken,
   getPersonalDataUrl,
+  registerDevice,
   requestCode,
   signOutEverywhere,
   verifyCode,

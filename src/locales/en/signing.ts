@@ -100,7 +100,7 @@ export const signing = {
   devices: {
     title: 'My devices',
     introduction:
-      'Each device that you sign on has its own key, which only you hold. If you lose a device or do not recognise one, revoke its key.',
+      'Each device that you sign on has its own key, which only you hold. If you lose a device or do not recognise one, revoke its key. That also signs it out.',
     emptyTitle: 'No signing keys yet',
     emptyMessage:
       'Sign your first document, and this device gets its own key. It will appear here.',
@@ -118,6 +118,11 @@ export const signing = {
     title: 'Revoke the key of “{{deviceName}}”?',
     message:
       'Nothing more can be signed with this key, and that cannot be undone. Signatures already made with it stay valid.',
+    signOut: {
+      otherDevice: 'That device is also signed out.',
+      everyDevice:
+        'This is an older key, and we cannot tell which session is its device’s. So every device is signed out, this one too.',
+    },
     confirm: 'Revoke key',
     done: 'Key revoked',
   },

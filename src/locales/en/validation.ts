@@ -10,7 +10,6 @@ export const validation = {
     'Use at least {{limits.passphraseMinLength}} characters, not counting spaces.',
   passphraseMismatch: 'The two passphrases differ.',
   passphraseWrong: 'That passphrase is not right.',
-  consentRequired: 'To sign, agree to this first.',
   nameTooLong: 'Use at most {{limits.nameLength}} characters.',
   titleTooLong: 'Use at most {{limits.titleLength}} characters.',
   commentTooLong: 'Use at most {{limits.commentLength}} characters.',

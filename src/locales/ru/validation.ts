@@ -9,7 +9,6 @@ export const validation = {
   passphraseTooShort: 'Не менее {{limits.passphraseMinLength}} символов, не считая пробелов.',
   passphraseMismatch: 'Парольные фразы не совпадают.',
   passphraseWrong: 'Неверная парольная фраза.',
-  consentRequired: 'Чтобы подписать, дайте согласие.',
   nameTooLong: 'Не более {{limits.nameLength}} символов.',
   titleTooLong: 'Не более {{limits.titleLength}} символов.',
   commentTooLong: 'Не более {{limits.commentLength}} символов.',

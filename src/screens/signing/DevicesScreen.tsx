@@ -47,7 +47,11 @@ export function DevicesScreen() {
         )}
       />
       {keyToRevoke && (
-        <RevokeKeySheet signingKey={keyToRevoke} onClose={() => setKeyToRevoke(null)} />
+        <RevokeKeySheet
+          signingKey={keyToRevoke}
+          isThisDevice={keyToRevoke.publicKey === storedPublicKey.data}
+          onClose={() => setKeyToRevoke(null)}
+        />
       )}
     </Screen>
   );

@@ -62,7 +62,7 @@ export const test = base.extend<{ openApp: (options?: OpenOptions) => Promise<Pa
         });
         context.on('request', (request) => {
           const { protocol, hostname, pathname } = new URL(request.url());
-          const isExternal = protocol.startsWith('http') && hostname !== HOST;
+          const isExternal = protocol.startsWith('http') && ![HOST, 'localhost'].includes(hostname);
           if (isExternal && pathname !== FIRESTORE_PROBE_PATH)
             problems.push(`Request to ${hostname}`);
         });
