@@ -1,130 +1,154 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Chip } from './Chip';
-import { FilingChip } from './FilingChip';
 import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { isOverdue } from '../../core/engine/selectors';
 import { isDueSoon } from '../../core/engine/urgency';
 import type { DocumentRow } from '../../core/schemas/document';
-import { ROLE_ICONS } from '../constants/documentAppearance';
-import { SPACE } from '../constants/theme';
+import { FILING_APPEARANCE, KIND_ICONS } from '../constants/documentAppearance';
+import { SPACE, type Tone } from '../constants/theme';
 import { useFormat } from '../hooks/useFormat';
 import { useMemberScope } from '../hooks/useSession';
-import { createStylesHook, useTheme } from '../hooks/useTheme';
+import { useTheme } from '../hooks/useTheme';
 
 interface RowProps {
   row: DocumentRow;
   now: number;
 }
 
-/** The small print under a card's divider: who holds the document, its deadline and its marks. */
-export function DocumentCardFacts({ row, now }: RowProps) {
-  const { t } = useTranslation();
-  const { formatRelativeTime } = useFormat();
+/** The kind's icon. While `isSelected` is defined, a checkbox replaces it. */
+export function DocumentTile({
+  row,
+  now,
+  size,
+  isSelected,
+}: RowProps & { size: number; isSelected: boolean | undefined }) {
+  const { colors } = useTheme();
   const { userId } = useMemberScope();
-  const styles = useStyles();
-  return (
-    <View style={styles.facts}>
-      {row.status === 'draft' && (
-        <Fact
-          icon="copy-outline"
-          text={row.fileId ? t('common.pages', { count: row.pageCount }) : t('inbox.card.noFile')}
+  if (isSelected !== undefined) {
+    return (
+      <View style={[styles.checkbox, { width: size, height: size }]}>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={28}
+          color={isSelected ? colors.primary : colors.textSecondary}
         />
-      )}
-      {row.pendingSince === null ? (
-        <Fact
-          icon="time-outline"
-          text={t('inbox.card.updated', { time: formatRelativeTime(row.updatedAt, now) })}
-        />
-      ) : (
-        <HolderFact row={row} durationMs={now - row.pendingSince} />
-      )}
-      {row.initiatorId !== userId && (
-        <Fact icon="paper-plane-outline" text={t('inbox.card.from', { name: row.initiatorName })} />
-      )}
-      <DeadlineFact row={row} now={now} />
-      {row.filingStatus && <FilingChip status={row.filingStatus} />}
-      {row.isArchived && <Chip icon="archive-outline" label={t('inbox.card.archived')} />}
-      {!row.readerIds.includes(userId) && (
-        <Fact icon="lock-closed-outline" text={t('inbox.card.noAccess')} />
-      )}
-    </View>
-  );
-}
-
-function HolderFact({ row, durationMs }: { row: DocumentRow; durationMs: number }) {
-  const { t } = useTranslation();
-  const { userId } = useMemberScope();
-  const duration = useFormat().formatDuration(durationMs);
-
-  if (row.pendingIds.includes(userId)) {
-    const role = row.pendingSignerIds.includes(userId) ? 'signer' : 'coordinator';
-    const text = t(`inbox.card.heldByMe.${role}`, { duration });
-    return <Fact icon={ROLE_ICONS[role]} text={text} isEmphasized />;
+      </View>
+    );
   }
-  const [name, ...otherNames] = row.pendingNames;
-  return otherNames.length === 0 ? (
-    <Fact icon="person-outline" text={t('inbox.card.heldByOne', { name, duration })} />
-  ) : (
-    <Fact
-      icon="people-outline"
-      text={t('inbox.card.heldByMany', { name, otherCount: otherNames.length, duration })}
-    />
+  if (!row.readerIds.includes(userId))
+    return <IconTile icon="lock-closed-outline" tone="neutral" size={size} />;
+  const tone = isOverdue(row, now) ? 'danger' : 'primary';
+  return <IconTile icon={KIND_ICONS[row.kind]} tone={tone} size={size} />;
+}
+
+/** The kind, the counterparty and the sender. */
+export function DocumentSubtitle({ row }: Pick<RowProps, 'row'>) {
+  const { t } = useTranslation();
+  const { userId } = useMemberScope();
+  const parts = [
+    t(`common.kind.${row.kind}`),
+    !row.readerIds.includes(userId) && t('inbox.card.noAccess'),
+    row.counterparty,
+    row.initiatorId !== userId && t('inbox.card.from', { name: row.initiatorName }),
+  ];
+  return (
+    <AppText variant="caption" isSecondary numberOfLines={1}>
+      {parts.filter(Boolean).join(' · ')}
+    </AppText>
   );
 }
 
-function DeadlineFact({ row, now }: RowProps) {
+/** Who is pending and for how long. With nobody pending, what happened last. */
+export function ProgressLabel({ row, now }: RowProps) {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeTime } = useFormat();
-  if (row.deadline === null) return null;
+  const { colors } = useTheme();
+  const { formatDuration, formatRelativeTime } = useFormat();
+  const { userId } = useMemberScope();
+  const isUserPending = row.pendingIds.includes(userId);
+
+  function describePending(duration: string): string {
+    if (isUserPending) {
+      const role = row.pendingSignerIds.includes(userId) ? 'signer' : 'coordinator';
+      return t(`inbox.card.heldByMe.${role}`, { duration });
+    }
+    const [name, ...otherNames] = row.pendingNames;
+    return otherNames.length === 0
+      ? t('inbox.card.heldByOne', { name, duration })
+      : t('inbox.card.heldByMany', { name, otherCount: otherNames.length, duration });
+  }
+
+  function describeProgress(): string {
+    if (row.pendingSince !== null) return describePending(formatDuration(now - row.pendingSince));
+    if (row.interruptedBy) {
+      const { cause, fullName, at } = row.interruptedBy;
+      const time = formatRelativeTime(at, now);
+      return t(`inbox.card.interruption.${cause}`, { name: fullName, time });
+    }
+    const updateText = t('inbox.card.updated', { time: formatRelativeTime(row.updatedAt, now) });
+    if (row.status !== 'draft') return updateText;
+    const fileText = row.fileId
+      ? t('common.pages', { count: row.pageCount })
+      : t('inbox.card.noFile');
+    return `${fileText} · ${updateText}`;
+  }
+
+  return (
+    <AppText
+      variant="caption"
+      color={isUserPending ? colors.primary : colors.textSecondary}
+      numberOfLines={3}
+      style={isUserPending && styles.emphasized}
+    >
+      {describeProgress()}
+    </AppText>
+  );
+}
+
+/** A deadline applies only while someone is pending. */
+export function DeadlineLabel({ row, now }: RowProps) {
+  const { t } = useTranslation();
+  const { formatShortDate, formatRelativeTime } = useFormat();
+  if (row.deadline === null || row.pendingSince === null) return null;
 
   if (isDueSoon(row, now)) {
     const time = formatRelativeTime(row.deadline, now);
-    return <Chip tone="warning" icon="alarm-outline" label={t('inbox.card.due', { time })} />;
+    return <IconLabel tone="warning" icon="alarm-outline" text={t('inbox.card.due', { time })} />;
   }
-  const time = formatDate(row.deadline);
+  const time = formatShortDate(row.deadline, now);
   return isOverdue(row, now) ? (
-    <Chip tone="danger" icon="alert-circle-outline" label={t('inbox.card.overdue', { time })} />
+    <IconLabel tone="danger" icon="alert-circle-outline" text={t('inbox.card.overdue', { time })} />
   ) : (
-    <Fact icon="calendar-outline" text={t('inbox.card.due', { time })} />
+    <IconLabel icon="calendar-outline" text={t('inbox.card.due', { time })} />
   );
 }
 
-const Fact = memo(function Fact({
-  icon,
-  text,
-  isEmphasized,
-}: {
-  icon: IconName;
-  text: string;
-  isEmphasized?: boolean;
-}) {
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const color = isEmphasized ? colors.primary : colors.textSecondary;
+/** The state that follows the route: a filing's status, or the archive. */
+export function OutcomeLabel({ row: { filingStatus, isArchived } }: Pick<RowProps, 'row'>) {
+  const { t } = useTranslation();
+  if (isArchived) return <IconLabel icon="archive-outline" text={t('inbox.card.archived')} />;
+  if (filingStatus === null) return null;
+  const text = t(`common.filingStatus.${filingStatus}`);
+  return <IconLabel {...FILING_APPEARANCE[filingStatus]} text={text} />;
+}
+
+function IconLabel({ icon, text, tone }: { icon: IconName; text: string; tone?: Tone }) {
+  const { colors, tones } = useTheme();
+  const color = tone ? tones[tone].text : colors.textSecondary;
   return (
-    <View style={styles.fact}>
+    <View style={styles.iconLabel}>
       <Icon name={icon} size={14} color={color} />
-      <AppText variant={isEmphasized ? 'badge' : 'caption'} color={color}>
+      <AppText variant={tone ? 'badge' : 'caption'} color={color}>
         {text}
       </AppText>
     </View>
   );
-});
+}
 
-const useStyles = createStylesHook(({ colors }) => ({
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.md,
-    rowGap: SPACE.sm,
-    paddingTop: SPACE.md,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
-  },
-  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-}));
+const styles = StyleSheet.create({
+  checkbox: { alignItems: 'center', justifyContent: 'center' },
+  emphasized: { fontWeight: '600' },
+  iconLabel: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+});

@@ -1,75 +1,44 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 
-import { AppText } from './AppText';
-import { BrandGradient } from './BrandGradient';
+import { HeroHeader, type HeroHeaderProps } from './HeroHeader';
 import { ScreenBody } from './ScreenBody';
-import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../constants/theme';
-import { useScreenOffset, useTopInset } from '../hooks/useLayout';
+import { LAYOUT } from '../constants/theme';
+import { HeaderScrollContext, useCollapsingHeader } from '../hooks/useCollapsingHeader';
+import { useIsWide, useScreenOffset } from '../hooks/useLayout';
 import { createStylesHook } from '../hooks/useTheme';
 
-interface HeroScreenProps {
-  title: string;
-  subtitle?: string;
-  /** Buttons beside the title, in the `onDark` or `accent` variant. */
-  actions?: ReactNode;
-  /** Shown below the title, on the gradient. */
-  headerContent?: ReactNode;
+interface HeroScreenProps extends HeroHeaderProps {
+  /** Identifies the visible list, on a screen that has several. A change expands the header. */
+  listKey?: string;
   isScrollable?: boolean;
-  maxWidth?: number;
   children: ReactNode;
 }
 
-/** The frame of a top-level screen, such as a tab: a gradient header and no Back button. */
+/**
+ * The frame of a top-level screen, such as a tab: a gradient header and no Back button. On a phone
+ * the header collapses while a `PagedList` in it is scrolled.
+ */
 export function HeroScreen({
-  title,
-  subtitle,
-  actions,
-  headerContent,
+  listKey = '',
   isScrollable = true,
   maxWidth = LAYOUT.contentWidth,
   children,
+  ...headerProps
 }: HeroScreenProps) {
   const styles = useStyles();
-  const topInset = useTopInset();
+  const isWide = useIsWide();
   const screenOffset = useScreenOffset();
+  const { isCollapsed, handleScroll } = useCollapsingHeader(listKey);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={screenOffset}
       style={styles.screen}
     >
-      <BrandGradient style={[styles.header, { paddingTop: topInset }]}>
-        <View style={[styles.headerColumn, { maxWidth }]}>
-          <View style={styles.titleRow}>
-            <View style={styles.titles}>
-              <AppText
-                role="heading"
-                variant="headline"
-                color={FIXED_COLORS.onDark}
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.3}
-              >
-                {title}
-              </AppText>
-              {subtitle !== undefined && (
-                <AppText
-                  variant="small"
-                  color={FIXED_COLORS.onDarkSecondary}
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={1.5}
-                >
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            {actions}
-          </View>
-          {headerContent}
-        </View>
-      </BrandGradient>
+      <HeroHeader {...headerProps} maxWidth={maxWidth} isCollapsed={isCollapsed && !isWide} />
       <ScreenBody isScrollable={isScrollable} maxWidth={maxWidth}>
-        {children}
+        <HeaderScrollContext value={handleScroll}>{children}</HeaderScrollContext>
       </ScreenBody>
     </KeyboardAvoidingView>
   );
@@ -77,14 +46,4 @@ export function HeroScreen({
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { borderBottomLeftRadius: RADIUS.header, borderBottomRightRadius: RADIUS.header },
-  headerColumn: {
-    width: '100%',
-    alignSelf: 'center',
-    gap: SPACE.lg,
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: SPACE.xl,
-  },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  titles: { flex: 1, gap: 2 },
 }));

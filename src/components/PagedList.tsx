@@ -1,80 +1,121 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
+import { AppText } from './AppText';
+import { Callout } from './Callout';
 import { Loaded } from './Loaded';
+import { SECOND_MS } from '../../core/durations';
 import { SPACE } from '../constants/theme';
+import { HeaderScrollContext } from '../hooks/useCollapsingHeader';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useBottomPadding, useIsWide } from '../hooks/useLayout';
-import { useTheme } from '../hooks/useTheme';
 import { useIsOffline } from '../stores/networkStore';
 import type { PagedLoadable } from '../types/loadable';
+
+/** Every launch shows the offline copy until the server answers, which needs no warning. */
+const STALE_WARNING_DELAY_MS = 3 * SECOND_MS;
+/**
+ * The distance from the end, in viewport heights, at which the next page loads. A wide window shows
+ * most of the first page, so the phone's distance would load the second one without any scrolling.
+ */
+const PAGING_THRESHOLD = { phone: 1, wide: 0.15 };
+const CELL_PADDING = SPACE.md / 2;
 
 interface PagedListProps<Item> {
   source: PagedLoadable<Item>;
   renderItem: (item: Item, index: number) => ReactElement;
   empty: ReactElement;
-  header?: ReactElement;
+  header?: ReactNode;
+  /** Adjoins the first row, and is left out while there is none. */
+  columnHeader?: ReactNode;
   /** Uses two columns in a wide window. */
   isGrid?: boolean;
   rowGap?: number;
 }
 
-const CELL_PADDING = SPACE.md / 2;
-
-/** A virtualized list with its loading, empty and failed states, pull to refresh, and paging on scroll. */
+/**
+ * A virtualized list with its loading, empty, failed and stale states, pull to refresh, and paging
+ * on scroll. It must not be hidden with `display: 'none'`: see `device/browser/stackGroupProps.tsx`.
+ */
 export function PagedList<Item extends { id: string }>({
   source,
   renderItem,
   empty,
   header,
+  columnHeader,
   isGrid,
   rowGap = SPACE.md,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isWide = useIsWide();
   const isOffline = useIsOffline();
   const paddingBottom = useBottomPadding();
+  const handleScroll = use(HeaderScrollContext);
+  const items = source.error ? [] : (source.data ?? []);
+  const isStale = useDebouncedValue(source.isStale, STALE_WARNING_DELAY_MS) && source.isStale;
+
+  const nextPageStatus =
+    isOffline || isStale ? (
+      <AppText variant="small" isSecondary style={styles.partialNote}>
+        {t('list.partial', { rowCount: items.length })}
+      </AppText>
+    ) : (
+      <ActivityIndicator aria-label={t('common.loading')} />
+    );
 
   return (
-    <FlashList
-      data={source.error ? [] : (source.data ?? [])}
-      keyExtractor={(item) => item.id}
-      numColumns={isGrid && isWide ? 2 : 1}
-      renderItem={({ item, index }) => (
-        <View style={[styles.cell, { paddingBottom: rowGap }]}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={
-        <View style={styles.cell}>
-          <Loaded source={source}>{() => empty}</Loaded>
+    <>
+      {isStale && !isOffline && (
+        <View role="status" style={styles.staleWarning}>
+          <Callout tone="warning" icon="cloud-offline-outline" message={t('list.stale')} />
         </View>
-      }
-      ListFooterComponent={
-        source.hasMore && !source.error && !isOffline ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-        ) : null
-      }
-      onEndReached={() => source.hasMore && source.loadMore()}
-      onEndReachedThreshold={1}
-      onRefresh={() => source.refetch()}
-      refreshing={source.isRefetching}
-      // The default holds the scroll position, which would hide rows that arrive at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      // Without focus, a keyboard cannot scroll a list whose rows hold no control.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingHorizontal: SPACE.gutter - CELL_PADDING,
-        paddingTop: SPACE.lg,
-        paddingBottom,
-      }}
-    />
+      )}
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        numColumns={isGrid && isWide ? 2 : 1}
+        renderItem={({ item, index }) => (
+          <View style={[styles.cell, { paddingBottom: rowGap }]}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={
+          <View style={styles.cell}>
+            {header ? <View style={styles.header}>{header}</View> : null}
+            {items.length > 0 && columnHeader}
+          </View>
+        }
+        ListEmptyComponent={<View style={styles.cell}><Loaded source={source}>{() => empty}</Loaded></View>}
+        ListFooterComponent={
+          source.hasMore && !source.error ? (
+            <View style={styles.footer}>{nextPageStatus}</View>
+          ) : null
+        }
+        onEndReached={() => source.hasMore && source.loadMore()}
+        onEndReachedThreshold={isWide ? PAGING_THRESHOLD.wide : PAGING_THRESHOLD.phone}
+        onRefresh={() => source.refetch()}
+        refreshing={source.isRefetching}
+        onScroll={handleScroll}
+        // The default holds the scroll position, which would hide rows that arrive at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        // Without focus, a keyboard cannot scroll a list whose rows hold no control.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: SPACE.gutter - CELL_PADDING,
+          paddingTop: SPACE.md,
+          paddingBottom,
+        }}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  staleWarning: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING },
-  header: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACE.md },
+  header: { paddingBottom: SPACE.sm },
+  footer: { paddingVertical: SPACE.md },
+  partialNote: { textAlign: 'center' },
 });

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ru } from 'date-fns/locale/ru';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,8 @@ export function useFormat() {
   const locale = i18n.language === 'ru' ? ru : enGB;
   return {
     formatDate: (time: number) => format(time, 'd MMM yyyy', { locale }),
+    formatShortDate: (time: number, now: number) =>
+      format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy', { locale }),
     formatDateTime: (time: number) => format(time, 'd MMM yyyy, HH:mm', { locale }),
     /** For evidence, whose reader and signer may be in different time zones. */
     formatZonedDateTime: (time: number) => format(time, 'd MMM yyyy, HH:mm O', { locale }),

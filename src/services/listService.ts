@@ -89,8 +89,15 @@ export function subscribeToList<Name extends CollectionName>(
       (snapshot) => {
         for (const { doc } of snapshot.docChanges()) storeRecord(spec.collection, page, doc);
         if (snapshot.metadata.fromCache) {
-          // Offline, a query succeeds with no records, which must not look like an empty list.
-          if (snapshot.empty) onError(new AppError('connection_needed'));
+          // Unreachable, a new query succeeds with no records and a running one repeats its last.
+          // A new query that finds records in the cache has only not been answered yet.
+          if (snapshot.empty || page.items)
+            onError(
+              new AppError(
+                'connection_needed',
+                `Snapshot of \`${spec.collection}\` has \`fromCache\` set`,
+              ),
+            );
           return;
         }
         page.lastSnapshot = snapshot.docs.at(-1);

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getBackend } from './backend';
 
 const KEY_PREFIX = 'offline:';
+/** The key of a list is its `QuerySpec` as JSON. */
+const WORKSPACE_FILTER_PATTERN = /"workspaceId","==","([^"]+)"/;
 
 function getStorageKey(key: string): string {
   return `${KEY_PREFIX}${getBackend().auth.currentUser?.uid}:${key}`;
@@ -25,5 +27,16 @@ export async function clearOfflineCache(keyFragment = ''): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(
     keys.filter((key) => key.startsWith(KEY_PREFIX) && key.includes(keyFragment)),
+  );
+}
+
+/** Deletes the lists of every workspace that is not in `activeWorkspaceIds`. */
+export async function pruneOfflineCache(activeWorkspaceIds: string[]): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => {
+      const workspaceId = WORKSPACE_FILTER_PATTERN.exec(key)?.[1];
+      return workspaceId !== undefined && !activeWorkspaceIds.includes(workspaceId);
+    }),
   );
 }

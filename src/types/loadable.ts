@@ -9,4 +9,6 @@ export interface PagedLoadable<Item> extends Loadable<Item[]> {
   hasMore: boolean;
   loadMore: () => unknown;
   isRefetching: boolean;
+  /** True while `data` is an offline copy, or the last snapshot of a disconnected listener. */
+  isStale?: boolean;
 }

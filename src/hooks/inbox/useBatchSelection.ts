@@ -9,13 +9,20 @@ import { useBackButton } from '../useBackButton';
 
 export type BatchSelection = ReturnType<typeof useBatchSelection>;
 
+/** A selection holds for one turn. In a later step, or a later round with its own file, the row is unselected. */
+function getTurnKey({ id, round, currentStep }: DocumentRow): string {
+  return `${id}:${round}:${currentStep}`;
+}
+
 /** Selection mode of a live list. A row that leaves the list also leaves the selection. */
 export function useBatchSelection(list: PagedLoadable<DocumentRow>) {
   const { t } = useTranslation();
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const [selectedKeys, setSelectedKeys] = useState<string[] | null>(null);
   const { data: rows = [], hasMore, loadMore } = list;
-  const isActive = selectedIds !== null;
-  const selectedRows = rows.filter(({ id }) => selectedIds?.includes(id));
+  const isActive = selectedKeys !== null;
+  const selectedRows = rows.filter((row) => selectedKeys?.includes(getTurnKey(row)));
+  const isAtLimit = selectedRows.length >= LIMITS.batchDocuments;
+  if (isActive && rows.length === 0) setSelectedKeys(null);
 
   // A batch is larger than a page, so "Select all" needs the next pages too.
   const isLoadingRows = isActive && hasMore && rows.length < LIMITS.batchDocuments;
@@ -23,36 +30,35 @@ export function useBatchSelection(list: PagedLoadable<DocumentRow>) {
     if (isLoadingRows) loadMore();
   }, [isLoadingRows, loadMore]);
 
-  // Stable, so that the memoized cards outside selection mode do not re-render with the list.
-  const startSelection = useCallback(
-    (documentId?: string) => setSelectedIds((ids) => ids ?? (documentId ? [documentId] : [])),
-    [],
+  // Stable, so that the memoized rows do not re-render with the list.
+  const setRowSelected = useCallback(
+    (row: DocumentRow, isSelected: boolean) => {
+      if (isSelected && isAtLimit) return showToast(t('inbox.selection.limit'));
+      setSelectedKeys((keys) => {
+        const otherKeys = keys?.filter((key) => key !== getTurnKey(row)) ?? [];
+        return isSelected ? [...otherKeys, getTurnKey(row)] : otherKeys;
+      });
+    },
+    [isAtLimit, t],
   );
 
-  const endSelection = () => setSelectedIds(null);
+  const endSelection = () => setSelectedKeys(null);
   useBackButton(isActive ? endSelection : undefined);
 
-  function selectIds(ids: string[]): void {
-    if (ids.length > LIMITS.batchDocuments) showToast(t('inbox.selection.limit'));
-    setSelectedIds(ids.slice(0, LIMITS.batchDocuments));
-  }
-
-  function toggleRow(documentId: string): void {
-    const ids = selectedRows.map(({ id }) => id);
-    selectIds(
-      ids.includes(documentId) ? ids.filter((id) => id !== documentId) : [...ids, documentId],
-    );
+  function selectAll(): void {
+    if (rows.length > LIMITS.batchDocuments) showToast(t('inbox.selection.limit'));
+    setSelectedKeys(rows.slice(0, LIMITS.batchDocuments).map(getTurnKey));
   }
 
   return {
     isActive,
     isLoadingRows,
-    isFull: selectedRows.length >= Math.min(rows.length, LIMITS.batchDocuments),
+    isFull: isAtLimit || selectedRows.length === rows.length,
     selectedRows,
-    startSelection,
-    toggleRow,
-    selectAll: () => selectIds(rows.map(({ id }) => id)),
-    clearSelection: () => selectIds([]),
+    setRowSelected,
+    selectAll,
+    /** Also starts selection mode. */
+    selectNone: () => setSelectedKeys([]),
     endSelection,
   };
 }

@@ -8,7 +8,10 @@ import {
   queryWatchedDocuments,
 } from '../../../core/queries/inbox';
 import type { DocumentStatus } from '../../../core/schemas/document';
+import { countLoadedRows } from '../../utils/rowCounts';
+import { mergeUrgentRows } from '../../utils/urgentRows';
 import { useLiveList } from '../useLiveList';
+import { useNow } from '../useNow';
 import { useMemberScope } from '../useSession';
 
 export const INBOX_TABS = ['action', 'sent', 'watching'] as const;
@@ -21,6 +24,9 @@ export function useInbox() {
   const action = useLiveList(queryPendingDocuments(scope), { keepOffline: true });
   const sent = useLiveList(queryInitiatedDocuments(scope), { keepOffline: true });
   const watching = useLiveList(queryWatchedDocuments(scope), { keepOffline: true });
+  const now = useNow();
+  const overdue = mergeUrgentRows([action, sent], 'overdue', now);
+  const dueSoon = mergeUrgentRows([action, sent], 'dueSoon', now);
   // Firestore cannot listen to a count. This one row signals changes beyond the loaded pages.
   const lastUpdated = useLiveList(queryUpdatedDocuments(scope), { pageSize: 1 });
   const changeKey = lastUpdated.data?.map(({ id, updatedAt }) => [id, updatedAt]);
@@ -30,13 +36,15 @@ export function useInbox() {
   }
 
   return {
-    lists: { action, sent, watching },
+    lists: { action, sent, watching, overdue, dueSoon },
     counts: {
       action: useRowCount(queryPendingDocuments(scope), action, changeKey),
       sent: useRowCount(queryInitiatedDocuments(scope), sent, changeKey),
       watching: useRowCount(queryWatchedDocuments(scope), watching, changeKey),
       drafts: useRowCount(queryDraftDocuments(scope), filterSent('draft'), changeKey),
       returned: useRowCount(queryReturnedDocuments(scope), filterSent('returned'), changeKey),
+      overdue: countLoadedRows(overdue),
+      dueSoon: countLoadedRows(dueSoon),
     },
   };
 }

@@ -2,8 +2,12 @@ export const inbox = {
   tabsLabel: 'Document lists',
   tabs: { action: 'Needs my action', sent: 'Sent by me', watching: 'Watching' },
   sentFilters: { sent: 'All', drafts: 'Drafts', returned: 'Returned', archived: 'Archive' },
-  summary: { overdue: 'Overdue', dueSoon: 'Due in 24 h', returned: 'Returned' },
-  sortOrder: 'Most urgent first',
+  summary: {
+    overdue: '{{rowCount}} overdue',
+    dueSoon: '{{rowCount}} due soon',
+    returned: '{{rowCount}} returned',
+  },
+  columns: { title: 'Document', status: 'Status', progress: 'Progress', deadline: 'Deadline' },
   selection: {
     start: 'Select',
     end: 'Stop selecting',
@@ -33,6 +37,14 @@ export const inbox = {
       title: 'The archive is empty',
       message: 'If you will not send a returned document again, open it and archive it.',
     },
+    overdue: {
+      title: 'Nothing is overdue',
+      message: 'Choose a tab above to see your other documents.',
+    },
+    dueSoon: {
+      title: 'Nothing is due in the next 24 hours',
+      message: 'Choose a tab above to see your other documents.',
+    },
     watching: {
       title: 'Nothing to watch yet',
       message: 'When a colleague adds you to a route or shares a document, you can follow it here.',
@@ -52,6 +64,12 @@ export const inbox = {
     },
     heldByOne: 'With {{name}} · waiting {{duration}}',
     heldByMany: 'With {{name}} and {{otherCount}} more · waiting {{duration}}',
+    interruption: {
+      returned: 'Returned by {{name}} {{time}}',
+      recalled: 'Recalled by {{name}} {{time}}',
+      declined: 'Declined by {{name}} {{time}}',
+      member_removed: '{{name}} is no longer in the workspace',
+    },
     from: 'From {{name}}',
     due: 'Due {{time}}',
     overdue: 'Overdue since {{time}}',

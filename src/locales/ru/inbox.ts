@@ -2,8 +2,12 @@ export const inbox = {
   tabsLabel: 'Списки документов',
   tabs: { action: 'Ждут меня', sent: 'От меня', watching: 'Наблюдаю' },
   sentFilters: { sent: 'Все', drafts: 'Черновики', returned: 'Возвращённые', archived: 'Архив' },
-  summary: { overdue: 'Просрочено', dueSoon: 'Скоро срок', returned: 'Возвращено' },
-  sortOrder: 'Сначала срочные',
+  summary: {
+    overdue: 'Просрочено: {{rowCount}}',
+    dueSoon: 'Скоро срок: {{rowCount}}',
+    returned: 'Возвращено: {{rowCount}}',
+  },
+  columns: { title: 'Документ', status: 'Статус', progress: 'Ход работы', deadline: 'Срок' },
   selection: {
     start: 'Выбрать',
     end: 'Отменить выбор',
@@ -34,6 +38,14 @@ export const inbox = {
       title: 'Архив пуст',
       message: 'Если возвращённый документ больше не нужен, откройте его и уберите в архив.',
     },
+    overdue: {
+      title: 'Просроченных документов нет',
+      message: 'Остальные документы — на вкладках выше.',
+    },
+    dueSoon: {
+      title: 'В ближайшие сутки сроков нет',
+      message: 'Остальные документы — на вкладках выше.',
+    },
     watching: {
       title: 'Пока не за чем наблюдать',
       message: 'Когда коллега добавит вас в маршрут или поделится документом, он появится здесь.',
@@ -53,6 +65,12 @@ export const inbox = {
     },
     heldByOne: 'Рассматривает {{name}} · ожидание: {{duration}}',
     heldByMany: 'Рассматривают {{name}} и ещё {{otherCount}} · ожидание: {{duration}}',
+    interruption: {
+      returned: 'Возвращён {{time}}: {{name}}',
+      recalled: 'Отозван {{time}}: {{name}}',
+      declined: 'Отклонён {{time}}: {{name}}',
+      member_removed: '{{name}} больше не состоит в пространстве',
+    },
     from: 'От: {{name}}',
     due: 'Срок {{time}}',
     overdue: 'Просрочен с {{time}}',

@@ -1,25 +1,24 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddDocumentButton } from '../../components/AddDocumentButton';
-import { DocumentCard } from '../../components/DocumentCard';
+import { DocumentList } from '../../components/DocumentList';
 import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
 import { useFolderDocuments } from '../../hooks/folders/useFolderDocuments';
 
 interface FolderDocumentListProps {
   /** Null lists the documents that are in no folder. */
   folderId: string | null;
-  isGrid?: boolean;
+  header?: ReactNode;
 }
 
-export function FolderDocumentList({ folderId, isGrid }: FolderDocumentListProps) {
+export function FolderDocumentList({ folderId, header }: FolderDocumentListProps) {
   const { t } = useTranslation();
   const documents = useFolderDocuments(folderId);
   return (
-    <PagedList
-      isGrid={isGrid}
+    <DocumentList
+      header={header}
       source={documents}
-      renderItem={(row) => <DocumentCard row={row} />}
       empty={
         <EmptyState
           icon="folder-open-outline"

@@ -42,9 +42,7 @@ export function FolderField({ folderId, onChange }: FolderFieldProps) {
         style={styles.control}
       >
         <Icon name="folder-outline" />
-        <AppText numberOfLines={2} style={styles.value}>
-          {getValueText()}
-        </AppText>
+        <AppText style={styles.value}>{getValueText()}</AppText>
         <Icon name="chevron-down" size={18} />
       </Touchable>
       {isPickerOpen && (

@@ -25,14 +25,14 @@ export function FolderPane({ folder }: { folder: Folder | null }) {
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 3 },
+  // The tree's own gutter already separates the two lists.
+  pane: { flex: 5, marginLeft: -SPACE.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     paddingHorizontal: SPACE.gutter,
-    paddingTop: SPACE.lg,
-    paddingBottom: SPACE.xs,
+    paddingTop: SPACE.md,
   },
   title: { flex: 1, paddingLeft: SPACE.xs },
 });

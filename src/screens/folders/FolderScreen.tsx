@@ -5,6 +5,7 @@ import { FolderDocumentList } from './FolderDocumentList';
 import { FolderMenuSheet } from './FolderMenuSheet';
 import { SubfolderList } from './SubfolderList';
 import type { Folder } from '../../../core/schemas/folder';
+import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
@@ -49,6 +50,13 @@ function FolderContents({ folder, tree }: { folder: Folder | null; tree: FolderT
     navigation.navigate('NewDocument', folder ? { folderId: folder.id } : undefined);
   }
 
+  // The whole path, because two paths can differ in any of their parts.
+  const path = folder?.parentId && (
+    <AppText variant="small" isSecondary>
+      {formatPath(tree, folder.id)}
+    </AppText>
+  );
+
   const actions = (
     <>
       {folder && (
@@ -71,13 +79,12 @@ function FolderContents({ folder, tree }: { folder: Folder | null; tree: FolderT
   return (
     <Screen
       title={folder?.name ?? t('folders.noFolder')}
-      subtitle={folder?.parentId ? formatPath(tree, folder.parentId) : undefined}
       actions={actions}
       width="content"
       isScrollable={false}
     >
       {folder && <SubfolderList subfolders={listChildren(tree, folder.id)} />}
-      <FolderDocumentList folderId={folder?.id ?? null} isGrid />
+      <FolderDocumentList folderId={folder?.id ?? null} header={path} />
       {folder && isMenuOpen && (
         <FolderMenuSheet
           folder={folder}

@@ -58,11 +58,11 @@ export function FolderTreeRow({
       >
         <IconTile icon={isSelected ? 'checkmark' : icon} size={level === 0 ? 40 : 32} />
         <View style={styles.titles}>
-          <AppText variant={level === 0 ? 'strong' : 'label'} numberOfLines={2}>
+          <AppText variant={level === 0 ? 'strong' : 'label'}>
             {folder?.name ?? t('folders.noFolder')}
           </AppText>
           {subtitle !== '' && (
-            <AppText variant="caption" isSecondary numberOfLines={1}>
+            <AppText variant="caption" isSecondary>
               {subtitle}
             </AppText>
           )}
@@ -96,7 +96,8 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    padding: SPACE.md,
+    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.md,
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.lg,
   },

@@ -125,5 +125,5 @@ export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabPar
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  tree: { flex: 2, minWidth: 320 },
+  tree: { flex: 2, minWidth: 300 },
 });

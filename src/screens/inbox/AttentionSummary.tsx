@@ -1,105 +1,97 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import type { SentFilter } from './SentList';
+import type { InboxView } from './inboxView';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { PillScroller } from '../../components/PillGroup';
 import { Touchable } from '../../components/Touchable';
 import { type Appearance, STATUS_APPEARANCE } from '../../constants/documentAppearance';
-import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
-import type { Inbox, InboxTab } from '../../hooks/inbox/useInbox';
-import { useNow } from '../../hooks/useNow';
+import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../../constants/theme';
+import type { Inbox } from '../../hooks/inbox/useInbox';
 import { useTheme } from '../../hooks/useTheme';
-import { countUrgentRows, formatRowCount, type RowCount } from '../../utils/rowCounts';
+import { formatRowCount, type RowCount } from '../../utils/rowCounts';
+import { URGENCIES, type Urgency } from '../../utils/urgentRows';
 
-/** In a shorter window, such as a phone in landscape or with large text, the list needs the space. */
-const MIN_WINDOW_HEIGHT = 600;
-const MAX_FONT_SCALE = 1.3;
-
-const TILE_APPEARANCE = {
+const COUNTER_APPEARANCE = {
   overdue: { tone: 'danger', icon: 'alert-circle-outline' },
   dueSoon: { tone: 'warning', icon: 'alarm-outline' },
   returned: STATUS_APPEARANCE.returned,
 } satisfies Record<string, Appearance>;
 
 interface AttentionSummaryProps {
-  inbox: Inbox;
-  onOpenTab: (tab: InboxTab, filter?: SentFilter) => void;
+  counts: Inbox['counts'];
+  /** The counter whose documents are listed. */
+  urgency: Urgency | undefined;
+  onViewChange: (changes: InboxView) => void;
 }
 
-/** What is late or stuck among the documents that the user holds or has sent. */
-export function AttentionSummary({ inbox: { lists, counts }, onOpenTab }: AttentionSummaryProps) {
-  const { height, fontScale } = useWindowDimensions();
-  const now = useNow();
-  if (height < MIN_WINDOW_HEIGHT * fontScale) return null;
-
-  const totals = lists.action.data && countUrgentRows([lists.action, lists.sent], now);
-  const pendingCounts = countUrgentRows([lists.action], now);
+/** Counts the user's overdue, nearly due and returned documents. Each counter lists what it counts. */
+export function AttentionSummary({ counts, urgency, onViewChange }: AttentionSummaryProps) {
+  if (![counts.overdue, counts.dueSoon, counts.returned].some((count) => count?.value)) return null;
   return (
-    <View style={styles.tiles}>
-      {(['overdue', 'dueSoon'] as const).map((name) => (
-        <Tile
+    <PillScroller>
+      {URGENCIES.map((name) => (
+        <Counter
           key={name}
+          role="switch"
+          aria-checked={name === urgency}
           name={name}
-          count={totals?.[name]}
-          onPress={() => onOpenTab(pendingCounts[name].value > 0 ? 'action' : 'sent')}
+          count={counts[name]}
+          onPress={() => onViewChange({ urgency: name === urgency ? undefined : name })}
         />
       ))}
-      <Tile name="returned" count={counts.returned} onPress={() => onOpenTab('sent', 'returned')} />
-    </View>
+      <Counter
+        name="returned"
+        count={counts.returned}
+        onPress={() => onViewChange({ tab: 'sent', filter: 'returned' })}
+      />
+    </PillScroller>
   );
 }
 
-interface TileProps {
-  name: keyof typeof TILE_APPEARANCE;
+interface CounterProps extends AccessibilityProps {
+  name: keyof typeof COUNTER_APPEARANCE;
   count: RowCount | undefined;
   onPress: () => void;
 }
 
-function Tile({ name, count, onPress }: TileProps) {
+function Counter({ name, count, ...props }: CounterProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const { tone, icon } = TILE_APPEARANCE[name];
-  const { text, fill } = count?.value
-    ? tones[tone]
-    : { text: FIXED_COLORS.onDarkSecondary, fill: FIXED_COLORS.onDarkFaint };
+  if (!count?.value) return null;
+
+  const { tone, icon } = COUNTER_APPEARANCE[name];
+  const isSelected = props['aria-checked'];
+  const color = isSelected ? tones[tone].text : FIXED_COLORS.onDark;
+  const backgroundColor = isSelected ? tones[tone].fill : FIXED_COLORS.onDarkFill;
   return (
-    <Touchable onPress={onPress} style={styles.tile}>
-      <View style={styles.countRow}>
-        <AppText variant="title" color={FIXED_COLORS.onDark} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {count ? formatRowCount(count) : '–'}
-        </AppText>
-        <View style={[styles.iconCircle, { backgroundColor: fill }]}>
-          <Icon name={icon} size={16} color={text} />
+    <Touchable {...props} style={styles.target}>
+      <View style={[styles.counter, { backgroundColor }]}>
+        <View style={[styles.iconCircle, { backgroundColor: tones[tone].fill }]}>
+          <Icon name={isSelected ? 'close' : icon} size={14} color={tones[tone].text} />
         </View>
+        <AppText variant="badge" color={color} maxFontSizeMultiplier={2}>
+          {t(`inbox.summary.${name}`, { rowCount: formatRowCount(count) })}
+        </AppText>
       </View>
-      <AppText
-        variant="caption"
-        color={FIXED_COLORS.onDarkSecondary}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {t(`inbox.summary.${name}`)}
-      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { maxWidth: 520, flexDirection: 'row', gap: SPACE.sm },
-  tile: {
-    flex: 1,
-    paddingLeft: 10,
-    paddingRight: 6,
-    paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.md,
-    backgroundColor: FIXED_COLORS.onDarkFill,
+  target: { minHeight: LAYOUT.touchTarget, justifyContent: 'flex-end', borderRadius: RADIUS.md },
+  counter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 6,
+    paddingRight: 10,
+    borderRadius: RADIUS.pill,
   },
-  countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   iconCircle: {
-    width: 26,
-    height: 26,
+    width: 22,
+    height: 22,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentRow } from '../../../core/schemas/document';
-import { DocumentCard } from '../../components/DocumentCard';
+import { DocumentList } from '../../components/DocumentList';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
-import { PagedList } from '../../components/PagedList';
 import type { PagedLoadable } from '../../types/loadable';
 
 const EMPTY_ICONS = {
@@ -14,6 +13,8 @@ const EMPTY_ICONS = {
   returned: 'arrow-undo-outline',
   archived: 'archive-outline',
   watching: 'eye-outline',
+  overdue: 'checkmark-done',
+  dueSoon: 'checkmark-done',
 } satisfies Record<string, IconName>;
 
 interface InboxListProps {
@@ -25,10 +26,8 @@ interface InboxListProps {
 export function InboxList({ name, source, emptyAction }: InboxListProps) {
   const { t } = useTranslation();
   return (
-    <PagedList
-      isGrid
+    <DocumentList
       source={source}
-      renderItem={(row) => <DocumentCard row={row} />}
       empty={
         <EmptyState
           icon={EMPTY_ICONS[name]}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { SPACE } from '../../constants/theme';
@@ -14,40 +13,21 @@ interface SelectionBarProps {
 
 export function SelectionBar({ selection, onConfirm }: SelectionBarProps) {
   const { t } = useTranslation();
-
-  if (!selection.isActive) {
-    return (
-      <View style={[styles.bar, styles.inactiveBar]}>
-        <AppText variant="small" isSecondary>
-          {t('inbox.sortOrder')}
-        </AppText>
-        <Button
-          label={t('inbox.selection.start')}
-          icon="checkmark-done-outline"
-          variant="text"
-          isCompact
-          needsConnection
-          onPress={selection.startSelection}
-          style={styles.lastButton}
-        />
-      </View>
-    );
-  }
-
   return (
-    <View style={[styles.bar, styles.activeBar]}>
+    <View style={styles.bar}>
       <IconButton icon="close" label={t('inbox.selection.end')} onPress={selection.endSelection} />
       <Button
         label={t(selection.isFull ? 'inbox.selection.clear' : 'inbox.selection.all')}
         variant="text"
         isCompact
         disabled={selection.isLoadingRows}
-        onPress={selection.isFull ? selection.clearSelection : selection.selectAll}
+        onPress={selection.isFull ? selection.selectNone : selection.selectAll}
       />
       <Button
         label={t('inbox.selection.confirm', { selectedCount: selection.selectedRows.length })}
         isCompact
         needsConnection
+        disabled={selection.selectedRows.length === 0}
         onPress={onConfirm}
         style={styles.lastButton}
       />
@@ -56,8 +36,12 @@ export function SelectionBar({ selection, onConfirm }: SelectionBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: SPACE.xs },
-  inactiveBar: { paddingLeft: SPACE.xl, paddingRight: SPACE.md },
-  activeBar: { paddingLeft: SPACE.md, paddingRight: SPACE.gutter },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.gutter,
+  },
   lastButton: { marginLeft: 'auto' },
 });

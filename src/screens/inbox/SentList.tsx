@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { InboxList } from './InboxList';
+import { SENT_FILTERS, type SentFilter } from './inboxView';
 import {
   queryArchivedDocuments,
   queryDraftDocuments,
@@ -16,9 +17,6 @@ import { useLiveList } from '../../hooks/useLiveList';
 import { useMemberScope } from '../../hooks/useSession';
 import { createStylesHook } from '../../hooks/useTheme';
 import { formatRowCount } from '../../utils/rowCounts';
-
-const SENT_FILTERS = ['sent', 'drafts', 'returned', 'archived'] as const;
-export type SentFilter = (typeof SENT_FILTERS)[number];
 
 const FILTER_QUERIES = {
   drafts: queryDraftDocuments,

@@ -50,7 +50,8 @@ export const NoticeCard = memo(function NoticeCard({
           <AppText variant="caption" isSecondary>
             {formatRelativeTime(Math.min(notice.createdAt, now), now)}
           </AppText>
-          {deadline !== null && ACTION_NOTICE_TYPES.includes(type) && (
+          {/* Acting marks a notice read, and its deadline may then no longer apply. */}
+          {isUnread && deadline !== null && ACTION_NOTICE_TYPES.includes(type) && (
             <AppText variant="badge" isSecondary>
               {t('notices.deadline', { time: formatDateTime(deadline) })}
             </AppText>
@@ -62,7 +63,7 @@ export const NoticeCard = memo(function NoticeCard({
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', padding: SPACE.md },
   readCard: ELEVATION.low,
   content: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },

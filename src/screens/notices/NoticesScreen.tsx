@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,20 +13,19 @@ import { PagedList } from '../../components/PagedList';
 import { PillGroup } from '../../components/PillGroup';
 import { SPACE } from '../../constants/theme';
 import { useMarkAllRead } from '../../hooks/notices/useNoticeActions';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useNow } from '../../hooks/useNow';
 import { useMemberScope, useMembership } from '../../hooks/useSession';
 import { useUnreadBadge } from '../../hooks/useUnreadBadge';
+import type { TabParams } from '../../navigation/types';
 
 const QUERY_BUILDERS = { all: queryNotices, unread: queryUnreadNotices };
 type NoticeFilter = keyof typeof QUERY_BUILDERS;
 
-export function NoticesScreen() {
+export function NoticesScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Notices'>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { workspaceName } = useMembership();
-  const [filter, setFilter] = useState<NoticeFilter>('all');
+  const filter = route.params?.filter === 'unread' ? 'unread' : 'all';
   const notices = useLiveList(QUERY_BUILDERS[filter](useMemberScope()), { keepOffline: true });
   const unreadBadge = useUnreadBadge();
   const markAllRead = useMarkAllRead();
@@ -42,7 +41,7 @@ export function NoticesScreen() {
             { value: 'unread', label: t('notices.filter.unread'), count: unreadBadge ?? undefined },
           ]}
           value={filter}
-          onChange={setFilter}
+          onChange={(value) => navigation.setParams({ filter: value })}
         />
         {unreadBadge !== null && (
           <Button
@@ -85,7 +84,7 @@ export function NoticesScreen() {
             <Button
               label={t('notices.openInbox')}
               variant="secondary"
-              onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
+              onPress={() => navigation.navigate('Inbox')}
             />
           </EmptyState>
         }

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { SPACE } from '../../constants/theme';
 import { useRegisterExport } from '../../hooks/search/useRegisterExport';
 import type { SearchResults } from '../../hooks/search/useSearchResults';
-import { formatRowCount } from '../../utils/rowCounts';
+import { countLoadedRows, formatRowCount } from '../../utils/rowCounts';
 
 interface ResultsHeaderProps {
   criteria: SearchCriteria;
@@ -21,7 +21,7 @@ export function ResultsHeader({ criteria, hasCriteria, results }: ResultsHeaderP
   const registerExport = useRegisterExport();
   if (!results.data?.length) return null;
 
-  const resultCount = formatRowCount({ value: results.data.length, isLowerBound: results.hasMore });
+  const resultCount = formatRowCount(countLoadedRows(results));
   const summary = hasCriteria ? t('search.found', { resultCount }) : t('search.sortOrder');
   return (
     <View style={styles.header}>

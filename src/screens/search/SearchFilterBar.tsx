@@ -4,12 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { DateRange } from './dateRanges';
 import { DateRangeSheet } from './DateRangeSheet';
 import { FilterOptionSheet } from './FilterOptionSheet';
-import {
-  type DocumentKind,
-  documentKindSchema,
-  type DocumentStatus,
-  documentStatusSchema,
-} from '../../../core/schemas/document';
+import type { SearchFilters } from './searchParams';
+import { documentKindSchema, documentStatusSchema } from '../../../core/schemas/document';
 import { Pill } from '../../components/Pill';
 import { PillScroller } from '../../components/PillGroup';
 import {
@@ -19,20 +15,6 @@ import {
 } from '../../constants/documentAppearance';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useLayout';
-
-interface SearchFilters {
-  kind: DocumentKind | null;
-  status: DocumentStatus | null;
-  dateRange: DateRange | null;
-  isAwaitingFiling: boolean;
-}
-
-export const NO_FILTERS: SearchFilters = {
-  kind: null,
-  status: null,
-  dateRange: null,
-  isAwaitingFiling: false,
-};
 
 const MENU_NAMES = ['kind', 'status', 'date'] as const;
 

@@ -1,31 +1,44 @@
-import { useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ResultsHeader } from './ResultsHeader';
-import { NO_FILTERS, SearchFilterBar } from './SearchFilterBar';
+import { SearchFilterBar } from './SearchFilterBar';
+import {
+  NO_FILTERS,
+  type SearchFilters,
+  searchParamsSchema,
+  toSearchFilters,
+  toSearchParams,
+} from './searchParams';
 import type { SearchCriteria } from '../../../core/schemas/searchEntry';
 import { ActionError } from '../../components/ActionError';
 import { AddDocumentButton } from '../../components/AddDocumentButton';
 import { Button } from '../../components/Button';
-import { DocumentCard } from '../../components/DocumentCard';
+import { DocumentList } from '../../components/DocumentList';
 import { EmptyState } from '../../components/EmptyState';
 import { HeroScreen } from '../../components/HeroScreen';
-import { PagedList } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { SPACE } from '../../constants/theme';
 import { useSearchResults } from '../../hooks/search/useSearchResults';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useNow } from '../../hooks/useNow';
 import { useMembership } from '../../hooks/useSession';
+import type { TabParams } from '../../navigation/types';
 
 const TYPING_DELAY_MS = 250;
 
-export function SearchScreen() {
+export function SearchScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Search'>) {
   const { t } = useTranslation();
   const { workspaceId, workspaceName } = useMembership();
-  const [typedText, setTypedText] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const params = searchParamsSchema.parse(route.params ?? {});
+  const filters = toSearchFilters(params, useNow());
+  const setFilters = (next: SearchFilters) => navigation.setParams(toSearchParams(next));
+  const [typedText, setTypedText] = useState(params.text ?? '');
   const text = useDebouncedValue(typedText.trim(), TYPING_DELAY_MS);
+  useEffect(() => navigation.setParams({ text: text || undefined }), [navigation, text]);
+
   const { dateRange, ...fieldFilters } = filters;
   const criteria: SearchCriteria = {
     ...fieldFilters,
@@ -46,6 +59,7 @@ export function SearchScreen() {
       headerContent={
         <SearchField label={t('search.field')} value={typedText} onChangeText={setTypedText} />
       }
+      listKey={JSON.stringify(criteria)}
       isScrollable={false}
     >
       <View style={styles.filters}>
@@ -56,13 +70,11 @@ export function SearchScreen() {
           </View>
         )}
       </View>
-      <PagedList
+      <DocumentList
         // New criteria start at the top of the list.
         key={JSON.stringify(criteria)}
-        isGrid
         source={results}
         header={<ResultsHeader criteria={criteria} hasCriteria={hasCriteria} results={results} />}
-        renderItem={(row) => <DocumentCard row={row} />}
         empty={
           <EmptyState
             icon="search-outline"
@@ -85,6 +97,6 @@ export function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: SPACE.md, paddingTop: SPACE.lg, paddingBottom: SPACE.xs },
+  filters: { gap: SPACE.md, paddingTop: SPACE.md },
   error: { paddingHorizontal: SPACE.gutter },
 });
