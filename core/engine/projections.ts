@@ -19,6 +19,7 @@ export function projectState(state: DocumentState): CollectionRecord[] {
 }
 
 export function toDocumentRow(state: DocumentState): DocumentRow {
+  const { interruption } = state;
   const pending = listPendingParticipants(state);
   const readerIds = getReaderIds(state);
   return {
@@ -48,6 +49,13 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     pendingIds: getUniqueUserIds(pending),
     pendingSignerIds: getUniqueUserIds(pending.filter(({ role }) => role === 'signer')),
     pendingNames: pending.map(({ fullName }) => fullName),
+    ...(interruption && {
+      interruptedBy: {
+        cause: interruption.cause,
+        fullName: interruption.person.fullName,
+        at: interruption.at,
+      },
+    }),
     outstandingIds: getUniqueUserIds(listOutstandingParticipants(state)),
     urgencyKey: getUrgencyKey(state),
     dueAt: state.completesAt ?? state.nextReminderAt,

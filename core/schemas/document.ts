@@ -113,6 +113,11 @@ export const documentRowSchema = documentBaseSchema.extend({
   pendingIds: z.array(idSchema),
   pendingSignerIds: z.array(idSchema),
   pendingNames: z.array(z.string()),
+  /** Present while the last round stands interrupted. The comment stays with those who may open it. */
+  interruptedBy: interruptionSchema
+    .pick({ cause: true, at: true })
+    .extend({ fullName: z.string() })
+    .optional(),
   /** Users whose action the route still needs, now or in a later step. */
   outstandingIds: z.array(idSchema),
   /** Ascending order puts the most urgent document first. */

@@ -15,7 +15,7 @@ const MAX_COLLAPSIBLE_HEIGHT = 64;
 export interface HeroHeaderProps {
   title: string;
   subtitle?: string;
-  /** Buttons beside the title, in the `onDark` or `accent` variant. */
+  /** Beside the title: an `AddButton`, or buttons in the `onDark` variant. */
   actions?: ReactNode;
   /** Stays visible in a collapsed header. Below the title, or beside it in a wide window. */
   headerContent?: ReactNode;

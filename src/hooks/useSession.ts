@@ -10,6 +10,8 @@ export interface Session {
   memberships: Membership[];
   /** The membership of the selected workspace. */
   membership: Membership | undefined;
+  /** Reads the profile and the memberships again, after the rules have refused a read. */
+  recheckAccess: () => void;
 }
 
 /** Null while nobody is signed in. */

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useDevice } from './useAppParts';
 import { useCompleteList } from './useCompleteList';
@@ -8,8 +8,7 @@ import type { Session } from './useSession';
 import { hasErrorCode } from '../../core/errors';
 import { queryUserMemberships } from '../../core/queries/workspaces';
 import { signOutUser, subscribeToUserId } from '../services/authService';
-import { clearOfflineCache } from '../services/offlineCache';
-import { useAccessStore } from '../stores/accessStore';
+import { clearOfflineCache, pruneOfflineCache } from '../services/offlineCache';
 import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore';
 import type { Loadable } from '../types/loadable';
 
@@ -47,31 +46,27 @@ export function useSessionState(userId: string): Loadable<Session> {
     if (language) usePreferencesStore.setState({ language });
   }, [language]);
 
+  const { refetch: refetchUser } = userRecord;
+  const { refetch: refetchMemberships } = membershipList;
+  const refetch = useCallback(() => {
+    refetchUser();
+    refetchMemberships();
+  }, [refetchUser, refetchMemberships]);
+
   const session = useMemo(() => {
     if (!user || !memberships) return undefined;
     const membership = memberships.find(
       (candidate) => candidate.workspaceId === workspaceId && candidate.status === 'active',
     );
-    return { user, memberships, membership };
-  }, [user, memberships, workspaceId]);
+    return { user, memberships, membership, recheckAccess: refetch };
+  }, [user, memberships, workspaceId, refetch]);
 
-  const hasLostWorkspace = session !== undefined && !session.membership;
   useEffect(() => {
-    if (hasLostWorkspace && workspaceId) void clearOfflineCache(workspaceId);
-  }, [hasLostWorkspace, workspaceId]);
+    if (!memberships) return;
+    const activeMemberships = memberships.filter(({ status }) => status === 'active');
+    void pruneOfflineCache(activeMemberships.map((membership) => membership.workspaceId));
+  }, [memberships]);
 
   const error = userRecord.error ?? membershipList.error;
-
-  function refetch(): void {
-    userRecord.refetch();
-    membershipList.refetch();
-  }
-
-  // Another listener can be refused before these two hear of a removal or a revoked session.
-  const recheckAccess = useEffectEvent(() => {
-    if (!error) refetch();
-  });
-  useEffect(() => useAccessStore.subscribe(() => recheckAccess()), []);
-
   return { data: session, error: isSessionRevoked ? null : error, refetch };
 }

@@ -26,7 +26,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
             layout="bar"
             isActive={state.routes[state.index]?.name === name}
             unreadBadge={unreadBadge}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
           />
         ))}
       </View>

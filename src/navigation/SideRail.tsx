@@ -38,7 +38,9 @@ export function SideRail({ activeTab }: { activeTab: string }) {
               layout="rail"
               isActive={name === activeTab}
               unreadBadge={unreadBadge}
-              onPress={() => navigation.navigate('Tabs', { screen: name }, { pop: true })}
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: name, merge: true }, { pop: true })
+              }
             />
           ))}
         </View>

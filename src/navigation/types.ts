@@ -2,13 +2,15 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DocumentKind } from '../../core/schemas/document';
+import type { InboxView } from '../screens/inbox/inboxView';
+import type { SearchParams } from '../screens/search/searchParams';
 
 export type TabParams = {
-  Inbox: { tab?: 'action' | 'sent' | 'watching' } | undefined;
+  Inbox: InboxView | undefined;
   /** `folderId` is the folder that a wide window shows beside the tree. */
   Folders: { folderId?: string } | undefined;
-  Search: undefined;
-  Notices: undefined;
+  Search: SearchParams | undefined;
+  Notices: { filter?: 'all' | 'unread' } | undefined;
   Account: undefined;
 };
 

@@ -24,7 +24,6 @@ import type { CollectionName, RecordOf } from '../../core/collections';
 import { AppError } from '../../core/errors';
 import { upgradeRecord } from '../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../core/queries/querySpec';
-import { recordAccessDenial } from '../stores/accessStore';
 
 export interface Observer<Data> {
   onData: (data: Data) => void;
@@ -44,10 +43,8 @@ export function toClientQuery(spec: QuerySpec): Query {
 
 /** The rules give the same answer for a missing record and a hidden one. */
 export function toRecordError(error: FirestoreError): Error {
-  if (error.code === 'permission-denied') {
-    recordAccessDenial();
-    return new AppError('not_found');
-  }
+  if (error.code === 'permission-denied')
+    return new AppError('not_found', 'Firestore refused the request with `permission-denied`');
   return error.code === 'unavailable' ? createConnectionError() : error;
 }
 

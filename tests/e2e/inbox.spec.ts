@@ -91,7 +91,7 @@ test('the initiator finds a returned document and a draft among forty under revi
   await team.createDraft({ title: 'Waybill' });
   const page = await openApp({ user: team.owner, workspaceId: team.workspaceId });
 
-  await page.getByRole('button', { name: '1 Returned' }).click();
+  await page.getByRole('button', { name: '1 returned' }).click();
   await expect(getDocumentCard(page, 'Lease')).toBeInViewport();
   await page.getByRole('radio', { name: 'Drafts · 1' }).click();
   await expect(getDocumentCard(page, 'Waybill')).toContainText('1 page');

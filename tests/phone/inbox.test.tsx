@@ -10,7 +10,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createDraftState } from '../../core/engine/drafting';
 import { toDocumentRow } from '../../core/engine/projections';
 import type { DocumentRow } from '../../core/schemas/document';
-import { DocumentCardFacts } from '../../src/components/DocumentCardFacts';
+import { ProgressLabel } from '../../src/components/DocumentCardFacts';
 import { SessionContext } from '../../src/hooks/useSession';
 import { InboxScreen } from '../../src/screens/inbox/InboxScreen';
 
@@ -27,11 +27,10 @@ jest.mock('firebase/firestore', () => ({
   snapshotEqual: (first, second) => JSON.stringify(first.data()) === JSON.stringify(second.data()),
   query: (spec) => spec,
 }));
-jest.mock('../../src/components/DocumentCardFacts', () => ({
-  DocumentCardFacts: jest.fn(
-    jest.requireActual('../../src/components/DocumentCardFacts').DocumentCardFacts,
-  ),
-}));
+jest.mock('../../src/components/DocumentCardFacts', () => {
+  const facts = jest.requireActual('../../src/components/DocumentCardFacts');
+  return { ...facts, ProgressLabel: jest.fn(facts.ProgressLabel) };
+});
 jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
 jest.mock('../../src/screens/signing/BatchSheet', () => ({}));
 jest.mock('../../src/services/offlineCache', () => ({
@@ -80,6 +79,13 @@ function emitSnapshot(changedRows: DocumentRow[]): void {
   );
 }
 
+/** The rows that render when `changedRow` arrives. */
+function listRenderedTitles(changedRow: DocumentRow): string[] {
+  jest.mocked(ProgressLabel).mockClear();
+  emitSnapshot([changedRow]);
+  return jest.mocked(ProgressLabel).mock.calls.map(([{ row }]) => row.title);
+}
+
 beforeEach(async () => {
   render(
     <SessionContext value={{ membership: MEMBERSHIP }}>
@@ -97,11 +103,18 @@ beforeEach(async () => {
 });
 
 it('re-renders one row when one status changes', () => {
-  jest.mocked(DocumentCardFacts).mockClear();
-  emitSnapshot([{ ...ROWS[1], status: 'signed' }]);
-  expect(jest.mocked(DocumentCardFacts).mock.calls.map(([{ row }]) => row.title)).toEqual([
-    'Waybill',
-  ]);
+  expect(listRenderedTitles({ ...ROWS[1], status: 'signed' })).toEqual(['Waybill']);
+});
+
+it('re-renders one row when one status changes in selection mode', () => {
+  fireEvent(screen.getByText('Lease'), 'longPress');
+  expect(listRenderedTitles({ ...ROWS[1], status: 'signed' })).toEqual(['Waybill']);
+});
+
+it('ends the refresh spinner when the server never answers', async () => {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
 });
 
 it('shows the refresh spinner from the pull until the server answers', () => {

@@ -9,6 +9,7 @@ import { filing } from './filing';
 import { folders } from './folders';
 import { inbox } from './inbox';
 import { info } from './info';
+import { list } from './list';
 import { notices } from './notices';
 import { route } from './route';
 import { scanner } from './scanner';
@@ -31,6 +32,7 @@ export const ru = {
   folders,
   inbox,
   info,
+  list,
   notices,
   route,
   scanner,

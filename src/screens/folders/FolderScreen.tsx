@@ -5,6 +5,7 @@ import { FolderDocumentList } from './FolderDocumentList';
 import { FolderMenuSheet } from './FolderMenuSheet';
 import { SubfolderList } from './SubfolderList';
 import type { Folder } from '../../../core/schemas/folder';
+import { AddButton } from '../../components/AddButton';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -66,13 +67,7 @@ function FolderContents({ folder, tree }: { folder: Folder | null; tree: FolderT
           onPress={() => setIsMenuOpen(true)}
         />
       )}
-      <IconButton
-        icon="add"
-        variant="accent"
-        label={t('common.newDocument')}
-        needsConnection
-        onPress={openNewDocument}
-      />
+      <AddButton label={t('common.newDocument')} onPress={openNewDocument} />
     </>
   );
 

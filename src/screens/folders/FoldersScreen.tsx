@@ -10,6 +10,7 @@ import { NO_FOLDER_ID } from './FolderScreen';
 import { FolderTreeEmptyState } from './FolderTreeEmptyState';
 import { FolderTreeRow } from './FolderTreeRow';
 import type { Folder } from '../../../core/schemas/folder';
+import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { HeroScreen } from '../../components/HeroScreen';
 import { IconButton } from '../../components/IconButton';
@@ -71,15 +72,7 @@ export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabPar
       title={t('common.tabs.Folders')}
       subtitle={workspaceName}
       isScrollable={false}
-      actions={
-        <IconButton
-          icon="add"
-          variant="accent"
-          label={t('folders.create.title')}
-          needsConnection
-          onPress={() => setIsCreating(true)}
-        />
-      }
+      actions={<AddButton label={t('folders.create.title')} onPress={() => setIsCreating(true)} />}
       headerContent={
         browser.isFilterable && (
           <SearchField

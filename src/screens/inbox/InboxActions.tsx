@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -24,13 +25,7 @@ export function InboxActions({ onStartSelection }: { onStartSelection?: () => vo
       )}
       {/* A wide window has this button in its side rail. */}
       {!isWide && (
-        <IconButton
-          icon="add"
-          variant="accent"
-          label={t('common.newDocument')}
-          needsConnection
-          onPress={() => navigate('NewDocument')}
-        />
+        <AddButton label={t('common.newDocument')} onPress={() => navigate('NewDocument')} />
       )}
     </>
   );

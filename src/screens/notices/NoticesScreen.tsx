@@ -51,7 +51,6 @@ export function NoticesScreen({ route, navigation }: BottomTabScreenProps<TabPar
             needsConnection
             isBusy={markAllRead.isBusy}
             onPress={markAllRead.run}
-            style={styles.markAllRead}
           />
         )}
       </View>
@@ -101,5 +100,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  markAllRead: { paddingHorizontal: SPACE.xs },
 });

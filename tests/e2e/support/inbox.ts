@@ -4,7 +4,7 @@ import { expect } from './fixtures';
 
 type InboxTabName = 'Needs my action' | 'Sent by me' | 'Watching';
 
-/** The tab's text ends with its count. */
+/** The tab's text ends with its count, unless that is 0. */
 export function getInboxTab(page: Page, name: InboxTabName): Locator {
   return page.getByRole('tab', { name });
 }
@@ -20,7 +20,7 @@ export async function expectInboxCount(
   name: InboxTabName,
   count: number,
 ): Promise<void> {
-  await expect(getInboxTab(page, name)).toHaveText(`${name}${count}`);
+  await expect(getInboxTab(page, name)).toHaveText(`${name}${count || ''}`);
 }
 
 /** A row of the Inbox, of a folder or of the search results. */
