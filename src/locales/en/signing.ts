@@ -92,6 +92,7 @@ export const signing = {
     },
     progress: 'Working: {{settledCount}} of {{totalCount}}',
     hash: 'Hash',
+    skipped: 'Skipped',
     stop: 'Stop',
     stopped: 'The batch is stopped. Go back to it to see the results or continue.',
     outcome: '{{succeededCount}} of {{totalCount}} done',

@@ -101,6 +101,7 @@ export const signing = {
     },
     progress: 'Обработано: {{settledCount}} из {{totalCount}}',
     hash: 'Хеш',
+    skipped: 'Пропущен',
     stop: 'Остановить',
     stopped: 'Пакет остановлен. Вернитесь к нему, чтобы увидеть итоги или продолжить.',
     outcome: 'Выполнено: {{succeededCount}} из {{totalCount}}',
