@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 export interface TransferOptions {
@@ -16,6 +18,14 @@ export interface LocalFile {
   release(): void;
 }
 
+/** Files that reach the app from outside, of any type and size. The receiver must release them. */
+export type IncomingFiles = [LocalFile, ...LocalFile[]];
+
+export interface DropOverlayProps {
+  title: string;
+  message: string;
+}
+
 export interface SavableFile {
   name: string;
   mimeType: string;
@@ -30,9 +40,8 @@ export interface FileAccess {
   saveFile(file: SavableFile): Promise<void>;
   /** Present where `saveFile` leaves a copy on the device. */
   deleteTemporaryFiles?(): void;
-  /** Present where files can be dropped on the window. Returns the function that unsubscribes. */
-  subscribeToDrops?(handlers: {
-    onDragChange: (isDragging: boolean) => void;
-    onDrop: (file: LocalFile) => void;
-  }): () => void;
+  /** Present where files can arrive without the picker. Returns the function that unsubscribes. */
+  subscribeToIncomingFiles?: (onFiles: (files: IncomingFiles) => void) => () => void;
+  /** Present where files can be dropped on the window. */
+  DropOverlay?: ComponentType<DropOverlayProps>;
 }

@@ -3,12 +3,12 @@ import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { IncomingFilesProvider } from './IncomingFilesProvider';
 import { SideRail } from './SideRail';
 import { useIsWide } from '../hooks/useLayout';
 import { SessionContext } from '../hooks/useSession';
-import { FileDropTarget } from '../screens/compose/FileDropTarget';
 
-/** What surrounds every screen inside a workspace: the side rail of a wide window, and the drop target. */
+/** What surrounds every screen inside a workspace: the side rail of a wide window, and incoming files. */
 export function WorkspaceLayout({
   state,
   children,
@@ -20,15 +20,15 @@ export function WorkspaceLayout({
   const isInWorkspace = use(SessionContext)?.membership !== undefined;
   const tabsRoute = state.routes.find(({ name }) => name === 'Tabs');
   const activeTab = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Inbox';
-  const hasOwnDropHandler = state.routes.at(-1)?.name === 'CheckFile';
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.row}>
       {isInWorkspace && isWide && <SideRail activeTab={activeTab} />}
-      <View role="main" style={styles.content}>
-        {children}
-      </View>
-      {isInWorkspace && !hasOwnDropHandler && <FileDropTarget />}
+      <IncomingFilesProvider isEnabled={isInWorkspace} focusedScreen={state.routes.at(-1)?.name}>
+        <View role="main" style={styles.content}>
+          {children}
+        </View>
+      </IncomingFilesProvider>
     </SafeAreaView>
   );
 }

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { MINUTE_MS } from '../../../core/durations';
 import type { FileAccess, LocalFile } from '../fileAccess';
+import { DropOverlay } from './DropOverlay';
 
 function toLocalFile(file: File): LocalFile {
   return {
@@ -42,20 +43,15 @@ export const browserFileAccess: FileAccess = {
     setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
   },
 
-  subscribeToDrops({ onDragChange, onDrop }) {
-    function handleDragEvent(event: DragEvent): void {
-      if (!event.dataTransfer?.types.includes('Files')) return;
-      event.preventDefault();
-      const hasLeftWindow = event.type === 'dragleave' && event.relatedTarget === null;
-      onDragChange(event.type !== 'drop' && !hasLeftWindow);
-      const file = event.dataTransfer.files[0];
-      if (event.type === 'drop' && file) onDrop(toLocalFile(file));
+  subscribeToIncomingFiles(onFiles) {
+    function handleDrop({ dataTransfer }: DragEvent): void {
+      const [firstFile, ...otherFiles] = Array.from(dataTransfer?.files ?? [], toLocalFile);
+      if (firstFile) onFiles([firstFile, ...otherFiles]);
     }
 
-    const listeners = new AbortController();
-    for (const type of ['dragover', 'dragleave', 'drop'] as const) {
-      window.addEventListener(type, handleDragEvent, { signal: listeners.signal });
-    }
-    return () => listeners.abort();
+    window.addEventListener('drop', handleDrop);
+    return () => window.removeEventListener('drop', handleDrop);
   },
+
+  DropOverlay,
 };

@@ -7,7 +7,7 @@ import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDraftUpload } from '../useDraftUpload';
-import { useDroppedFile } from './useDroppedFile';
+import { takeFirstFile, useIncomingFiles } from '../useIncomingFiles';
 
 interface DetailsUpdate {
   details: DocumentDetails;
@@ -37,8 +37,10 @@ export function useDocumentEditing(state: DocumentState) {
   const update = useAction(saveDetails, { onSuccess: (_, { onSaved }) => onSaved() });
   const upload = useDraftUpload(leaveScreen);
   const selection = useFileSelection(upload.reset);
-  useDroppedFile((file) => {
-    if (!upload.isBusy) selection.acceptDroppedFile(file);
+  useIncomingFiles((files) => {
+    const file = takeFirstFile(files);
+    if (upload.isBusy) file.release();
+    else selection.acceptDroppedFile(file);
   });
 
   function submitDetails(onSaved: () => void): void {

@@ -6,7 +6,7 @@ import { stripPdfExtension } from '../../../core/fileNames';
 import { LIMITS } from '../../../core/limits';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDraftUpload } from '../useDraftUpload';
-import { useDroppedFile } from './useDroppedFile';
+import { takeFirstFile, useIncomingFiles } from '../useIncomingFiles';
 
 export function useNewDocument(initialFolderId: string | null) {
   const navigation = useAppNavigation();
@@ -29,8 +29,10 @@ export function useNewDocument(initialFolderId: string | null) {
     form.setValue('title', suggestedTitleRef.current, { shouldValidate: true });
   });
 
-  useDroppedFile((file) => {
-    if (!upload.isBusy) selection.acceptDroppedFile(file);
+  useIncomingFiles((files) => {
+    const file = takeFirstFile(files);
+    if (upload.isBusy) file.release();
+    else selection.acceptDroppedFile(file);
   });
 
   function openScanner(): void {

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import type { CallOutput } from '../../../core/contracts';
 import { MAX_EXPORT_BYTES } from '../../../core/schemas/exportedFile';
@@ -8,6 +7,7 @@ import { callServer } from '../../services/callService';
 import { hashFileBytes } from '../../services/fileService';
 import { useAction } from '../useAction';
 import { useDevice } from '../useAppParts';
+import { takeFirstFile, useIncomingFiles } from '../useIncomingFiles';
 
 export interface HashedFile {
   name: string;
@@ -36,8 +36,6 @@ async function lookUpFile({ sha256 }: HashedFile): Promise<FileCheckResult> {
 /** Hashes a picked or dropped file on this device, and looks the hash up. Retry repeats only the look-up. */
 export function useFileCheck() {
   const { files } = useDevice();
-  const isFocused = useIsFocused();
-  const [isDragging, setIsDragging] = useState(false);
   const [file, setFile] = useState<HashedFile | null>(null);
   const [result, setResult] = useState<FileCheckResult | null>(null);
 
@@ -51,17 +49,12 @@ export function useFileCheck() {
     lookUp.run(hashedFile);
   });
 
-  const handleDrop = useEffectEvent((droppedFile: LocalFile) => {
+  useIncomingFiles((incomingFiles) => {
+    const incomingFile = takeFirstFile(incomingFiles);
     // The result of the running look-up would otherwise appear under the new file.
-    if (!lookUp.isBusy) selection.run(droppedFile);
+    if (lookUp.isBusy) incomingFile.release();
+    else selection.run(incomingFile);
   });
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    return files.subscribeToDrops?.({
-      onDragChange: setIsDragging,
-      onDrop: (droppedFile) => handleDrop(droppedFile),
-    });
-  }, [files, isFocused]);
 
-  return { file, result, isDragging, selection, lookUp, pickFile: () => selection.run(null) };
+  return { file, result, selection, lookUp, pickFile: () => selection.run(null) };
 }

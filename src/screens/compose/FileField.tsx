@@ -6,12 +6,13 @@ import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { type PressProps, Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACE } from '../../constants/theme';
 import type { useFileSelection } from '../../hooks/compose/useFileSelection';
 import { useDevice } from '../../hooks/useAppParts';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsWide } from '../../hooks/useLayout';
+import type { PressProps } from '../../hooks/usePressHandler';
 import { createStylesHook } from '../../hooks/useTheme';
 
 interface FileFieldProps {
@@ -30,7 +31,7 @@ export function FileField({
   const getErrorMessage = useErrorMessage();
   const styles = useStyles();
   const isWide = useIsWide();
-  const acceptsDrops = useDevice().files.subscribeToDrops !== undefined && isWide;
+  const acceptsDrops = useDevice().files.DropOverlay !== undefined && isWide;
 
   return (
     <View style={styles.field}>

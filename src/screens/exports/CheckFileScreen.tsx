@@ -5,7 +5,6 @@ import { CheckFileIntro } from './CheckFileIntro';
 import { CheckResults } from './CheckResults';
 import { HashedFileCard } from './HashedFileCard';
 import { ActionError } from '../../components/ActionError';
-import { Callout } from '../../components/Callout';
 import { FooterButton } from '../../components/FooterButton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -15,7 +14,7 @@ import { useFileCheck } from '../../hooks/exports/useFileCheck';
 
 export function CheckFileScreen() {
   const { t } = useTranslation();
-  const { file, result, isDragging, selection, lookUp, pickFile } = useFileCheck();
+  const { file, result, selection, lookUp, pickFile } = useFileCheck();
 
   return (
     <Screen
@@ -31,7 +30,6 @@ export function CheckFileScreen() {
         />
       }
     >
-      {isDragging && <Callout icon="document-attach-outline" title={t('exporting.check.drop')} />}
       <ActionError action={selection} />
       {file ? (
         <TwoColumns
