@@ -11,3 +11,7 @@ export function queryBatchEntries({ batchKey }: { batchKey: string }): QuerySpec
 export function queryDueDeliveries({ now }: { now: number }): QuerySpec<'deliveries'> {
   return { collection: 'deliveries', filters: [['dueAt', '<=', now]], orderBy: ['dueAt', 'asc'] };
 }
+
+export function queryQueuedDeliveries({ queueId }: { queueId: string }): QuerySpec<'deliveries'> {
+  return { collection: 'deliveries', filters: [['queueId', '==', queueId]] };
+}

@@ -13,6 +13,8 @@ const outboxMessageSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.literal('invitation'),
+    /** Absent in format 1. */
+    membershipId: idSchema.optional(),
     email: emailSchema,
     language: languageSchema,
     workspaceName: z.string(),
@@ -44,14 +46,15 @@ const outboxEntrySchema = z.object({
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 
-/** One mail or one push to one recipient, kept until it is sent. */
+/** Messages for one recipient and channel, kept until they are sent. */
 const deliverySchema = z.object({
   id: idSchema,
+  /** The deliveries of a queue are sent together, as one digest. One of format 1 is sent alone. */
+  queueId: z.string().optional(),
   channel: z.enum(['mail', 'push']),
-  /** Only notices share a delivery. */
   messages: z.tuple([outboxMessageSchema], outboxMessageSchema),
-  attemptCount: z.int().positive(),
-  /** The end of the lease while an attempt runs; after a failure, the time of the next attempt. */
+  attemptCount: z.int().nonnegative(),
+  /** When the schedule takes over: the end of a lease, or the time of a retry. */
   dueAt: timestampSchema,
 });
 export type Delivery = z.infer<typeof deliverySchema>;

@@ -36,6 +36,8 @@ export const userSchema = personalDetailsSchema.extend({
   /** The newest signing key in base64; empty before the first signature. */
   publicKey: z.string(),
   language: languageSchema,
+  /** The IANA zone of the device last used, for times in mail. Absent until a device reports one. */
+  timeZone: z.string().optional(),
   emailNoticesEnabled: z.boolean(),
   /** A token is valid only while its `sessionEpoch` claim equals this value. */
   sessionEpoch: z.int(),

@@ -25,6 +25,8 @@ const membershipSchema = personSchema.extend({
   isGuest: z.boolean(),
   status: z.enum(['invited', 'active']),
   inviterName: z.string().nullable(),
+  /** Why the latest mail to this person did not go out: its address was refused, or it waits for a limit. */
+  mailProblem: z.enum(['refused', 'delayed']).nullish(),
   createdAt: timestampSchema,
 });
 export type Membership = z.infer<typeof membershipSchema>;

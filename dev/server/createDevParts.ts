@@ -18,6 +18,7 @@ export function createDevParts(): ServerParts {
       host: HOST,
       port: ports.smtp,
       requireTLS: false,
+      maxConnections: 3,
       from: 'Quillane <no-reply@quillane.test>',
     }),
     pushGateway: createLocalPushSender(getAdminDb()),

@@ -1,4 +1,6 @@
 import { createDevFunctions } from './createDevFunctions';
 import { createDevParts } from './createDevParts';
+import type { ServerParts } from '../../functions/src/server/parts';
 
-export const functions = createDevFunctions(createDevParts);
+let parts: ServerParts | undefined;
+export const functions = createDevFunctions(() => (parts ??= createDevParts()));

@@ -1,11 +1,14 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { describe, expect, test } from 'vitest';
 
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../core/durations';
+import type { OutboxEntry } from '../../core/schemas/outbox';
 import { getMembershipId } from '../../core/schemas/workspace';
-import { RecipientRefusedError } from '../../functions/src/mail/smtpMailer';
-import { LEASE_MS } from '../../functions/src/outbox/attemptDelivery';
+import { RecipientRefusedError } from '../../functions/src/mail/recipientRefusal';
 import { dispatchEntry } from '../../functions/src/outbox/dispatchEntry';
+import { LEASE_MS, MAX_RETRY_DELAY_MS } from '../../functions/src/outbox/drainQueue';
 import { BATCH_HOLD_MS } from '../../functions/src/outbox/enqueueMessages';
+import { MAX_INLINE_DOCUMENTS } from '../../functions/src/workspaces/memberRemoval';
 import { createRecordedTeam } from '../support/recordedTeam';
 import { createParallelStep, createSequentialStep } from '../support/routes';
 
@@ -74,13 +77,87 @@ describe('a failing channel', () => {
   });
 });
 
+describe('after an outage', () => {
+  async function startOutage() {
+    const pending = await createPendingNotice();
+    const { team } = pending;
+    team.beforeMail.mockRejectedValue(new Error('ECONNREFUSED'));
+    await team.deliverAfter();
+
+    async function endOutage(): Promise<void> {
+      await team.deliverAfter();
+      team.beforeMail.mockReset();
+      await team.deliverAfter(MAX_RETRY_DELAY_MS);
+    }
+    return { ...pending, endOutage };
+  }
+
+  test('a reader gets one digest, oldest first', async () => {
+    const { team, signer, endOutage } = await startOutage();
+    for (const title of ['Invoice', 'Lease'])
+      await team.sendDocument([createSequentialStep(['signer', signer])], { title });
+
+    await endOutage();
+
+    expect(team.getMails(signer)).toMatchObject([
+      {
+        subject: 'Signature needed: 3 documents',
+        text: expect.stringMatching(/Supply contract.+Invoice.+Lease/s),
+      },
+    ]);
+  });
+
+  test('a recalled document no longer asks for a signature', async () => {
+    const { team, signer, documentId, endOutage } = await startOutage();
+    await team.owner.call('recallDocument', { documentId, comment: 'Wrong file.' });
+
+    await endOutage();
+
+    expect(team.getSubjects(signer)).toEqual(['Recalled: Supply contract']);
+    expect(team.getMails(signer)[0].text).not.toContain('asks you to sign');
+  });
+
+  test('mail still goes out after 1,000 failed attempts', async () => {
+    const { team, signer, endOutage } = await startOutage();
+    const [delivery] = (await team.server.db.collection('deliveries').get()).docs;
+    await delivery.ref.update({ attemptCount: 1000 });
+    await team.deliverAfter(MAX_RETRY_DELAY_MS);
+
+    await endOutage();
+
+    expect(team.getSubjects(signer)).toEqual([SIGNATURE_SUBJECT]);
+  });
+
+  test('a delivery of format 1, which has no queue, goes out', async () => {
+    const { team, signer, endOutage } = await startOutage();
+    const [delivery] = (await team.server.db.collection('deliveries').get()).docs;
+    await delivery.ref.update({ queueId: FieldValue.delete() });
+
+    await endOutage();
+
+    expect(team.getSubjects(signer)).toEqual([SIGNATURE_SUBJECT]);
+  });
+});
+
 describe('concurrent senders', () => {
+  test('a message that arrives during a send follows it without waiting for the lease', async () => {
+    const { team, signer } = await createPendingNotice();
+    team.beforeMail.mockImplementationOnce(async () => {
+      await team.sendDocument([createSequentialStep(['signer', signer])], { title: 'Invoice' });
+      await team.server.runSchedule();
+    });
+
+    await team.server.runSchedule();
+
+    expect(team.getSubjects(signer)).toEqual([SIGNATURE_SUBJECT, 'Signature needed: Invoice']);
+  });
+
   test('a repeated trigger and the schedule send a message once', async () => {
     const { team, signer } = await createPendingNotice();
     const { db, parts, runSchedule } = team.server;
-    const [{ id }] = (await db.collection('outbox').get()).docs;
+    const entry = (await db.collection('outbox').get()).docs[0].data() as OutboxEntry;
 
-    await Promise.all([dispatchEntry(parts, id), dispatchEntry(parts, id), runSchedule()]);
+    await Promise.all([dispatchEntry(parts, entry), dispatchEntry(parts, entry), runSchedule()]);
 
     expect(team.getSubjects(signer)).toEqual([SIGNATURE_SUBJECT]);
   });
@@ -113,6 +190,18 @@ describe('concurrent senders', () => {
 });
 
 describe('recipients', () => {
+  test("a deadline is written in the reader's time zone", async () => {
+    const team = await createRecordedTeam(['Sam Signer']);
+    const [signer] = team.members;
+    await team.server.db.doc(`users/${signer.userId}`).update({ timeZone: 'America/Los_Angeles' });
+    const deadline = Date.parse('2100-03-12T18:00-08:00');
+    await team.sendDocument([createSequentialStep(['signer', signer])], { deadline });
+
+    await team.deliverAfter();
+
+    expect(team.getMails(signer)[0].text).toMatch(/12 March 2100.+18:00 GMT-8/);
+  });
+
   test('a comment is pushed but not mailed', async () => {
     const { team, signer, documentId } = await createPendingNotice();
     await signer.call('addComment', { documentId, text: 'Reading it now.' });
@@ -133,7 +222,7 @@ describe('recipients', () => {
     await team.sendDocument([createSequentialStep(['signer', owner])]);
     await owner.registerKey();
     const { workspaceId } = await inviter.call('createWorkspace', { name: 'Audit' });
-    await inviter.addMember(workspaceId, owner);
+    await inviter.call('inviteMember', { workspaceId, email: owner.profile.email, role: 'member' });
 
     await team.deliverAfter();
 
@@ -202,5 +291,43 @@ describe('a batch', () => {
     await team.deliverAfter(BATCH_HOLD_MS);
 
     expect(team.getSubjects(signer)).toEqual(['Signature needed: 3 documents']);
+  });
+});
+
+describe('bulk work', () => {
+  test('a large removal is left to the schedule, and makes one mail per reader', async () => {
+    const team = await createRecordedTeam(['Sam Signer']);
+    const [signer] = team.members;
+    const steps = [createSequentialStep(['signer', signer])];
+    const documentIds = [];
+    for (let index = 0; index <= MAX_INLINE_DOCUMENTS; index++)
+      documentIds.push(await team.sendDocument(steps));
+
+    await team.owner.call('removeMember', { workspaceId: team.workspaceId, userId: signer.userId });
+    expect((await team.readState(documentIds[0])).status).toBe('under_review');
+    await team.deliverAfter();
+
+    expect(team.getSubjects(team.owner)).toEqual([`Returned: ${documentIds.length} documents`]);
+  });
+
+  test('a batch that takes several commits to dispatch makes one mail', async () => {
+    const { team, signer } = await createPendingNotice();
+    const { db } = team.server;
+    const [original] = (await db.collection('outbox').get()).docs;
+    const [message] = original.get('messages');
+    const writes = db.batch().delete(original.ref);
+    for (let index = 0; index < 600; index++) {
+      const id = `copy${index}`;
+      const messages = [{ ...message, notice: { ...message.notice, id } }];
+      writes.set(db.doc(`outbox/${id}`), { ...original.data(), id, messages, batchKey: 'bulk' });
+    }
+    await writes.commit();
+
+    await team.deliverAfter();
+
+    const requestCounts = team
+      .getMails(signer)
+      .map(({ text }) => text.match(/asks you to sign/g)?.length);
+    expect(requestCounts).toEqual([600]);
   });
 });

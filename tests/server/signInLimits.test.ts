@@ -7,7 +7,7 @@ import {
   UNKNOWN_ADDRESS_MAIL_QUOTA,
   WRONG_CODE_QUOTA,
 } from '../../functions/src/accounts/signInLimits';
-import { RecipientRefusedError } from '../../functions/src/mail/smtpMailer';
+import { RecipientRefusedError } from '../../functions/src/mail/recipientRefusal';
 import { countOutcomes } from '../support/outcomes';
 import { setRemainingQuota } from '../support/quotas';
 import { EMAIL, startSignInServer } from '../support/signInServer';

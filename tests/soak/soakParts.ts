@@ -24,6 +24,7 @@ export function createSoakParts(config: SoakConfig, recordPush: (push: SentPush)
     host: HOST,
     port: smtpPort,
     requireTLS: false,
+    maxConnections: 3,
     from: 'soak@quillane.test',
   });
   const faultyMailer = { send: (mail: Mail) => mailer.send(mail).catch(console.error) };

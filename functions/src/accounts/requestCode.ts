@@ -7,7 +7,7 @@ import { renderSignInMail } from './signInMail';
 import { AppError } from '../../../core/errors';
 import { getSignInLink, SIGN_IN } from '../../../core/signIn';
 import { logFailure } from '../logging/logFailure';
-import { RecipientRefusedError } from '../mail/smtpMailer';
+import { RecipientRefusedError } from '../mail/recipientRefusal';
 import type { CallHandler } from '../server/context';
 import type { Mail, ServerParts } from '../server/parts';
 import { consumeRateLimit, refundQuota, tryConsumeQuota } from '../server/rateLimit';

@@ -5,7 +5,7 @@ import { assertThat } from '../../../core/errors';
 import { getSignatureId } from '../../../core/signing/documentSignature';
 import { getSigningKeyId } from '../../../core/signing/ed25519';
 import { requireIntactFile } from '../files/requireIntactFile';
-import { getBatchKey } from '../outbox/enqueueMessages';
+import { joinBatch } from '../outbox/batches';
 import type { CallHandler } from '../server/context';
 
 export const act: CallHandler<'act'> = async (context) => {
@@ -19,8 +19,7 @@ export const act: CallHandler<'act'> = async (context) => {
   ]);
   const isEndorsement = input.action === 'approve' || input.action === 'sign';
   const checkedState = isEndorsement ? await requireIntactFile(context, state) : state;
-  const outboxBatchKey = input.batchId ? getBatchKey(caller.id, input.batchId) : undefined;
-  stageTransition({ ...context, outboxBatchKey }, state, (command) =>
+  stageTransition(joinBatch(context, input.batchId), state, (command) =>
     applyAction(checkedState, command, { ...input, signingKey }),
   );
   // The signed message names no signer or step, so any reader could submit a copy of a signature.

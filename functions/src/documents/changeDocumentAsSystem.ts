@@ -17,12 +17,10 @@ export function changeDocumentAsSystem(
   parts: ServerParts,
   documentId: string,
   decide: SystemDecision,
-  outboxBatchKey?: string,
 ): Promise<void> {
-  return runUnitOfWork(parts, async ({ store }) => {
-    const state = await store.get('documentStates', documentId);
+  return runUnitOfWork(parts, async (context) => {
+    const state = await context.store.get('documentStates', documentId);
     if (!state) return;
-    const context = { ...parts, store, outboxBatchKey };
     const command = { actor: SYSTEM_ACTOR, at: parts.clock.now() };
     storeTransition(context, state, await decide(state, command, context), command);
   });

@@ -5,7 +5,7 @@ import { prepareCommit } from '../../../core/engine/commit';
 import { projectState } from '../../../core/engine/projections';
 import { type Command, createTransition, type Transition } from '../../../core/engine/transition';
 import { type DocumentState, FORMAT_VERSION } from '../../../core/schemas/document';
-import { enqueueMessages } from '../outbox/enqueueMessages';
+import { storeNotices } from '../outbox/enqueueMessages';
 import type { StoreContext } from '../server/context';
 
 /** Stages the state, its projections, the audit events and the notices, all for one commit. */
@@ -22,13 +22,7 @@ export function storeTransition(
   storeState(context, previous, state);
   for (const event of events) store.save('auditEvents', event);
   for (const { collection, record } of records) store.save(collection, record);
-  for (const notice of notices) store.save('notices', notice);
-
-  const hashes = { sha256: state.file?.sha256 ?? null, auditHead: state.auditHead };
-  enqueueMessages(
-    context,
-    notices.map((notice) => ({ kind: 'notice', notice, ...hashes })),
-  );
+  storeNotices(context, state, notices);
 }
 
 /** Stages `next` and its projections in the current format version. */

@@ -2,7 +2,7 @@ import { renderMail } from './renderMail';
 import type { MessageOfKind } from '../../../core/schemas/outbox';
 import type { User } from '../../../core/schemas/user';
 import { createTranslator } from '../i18n/createTranslator';
-import { formatUtcTime } from '../i18n/formatUtcTime';
+import { formatMailTime } from '../i18n/formatMailTime';
 import type { Mail } from '../server/parts';
 
 const STRINGS = {
@@ -29,11 +29,11 @@ const STRINGS = {
 
 export function renderNewKeyMail(
   appUrl: string,
-  { email, language }: User,
+  { email, language, timeZone }: User,
   { deviceName, fingerprint, createdAt }: MessageOfKind<'new_key'>,
 ): Mail {
   const t = createTranslator(STRINGS, language);
-  const time = formatUtcTime(createdAt, language);
+  const time = formatMailTime(createdAt, { language, timeZone });
   return renderMail({
     to: email,
     language,

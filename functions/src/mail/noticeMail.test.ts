@@ -1,29 +1,30 @@
 import { describe, expect, test } from 'vitest';
 
-import { renderNoticeMail } from './noticeMail';
+import { type MailReader, renderNoticeMail } from './noticeMail';
 import type { Language } from '../../../core/schemas/fields';
 import { type Notice, noticeSchema } from '../../../core/schemas/notice';
 import type { MessageOfKind } from '../../../core/schemas/outbox';
-import type { User } from '../../../core/schemas/user';
 
-const READER: User = {
-  id: 'reader',
-  authId: 'reader',
+const READER: MailReader = {
+  id: 'workspace_reader',
+  userId: 'reader',
+  workspaceId: 'workspace',
+  workspaceName: 'Northwind',
   email: 'reader@example.com',
   fullName: 'Rita Reader',
   position: null,
-  phone: null,
-  publicKey: '',
+  role: 'member',
+  isGuest: false,
+  status: 'active',
+  inviterName: null,
   language: 'en',
-  emailNoticesEnabled: true,
-  sessionEpoch: 0,
   createdAt: 0,
 };
 
 function createMessage(overrides: Partial<Notice>): MessageOfKind<'notice'> {
   const notice: Notice = {
     id: 'notice',
-    userId: READER.id,
+    userId: READER.userId,
     workspaceId: 'workspace',
     documentId: 'contract',
     documentTitle: 'Supply contract',
@@ -59,6 +60,30 @@ test.each([
   const deadline = Date.UTC(2027, 2, 5, 14, 30);
 
   expect(renderNotices([{ type: 'deadline_soon', deadline }], language).text).toMatch(expected);
+});
+
+test.each([
+  ['America/Los_Angeles', /Deadline: 12 March 2027.+18:00 GMT-8/],
+  ['Mars/Olympus_Mons', /Deadline: 13 March 2027.+02:00 UTC/],
+])('a deadline is written for a reader in %s', (timeZone, expected) => {
+  const message = createMessage({
+    type: 'deadline_soon',
+    deadline: Date.parse('2027-03-12T18:00-08:00'),
+  });
+
+  expect(renderNoticeMail('https://app.test', { ...READER, timeZone }, [message]).text).toMatch(
+    expected,
+  );
+});
+
+test('a digest of 3,000 documents lists 200 and counts the rest', () => {
+  const { subject, text } = renderNotices(
+    Array.from({ length: 3000 }, (_, index) => ({ documentId: `d${index}` })),
+  );
+
+  expect(subject).toBe('Returned: 3000 documents');
+  expect(text.match(/\/documents\//g)).toHaveLength(200);
+  expect(text).toContain('And 2800 more');
 });
 
 test.each(noticeSchema.shape.type.options)(

@@ -5,14 +5,19 @@ import type { PushMessage } from '../../../core/pushGateway';
 import type { Language } from '../../../core/schemas/fields';
 import { ACTION_NOTICE_TYPES } from '../../../core/schemas/notice';
 import type { MessageOfKind } from '../../../core/schemas/outbox';
-import { toPerson, type User } from '../../../core/schemas/user';
+import type { User } from '../../../core/schemas/user';
+import type { Membership } from '../../../core/schemas/workspace';
 import { createTranslator, type Translate } from '../i18n/createTranslator';
-import { formatUtcTime } from '../i18n/formatUtcTime';
+import { formatMailTime } from '../i18n/formatMailTime';
 import type { Mail } from '../server/parts';
 
 type NoticeMessage = MessageOfKind<'notice'>;
 /** One reader's notices, oldest first. */
 export type NoticeMessages = [NoticeMessage, ...NoticeMessage[]];
+export type MailReader = Membership & Pick<User, 'language' | 'timeZone'>;
+
+/** Keeps a digest at a size that mail servers accept. */
+const MAX_LISTED_DOCUMENTS = 200;
 
 /** What happened, and to which document or to how many. It serves as a push and as a mail's subject. */
 export function summarizeNotices(language: Language, messages: NoticeMessages): PushMessage {
@@ -30,8 +35,12 @@ export function summarizeNotices(language: Language, messages: NoticeMessages): 
 }
 
 /** One notice is a letter with a button. Several are a list, with a link for each. */
-export function renderNoticeMail(appUrl: string, user: User, messages: NoticeMessages): Mail {
-  const { email, language } = user;
+export function renderNoticeMail(
+  appUrl: string,
+  reader: MailReader,
+  messages: NoticeMessages,
+): Mail {
+  const { email, language } = reader;
   const t = createTranslator(NOTICE_STRINGS, language);
   const { title, body } = summarizeNotices(language, messages);
   const subject = `${title}: ${body}`;
@@ -40,27 +49,43 @@ export function renderNoticeMail(appUrl: string, user: User, messages: NoticeMes
   if (messages.length === 1) {
     const [message] = messages;
     const url = getDocumentLink(appUrl, message.notice.documentId);
-    blocks.push({ type: 'heading', text: body }, ...describeNotice(t, language, message));
+    blocks.push({ type: 'heading', text: body }, ...describeNotice(t, reader, message));
     blocks.push({ type: 'link', text: t('openDocument'), url });
   } else {
-    blocks.push({ type: 'heading', text: subject });
-    for (const message of messages) {
-      const { documentId, documentTitle } = message.notice;
-      blocks.push({ type: 'item', text: documentTitle, url: getDocumentLink(appUrl, documentId) });
-      blocks.push(...describeNotice(t, language, message));
-    }
+    blocks.push({ type: 'heading', text: subject }, ...listDocuments(t, appUrl, reader, messages));
     blocks.push({ type: 'link', text: t('openApp'), url: appUrl });
   }
 
   if (messages.some(({ notice }) => notice.type === 'completed'))
     blocks.push({ type: 'footnote', text: t('keepHashes') });
-  blocks.push({ type: 'footnote', text: t('footer', { name: toPerson(user).fullName }) });
+  blocks.push({ type: 'footnote', text: t('footer', { name: reader.fullName }) });
   return renderMail({ to: email, language, subject, blocks });
+}
+
+/** Each document once, followed by its notices. */
+function listDocuments(
+  t: Translate<typeof NOTICE_STRINGS.en>,
+  appUrl: string,
+  reader: MailReader,
+  messages: NoticeMessages,
+): MailBlock[] {
+  const titles = new Map(messages.map(({ notice }) => [notice.documentId, notice.documentTitle]));
+  const blocks = [...titles]
+    .slice(0, MAX_LISTED_DOCUMENTS)
+    .flatMap(([documentId, title]): MailBlock[] => [
+      { type: 'item', text: title, url: getDocumentLink(appUrl, documentId) },
+      ...messages
+        .filter(({ notice }) => notice.documentId === documentId)
+        .flatMap((message) => describeNotice(t, reader, message)),
+    ]);
+  const count = titles.size - MAX_LISTED_DOCUMENTS;
+  if (count > 0) blocks.push({ type: 'paragraph', text: t('unlisted', { count }) });
+  return blocks;
 }
 
 function describeNotice(
   t: Translate<typeof NOTICE_STRINGS.en>,
-  language: Language,
+  reader: MailReader,
   { notice, sha256, auditHead }: NoticeMessage,
 ): MailBlock[] {
   const { type, actorName, detail, deadline } = notice;
@@ -71,7 +96,7 @@ function describeNotice(
   if (deadline !== null && ACTION_NOTICE_TYPES.includes(type))
     blocks.push({
       type: 'paragraph',
-      text: t('deadline', { time: formatUtcTime(deadline, language) }),
+      text: t('deadline', { time: formatMailTime(deadline, reader) }),
     });
   if (type === 'completed' && sha256) {
     blocks.push({ type: 'hash', text: t('fileHash', { hash: sha256 }) });

@@ -1,78 +1,90 @@
 import pLimit from 'p-limit';
 
-import { attemptDelivery, LEASE_MS } from './attemptDelivery';
 import { listChannels } from './channels';
-import { queryBatchEntries, queryDueOutboxEntries } from '../../../core/queries/outbox';
+import { drainQueue, LEASE_MS } from './drainQueue';
+import { listMessageRecords } from './listMessageRecords';
+import { hashText } from '../../../core/hashing';
+import { queryBatchEntries } from '../../../core/queries/outbox';
 import type { Delivery, OutboxEntry, OutboxMessage } from '../../../core/schemas/outbox';
+import { getMembershipId } from '../../../core/schemas/workspace';
 import type { StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
-import { forEachRecord } from '../store/forEachRecord';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
-// These two keep a commit below Firestore's 10 MiB. The rest of a batch goes when its hold ends.
-const MAX_BATCH_ENTRIES = 200;
-const MAX_BATCH_MESSAGES = 1200;
+const MAX_MESSAGES_PER_COMMIT = 1200;
 const SEND_CONCURRENCY = 8;
 
 /**
- * Replaces an entry, and the rest of its batch, with one leased delivery per recipient and channel,
- * then attempts each. The replacement is one commit, so a repeated call finds nothing to do.
+ * Moves the messages of an entry, and of the rest of its batch, into their recipients' queues, and
+ * only then sends those queues. A repeated call finds nothing to move.
  */
-export async function dispatchEntry(parts: ServerParts, entryId: string): Promise<void> {
-  const deliveries = await runUnitOfWork(parts, async (context) => {
-    const entries = await loadBatch(context, entryId);
-    const leased = createDeliveries(
-      context,
-      entries.flatMap(({ messages }) => messages),
-    );
-    for (const { id } of entries) context.store.delete('outbox', id);
-    for (const delivery of leased) context.store.save('deliveries', delivery);
-    return leased;
-  });
-  await pLimit(SEND_CONCURRENCY).map(deliveries, (delivery) => attemptDelivery(parts, delivery));
-}
-
-/** Dispatches the entries whose trigger failed, and the batches that were never ended. */
-export function dispatchDueEntries(parts: ServerParts): Promise<void> {
-  return forEachRecord(parts, queryDueOutboxEntries({ now: parts.clock.now() }), ({ id }) =>
-    dispatchEntry(parts, id),
+export async function dispatchEntry(parts: ServerParts, entry: OutboxEntry): Promise<void> {
+  const deliveriesByQueue = new Map<string, Delivery>();
+  for (;;) {
+    const deliveries = await runUnitOfWork(parts, (context) => moveToQueues(context, entry));
+    if (!deliveries) break;
+    for (const delivery of deliveries)
+      deliveriesByQueue.set(delivery.queueId ?? delivery.id, delivery);
+    if (entry.batchKey === null) break;
+  }
+  await pLimit(SEND_CONCURRENCY).map(deliveriesByQueue.values(), (delivery) =>
+    drainQueue(parts, delivery),
   );
 }
 
-async function loadBatch({ store }: StoreContext, entryId: string): Promise<OutboxEntry[]> {
-  const entry = await store.get('outbox', entryId);
-  if (!entry) return [];
-  const { batchKey } = entry;
-  if (batchKey === null) return [entry];
+/** Replaces as many entries as one commit can with deliveries. Null if no entry is left. */
+async function moveToQueues(
+  context: StoreContext,
+  { id, batchKey }: OutboxEntry,
+): Promise<Delivery[] | null> {
+  const { store } = context;
+  const entries = batchKey
+    ? await listMessageRecords(context, queryBatchEntries({ batchKey }), MAX_MESSAGES_PER_COMMIT)
+    : await store.getMany('outbox', [id]);
+  if (entries.length === 0) return null;
 
-  const entries: OutboxEntry[] = [];
-  let messageCount = 0;
-  for (const batchEntry of await store.list(queryBatchEntries({ batchKey }), MAX_BATCH_ENTRIES)) {
-    if (messageCount >= MAX_BATCH_MESSAGES) break;
-    entries.push(batchEntry);
-    messageCount += batchEntry.messages.length;
-  }
-  return entries.sort((first, second) => first.dueAt - second.dueAt);
+  const deliveries = createDeliveries(
+    context,
+    entries.flatMap(({ messages }) => messages),
+  );
+  for (const entry of entries) store.delete('outbox', entry.id);
+  for (const delivery of deliveries) store.save('deliveries', delivery);
+  return deliveries;
 }
 
 function createDeliveries(context: StoreContext, messages: OutboxMessage[]): Delivery[] {
+  const now = context.clock.now();
   const deliveries = new Map<string, Delivery>();
-  for (const [index, message] of messages.entries()) {
+  for (const message of messages) {
     for (const channel of listChannels(context, message)) {
-      const key = `${channel}/${message.kind === 'notice' ? message.notice.userId : index}`;
-      const existing = deliveries.get(key);
+      const queueId = `${channel}_${message.kind}_${getQueueSubject(message)}`;
+      const existing = deliveries.get(queueId);
       if (existing) {
         existing.messages.push(message);
         continue;
       }
-      deliveries.set(key, {
-        id: context.store.createId('deliveries'),
+      deliveries.set(queueId, {
+        // A query lists records in id order, which makes a queue chronological.
+        id: `${queueId}_${now}_${context.store.createId('deliveries')}`,
+        queueId,
         channel,
         messages: [message],
-        attemptCount: 1,
-        dueAt: context.clock.now() + LEASE_MS,
+        attemptCount: 0,
+        dueAt: now + LEASE_MS,
       });
     }
   }
   return [...deliveries.values()];
+}
+
+/** Messages of one kind with the same subject are sent as one. */
+function getQueueSubject(message: OutboxMessage): string {
+  switch (message.kind) {
+    case 'notice':
+      return getMembershipId(message.notice.workspaceId, message.notice.userId);
+    case 'invitation':
+      return message.membershipId ?? hashText(message.email + message.workspaceName);
+    case 'new_key':
+      return `${message.userId}_${message.fingerprint}`;
+  }
 }

@@ -1,9 +1,11 @@
 import { listChannels } from './channels';
 import { MINUTE_MS } from '../../../core/durations';
+import type { DocumentState } from '../../../core/schemas/document';
+import type { Notice } from '../../../core/schemas/notice';
 import type { OutboxMessage } from '../../../core/schemas/outbox';
 import type { StoreContext } from '../server/context';
 
-/** How long the messages of a batch wait for an app that never ends it. */
+/** How long the messages of a batch are held if the batch is never finished. */
 export const BATCH_HOLD_MS = 5 * MINUTE_MS;
 /** An entry repeats a comment for each reader, and must stay below Firestore's 1 MiB per record. */
 const MAX_EXCERPT_LENGTH = 500;
@@ -17,28 +19,25 @@ export function enqueueMessages(context: StoreContext, messages: OutboxMessage[]
   const isHeld = batchKey !== null;
   store.save('outbox', {
     id: store.createId('outbox'),
-    messages: deliverable.map(truncateDetail),
+    messages: deliverable,
     batchKey,
     isHeld,
     dueAt: clock.now() + (isHeld ? BATCH_HOLD_MS : 0),
   });
 }
 
-/** Stages an empty entry that is due at once. Its dispatch takes the held entries of the batch along. */
-export function releaseBatch({ store, clock }: StoreContext, batchKey: string): void {
-  const id = store.createId('outbox');
-  store.save('outbox', { id, messages: [], batchKey, isHeld: false, dueAt: clock.now() });
+/** Stages notices about the document of `state`, together with their mail and push. */
+export function storeNotices(context: StoreContext, state: DocumentState, notices: Notice[]): void {
+  for (const notice of notices) context.store.save('notices', notice);
+  const hashes = { sha256: state.file?.sha256 ?? null, auditHead: state.auditHead };
+  enqueueMessages(
+    context,
+    notices.map((notice) => ({ kind: 'notice', notice: truncateDetail(notice), ...hashes })),
+  );
 }
 
-/** Includes the caller, so that nobody can join or end another user's batch. */
-export function getBatchKey(userId: string, batchId: string): string {
-  return `${userId}_${batchId}`;
-}
-
-function truncateDetail(message: OutboxMessage): OutboxMessage {
-  if (message.kind !== 'notice') return message;
-  const characters = [...(message.notice.detail ?? '')];
-  if (characters.length <= MAX_EXCERPT_LENGTH) return message;
-  const detail = `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`;
-  return { ...message, notice: { ...message.notice, detail } };
+function truncateDetail(notice: Notice): Notice {
+  const characters = [...(notice.detail ?? '')];
+  if (characters.length <= MAX_EXCERPT_LENGTH) return notice;
+  return { ...notice, detail: `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…` };
 }

@@ -33,4 +33,5 @@ function createProductionParts(): ServerParts {
   };
 }
 
-export const functions = createFunctions(createProductionParts);
+let parts: ServerParts | undefined;
+export const functions = createFunctions(() => (parts ??= createProductionParts()));

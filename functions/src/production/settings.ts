@@ -19,6 +19,7 @@ const environmentSchema = secretsSchema.extend({
   FILES_URL: httpsUrlSchema,
   SMTP_HOST: z.string().min(1),
   SMTP_PORT: z.coerce.number().int().positive().default(587),
+  SMTP_CONNECTIONS: z.coerce.number().int().positive().default(1),
   SMTP_USER: z.string().min(1),
   MAIL_FROM: z.string().min(1),
 });
@@ -39,6 +40,7 @@ export function getSmtpSettings(environment: z.output<typeof environmentSchema>)
     port: environment.SMTP_PORT,
     auth: { user: environment.SMTP_USER, pass: environment.SMTP_PASSWORD },
     requireTLS: true,
+    maxConnections: environment.SMTP_CONNECTIONS,
     from: environment.MAIL_FROM,
   };
 }

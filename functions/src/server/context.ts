@@ -6,8 +6,6 @@ import type { UnitOfWork } from '../store/UnitOfWork';
 /** One attempt at one atomic commit. */
 export interface StoreContext extends ServerParts {
   store: UnitOfWork;
-  /** Set while an action of a batch runs: the outbox holds its messages until the batch ends. */
-  outboxBatchKey?: string;
 }
 
 /** What a verified token says about its bearer. */

@@ -46,4 +46,6 @@ export interface ServerParts {
   pushGateway?: Pick<PushGateway, 'send'>;
   settings: ServerSettings;
   getSealCredentials(): SealCredentials;
+  /** Set during bulk work, not by the entry point: the outbox holds messages until that batch ends. */
+  outboxBatchKey?: string;
 }

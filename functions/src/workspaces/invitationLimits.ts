@@ -17,5 +17,5 @@ export const SERVICE_INVITATION_LIMIT: RateLimit = {
   errorCode: 'mail_unavailable',
 };
 
-/** Past it an invitation shows only in the app. A refusal would let a stranger block an address. */
+/** Per workspace and address: mail to someone who has not accepted. Past it, the mail waits. */
 export const INVITEE_MAIL_QUOTA: Quota = { name: 'inviteeMail', maxCount: 10, windowMs: DAY_MS };

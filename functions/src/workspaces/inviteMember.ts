@@ -1,4 +1,4 @@
-import { INVITEE_MAIL_QUOTA, INVITER_LIMIT, SERVICE_INVITATION_LIMIT } from './invitationLimits';
+import { INVITER_LIMIT, SERVICE_INVITATION_LIMIT } from './invitationLimits';
 import { incrementWorkspaceRevision, requireAdmin } from './memberships';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
@@ -8,7 +8,7 @@ import { getAccountId, reserveUserId } from '../accounts/accounts';
 import { getShardId } from '../accounts/signInLimits';
 import { enqueueMessages } from '../outbox/enqueueMessages';
 import type { CallHandler } from '../server/context';
-import { consumeRateLimit, tryConsumeQuota } from '../server/rateLimit';
+import { consumeRateLimit } from '../server/rateLimit';
 
 /** Inviting an address again updates its role and repeats the mail. */
 export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
@@ -38,8 +38,10 @@ export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
     role,
     isGuest: false,
     status: 'invited',
+    mailProblem: null,
     createdAt: clock.now(),
   });
-  if (await tryConsumeQuota(context, INVITEE_MAIL_QUOTA, accountId))
-    enqueueMessages(context, [{ kind: 'invitation', ...invitation, language: caller.language }]);
+  enqueueMessages(context, [
+    { kind: 'invitation', membershipId: id, ...invitation, language: caller.language },
+  ]);
 };

@@ -7,10 +7,14 @@ import {
 import type { MemberRemoval, Membership } from '../../../core/schemas/workspace';
 import { changeDocumentAsSystem } from '../documents/changeDocumentAsSystem';
 import { deleteUnsentWork } from '../documents/deleteUnsentWork';
+import { runAsBatch } from '../outbox/batches';
 import type { StoreContext } from '../server/context';
 import { deferCleanup } from '../server/deferCleanup';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
+
+/** A call handles this many documents before it returns. It leaves a larger removal to the schedule. */
+export const MAX_INLINE_DOCUMENTS = 10;
 
 /**
  * Access ends with the commit, and the documents are handled after it. A concurrent Send or new
@@ -23,7 +27,14 @@ export function stageMemberRemoval(context: StoreContext, membership: Membership
 
   const removal = { id, workspaceId, userId, dueAt: context.clock.now() };
   context.store.save('memberRemovals', removal);
-  deferCleanup(context, () => finishMemberRemoval(context, removal));
+  deferCleanup(context, async () => {
+    const [outstandingCount, editableCount] = await Promise.all([
+      context.store.count(queryOutstandingDocuments(removal)),
+      context.store.count(queryEditableDocuments(removal)),
+    ]);
+    if (outstandingCount + editableCount <= MAX_INLINE_DOCUMENTS)
+      await finishMemberRemoval(context, removal);
+  });
 }
 
 /** Returns the documents that still need the member, and deletes their unsent work. It is idempotent. */
@@ -31,19 +42,21 @@ export async function finishMemberRemoval(
   parts: ServerParts,
   removal: MemberRemoval,
 ): Promise<void> {
-  await forEachRecord(parts, queryOutstandingDocuments(removal), async ({ id }) => {
-    if (await hasRejoined(parts, removal)) return;
-    await changeDocumentAsSystem(parts, id, (state, command) =>
-      returnForRemovedMember(state, command, removal.userId),
-    );
-  });
+  await runAsBatch(parts, `removal_${removal.id}`, (batchParts) =>
+    forEachRecord(parts, queryOutstandingDocuments(removal), async ({ id }) => {
+      if (await hasRejoined(parts, removal)) return;
+      await changeDocumentAsSystem(batchParts, id, (state, command) =>
+        returnForRemovedMember(state, command, removal.userId),
+      );
+    }),
+  );
   await forEachRecord(parts, queryEditableDocuments(removal), async ({ id }) => {
     if (!(await hasRejoined(parts, removal))) await deleteUnsentWork(parts, id);
   });
   await parts.db.collection('memberRemovals').doc(removal.id).delete();
 }
 
-/** Finishes the removals whose call broke off after its commit. */
+/** Finishes the removals that were too large for their call, or were interrupted. */
 export function finishDueMemberRemovals(parts: ServerParts): Promise<void> {
   return forEachRecord(parts, queryDueMemberRemovals({ now: parts.clock.now() }), (removal) =>
     finishMemberRemoval(parts, removal),

@@ -1,0 +1,72 @@
+import pTimeout from 'p-timeout';
+
+import { reportDelayedMail } from './reportDelayedMail';
+import { type SendContext, sendMemberMail, type SendOutcome } from './sendMail';
+import { SECOND_MS } from '../../../core/durations';
+import { selectCurrentNotices } from '../../../core/engine/currentNotices';
+import type { MemberScope } from '../../../core/queries/inbox';
+import type { MessageOfKind } from '../../../core/schemas/outbox';
+import { getMembershipId } from '../../../core/schemas/workspace';
+import { type NoticeMessages, renderNoticeMail, summarizeNotices } from '../mail/noticeMail';
+
+const PUSH_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Null if the recipient has left the workspace, or if none of their notices is true any more. */
+async function loadDigest(
+  { store }: SendContext,
+  { workspaceId, userId }: MemberScope,
+  queued: MessageOfKind<'notice'>[],
+) {
+  const documentIds = [...new Set(queued.map(({ notice }) => notice.documentId))];
+  const [user, membership, states] = await Promise.all([
+    store.get('users', userId),
+    store.get('memberships', getMembershipId(workspaceId, userId)),
+    store.getMany('documentStates', documentIds),
+  ]);
+  const [first, ...rest] = selectCurrentNotices(queued, states);
+  if (!membership || !first) return null;
+  const messages: NoticeMessages = [first, ...rest];
+  return { user, membership, states, messages };
+}
+
+export async function sendNoticePush(
+  context: SendContext,
+  recipient: MemberScope,
+  queued: MessageOfKind<'notice'>[],
+): Promise<SendOutcome> {
+  const digest = await loadDigest(context, recipient, queued);
+  // Push has no limit, so it reaches only those who have accepted.
+  if (!digest?.user || digest.membership.status !== 'active' || !context.pushGateway)
+    return 'obsolete';
+  const { title, body } = summarizeNotices(digest.user.language, digest.messages);
+  await pTimeout(context.pushGateway.send(recipient.userId, title, body), {
+    milliseconds: PUSH_TIMEOUT_MS,
+  });
+  return 'sent';
+}
+
+export async function sendNoticeMail(
+  context: SendContext,
+  recipient: MemberScope,
+  queued: MessageOfKind<'notice'>[],
+): Promise<SendOutcome> {
+  const digest = await loadDigest(context, recipient, queued);
+  if (!digest) return 'obsolete';
+  const { user, membership, states, messages } = digest;
+  // Until they accept, mail is the only way to reach someone.
+  if (membership.status === 'active' && !user?.emailNoticesEnabled) return 'obsolete';
+
+  // Someone who has never signed in gets the initiator's language and time zone.
+  const initiatorId = states[0]?.initiator.userId;
+  const profile = user ?? (initiatorId ? await context.store.get('users', initiatorId) : null);
+  const reader = {
+    ...membership,
+    language: profile?.language ?? 'en',
+    timeZone: profile?.timeZone,
+  };
+  const mail = renderNoticeMail(context.settings.appUrl, reader, messages);
+
+  const outcome = await sendMemberMail(context, membership, mail);
+  if (outcome === 'delayed') await reportDelayedMail(context, membership, messages);
+  return outcome;
+}
