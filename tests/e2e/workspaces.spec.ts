@@ -1,5 +1,5 @@
 import { readMembership, seedMembers } from '../support/members';
-import { createTeam } from '../support/team';
+import { createTeam, createUser } from '../support/team';
 import { expectInbox, inviteMember } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
@@ -54,4 +54,46 @@ test('a removed member is taken out of the workspace without a reload', async ({
   await expect(adminPage.getByText('Member removed')).toBeVisible();
 
   await expect(memberPage.getByText('You are no longer a member')).toBeVisible();
+});
+
+test('an invitation is declined only after a question', async ({ openApp }) => {
+  const team = await createTeam();
+  const user = await createUser('Dana Ek');
+  const { workspaceId } = team;
+  await team.owner.call('inviteMember', { workspaceId, email: user.profile.email, role: 'member' });
+  const page = await openApp({ user });
+
+  await page.getByRole('button', { name: 'Decline the invitation' }).click();
+  await expect(page.getByRole('dialog')).toContainText('you will need a new invitation');
+  expect(await readMembership(team, user)).toMatchObject({ status: 'invited' });
+
+  await page.getByRole('button', { name: 'Decline invitation' }).click();
+  await expect(page.getByText('Invitation declined')).toBeVisible();
+});
+
+test("a refused invitation's error goes when the address is edited", async ({ openApp }) => {
+  const { owner: user, workspaceId } = await createTeam();
+  const page = await openApp({ user, workspaceId, path: '/members' });
+  const emailField = page.getByRole('textbox', { name: 'E-mail', exact: true });
+  await page.getByRole('button', { name: /^Invite / }).click();
+  await emailField.fill(user.profile.email);
+  await emailField.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('already a member');
+
+  await emailField.fill('another@example.com');
+
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a long workspace name is shown whole on a small phone', async ({ openApp }) => {
+  const user = await createUser('Dana Ek');
+  const name = 'Harbourline Freight Forwarding and Customs Brokerage Limited, branch in Rotterdam';
+  await user.call('createWorkspace', { name });
+  const page = await openApp({ user, viewport: { width: 320, height: 640 } });
+
+  const hiddenHeight = await page
+    .getByText(name)
+    .evaluate((text) => text.scrollHeight - text.clientHeight);
+
+  expect(hiddenHeight).toBe(0);
 });

@@ -54,7 +54,7 @@ export const account = {
     action: 'Sign out',
     question: 'Sign out on this device?',
     message:
-      'The lists saved for offline use are erased, and so are route changes that have not reached the server. To sign in again, you need a code from your e-mail.',
+      'The lists saved for offline use are erased. To sign in again, you need a code from your e-mail.',
   },
   security: { title: 'Security and data', summary: 'Export, sessions, deletion' },
   export: {
@@ -81,6 +81,7 @@ export const account = {
       'Your profile, banking and company details, drafts, saved routes, notifications and push tokens. You leave every workspace, and documents that still need you go back to their initiators.',
     keptTitle: 'What stays',
     kept: 'The documents that you sent. Your signatures, comments and history on sent documents stay under your name, and can still be verified.',
+    lastAdmin: 'You are the only admin of “{{workspaceName}}”.',
     confirm: 'Delete for good',
     done: 'Your account has been deleted',
   },

@@ -33,6 +33,10 @@ export const workspaces = {
     acceptLabel: 'Accept the invitation to {{workspaceName}}',
     decline: 'Decline',
     declineLabel: 'Decline the invitation to {{workspaceName}}',
+    declineQuestion: 'Decline this invitation?',
+    declineMessage:
+      'To join {{workspaceName}} later, you will need a new invitation. Any document there that needs you goes back to its sender.',
+    declineConfirm: 'Decline invitation',
     declined: 'Invitation declined',
   },
   leave: {

@@ -35,6 +35,10 @@ export const workspaces = {
     acceptLabel: 'Принять приглашение: {{workspaceName}}',
     decline: 'Отклонить',
     declineLabel: 'Отклонить приглашение: {{workspaceName}}',
+    declineQuestion: 'Отклонить приглашение?',
+    declineMessage:
+      'Чтобы позже войти в пространство «{{workspaceName}}», понадобится новое приглашение. Документы, где нужно ваше действие, вернутся отправителям.',
+    declineConfirm: 'Отклонить приглашение',
     declined: 'Приглашение отклонено',
   },
   leave: {

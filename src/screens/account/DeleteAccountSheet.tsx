@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../../core/errors';
-import { ActionError } from '../../components/ActionError';
-import { Button } from '../../components/Button';
+import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Sheet } from '../../components/Sheet';
 import { useAccountDeletion } from '../../hooks/account/useAccountDeletion';
+import { useLastAdminWorkspaces } from '../../hooks/workspaces/useLastAdminWorkspaces';
 import { ReauthenticationForm } from '../auth/ReauthenticationForm';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
@@ -20,20 +21,16 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     );
   }
 
-  const footer = (
-    <>
-      <ActionError action={deletion} />
-      <Button
-        label={t('account.deletion.confirm')}
-        variant="danger"
-        isBusy={deletion.isBusy}
-        onPress={() => deletion.run({})}
-      />
-      <Button label={t('common.cancel')} variant="text" onPress={onClose} />
-    </>
-  );
   return (
-    <Sheet title={t('account.deletion.question')} onClose={onClose} footer={footer}>
+    <ConfirmSheet
+      title={t('account.deletion.question')}
+      confirmLabel={t('account.deletion.confirm')}
+      isDestructive
+      action={deletion}
+      footer={hasErrorCode(deletion.error, 'last_admin') && <LastAdminNote />}
+      onConfirm={() => deletion.run({})}
+      onClose={onClose}
+    >
       <Callout
         tone="warning"
         icon="trash-outline"
@@ -45,6 +42,16 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         title={t('account.deletion.keptTitle')}
         message={t('account.deletion.kept')}
       />
-    </Sheet>
+    </ConfirmSheet>
   );
+}
+
+function LastAdminNote() {
+  const { t } = useTranslation();
+  const workspaceNames = useLastAdminWorkspaces();
+  return workspaceNames.map((workspaceName, index) => (
+    <AppText key={index} variant="label">
+      {t('account.deletion.lastAdmin', { workspaceName })}
+    </AppText>
+  ));
 }

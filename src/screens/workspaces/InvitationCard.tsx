@@ -1,13 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DeclineInvitationSheet } from './DeclineInvitationSheet';
 import type { Membership } from '../../../core/schemas/workspace';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { InfoCard } from '../../components/InfoCard';
 import { SPACE } from '../../constants/theme';
 import { useCall } from '../../hooks/useCall';
-import { showToast } from '../../stores/toastStore';
 
 export function InvitationCard({
   invitation,
@@ -19,9 +20,7 @@ export function InvitationCard({
   const { t } = useTranslation();
   const { workspaceId, workspaceName, inviterName, role } = invitation;
   const accept = useCall('answerInvitation', { onSuccess: onAccepted });
-  const decline = useCall('answerInvitation', {
-    onSuccess: () => showToast(t('workspaces.invitation.declined')),
-  });
+  const [isDeclining, setIsDeclining] = useState(false);
 
   return (
     <InfoCard
@@ -30,16 +29,15 @@ export function InvitationCard({
       title={workspaceName}
       text={t(`workspaces.invitation.as.${role}`, { inviterName })}
     >
-      <ActionError action={accept.error ? accept : decline} />
+      <ActionError action={accept} />
       <View style={styles.buttons}>
         <Button
           label={t('workspaces.invitation.decline')}
           aria-label={t('workspaces.invitation.declineLabel', { workspaceName })}
           variant="secondary"
           needsConnection
-          isBusy={decline.isBusy}
           disabled={accept.isBusy}
-          onPress={() => decline.run({ workspaceId, accept: false })}
+          onPress={() => setIsDeclining(true)}
           style={styles.button}
         />
         <Button
@@ -47,11 +45,13 @@ export function InvitationCard({
           aria-label={t('workspaces.invitation.acceptLabel', { workspaceName })}
           needsConnection
           isBusy={accept.isBusy}
-          disabled={decline.isBusy}
           onPress={() => accept.run({ workspaceId, accept: true })}
           style={styles.button}
         />
       </View>
+      {isDeclining && (
+        <DeclineInvitationSheet invitation={invitation} onClose={() => setIsDeclining(false)} />
+      )}
     </InfoCard>
   );
 }

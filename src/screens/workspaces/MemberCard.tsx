@@ -17,7 +17,7 @@ export function MemberCard({ member, onPress }: { member: Membership; onPress: (
   const isInvited = member.status === 'invited';
   const details = isInvited
     ? t('workspaces.members.invitedBy', { inviterName: member.inviterName })
-    : (member.position ?? member.email);
+    : [member.position, member.email].filter(Boolean).join('\n');
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -34,7 +34,7 @@ export function MemberCard({ member, onPress }: { member: Membership; onPress: (
           {member.role === 'admin' && <Chip tone="primary" label={t('workspaces.roles.admin')} />}
           {isCurrentUser && <Chip label={t('common.you')} />}
         </View>
-        <AppText variant="small" isSecondary numberOfLines={1}>
+        <AppText variant="small" isSecondary>
           {details}
         </AppText>
       </View>

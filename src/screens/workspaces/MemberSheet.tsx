@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MemberRemovalForm } from './MemberRemovalForm';
+import { MemberRemovalSheet } from './MemberRemovalSheet';
 import { RolePicker } from './RolePicker';
 import type { Membership, WorkspaceRole } from '../../../core/schemas/workspace';
 import { ActionError } from '../../components/ActionError';
@@ -20,7 +20,8 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose: 
   const { formatDate } = useFormat();
   const { workspaceId, userId, email, fullName, status } = member;
   const isCurrentUser = useSession().user.id === userId;
-  const [role, setRole] = useState<WorkspaceRole>(member.role);
+  const [selectedRole, setSelectedRole] = useState<WorkspaceRole>();
+  const role = selectedRole ?? member.role;
   const [isRemoving, setIsRemoving] = useState(false);
   const invitation = useInvitation(onClose);
   const roleChange = useCall('changeMemberRole', {
@@ -30,25 +31,30 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose: 
     },
   });
 
+  /** An earlier failure, and its Retry, were about another role. */
+  function selectRole(nextRole: WorkspaceRole): void {
+    setSelectedRole(nextRole);
+    roleChange.reset();
+    invitation.reset();
+  }
+
   if (isRemoving) {
     return (
-      <Sheet title={t(`workspaces.removal.${status}.question`, { fullName })} onClose={onClose}>
-        <MemberRemovalForm
-          member={member}
-          onRemoved={onClose}
-          onCancel={() => setIsRemoving(false)}
-        />
-      </Sheet>
+      <MemberRemovalSheet
+        member={member}
+        onRemoved={onClose}
+        onCancel={() => setIsRemoving(false)}
+      />
     );
   }
   return (
-    <Sheet title={fullName} onClose={onClose}>
+    <Sheet title={fullName} action={roleChange.isBusy ? roleChange : invitation} onClose={onClose}>
       <AppText isSecondary selectable>
         {status === 'invited'
           ? t('workspaces.members.invitedOn', { date: formatDate(member.createdAt) })
           : email}
       </AppText>
-      <RolePicker value={role} onChange={setRole} />
+      <RolePicker value={role} onChange={selectRole} />
       <ActionError action={roleChange.error ? roleChange : invitation} />
       <Button
         label={t('workspaces.members.changeRole')}

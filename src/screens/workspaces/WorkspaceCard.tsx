@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Membership } from '../../../core/schemas/workspace';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { useSession } from '../../hooks/useSession';
 import { useTheme } from '../../hooks/useTheme';
 
+/** The name is never cut, because the names of one company's branches differ only at their ends. */
 export function WorkspaceCard({
   membership,
   onPress,
@@ -20,16 +22,24 @@ export function WorkspaceCard({
   const isCurrent = useSession().membership?.id === membership.id;
   const role = t(`workspaces.roles.${membership.role}`);
   return (
-    <Card isList>
-      <ListRow
-        leading={<IconTile icon="briefcase-outline" size={48} />}
-        title={membership.workspaceName}
-        subtitle={isCurrent ? t('workspaces.current', { role }) : role}
-        trailing={
-          isCurrent ? <Icon name="checkmark-circle" size={24} color={colors.primary} /> : undefined
-        }
-        onPress={onPress}
-      />
+    <Card onPress={onPress} style={styles.card}>
+      <IconTile icon="briefcase-outline" size={48} />
+      <View style={styles.text}>
+        <AppText variant="strong">{membership.workspaceName}</AppText>
+        <AppText variant="small" isSecondary>
+          {isCurrent ? t('workspaces.current', { role }) : role}
+        </AppText>
+      </View>
+      {isCurrent ? (
+        <Icon name="checkmark-circle" size={24} color={colors.primary} />
+      ) : (
+        <Icon name="chevron-forward" size={18} />
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+});
