@@ -3,12 +3,11 @@ import { FAB } from 'react-native-paper';
 
 import { ControlFrame } from './ControlFrame';
 import { FIXED_COLORS, LAYOUT, RADIUS } from '../constants/theme';
-import type { PressProps } from '../hooks/usePressHandler';
 
 /** The amber "+" in a screen's header. */
-export function AddButton({ label, ...pressProps }: PressProps & { label: string }) {
+export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
-    <ControlFrame {...pressProps}>
+    <ControlFrame needsConnection onPress={onPress}>
       {(controlProps) => (
         <FAB
           {...controlProps}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Menu as PaperMenu } from 'react-native-paper';
 
-import type { ButtonVariant } from './Button';
+import { AppText } from './AppText';
 import { ControlFrame } from './ControlFrame';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -24,13 +24,12 @@ interface MenuProps {
   /** Names the button and its menu. */
   label: string;
   items: MenuItem[];
-  icon?: IconName;
-  variant?: ButtonVariant;
-  disabled?: boolean;
+  /** Says why an item is disabled. */
+  note?: string;
 }
 
 /** An icon button that opens a short list of actions beside itself. */
-export function Menu({ label, items, icon = 'ellipsis-horizontal', ...buttonProps }: MenuProps) {
+export function Menu({ label, items, note }: MenuProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
@@ -43,7 +42,7 @@ export function Menu({ label, items, icon = 'ellipsis-horizontal', ...buttonProp
     setIsOpen(true);
   }
 
-  const button = <IconButton {...buttonProps} icon={icon} label={label} onPress={openMenu} />;
+  const button = <IconButton icon="ellipsis-horizontal" label={label} onPress={openMenu} />;
   // Paper's Menu takes the focus if it mounts closed, and stays hidden if it reopens while it closes.
   if (openCount === 0) return button;
   return (
@@ -70,6 +69,11 @@ export function Menu({ label, items, icon = 'ellipsis-horizontal', ...buttonProp
           />
         ))}
       </View>
+      {note ? (
+        <AppText variant="caption" isSecondary style={styles.note}>
+          {note}
+        </AppText>
+      ) : null}{' '}
     </PaperMenu>
   );
 }
@@ -104,6 +108,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
     ...ELEVATION.high,
   },
+  note: { maxWidth: 260, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   row: { alignItems: 'center' },
   title: { flexShrink: 1 },
 }));

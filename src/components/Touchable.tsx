@@ -6,8 +6,6 @@ import { OfflineTapTarget } from './ControlFrame';
 import { DISABLED_STYLE } from '../constants/theme';
 import { type PressProps, usePressHandler } from '../hooks/usePressHandler';
 
-export type { PressProps };
-
 interface TouchableProps extends PressProps, AccessibilityProps {
   onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
 
 import { TAB_NAMES, TabButton } from './TabButton';
+import { ToastAnchor } from '../components/ToastAnchor';
 import { ELEVATION, LAYOUT, SPACE } from '../constants/theme';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { useUnreadBadge } from '../hooks/useUnreadBadge';
@@ -18,7 +18,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
         colors={[`${colors.background}00`, colors.background, colors.background]}
         style={[styles.backdrop, { height: bottom + LAYOUT.tabBarHeight }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <ToastAnchor role="tablist" style={[styles.bar, { bottom }]}>
         {TAB_NAMES.map((name) => (
           <TabButton
             key={name}
@@ -29,7 +29,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name, undefined, { merge: true })}
           />
         ))}
-      </View>
+      </ToastAnchor>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { AddDocumentButton } from '../../components/AddDocumentButton';
 import { DocumentList } from '../../components/DocumentList';
 import { EmptyState } from '../../components/EmptyState';
 import { useFolderDocuments } from '../../hooks/folders/useFolderDocuments';
+import { useIncomingFilesFolder } from '../../hooks/useIncomingFiles';
 
 interface FolderDocumentListProps {
   /** Null lists the documents that are in no folder. */
@@ -15,6 +16,7 @@ interface FolderDocumentListProps {
 export function FolderDocumentList({ folderId, header }: FolderDocumentListProps) {
   const { t } = useTranslation();
   const documents = useFolderDocuments(folderId);
+  useIncomingFilesFolder(folderId);
   return (
     <DocumentList
       header={header}

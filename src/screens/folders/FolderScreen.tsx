@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FolderDocumentList } from './FolderDocumentList';
-import { FolderMenuSheet } from './FolderMenuSheet';
+import { FolderMenu } from './FolderMenu';
+import { type FolderOperation, FolderOperationSheet } from './FolderOperationSheet';
 import { SubfolderList } from './SubfolderList';
 import type { Folder } from '../../../core/schemas/folder';
 import { AddButton } from '../../components/AddButton';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useFolders } from '../../hooks/folders/useFolders';
@@ -45,7 +45,7 @@ export function FolderScreen({ route }: ScreenProps<'Folder'>) {
 function FolderContents({ folder, tree }: { folder: Folder | null; tree: FolderTree }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [operation, setOperation] = useState<FolderOperation | null>(null);
 
   function openNewDocument(): void {
     navigation.navigate('NewDocument', folder ? { folderId: folder.id } : undefined);
@@ -60,13 +60,7 @@ function FolderContents({ folder, tree }: { folder: Folder | null; tree: FolderT
 
   const actions = (
     <>
-      {folder && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('folders.menu', { name: folder.name })}
-          onPress={() => setIsMenuOpen(true)}
-        />
-      )}
+      {folder && <FolderMenu folder={folder} onSelect={setOperation} />}
       <AddButton label={t('common.newDocument')} onPress={openNewDocument} />
     </>
   );
@@ -80,11 +74,12 @@ function FolderContents({ folder, tree }: { folder: Folder | null; tree: FolderT
     >
       {folder && <SubfolderList subfolders={listChildren(tree, folder.id)} />}
       <FolderDocumentList folderId={folder?.id ?? null} header={path} />
-      {folder && isMenuOpen && (
-        <FolderMenuSheet
+      {folder && operation && (
+        <FolderOperationSheet
+          operation={operation}
           folder={folder}
           onDeleted={navigation.goBack}
-          onClose={() => setIsMenuOpen(false)}
+          onClose={() => setOperation(null)}
         />
       )}
     </Screen>

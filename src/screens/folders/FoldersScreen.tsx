@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FolderMenuSheet } from './FolderMenuSheet';
+import { FolderMenu } from './FolderMenu';
 import { CreateFolderSheet } from './FolderNameSheets';
+import { type FolderOperation, FolderOperationSheet } from './FolderOperationSheet';
 import { FolderPane } from './FolderPane';
 import { NO_FOLDER_ID } from './FolderScreen';
 import { FolderTreeEmptyState } from './FolderTreeEmptyState';
@@ -13,7 +14,6 @@ import type { Folder } from '../../../core/schemas/folder';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { HeroScreen } from '../../components/HeroScreen';
-import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { SearchField } from '../../components/SearchField';
 import { SPACE } from '../../constants/theme';
@@ -34,7 +34,7 @@ export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabPar
   const browser = useFolderBrowser(requestedId);
   const hasRootDocuments = Boolean(useFolderDocuments(null, { pageSize: 1 }).data?.length);
   const [isCreating, setIsCreating] = useState(false);
-  const [menuFolder, setMenuFolder] = useState<Folder | null>(null);
+  const [menuChoice, setMenuChoice] = useState<{ folder: Folder; operation: FolderOperation }>();
   const [firstFolder] = listChildren(browser.tree, null);
   const defaultFolder = hasRootDocuments ? null : firstFolder;
   // Null is the documents that are in no folder. Undefined shows no pane.
@@ -56,10 +56,9 @@ export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabPar
         onPress={() => openFolder(folder?.id ?? NO_FOLDER_ID)}
         action={
           folder && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('folders.menu', { name: folder.name })}
-              onPress={() => setMenuFolder(folder)}
+            <FolderMenu
+              folder={folder}
+              onSelect={(operation) => setMenuChoice({ folder, operation })}
             />
           )
         }
@@ -105,11 +104,11 @@ export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabPar
         {paneFolder !== undefined && <FolderPane folder={paneFolder} />}
       </View>
       {isCreating && <CreateFolderSheet parent={null} onClose={() => setIsCreating(false)} />}
-      {menuFolder && (
-        <FolderMenuSheet
-          folder={menuFolder}
-          onSubfolderCreated={() => browser.setExpanded(menuFolder.id, true)}
-          onClose={() => setMenuFolder(null)}
+      {menuChoice && (
+        <FolderOperationSheet
+          {...menuChoice}
+          onSubfolderCreated={() => browser.setExpanded(menuChoice.folder.id, true)}
+          onClose={() => setMenuChoice(undefined)}
         />
       )}
     </HeroScreen>

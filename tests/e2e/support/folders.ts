@@ -30,7 +30,7 @@ export async function chooseFolderOperation(
   operation: 'New subfolder' | 'Rename folder' | 'Delete folder',
 ): Promise<void> {
   await page.getByRole('button', { name: `Options for ${folderName}`, exact: true }).click();
-  await page.getByRole('button', { name: operation }).click();
+  await page.getByRole('menuitem', { name: operation }).click();
 }
 
 /** Picks a folder in the open picker of the Folder field or of Move. */
