@@ -1,4 +1,5 @@
-import type { ComponentType } from 'react';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
 import type { View } from 'react-native';
 
 import type { DateTimeFieldProps } from './dateTimeField';
@@ -18,4 +19,7 @@ export interface Device {
   captureFocus: (heading: View, onDismiss: () => void) => () => void;
   /** In a browser, asks before a reload or the closing of the tab, until the returned function is called. */
   guardUnload?: () => () => void;
+  /** In a browser, changes how the stack navigator hides a covered screen. */
+  stackGroupProps?: {
+ screenOptions: NativeStackNavigationOptions; screenLayout: (props: { children: ReactElement }) => ReactElement };
 }

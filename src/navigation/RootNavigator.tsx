@@ -8,6 +8,7 @@ import type { RootParams, ScreenName } from './types';
 import { WorkspaceLayout } from './WorkspaceLayout';
 import { BRAND } from '../../core/brand';
 import { toNavigationTheme } from '../constants/libraryThemes';
+import { useDevice } from '../hooks/useAppParts';
 import { type Session, SessionContext } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import { useCrashStore } from '../stores/crashStore';
@@ -32,6 +33,7 @@ export function RootNavigator() {
   const session = use(SessionContext);
   const stage = getStage(session);
   const theme = useTheme();
+  const { stackGroupProps } = useDevice();
   const navigationRef = useNavigationContainerRef<RootParams>();
   const [readyStage, setReadyStage] = useState<Stage>();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
@@ -71,7 +73,7 @@ export function RootNavigator() {
           <WorkspaceLayout state={state}>{children}</WorkspaceLayout>
         )}
       >
-        <Stack.Group navigationKey={stage}>
+        <Stack.Group navigationKey={stage} {...stackGroupProps}>
           {screens.map(([name, component]) => (
             <Stack.Screen
               key={name}

@@ -8,6 +8,7 @@ import { browserFileAccess } from './fileAccess';
 import { browserKeyVault } from './keyVault';
 import { browserPdfRenderer, downloadPdfjs } from './pdfRenderer';
 import { browserScanTools } from './scanTools';
+import { stackGroupProps } from './stackGroupProps';
 import { pressControlOnSpace } from './spaceKey';
 
 export { authPersistence } from './authPersistence';
@@ -33,6 +34,7 @@ export function createDevice(): Device {
     keyVault: browserKeyVault,
     pdfRenderer: browserPdfRenderer,
     scanTools: browserScanTools,
+    stackGroupProps,
     DateTimeField,
     captureFocus: createFocusCapture(),
     guardUnload,
