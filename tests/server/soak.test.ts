@@ -16,6 +16,10 @@ afterAll(async () => {
   for (const cleanup of cleanups) await cleanup();
 });
 
+function findCompletionMail({ mails }: RunEvidence) {
+  return mails.find(({ text }) => text.includes('signed and completed'));
+}
+
 test('a short run meets every kind of fault', () => {
   expect(Object.entries(run.faultCounts).filter(([, count]) => count === 0)).toEqual([]);
 });
@@ -39,12 +43,14 @@ test.each<[problem: string, plantFault: (evidence: RunEvidence) => unknown]>([
   ['Invalid signature', ({ store }) => store.signatures[0].signedAt++],
   [
     'Missing mail',
-    ({ mails }) =>
-      mails.splice(
-        mails.findIndex(({ text }) => text.includes('/documents/')),
-        1,
-      ),
+    (evidence) => {
+      const { to } = findCompletionMail(evidence);
+      evidence.mails = evidence.mails.filter((mail) => mail.to !== to);
+    },
   ],
+  ['Repeated mail', (evidence) => evidence.mails.push(findCompletionMail(evidence))],
+  ['Unexpected mail', (evidence) => (findCompletionMail(evidence).to = 'stranger@example.com')],
+  ['Missing push', ({ pushes }) => pushes.splice(0)],
   ['Missing notice', ({ ledgers: [{ turns }] }) => turns.push(turns[0])],
   ['Logged value', (evidence) => (evidence.log += evidence.store.documentStates[0].title)],
   ['Damaged file', ({ store }) => store.fileChunks[0].bytes.reverse()],

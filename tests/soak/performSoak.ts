@@ -92,7 +92,9 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
   mailSink.status.isDown = false;
   await runRecovery(parts);
 
-  const mails = [...new Map(mailSink.mails.map((mail) => [mail.messageId, mail])).values()];
+  const mails = mailSink.mails.filter(
+    (mail, _, all) => mail === all.find(({ messageId }) => messageId === mail.messageId),
+  );
   const evidence: RunEvidence = {
     store: await readStoreSnapshot(parts.db),
     ledgers,
@@ -105,7 +107,7 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
     faultCounts: {
       ...network.faultCounts,
       killedProcesses,
-      refusedMails: mailSink.status.refusalCount,
+      ...mailSink.faultCounts,
     },
     serverErrorCount: network.getServerErrorCount(),
     repeatedMailCount: mailSink.mails.length - mails.length,

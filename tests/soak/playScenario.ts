@@ -98,6 +98,7 @@ export async function playScenario(
       turns.push(...pending);
       const [holder] = pending;
       if (!holder) return 'completed';
+      if (scenario.isLeftPending) return 'under_review';
       if (turnIndex !== interruptedTurnIndex) {
         await Promise.all(
           pending.map(({ userId, role }) =>

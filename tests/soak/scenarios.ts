@@ -47,6 +47,8 @@ export function createScenarios(userIds: string[], documentCount: number, seed: 
     hasComment: createChanceArbitrary(30),
     hasDeletedDraft: createChanceArbitrary(5),
     isCompletedByInitiator: createChanceArbitrary(50),
+    /** Nobody acts, so the first request stays true and its mail must arrive. */
+    isLeftPending: createChanceArbitrary(15),
   });
   return fc.sample(scenario, { seed, numRuns: documentCount, unbiased: true });
 }

@@ -16,7 +16,7 @@ export interface SoakConfig {
   hasPlantedFault: boolean;
 }
 
-export type SentPush = PushMessage & { userId: string };
+export type SentPush = PushMessage & { userId: string; sentAt: number };
 
 export function createSoakParts(config: SoakConfig, recordPush: (push: SentPush) => Promise<void>) {
   const { projectId, smtpPort, startedAt, hasPlantedFault } = config;
@@ -25,13 +25,17 @@ export function createSoakParts(config: SoakConfig, recordPush: (push: SentPush)
     port: smtpPort,
     requireTLS: false,
     maxConnections: 3,
-    from: 'soak@quillane.test',
+    // The audit tells the processes apart by their sender address.
+    from: `process-${process.pid}@quillane.test`,
   });
   const faultyMailer = { send: (mail: Mail) => mailer.send(mail).catch(console.error) };
+  const clock = { now: () => startedAt + (Date.now() - startedAt) * CLOCK_SPEED };
   return {
     db: getAdminDb(projectId),
-    clock: { now: () => startedAt + (Date.now() - startedAt) * CLOCK_SPEED },
+    clock,
     mailer: hasPlantedFault ? faultyMailer : mailer,
-    pushGateway: { send: (userId, title, body) => recordPush({ userId, title, body }) },
+    pushGateway: {
+      send: (userId, title, body) => recordPush({ userId, title, body, sentAt: clock.now() }),
+    },
   } satisfies Partial<ServerParts>;
 }
