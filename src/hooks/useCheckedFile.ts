@@ -1,18 +1,48 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 
+import { useBackgroundCall } from './useBackgroundCall';
 import { type CheckedFile, fetchCheckedFile, type FileReference } from '../services/fileService';
 import type { Loadable } from '../types/loadable';
 
-/** Fetches and hashes a stored file, at each mount and for each `fileId`. Unmounting drops the bytes. */
-export function useCheckedFile(
-  reference: (FileReference & { fileId: string | undefined }) | null,
-): Loadable<CheckedFile> {
+/** Each step of a download's progress renders the screen again. */
+const PROGRESS_STEP_COUNT = 20;
+
+export interface FileSource extends Loadable<CheckedFile> {
+  isFetching: boolean;
+  /** The downloaded fraction, from 0 to 1. */
+  progress: number;
+}
+
+/**
+ * Fetches and hashes a stored file, at each mount and for each `fileId`, and reports a mismatch to
+ * the server. Unmounting aborts the download.
+ */
+export function useCheckedFile(reference: (FileReference & { fileId: string }) | null): FileSource {
   const instanceId = useId();
-  return useQuery({
+  const reportIntegrityFailure = useBackgroundCall('reportIntegrityFailure');
+  const [progress, setProgress] = useState(0);
+
+  function onProgress(fraction: number): void {
+    setProgress(Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
+  }
+
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['file', instanceId, reference],
-    queryFn: reference ? () => fetchCheckedFile(reference) : skipToken,
+    queryFn: reference
+      ? ({ signal }) => fetchCheckedFile(reference, { signal, onProgress })
+      : skipToken,
     staleTime: Infinity,
     structuralSharing: false,
   });
+
+  const reportMismatch = useEffectEvent(() => {
+    if (reference)
+      reportIntegrityFailure({ documentId: reference.documentId, round: reference.round });
+  });
+  useEffect(() => {
+    if (data?.isIntact === false) reportMismatch();
+  }, [data]);
+
+  return { data, error, isFetching, progress, refetch };
 }

@@ -8,6 +8,7 @@ import type { Session } from './useSession';
 import { hasErrorCode } from '../../core/errors';
 import { queryUserMemberships } from '../../core/queries/workspaces';
 import { signOutUser, subscribeToUserId } from '../services/authService';
+import { clearFileCache } from '../services/fileCache';
 import { clearOfflineCache, pruneOfflineCache } from '../services/offlineCache';
 import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore';
 import type { Loadable } from '../types/loadable';
@@ -22,6 +23,7 @@ export function useSignedInUserId(): string | null | undefined {
     if (userId !== null) return;
     selectWorkspace(null);
     queryClient.clear();
+    clearFileCache();
     void clearOfflineCache();
     files.deleteTemporaryFiles?.();
   }, [userId, queryClient, files]);

@@ -1,4 +1,4 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL, getInitialURL } from 'expo-linking';
 
 import type { RootParams, ScreenName, TabParams } from './types';
@@ -28,7 +28,10 @@ const config: LinkingOptions<RootParams>['config'] = {
     Document: 'documents/:documentId',
     EditDocument: 'documents/:documentId/edit',
     RouteEditor: 'documents/:documentId/route',
-    File: { path: 'documents/:documentId/file', parse: { round: Number } },
+    File: {
+      path: 'documents/:documentId/file',
+      parse: { round: Number, page: (text) => Number.parseInt(text, 10) || 1 },
+    },
     Verify: 'documents/:documentId/verify',
     Share: 'documents/:documentId/share',
     Filing: 'documents/:documentId/filing',
@@ -82,6 +85,9 @@ export function createLinking(canOpenDocuments: boolean): LinkingOptions<RootPar
     prefixes: [createURL('/'), getBackend().settings.appUrl],
     config,
     getInitialURL: readLaunchUrlOnce,
+    // People copy a document's address, which must not name one version of its file.
+    getPathFromState: (state, options) =>
+      getPathFromState(state, options).replace(/\?fileId=.*/, ''),
     getStateFromPath(path, options) {
       // A phone passes a link's fragment with its path. A browser leaves it in the address bar.
       if (/^\/?sign-in\/link.*#/.test(path))

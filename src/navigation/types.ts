@@ -38,8 +38,9 @@ export type RootParams = {
       }
     | undefined;
   RouteEditor: DocumentParams;
-  Document: DocumentParams;
-  File: DocumentParams & { round?: number };
+  /** `fileId` and `sha256` come from a list's row, and stay out of the URL. */
+  Document: DocumentParams & { fileId?: string; sha256?: string };
+  File: DocumentParams & { round?: number; page?: number };
   Verify: DocumentParams;
   Share: DocumentParams;
   Filing: DocumentParams;

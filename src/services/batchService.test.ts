@@ -6,7 +6,7 @@ import { type BatchEntry, checkEntryFiles, createBatchSender } from './batchServ
 import { callServer } from './callService';
 import { fetchCheckedFile } from './fileService';
 import { recordServerTime } from './serverClock';
-import { AppError } from '../../core/errors';
+import { AppError, assertThat } from '../../core/errors';
 
 vi.mock('expo-crypto', () => import('node:crypto'));
 vi.mock('./callService', () => ({ callServer: vi.fn() }));
@@ -35,31 +35,46 @@ beforeEach(() => {
 });
 
 describe('the file checks of a batch', () => {
-  const entries = ['first', 'altered', 'third'].map((id): BatchEntry => ({
+  const entries = ['first', 'unreachable', 'third'].map((id): BatchEntry => ({
     row: { ...ROW, id },
     action: 'sign',
   }));
   beforeEach(() => {
     vi.mocked(fetchCheckedFile)
       .mockReset()
-      .mockImplementation(async ({ documentId }) => ({ isIntact: documentId !== 'altered' }));
+      .mockImplementation(async ({ documentId }) => {
+        assertThat(documentId !== 'unreachable', 'connection_needed');
+        return { sha256: ROW.sha256, isIntact: true };
+      });
   });
 
-  it('fail only for the entry whose file has changed', async () => {
-    const fileChecks = [...checkEntryFiles(entries)].map(({ fileCheck }) => fileCheck);
+  it('go on after a download that failed', async () => {
+    const fileChecks = [...checkEntryFiles(entries, new AbortController().signal)].map(
+      ({ fileCheck }) => fileCheck,
+    );
 
     expect(await Promise.allSettled(fileChecks)).toMatchObject([
-      { value: ROW.sha256 },
-      { reason: { code: 'file_changed' } },
-      { value: ROW.sha256 },
+      { value: { isIntact: true } },
+      { reason: { code: 'connection_needed' } },
+      { value: { isIntact: true } },
     ]);
   });
 
   it('run one entry ahead of the caller', async () => {
-    checkEntryFiles(entries).next();
+    checkEntryFiles(entries, new AbortController().signal).next();
     await setImmediate();
 
     expect(fetchCheckedFile).toHaveBeenCalledTimes(2);
+  });
+
+  it('abort the download in progress at a stop, and start no other', async () => {
+    const controller = new AbortController();
+    checkEntryFiles(entries, controller.signal).next();
+    controller.abort();
+    await setImmediate();
+
+    const signals = vi.mocked(fetchCheckedFile).mock.calls.map(([, { signal }]) => signal);
+    expect(signals.map(({ aborted }) => aborted)).toEqual([true]);
   });
 });
 

@@ -1,35 +1,39 @@
 import { randomUUID } from 'expo-crypto';
 
-import { fetchCheckedFile } from './fileService';
+import { type CheckedFile, fetchCheckedFile } from './fileService';
 import { createIdempotentCaller } from './idempotentCaller';
 import { createSignatureSender } from './signingService';
 import { assertThat } from '../../core/errors';
 import type { DocumentRow } from '../../core/schemas/document';
 import type { Bytes } from '../device/fileAccess';
+import { CancelledError } from '../utils/CancelledError';
 
 export interface BatchEntry {
   row: DocumentRow;
   action: 'approve' | 'sign';
 }
 
-/** Fetches and hashes the entry's file. No reference to the bytes is kept. */
-async function checkEntryFile({ row: { id: documentId, sha256 } }: BatchEntry): Promise<string> {
-  assertThat(sha256, 'file_missing');
-  const { isIntact } = await fetchCheckedFile({ documentId, sha256 });
-  assertThat(isIntact, 'file_changed');
-  return sha256;
+export type FileCheck = Omit<CheckedFile, 'bytes'>;
+
+async function checkEntryFile({ row }: BatchEntry, signal: AbortSignal): Promise<FileCheck> {
+  if (signal.aborted) throw new CancelledError();
+  assertThat(row.sha256, 'file_missing', `The row of document ${row.id} has no \`sha256\``);
+  const reference = { documentId: row.id, sha256: row.sha256 };
+  const { sha256, isIntact } = await fetchCheckedFile(reference, { signal });
+  return { sha256, isIntact };
 }
 
 /**
- * Yields each entry with the check of its file, which resolves to the hash. The next check runs while
- * the caller acts on this entry, and starts after this one, so one file is in memory at a time.
+ * Yields each entry with the check of its file. The next check starts after this one, and runs while
+ * the caller acts on this entry. `signal` aborts the check in progress, and no later one starts.
  */
-export function* checkEntryFiles(entries: BatchEntry[]) {
-  let nextCheck: Promise<string> | undefined;
+export function* checkEntryFiles(entries: BatchEntry[], signal: AbortSignal) {
+  let nextCheck: Promise<FileCheck> | undefined;
   for (const [index, entry] of entries.entries()) {
-    const fileCheck: Promise<string> = nextCheck ?? checkEntryFile(entry);
+    const fileCheck: Promise<FileCheck> = nextCheck ?? checkEntryFile(entry, signal);
     const nextEntry = entries[index + 1];
-    nextCheck = nextEntry && Promise.allSettled([fileCheck]).then(() => checkEntryFile(nextEntry));
+    nextCheck =
+      nextEntry && Promise.allSettled([fileCheck]).then(() => checkEntryFile(nextEntry, signal));
     // It can fail before the caller awaits it, or after the batch was stopped.
     void Promise.allSettled([nextCheck]);
     yield { entry, fileCheck };

@@ -51,18 +51,19 @@ async function fetchEvidence(documentId: string) {
   return { signatures, events, keys };
 }
 
-async function fetchFileHash(documentId: string, { round, file }: RoundDefinition) {
-  return (await fetchCheckedFile({ documentId, round, sha256: file.sha256 })).sha256;
-}
-
 /** Fetches a document's files and records, and rechecks all of them on this device. */
 export async function verifyDocument(request: VerificationRequest): Promise<VerificationReport> {
   const { state, sentFile, readerId, signal, onProgress } = request;
   const { id: documentId, auditHead: head } = state;
   const currentDefinition = { round: state.round, file: sentFile, steps: state.steps };
+
+  async function fetchFileHash({ round, file: { sha256 } }: RoundDefinition): Promise<string> {
+    return (await fetchCheckedFile({ documentId, round, sha256 }, { signal, onProgress })).sha256;
+  }
+
   const [{ signatures, events, keys }, currentSha256, storedRounds] = await Promise.all([
     fetchEvidence(documentId),
-    fetchFileHash(documentId, currentDefinition),
+    fetchFileHash(currentDefinition),
     state.round > 1 ? fetchRecords(queryRounds({ documentId })) : [],
   ]);
   const eventsUpToHead = events.filter(({ sequence }) => sequence <= head.sequence);
@@ -86,7 +87,7 @@ export async function verifyDocument(request: VerificationRequest): Promise<Veri
   for (const round of storedRounds) {
     if (round.round >= state.round || !signedRounds.includes(round.round)) continue;
     const mayOpenFile = round.readerIds.includes(readerId);
-    const fileSha256 = mayOpenFile ? await fetchFileHash(documentId, round) : null;
+    const fileSha256 = mayOpenFile ? await fetchFileHash(round) : null;
     earlierRounds.push(await verifyRound(round, fileSha256));
   }
 

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { createPdf } from '../support/pdfs';
 import { createSequentialStep } from '../support/routes';
-import { createTeam, type DraftOptions } from '../support/team';
+import { createTeam } from '../support/team';
 import {
   approveOpenDocument,
   chooseMenuAction,
@@ -15,22 +15,8 @@ import {
 } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { getDocumentCard } from './support/inbox';
+import { createReview } from './support/review';
 import { getDrawnPage, goToPage, waitForDrawnPage } from './support/viewer';
-
-/** A document that waits for its coordinator, and then for its signer. */
-async function createReview(options?: DraftOptions) {
-  const team = await createTeam(['Cora Reed', 'Sam Hale']);
-  const [coordinator, signer] = team.members;
-  const steps = [createSequentialStep(['coordinator', coordinator], ['signer', signer])];
-  const documentId = await team.sendDocument(steps, options);
-  const link = { workspaceId: team.workspaceId, path: `/documents/${documentId}` };
-
-  async function resendWithFile(text: string): Promise<void> {
-    await team.owner.uploadFile(documentId, await createPdf({ text }));
-    await team.owner.call('sendDocument', { documentId, steps });
-  }
-  return { team, coordinator, signer, steps, documentId, link, resendWithFile };
-}
 
 test('Back from a linked document shows the Inbox', async ({ openApp }) => {
   const { coordinator, link } = await createReview();
@@ -52,6 +38,7 @@ test('refuses an approval that was begun before a resend, and shows the new file
   await resendWithFile('Corrected price');
 
   const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText('Sent again by Olivia Owner');
   await getButton(sheet, 'Approve').click();
 
   await expect(sheet.getByText('has changed since you opened it')).toBeVisible();
@@ -176,4 +163,38 @@ test('tells someone outside the workspace that a document is not found', async (
   const page = await openApp({ user: stranger, workspaceId, path: `/documents/${documentId}` });
 
   await expect(page.getByRole('heading', { name: 'Document not found' })).toBeVisible();
+});
+
+test('unfolds a run of views to a name and a time each', async ({ openApp }) => {
+  const { team, coordinator, signer, documentId, link } = await createReview();
+  for (const reader of [signer, coordinator, signer]) await reader.call('logView', { documentId });
+  const page = await openApp({ user: team.owner, ...link });
+  await openTab(page, 'History');
+
+  await getButton(page, 'Each view').click();
+
+  await expect(page.getByRole('listitem')).toHaveText(
+    ['Olivia Owner', 'Sam Hale', 'Cora Reed', 'Sam Hale'].map(
+      (name) => new RegExp(`^${name}.*\\d\\d:\\d\\d GMT`),
+    ),
+  );
+});
+
+test('Share stops listing observers who were removed from the workspace', async ({ openApp }) => {
+  const { owner, members, workspaceId, sendDocument } = await createTeam([
+    'Otto Berg',
+    'Nina West',
+  ]);
+  const documentId = await sendDocument([
+    createSequentialStep(['signer', owner], ['observer', members[0]]),
+  ]);
+  await owner.call('shareDocument', { documentId, userId: members[1].userId });
+  const page = await openApp({ user: owner, workspaceId, path: `/documents/${documentId}/share` });
+  const observers = page.getByText(/^(Otto Berg|Nina West)$/);
+  await expect(observers).toHaveCount(2);
+
+  for (const { userId } of members) await owner.call('removeMember', { workspaceId, userId });
+
+  await expect(observers).toHaveCount(0);
+  await expect(page.getByText('Olivia Owner')).toBeVisible();
 });

@@ -84,3 +84,25 @@ test('a signature of an earlier round stands apart, checked against that roundâ€
     /Valid.*The file matches what was signed/,
   );
 });
+
+test('the verdict reports an altered file of an earlier round', async ({ openApp }) => {
+  const { team, db, steps, documentId, page } = await openVerify(openApp);
+  const { fileId: firstFileId } = (await team.readState(documentId)).file;
+  await team.owner.call('recallDocument', { documentId, comment: 'Wrong amount' });
+  await team.owner.uploadFile(documentId, await createPdf({ text: 'Second version' }));
+  await alterStoredFile(db, firstFileId);
+  await team.owner.call('sendDocument', { documentId, steps });
+
+  await expect(page.getByText('An earlier round failed its check')).toBeVisible();
+  await expect(page.getByText('The file of round 1 has been altered')).toBeVisible();
+});
+
+test('no hash is on show until "Technical details" is opened', async ({ openApp }) => {
+  const { page } = await openVerify(openApp);
+  const hashes = page.getByText(/[0-9a-f]{8} [0-9a-f]{8}/i);
+  await expect(hashes).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Technical details' }).click();
+
+  await expect(hashes).toHaveCount(3);
+});

@@ -143,6 +143,7 @@ test("a lawyer opens an old contract among forty in two taps, and it has the com
 
   expect(tapCount).toBe(2);
   await getButton(page, 'Verify').click();
+  await getButton(page, 'Technical details').click();
   await expect.poll(() => listMailContaining(lawyer, 'SHA-256')).toHaveLength(1);
   const [mail] = await listMailContaining(lawyer, 'SHA-256');
   const [mailedHash] = /[0-9a-f]{64}/.exec(mail.text);

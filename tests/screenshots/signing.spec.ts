@@ -88,6 +88,9 @@ test('Export, Check a file and Verify', async ({ openApp }) => {
   await page.getByText('All signatures are valid').waitFor();
   await captureScreen(page, 'verify');
 
+  await getButton(page, 'Technical details').click();
+  await captureScreen(page, 'verify-details');
+
   await demo.alterFile('Warehouse lease');
   await page.reload();
   await page.getByText('Verification failed').waitFor();

@@ -8,10 +8,9 @@ import { ThumbnailList } from './ThumbnailList';
 import { ViewerToolbar } from './ViewerToolbar';
 import { MIN_ZOOM, type OpenedPdf, type PdfPagesHandle } from '../../device/pdfRenderer';
 import { useBackButton } from '../../hooks/useBackButton';
+import type { FileSource } from '../../hooks/useCheckedFile';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useOpenedPdf } from '../../hooks/viewer/useOpenedPdf';
-import type { CheckedFile } from '../../services/fileService';
-import type { Loadable } from '../../types/loadable';
 import { ErrorState } from '../ErrorState';
 
 /** From this width the thumbnails are beside the page, and not below it. */
@@ -24,8 +23,9 @@ export interface DocumentViewerHandle {
 }
 
 interface DocumentViewerProps {
-  file: Loadable<CheckedFile>;
+  file: FileSource;
   pageCount: number;
+  initialPageNumber?: number;
   onPageChange?: (pageNumber: number) => void;
   /** With `onToggleFullScreen`, the viewer shows a full-screen button. The parent hides its own controls. */
   isFullScreen?: boolean;
@@ -37,6 +37,7 @@ interface DocumentViewerProps {
 export function DocumentViewer({
   file,
   pageCount,
+  initialPageNumber = 1,
   onPageChange,
   ref,
   ...fullScreenProps
@@ -45,7 +46,7 @@ export function DocumentViewer({
   const { data: pdf, error, refetch, reportError } = useOpenedPdf(file);
   const pagesRef = useRef<PdfPagesHandle>(null);
   const [width, setWidth] = useState(0);
-  const [lastPageNumber, setLastPageNumber] = useState(1);
+  const [lastPageNumber, setLastPageNumber] = useState(initialPageNumber);
   const [zoom, setZoom] = useState(MIN_ZOOM);
   const [readyPdf, setReadyPdf] = useState<OpenedPdf>();
   const [thumbnailPreference, setThumbnailPreference] = useState<boolean>();
@@ -96,7 +97,7 @@ export function DocumentViewer({
               onError={reportError}
             />
           ) : (
-            <PageSkeleton />
+            <PageSkeleton progress={file.progress} />
           )}
         </View>
         {hasThumbnails && (

@@ -3,15 +3,19 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
+import { Progress } from '../Progress';
 
 const LINE_WIDTHS = ['100%', '94%', '100%', '62%', '100%', '88%', '96%', '40%'] as const;
 
-export function PageSkeleton() {
+/** `progress` is the downloaded fraction of the file. */
+export function PageSkeleton({ progress = 0 }: { progress?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('viewer.loading')} style={styles.page}>
-      <View style={[styles.line, styles.heading]} />
+    <View style={styles.page}>
+      <View style={styles.progress}>
+        <Progress label={t('viewer.loading')} fraction={progress} />
+      </View>
       {LINE_WIDTHS.map((width, index) => (
         <View key={index} style={[styles.line, { width }]} />
       ))}
@@ -28,6 +32,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: '10%',
     backgroundColor: colors.surface,
   },
-  line: { height: 10, borderRadius: RADIUS.xs, backgroundColor: colors.outline },
-  heading: { width: '50%', height: 18, marginBottom: SPACE.md },
+  line: { height: 10, borderRadius: RADIUS.xs, backgroundColor: colors.surfaceVariant },
+  progress: { marginBottom: SPACE.xl },
 }));

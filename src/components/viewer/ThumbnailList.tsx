@@ -7,6 +7,7 @@ import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import type { OpenedPdf } from '../../device/pdfRenderer';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
+import { ToastAnchor } from '../ToastAnchor';
 import { Touchable } from '../Touchable';
 
 const STRIP_THUMBNAIL_SIZE = { width: 56, height: 78 };
@@ -65,8 +66,9 @@ export function ThumbnailList({
     );
   }
 
+  const Panel = isHorizontal ? ToastAnchor : View;
   return (
-    <View
+    <Panel
       role="navigation"
       aria-label={t('viewer.thumbnails')}
       style={[styles.panel, isHorizontal ? styles.strip : styles.sidebar]}
@@ -81,7 +83,7 @@ export function ThumbnailList({
         contentContainerStyle={styles.content}
         onLoad={() => setIsLoaded(true)}
       />
-    </View>
+    </Panel>
   );
 }
 

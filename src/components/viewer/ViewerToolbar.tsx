@@ -7,6 +7,7 @@ import { useDevice } from '../../hooks/useAppParts';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { ToastAnchor } from '../ToastAnchor';
 import { Touchable } from '../Touchable';
 
 interface ViewerToolbarProps {
@@ -38,7 +39,7 @@ export function ViewerToolbar({
   const { hasZoomControl } = useDevice().pdfRenderer;
 
   return (
-    <View style={styles.toolbar}>
+    <ToastAnchor style={styles.toolbar}>
       <IconButton
         icon={hasThumbnails ? 'grid' : 'grid-outline'}
         label={t(hasThumbnails ? 'viewer.hideThumbnails' : 'viewer.showThumbnails')}
@@ -84,7 +85,7 @@ export function ViewerToolbar({
           onPress={onToggleFullScreen}
         />
       )}
-    </View>
+    </ToastAnchor>
   );
 }
 

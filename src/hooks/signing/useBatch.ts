@@ -1,13 +1,20 @@
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useUnlockFlow } from './useUnlockFlow';
-import { AppError, hasErrorCode, isTransientError } from '../../../core/errors';
+import { AppError, assertThat, hasErrorCode, isTransientError } from '../../../core/errors';
 import type { DocumentRow } from '../../../core/schemas/document';
 import type { Bytes } from '../../device/fileAccess';
-import { type BatchEntry, checkEntryFiles, createBatchSender } from '../../services/batchService';
+import {
+  type BatchEntry,
+  checkEntryFiles,
+  createBatchSender,
+  type FileCheck,
+} from '../../services/batchService';
+import { CancelledError } from '../../utils/CancelledError';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { useAction } from '../useAction';
 import { useAppParts } from '../useAppParts';
+import { useBackgroundCall } from '../useBackgroundCall';
 import { useSession } from '../useSession';
 
 interface BatchResult {
@@ -37,7 +44,8 @@ export function useBatch(rows: DocumentRow[]) {
     })),
   );
   const [phase, setPhase] = useState<'review' | 'running' | 'finished'>('review');
-  const isStopRequestedRef = useRef(false);
+  const reportIntegrityFailure = useBackgroundCall('reportIntegrityFailure');
+  const stopControllerRef = useRef<AbortController>(null);
   const runnableItems = items.filter(isRunnable);
   const needsKey = runnableItems.some(({ action }) => action === 'sign');
 
@@ -49,33 +57,48 @@ export function useBatch(rows: DocumentRow[]) {
 
   async function runEntry(
     entry: BatchEntry,
-    fileCheck: Promise<string>,
+    fileCheck: Promise<FileCheck>,
     secretKey: Bytes | null,
+    signal: AbortSignal,
   ): Promise<BatchResult> {
     try {
-      await sender.sendEntry(entry, await fileCheck, secretKey);
+      const { sha256, isIntact } = await fileCheck;
+      if (!isIntact) reportIntegrityFailure({ documentId: entry.row.id });
+      assertThat(
+        isIntact,
+        'file_changed',
+        `The file hashes to ${sha256}, not to ${entry.row.sha256}`,
+      );
+      if (signal.aborted) return { status: 'queued' };
+      await sender.sendEntry(entry, sha256, secretKey);
       return { status: 'succeeded' };
     } catch (error) {
+      if (error instanceof CancelledError) return { status: 'queued' };
       if (!(error instanceof AppError)) crashReporter.reportError(error);
       return { status: isTransientError(error) ? 'unconfirmed' : 'failed', error };
     }
   }
 
   async function runBatch(secretKey: Bytes | null): Promise<void> {
-    isStopRequestedRef.current = false;
+    stopControllerRef.current = new AbortController();
+    const { signal } = stopControllerRef.current;
     setPhase('running');
     for (const item of runnableItems) setResult(item, { status: 'queued' });
     let succeededCount = 0;
-    for (const { entry, fileCheck } of checkEntryFiles(runnableItems)) {
+    for (const { entry, fileCheck } of checkEntryFiles(runnableItems, signal)) {
       setResult(entry, { status: 'running' });
-      const result = await runEntry(entry, fileCheck, secretKey);
+      const result = await runEntry(entry, fileCheck, secretKey, signal);
       setResult(entry, result);
       if (result.status === 'succeeded') succeededCount += 1;
-      if (isStopRequestedRef.current) break;
+      if (signal.aborted) break;
     }
     if (succeededCount === runnableItems.length) playSuccessHaptic();
     await sender.finishBatch().finally(() => setPhase('finished'));
   }
+
+  /** Aborts the download in progress. An action that has already been sent still finishes. */
+  const requestStop = useCallback(() => stopControllerRef.current?.abort(), []);
+  useEffect(() => requestStop, [requestStop]);
 
   const flow = useUnlockFlow(runBatch);
   const approval = useAction(() => runBatch(null));
@@ -93,9 +116,6 @@ export function useBatch(rows: DocumentRow[]) {
       flow.clearError();
       approval.run();
     },
-    /** The document in progress still finishes. */
-    requestStop() {
-      isStopRequestedRef.current = true;
-    },
+    requestStop,
   };
 }

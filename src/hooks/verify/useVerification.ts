@@ -1,10 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useId, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 
 import { listParticipants } from '../../../core/engine/selectors';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { FileInfo } from '../../../core/schemas/file';
+import { hasFileChanged } from '../../../core/signing/roundReport';
 import { verifyDocument } from '../../services/verificationService';
+import { useBackgroundCall } from '../useBackgroundCall';
 import { useSession } from '../useSession';
 
 /** Verifies at each mount, and again when a signature arrives or a new round starts. */
@@ -22,5 +24,14 @@ export function useVerification(state: DocumentState, sentFile: FileInfo) {
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
+
+  const reportIntegrityFailure = useBackgroundCall('reportIntegrityFailure');
+  useEffect(() => {
+    if (!report.data) return;
+    const { currentRound, earlierRounds } = report.data;
+    for (const { round } of [currentRound, ...earlierRounds].filter(hasFileChanged))
+      reportIntegrityFailure({ documentId: state.id, round });
+  }, [report.data, reportIntegrityFailure, state.id]);
+
   return { report, progress };
 }

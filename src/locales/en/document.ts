@@ -106,7 +106,6 @@ export const document = {
     skipsSteps: 'Some coordinators have not acted yet. Their turns will be skipped.',
   },
   delete: { title: 'Delete this draft?', message: 'The draft and its file are deleted for good.' },
-  next: { label: 'Next document', none: 'Nothing else needs your action' },
   nextDocument: 'Next document',
   endedTurn: {
     resent: 'Sent again by {{name}}',

@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type DetailTab, DetailTabs } from './DetailTabs';
 import { Screen } from '../../components/Screen';
+import { ToastAnchor } from '../../components/ToastAnchor';
 import { LAYOUT, SPACE } from '../../constants/theme';
+import { useCommentCount } from '../../hooks/document/useCommentCount';
 import { useIsWide } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 
@@ -21,7 +23,7 @@ interface DetailLayoutProps {
   summary: ReactNode;
   actionBar: ReactNode;
   pages: ReactNode;
-  /** The panel of any tab other than `pages`. */
+  /** The panel of a tab other than `pages`. It stays mounted behind the pages. */
   children: ReactNode;
 }
 
@@ -44,6 +46,8 @@ export function DetailLayout({
 }: DetailLayoutProps) {
   const styles = useStyles();
   const isWide = useIsWide();
+  // Read here, because the tabs remount at each rotation and after full screen.
+  const commentCount = useCommentCount(documentId);
   const { width, height, fontScale } = useWindowDimensions();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const isLandscape =
@@ -56,7 +60,7 @@ export function DetailLayout({
   const footer = isStacked && actionBar;
   const tabs = (
     <DetailTabs
-      documentId={documentId}
+      commentCount={commentCount}
       value={tab}
       onChange={onTabChange}
       hasPagesTab={!isWide}
@@ -91,7 +95,16 @@ export function DetailLayout({
           >
             {pages}
           </View>
-          {arePagesCovered && <View style={[styles.panel, styles.cover]}>{children}</View>}
+          {!isWide && (
+            <View
+              aria-hidden={!arePagesCovered}
+              inert={!arePagesCovered}
+              collapsable={false}
+              style={[styles.panel, styles.cover, !arePagesCovered && styles.hiddenCover]}
+            >
+              {children}
+            </View>
+          )}
         </View>
         {hasSidebar && (
           <View
@@ -101,7 +114,7 @@ export function DetailLayout({
             {summaryScroller}
             {isWide && tabs}
             {isWide && <View style={styles.panel}>{children}</View>}
-            {actionBar ? <View style={styles.actions}>{actionBar}</View> : null}
+            {actionBar ? <ToastAnchor style={styles.actions}>{actionBar}</ToastAnchor> : null}
           </View>
         )}
       </View>
@@ -114,6 +127,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   filled: { flex: 1 },
   panel: { flex: 1, backgroundColor: colors.background },
   cover: { position: 'absolute', inset: 0 },
+  // `display: 'none'` would reset the panel's scroll position.
+  hiddenCover: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
   summary: { backgroundColor: colors.surface },
   cappedSummary: {
     flexGrow: 0,

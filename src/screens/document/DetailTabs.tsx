@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { LAYOUT, RADIUS, SPACE } from '../../constants/theme';
-import { useCommentCount } from '../../hooks/document/useCommentCount';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 const TABS = [
@@ -18,7 +17,8 @@ const TABS = [
 export type DetailTab = (typeof TABS)[number]['name'];
 
 interface DetailTabsProps {
-  documentId: string;
+  /** The badge's text, or null without comments. */
+  commentCount: string | null;
   value: DetailTab;
   onChange: (tab: DetailTab) => void;
   hasPagesTab: boolean;
@@ -27,7 +27,7 @@ interface DetailTabsProps {
 }
 
 export function DetailTabs({
-  documentId,
+  commentCount,
   value,
   onChange,
   hasPagesTab,
@@ -36,7 +36,6 @@ export function DetailTabs({
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const styles = useStyles();
-  const commentCount = useCommentCount(documentId);
 
   return (
     <ScrollView

@@ -6,11 +6,11 @@ import { ActionSheets } from './actions/ActionSheets';
 import { useDocumentActions } from './actions/useDocumentActions';
 import { CommentsPanel } from './comments/CommentsPanel';
 import { DetailLayout } from './DetailLayout';
-import type { DetailTab } from './DetailTabs';
 import { HistoryPanel } from './history/HistoryPanel';
 import { PagePane } from './PagePane';
 import { StatusSummary } from './status/StatusSummary';
 import { RoutePanel } from './timeline/RoutePanel';
+import { useDetailTabs } from './useDetailTabs';
 import { getVisibleFile } from '../../../core/engine/selectors';
 import type { DocumentState } from '../../../core/schemas/document';
 import { IconButton } from '../../components/IconButton';
@@ -18,26 +18,30 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import type { DocumentViewerHandle } from '../../components/viewer/DocumentViewer';
 import { useCommentForm } from '../../hooks/document/useCommentForm';
 import type { DraftDeletion } from '../../hooks/document/useDraftDeletion';
+import { useFileIntegrity } from '../../hooks/document/useFileIntegrity';
 import { useViewLogging } from '../../hooks/document/useViewLogging';
-import { useIsWide } from '../../hooks/useLayout';
+import type { FileSource } from '../../hooks/useCheckedFile';
 import { useMemberScope } from '../../hooks/useSession';
-import type { CheckedFile } from '../../services/fileService';
-import type { Loadable } from '../../types/loadable';
 
 interface DocumentDetailProps {
   state: DocumentState;
-  file: Loadable<CheckedFile>;
+  file: FileSource;
   deletion: DraftDeletion;
 }
 
 export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const viewerRef = useRef<DocumentViewerHandle>(null);
-  const [selectedTab, setSelectedTab] = useState<DetailTab>('pages');
+  const { tab, panel, selectTab } = useDetailTabs();
   const [pageNumber, setPageNumber] = useState(1);
   const [prefersFullScreen, setPrefersFullScreen] = useState(false);
-  const actions = useDocumentActions(state, file.data);
+  const integrity = useFileIntegrity(state, file);
+  const actions = useDocumentActions({
+    state,
+    file: file.data,
+    integrity,
+    onComment: () => selectTab('comments'),
+  });
   const commentForm = useCommentForm();
   useViewLogging(state.id);
 
@@ -49,12 +53,10 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
   ];
   // A failed viewer has no toolbar from which to leave full screen.
   const isFullScreen = prefersFullScreen && !file.error;
-  // A wide window always shows the pages, so they have no tab there.
-  const tab = isWide && selectedTab === 'pages' ? 'route' : selectedTab;
 
   function goToPage(targetPage: number): void {
     viewerRef.current?.goToPage(targetPage);
-    if (!isWide) setSelectedTab('pages');
+    selectTab('pages');
   }
 
   return (
@@ -71,9 +73,15 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
           />
         }
         tab={tab}
-        onTabChange={setSelectedTab}
+        onTabChange={selectTab}
         isFullScreen={isFullScreen}
-        summary={<StatusSummary state={state} file={file.data} onOpenRounds={actions.openRounds} />}
+        summary={
+          <StatusSummary
+            state={state}
+            isFileChanged={integrity.isChanged}
+            onOpenRounds={actions.openRounds}
+          />
+        }
         actionBar={actions.hasActionBar && <ActionBar documentId={state.id} actions={actions} />}
         pages={
           <PagePane
@@ -86,20 +94,21 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
           />
         }
       >
-        {tab === 'route' && <RoutePanel state={state} onOpenRounds={actions.openRounds} />}
-        {tab === 'comments' && (
+        {panel === 'route' && <RoutePanel state={state} onOpenRounds={actions.openRounds} />}
+        {panel === 'comments' && (
           <CommentsPanel
             state={state}
-            form={commentForm}
+            commentForm={commentForm}
             pageNumber={pageNumber}
             onGoToPage={goToPage}
           />
         )}
-        {tab === 'history' && <HistoryPanel documentId={state.id} />}
+        {panel === 'history' && <HistoryPanel documentId={state.id} />}
       </DetailLayout>
       <ActionSheets state={state} actions={actions} deletion={deletion} />
       <LeaveGuard
-        hasUnsavedInput={commentForm.formState.dirtyFields.text === true && !deletion.draftSnapshot}
+        action={commentForm.addComment}
+        hasUnsavedInput={commentForm.hasUnsentText && !deletion.draftSnapshot}
         title={t('document.comments.discardTitle')}
         message={t('document.comments.discardMessage')}
       />

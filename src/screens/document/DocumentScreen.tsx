@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentDetail } from './DocumentDetail';
@@ -6,35 +5,24 @@ import { DocumentGate } from './DocumentGate';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
 import { useDraftDeletion } from '../../hooks/document/useDraftDeletion';
 import { useVisibleFile } from '../../hooks/document/useVisibleFile';
-import type { ScreenProps } from '../../navigation/types';
+import type { RootParams, ScreenProps } from '../../navigation/types';
 
-export function DocumentScreen({ route }: ScreenProps<'Document'>) {
+export function DocumentScreen({ route: { params } }: ScreenProps<'Document'>) {
   // A link can give the open screen another document, which must start with fresh state.
-  return <DocumentLoader key={route.params.documentId} documentId={route.params.documentId} />;
+  return <DocumentLoader key={params.documentId} params={params} />;
 }
 
-function DocumentLoader({ documentId }: { documentId: string }) {
+function DocumentLoader({ params }: { params: RootParams['Document'] }) {
   const { t } = useTranslation();
-  const liveSource = useDocumentState(documentId);
+  const liveSource = useDocumentState(params.documentId);
   const deletion = useDraftDeletion();
   const source = deletion.draftSnapshot
     ? { ...liveSource, data: deletion.draftSnapshot, error: null }
     : liveSource;
-  const file = useVisibleFile(documentId, source.data);
-  // The first render of the detail is long. Deferred, it yields to the download's callbacks.
-  const hasLoaded = useDeferredValue(source.data !== undefined);
-
-  function refetchDocument(): void {
-    source.refetch();
-    file.refetch();
-  }
+  const file = useVisibleFile(params, source);
 
   return (
-    <DocumentGate
-      title={t('document.title')}
-      documentId={documentId}
-      source={{ ...source, data: hasLoaded ? source.data : undefined, refetch: refetchDocument }}
-    >
+    <DocumentGate title={t('document.title')} documentId={params.documentId} source={source}>
       {(state) => <DocumentDetail state={state} file={file} deletion={deletion} />}
     </DocumentGate>
   );

@@ -84,6 +84,7 @@ function ShareSettings({ state }: { state: DocumentState }) {
       title={t('document.share.title')}
       subtitle={state.title}
       width="content"
+      action={share}
       footer={footer}
     >
       <TwoColumns first={linkSection} second={readersSection} />

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +12,11 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { SPACE } from '../../constants/theme';
-import { useBatch } from '../../hooks/signing/useBatch';
+import { type BatchItem, useBatch } from '../../hooks/signing/useBatch';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { IsLockedContext } from '../../hooks/useIsLocked';
 import { useSession } from '../../hooks/useSession';
+import { showToast } from '../../stores/toastStore';
 
 interface BatchSheetProps {
   /** The selected rows as they were when the sheet opened. */
@@ -20,15 +24,35 @@ interface BatchSheetProps {
   onClose: () => void;
 }
 
+function sortFailuresFirst(items: BatchItem[]): BatchItem[] {
+  return [
+    ...items.filter(({ error }) => error !== undefined),
+    ...items.filter(({ error }) => error === undefined),
+  ];
+}
+
 export function BatchSheet({ rows, onClose }: BatchSheetProps) {
   const { t } = useTranslation();
   const { user } = useSession();
+  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const batch = useBatch(rows);
-  const { items, phase, needsKey, flow } = batch;
+  const { items, phase, needsKey, flow, isBusy, requestStop } = batch;
   const title = t('signing.batch.title', { count: items.length });
 
-  // A modal would cover the File screen. The batch's state stays in this component meanwhile.
+  // The browser's Back or a link can hide the sheet, and nothing may be signed without Stop in view.
+  const isRunningUnseen = phase === 'running' && !isFocused;
+  useEffect(() => {
+    if (!isRunningUnseen) return;
+    requestStop();
+    showToast(t('signing.batch.stopped'));
+  }, [isRunningUnseen, requestStop, t]);
+
+  /** A sheet also closes when its screen is covered, but the batch must outlast a look at a file. */
+  function closeIfIdle(): void {
+    if (navigation.isFocused() && !isBusy) onClose();
+  }
+
   if (!isFocused) return null;
 
   if (items.length === 0) {
@@ -54,7 +78,9 @@ export function BatchSheet({ rows, onClose }: BatchSheetProps) {
   return (
     <Sheet
       title={title}
-      onClose={batch.isBusy ? batch.requestStop : onClose}
+      action={{ isBusy, cancel: phase === 'running' ? requestStop : undefined }}
+      scrollKey={phase}
+      onClose={closeIfIdle}
       footer={<BatchFooter batch={batch} onClose={onClose} />}
     >
       {phase === 'review' && (
@@ -65,11 +91,13 @@ export function BatchSheet({ rows, onClose }: BatchSheetProps) {
         </AppText>
       )}
       {needsKey && phase !== 'running' && <UnlockFields flow={flow} />}
-      <View style={styles.list}>
-        {items.map((item) => (
-          <BatchRow key={item.row.id} item={item} />
-        ))}
-      </View>
+      <IsLockedContext value={false}>
+        <View role="list" style={styles.list}>
+          {(phase === 'finished' ? sortFailuresFirst(items) : items).map((item) => (
+            <BatchRow key={item.row.id} item={item} />
+          ))}
+        </View>
+      </IsLockedContext>
     </Sheet>
   );
 }

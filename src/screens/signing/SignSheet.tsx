@@ -4,27 +4,64 @@ import { ConsentNotice } from './ConsentNotice';
 import { ReauthenticationStep } from './ReauthenticationStep';
 import { SigningSubject } from './SigningSubject';
 import { UnlockFields } from './UnlockFields';
+import { isAllowed } from '../../../core/engine/permissions';
+import { hasErrorCode, isTransientError } from '../../../core/errors';
 import type { DocumentState } from '../../../core/schemas/document';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Sheet } from '../../components/Sheet';
 import { useDocumentSigning } from '../../hooks/signing/useDocumentSigning';
 import { useSession } from '../../hooks/useSession';
 import type { CheckedFile } from '../../services/fileService';
+import { describeEndedTurn } from '../document/actions/describeEndedTurn';
+import { FileChangedBanner } from '../document/status/FileChangedBanner';
 
 interface SignSheetProps {
+  /** The state and the file that were on screen when the sheet opened. These are what is signed. */
   state: DocumentState;
   file: CheckedFile;
+  currentState: DocumentState;
   onSigned: () => void;
   onClose: () => void;
 }
 
-export function SignSheet({ state: currentState, file, onSigned, onClose }: SignSheetProps) {
+export function SignSheet({ state, file, currentState, onSigned, onClose }: SignSheetProps) {
   const { t } = useTranslation();
   const { user } = useSession();
-  const { state, fileHash, flow } = useDocumentSigning(currentState, file, onSigned);
+  const { flow, fileCheck } = useDocumentSigning(state, file, onSigned);
   const title = t('signing.sheet.title');
+  const endedTurn = describeEndedTurn(t, currentState, {
+    userId: user.id,
+    round: state.round,
+    role: 'signer',
+  });
+  const isBlocked =
+    endedTurn !== null ||
+    fileCheck.hasMismatch ||
+    hasErrorCode(flow.error, 'file_changed') ||
+    !isAllowed(currentState, user.id, 'sign');
+  // The listener can report this sheet's own signature before its reply arrives, or after that was lost.
+  const isOutcomeUnknown = flow.isBusy || isTransientError(flow.error);
+
+  if (isBlocked && !isOutcomeUnknown) {
+    return (
+      <Sheet
+        title={title}
+        scrollKey="blocked"
+        footer={<Button label={t('signing.sheet.backToDocument')} onPress={onClose} />}
+        onClose={onClose}
+      >
+        {endedTurn ? (
+          <Callout tone="warning" {...endedTurn} />
+        ) : (
+          <FileChangedBanner state={currentState} />
+        )}
+        <SigningSubject state={state} isHashConfirmed={false} />
+      </Sheet>
+    );
+  }
 
   if (flow.needsReauthentication) {
     return (
@@ -34,20 +71,15 @@ export function SignSheet({ state: currentState, file, onSigned, onClose }: Sign
     );
   }
 
-  // Closing does not cancel a request in flight, and would hide its outcome.
-  function closeUnlessBusy(): void {
-    if (!flow.isBusy) onClose();
-  }
-
   const footer = (
     <>
-      <ActionError action={{ error: fileHash.error ?? flow.error, retry: flow.submit }} />
+      <ActionError action={{ error: fileCheck.error ?? flow.error, retry: flow.submit }} />
       <ConsentNotice flow={flow} />
       <Button
         label={t('signing.sheet.confirm')}
         icon="finger-print"
         needsConnection
-        disabled={!fileHash.isSuccess || flow.deviceKey.isLoading}
+        disabled={!fileCheck.isDeviceCopyIntact || flow.deviceKey.isLoading}
         isBusy={flow.isBusy}
         onPress={flow.submit}
       />
@@ -55,12 +87,15 @@ export function SignSheet({ state: currentState, file, onSigned, onClose }: Sign
   );
 
   return (
-    <Sheet title={title} onClose={closeUnlessBusy} footer={footer}>
-      <SigningSubject state={state} isHashConfirmed={fileHash.isSuccess} />
+    <Sheet title={title} action={flow} footer={footer} onClose={onClose}>
+      <SigningSubject
+        state={state}
+        isHashConfirmed={fileCheck.isDeviceCopyIntact && fileCheck.isStoredCopyIntact}
+      />
       <AppText variant="small" isSecondary>
         {t('signing.sheet.meaning', { name: user.fullName })}
       </AppText>
-      {!fileHash.isError && <UnlockFields flow={flow} />}
+      <UnlockFields flow={flow} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { SigningFacts } from './SigningFacts';
 import type { DocumentState } from '../../../core/schemas/document';
 import { AppText } from '../../components/AppText';
 import { HashText } from '../../components/HashText';
@@ -13,11 +14,11 @@ import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 interface SigningSubjectProps {
   state: DocumentState;
-  /** Whether the bytes on this device have been hashed again, and match. */
+  /** Whether this device and the server have each hashed their copy again, and both match. */
   isHashConfirmed: boolean;
 }
 
-/** What is about to be signed: the document's title and its file's hash. */
+/** What is about to be signed: the document, who is behind it, and its file's hash. */
 export function SigningSubject({ state, isHashConfirmed }: SigningSubjectProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
@@ -39,6 +40,11 @@ export function SigningSubject({ state, isHashConfirmed }: SigningSubjectProps) 
           </AppText>
         </View>
       </View>
+      <SigningFacts
+        counterparty={state.counterparty}
+        senderName={state.initiator.fullName}
+        steps={state.steps}
+      />
       <Divider />
       <View style={styles.hash}>
         <View style={styles.hashStatus}>

@@ -14,6 +14,7 @@ import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { TwoColumns } from '../../components/TwoColumns';
 import { STATUS_APPEARANCE } from '../../constants/documentAppearance';
+import { useViewLogging } from '../../hooks/document/useViewLogging';
 import { useIsWide } from '../../hooks/useLayout';
 import { useVerification } from '../../hooks/verify/useVerification';
 import type { VerificationReport } from '../../services/verificationService';
@@ -61,6 +62,7 @@ export function VerificationResult({
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { report: source, progress } = useVerification(state, sentFile);
+  useViewLogging(state.id, state.round);
 
   function renderReport(report: VerificationReport) {
     const integritySection = (

@@ -16,9 +16,11 @@ interface FileReaderProps {
   state: DocumentState;
   file: FileInfo;
   round: number | undefined;
+  /** The page to open at. */
+  page: number | undefined;
 }
 
-export function FileReader({ state, file, round }: FileReaderProps) {
+export function FileReader({ state, file, round, page }: FileReaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fileId, fileName, sha256, pageCount } = file;
@@ -43,7 +45,7 @@ export function FileReader({ state, file, round }: FileReaderProps) {
             />
           </View>
         )}
-        <DocumentViewer file={checkedFile} pageCount={pageCount} />
+        <DocumentViewer file={checkedFile} pageCount={pageCount} initialPageNumber={page} />
       </SafeAreaView>
     </Screen>
   );

@@ -17,23 +17,29 @@ import { DocumentGate } from '../document/DocumentGate';
 /** A read-only view of a document's current file or, with `round`, of the file sent in that round. */
 export function FileScreen({ route }: ScreenProps<'File'>) {
   const { t } = useTranslation();
-  const { documentId, round } = route.params;
+  const { documentId, round, page } = route.params;
   const source = useDocumentState(documentId);
   return (
     <DocumentGate title={t('viewer.file.title')} documentId={documentId} source={source}>
-      {(state) => <RequestedFile state={state} round={round} />}
+      {(state) => <RequestedFile state={state} round={round} page={page} />}
     </DocumentGate>
   );
 }
 
-function RequestedFile({ state, round }: { state: DocumentState; round: number | undefined }) {
+interface RequestedFileProps {
+  state: DocumentState;
+  round: number | undefined;
+  page: number | undefined;
+}
+
+function RequestedFile({ state, round, page }: RequestedFileProps) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
   if (round !== undefined && round !== state.round)
-    return <EarlierFile state={state} round={round} />;
+    return <EarlierFile state={state} round={round} page={page} />;
 
   const file = round === undefined ? getVisibleFile(state, userId) : state.sentFile;
-  if (file) return <FileReader state={state} file={file} round={round} />;
+  if (file) return <FileReader state={state} file={file} round={round} page={page} />;
   return (
     <Screen title={state.title}>
       <EmptyState
@@ -45,7 +51,7 @@ function RequestedFile({ state, round }: { state: DocumentState; round: number |
   );
 }
 
-function EarlierFile({ state, round }: { state: DocumentState; round: number }) {
+function EarlierFile({ state, round, page }: RequestedFileProps & { round: number }) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
   const source = useLiveRecord('rounds', getRoundId(state.id, round));
@@ -59,7 +65,8 @@ function EarlierFile({ state, round }: { state: DocumentState; round: number }) 
     );
   }
   const { file, readerIds } = source.data;
-  if (readerIds.includes(userId)) return <FileReader state={state} file={file} round={round} />;
+  if (readerIds.includes(userId))
+    return <FileReader state={state} file={file} round={round} page={page} />;
   return (
     <Screen title={state.title}>
       <EmptyState

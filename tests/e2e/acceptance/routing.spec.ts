@@ -106,9 +106,9 @@ test('an altered stored file blocks signing and logs integrity_failed', async ({
   await expect(
     page.getByRole('button', { name: 'Sign', exact: true, disabled: false }),
   ).toHaveCount(0);
-  expect(await listRecords('auditEvents', documentId)).toContainEqual(
-    expect.objectContaining({ action: 'integrity_failed' }),
-  );
+  await expect
+    .poll(() => listRecords('auditEvents', documentId))
+    .toContainEqual(expect.objectContaining({ action: 'integrity_failed' }));
   await expect(owner.act(documentId, 'sign')).rejects.toMatchObject({ code: 'file_changed' });
 });
 

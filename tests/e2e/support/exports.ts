@@ -2,9 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { chooseMenuAction } from './documents';
+
 /** From the screen of a signed document. */
 export async function openExportSheet(page: Page): Promise<Locator> {
-  await page.getByRole('button', { name: 'Signed copy', exact: true }).click();
+  await chooseMenuAction(page, 'Signed copy');
   return page.getByRole('dialog', { name: 'Export' });
 }
 

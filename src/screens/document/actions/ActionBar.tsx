@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ACTION_APPEARANCE } from './actionAppearance';
-import { NextDocumentLink } from './NextDocumentLink';
+import { ACTIONS } from './actionTable';
+import { BarButton } from './BarButton';
+import { NextDocumentButton } from './NextDocumentButton';
 import type { DocumentActions } from './useDocumentActions';
-import { Button } from '../../../components/Button';
 import { SPACE } from '../../../constants/theme';
 
-/** In a narrower window, two long labels share a row only in smaller type and without an icon. */
-const FULL_SIZE_MIN_WINDOW_WIDTH = 380;
-
+/** One row of buttons. It wraps only where the text is enlarged. */
 export function ActionBar({
   documentId,
   actions,
@@ -18,42 +16,28 @@ export function ActionBar({
   actions: DocumentActions;
 }) {
   const { t } = useTranslation();
-  const { barActions } = actions;
-  const mainAction = barActions.at(-1);
-  const isCompact = useWindowDimensions().width < FULL_SIZE_MIN_WINDOW_WIDTH;
+  const { barActions, offersNextDocument } = actions;
+  const mainAction = offersNextDocument ? undefined : barActions.at(-1);
   return (
-    <View style={styles.bar}>
-      {barActions.length > 0 && (
-        <View style={[styles.buttons, barActions.includes('decline') && styles.separatedButtons]}>
-          {barActions.map((name) => (
-            <Button
-              key={name}
-              variant={ACTION_APPEARANCE[name].variant}
-              icon={!isCompact && name === mainAction ? ACTION_APPEARANCE[name].icon : undefined}
-              label={t(`document.actions.${name}`)}
-              isCompact={isCompact}
-              needsConnection
-              disabled={actions.isDisabled(name)}
-              isBusy={actions.isBusy(name)}
-              onPress={() => actions.startAction(name)}
-              style={[
-                styles.button,
-                name === mainAction && (barActions.length > 2 ? styles.fullRow : styles.mainButton),
-              ]}
-            />
-          ))}
-        </View>
-      )}
-      {actions.offersNextDocument && <NextDocumentLink currentDocumentId={documentId} />}
+    <View role="group" aria-label={t('document.actionBar')} style={styles.bar}>
+      {barActions.map((name) => (
+        <BarButton
+          key={name}
+          label={t(`document.actions.${name}`)}
+          icon={ACTIONS[name].icon}
+          isMain={name === mainAction}
+          isDestructive={ACTIONS[name].isDestructive}
+          needsConnection
+          disabled={actions.isDisabled(name)}
+          isBusy={actions.isBusy(name)}
+          onPress={() => actions.startAction(name)}
+        />
+      ))}
+      {offersNextDocument && <NextDocumentButton currentDocumentId={documentId} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: SPACE.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  separatedButtons: { gap: SPACE.xxl },
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.sm },
-  mainButton: { flexGrow: 2 },
-  fullRow: { width: '100%' },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ACTION_APPEARANCE } from './actionAppearance';
+import { ACTIONS } from './actionTable';
 import type { DocumentActions } from './useDocumentActions';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
@@ -16,8 +16,8 @@ export function ActionMenuSheet({ title, actions }: { title: string; actions: Do
           <ListRow
             key={name}
             title={t(`document.actions.${name}`)}
-            icon={ACTION_APPEARANCE[name].icon}
-            tone={ACTION_APPEARANCE[name].variant === 'danger' ? 'danger' : 'primary'}
+            icon={ACTIONS[name].icon}
+            tone={ACTIONS[name].isDestructive ? 'danger' : 'primary'}
             trailing={null}
             needsConnection
             disabled={actions.isDisabled(name)}

@@ -28,6 +28,7 @@ export function ActionSheets({ state, actions, deletion }: ActionSheetsProps) {
         <DecisionSheet
           decision={sheet.name}
           state={sheet.stateSnapshot}
+          currentState={state}
           onDecided={completeDecision}
           onClose={closeSheet}
         />
@@ -38,6 +39,7 @@ export function ActionSheets({ state, actions, deletion }: ActionSheetsProps) {
           <SignSheet
             state={sheet.stateSnapshot}
             file={sheet.fileSnapshot}
+            currentState={state}
             onSigned={completeDecision}
             onClose={closeSheet}
           />

@@ -20,7 +20,7 @@ interface ReasonSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
 }
 
 /** A confirmation that takes a comment. */
-export function ReasonSheet({ isOptional, onConfirm, ...props }: ReasonSheetProps) {
+export function ReasonSheet({ isOptional, onConfirm, children, ...props }: ReasonSheetProps) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(isOptional ? optionalReasonFormSchema : reasonFormSchema),
@@ -29,6 +29,7 @@ export function ReasonSheet({ isOptional, onConfirm, ...props }: ReasonSheetProp
 
   return (
     <FormSheet {...props} form={form} onSubmit={({ comment }) => onConfirm(comment)}>
+      {children}
       <FormTextField
         control={form.control}
         name="comment"

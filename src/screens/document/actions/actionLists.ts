@@ -1,62 +1,32 @@
+import { type ActionContext, type ActionName, ACTIONS } from './actionTable';
 import { type DocumentOperation, isAllowed } from '../../../../core/engine/permissions';
-import { getPendingIds, getVisibleFile } from '../../../../core/engine/selectors';
-import type { DocumentState } from '../../../../core/schemas/document';
-import type { RouteAction } from '../../../../core/schemas/route';
 
-const MENU_ORDER = [
-  'share',
-  'verify',
-  'export',
-  'filing',
-  'saveOriginal',
-  'edit',
-  'move',
-  'nudge',
-  'recall',
-  'archive',
-  'restore',
-  'delete',
-] as const;
-type MenuActionName = (typeof MENU_ORDER)[number];
+/** At most two, which share one row. The last one is the user's next step. */
+type BarActions = [] | [ActionName] | [ActionName, ActionName];
 
-export type ActionName = MenuActionName | RouteAction | 'complete' | 'addFile' | 'send' | 'resend';
-
-/** What the user most likely came to do. The main action is the last one. */
-export function listBarActions(state: DocumentState, userId: string): ActionName[] {
+export function listBarActions({ state, userId, isFileChanged }: ActionContext): BarActions {
   const canPerform = (operation: DocumentOperation) => isAllowed(state, userId, operation);
-  // Approve and Sign stay in the bar, disabled, when the file has changed.
-  if (canPerform('return')) return ['return', 'approve'];
-  if (canPerform('decline')) return ['decline', 'sign'];
-  if (canPerform('edit')) {
-    if (state.isArchived) return ['restore'];
-    if (!state.file) return ['addFile'];
-    return ['edit', state.status === 'draft' ? 'send' : 'resend'];
+  if (state.isArchived) return canPerform('archive') ? ['restore'] : [];
+  if (isFileChanged) {
+    if (canPerform('edit')) return ['recheckFile', 'replaceFile'];
+    if (canPerform('recall')) return ['recheckFile', 'recall'];
+    if (canPerform('return')) return ['recheckFile', 'return'];
+    // Decline is final and a resend can mend the file, so Decline moves to the menu.
+    if (canPerform('decline') && canPerform('comment')) return ['recheckFile', 'comment'];
+    return ['verify', 'recheckFile'];
   }
-  if (canPerform('recall')) return ['recall', 'nudge'];
-  if (state.status !== 'signed' && state.status !== 'completed') return [];
 
-  const evidenceActions: ActionName[] = canPerform('export') ? ['verify', 'export'] : ['verify'];
-  if (canPerform('complete')) return [...evidenceActions, 'complete'];
-  if (canPerform('recordFiling') || canPerform('recordFilingOutcome'))
-    return [...evidenceActions, 'filing'];
-  return evidenceActions;
+  if (canPerform('approve')) return ['return', 'approve'];
+  if (canPerform('sign')) return ['decline', 'sign'];
+  if (canPerform('edit'))
+    return state.file ? ['edit', state.status === 'draft' ? 'send' : 'resend'] : ['addFile'];
+  if (canPerform('recall')) return ['recall', 'nudge'];
+  if (canPerform('complete')) return ['verify', 'complete'];
+  if (canPerform('recordFiling') || canPerform('recordFilingOutcome')) return ['export', 'filing'];
+  if (canPerform('export')) return ['verify', 'export'];
+  return state.status === 'signed' ? ['verify'] : [];
 }
 
-export function listMenuActions(state: DocumentState, userId: string): ActionName[] {
-  const canPerform = (operation: DocumentOperation) => isAllowed(state, userId, operation);
-  const isAvailable: Record<MenuActionName, boolean> = {
-    share: canPerform('share'),
-    verify: state.round > 0,
-    export: canPerform('export'),
-    filing: state.filingStatus !== null,
-    saveOriginal: getVisibleFile(state, userId) !== null,
-    edit: canPerform('edit'),
-    move: canPerform('move'),
-    nudge: canPerform('nudge') && getPendingIds(state).some((pendingId) => pendingId !== userId),
-    recall: canPerform('recall'),
-    archive: canPerform('archive') && !state.isArchived,
-    restore: canPerform('archive') && state.isArchived,
-    delete: canPerform('delete'),
-  };
-  return MENU_ORDER.filter((name) => isAvailable[name]);
+export function listMenuActions(context: ActionContext): ActionName[] {
+  return (Object.keys(ACTIONS) as ActionName[]).filter((name) => ACTIONS[name].isInMenu?.(context));
 }

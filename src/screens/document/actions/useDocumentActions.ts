@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ActionName, listBarActions, listMenuActions } from './actionLists';
-import { isAllowed } from '../../../../core/engine/permissions';
+import { listBarActions, listMenuActions } from './actionLists';
+import { type ActionName, ACTIONS } from './actionTable';
 import { findPendingParticipant, getVisibleFile } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
+import type { FileIntegrity } from '../../../hooks/document/useFileIntegrity';
 import { useSaveOriginal } from '../../../hooks/document/useSaveOriginal';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCall } from '../../../hooks/useCall';
@@ -20,7 +21,14 @@ interface OpenSheet {
   fileSnapshot: CheckedFile | undefined;
 }
 
-export function useDocumentActions(state: DocumentState, file: CheckedFile | undefined) {
+interface DocumentActionOptions {
+  state: DocumentState;
+  file: CheckedFile | undefined;
+  integrity: FileIntegrity;
+  onComment: () => void;
+}
+
+export function useDocumentActions({ state, file, integrity, onComment }: DocumentActionOptions) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { userId } = useMemberScope();
@@ -37,57 +45,43 @@ export function useDocumentActions(state: DocumentState, file: CheckedFile | und
   });
   const archive = useCall('archiveDocument', { onError });
 
+  /** The actions that run at once, with no screen or sheet. */
+  const commands: Partial<Record<ActionName, { run: () => void; isBusy?: boolean }>> = {
+    comment: { run: onComment },
+    recheckFile: { run: integrity.recheckFile, isBusy: integrity.isChecking },
+    saveOriginal: { run: () => file && fileName && saveOriginal.run({ file, fileName }) },
+    nudge: { run: () => nudge.run({ documentId }), isBusy: nudge.isBusy },
+    archive: { run: () => archive.run({ documentId, isArchived: true }) },
+    restore: { run: () => archive.run({ documentId, isArchived: false }), isBusy: archive.isBusy },
+  };
+
   function openSheet(name: OpenSheet['name']): void {
     setSheet({ name, stateSnapshot: state, fileSnapshot: file });
   }
 
   function startAction(name: ActionName): void {
+    const { screen } = ACTIONS[name];
+    const command = commands[name];
     setSheet(null);
-    switch (name) {
-      case 'edit':
-      case 'addFile':
-        return navigation.navigate('EditDocument', { documentId });
-      case 'send':
-      case 'resend':
-        return navigation.navigate('RouteEditor', { documentId });
-      case 'share':
-        return navigation.navigate('Share', { documentId });
-      case 'verify':
-        return navigation.navigate('Verify', { documentId });
-      case 'filing':
-        return navigation.navigate('Filing', { documentId });
-      case 'saveOriginal':
-        if (file && fileName) saveOriginal.run({ file, fileName });
-        return;
-      case 'nudge':
-        return nudge.run({ documentId });
-      case 'archive':
-      case 'restore':
-        return archive.run({ documentId, isArchived: name === 'archive' });
-      default:
-        return openSheet(name);
-    }
+    if (screen) navigation.navigate(screen, { documentId });
+    else if (command) command.run();
+    else openSheet(name);
   }
 
-  /** Nobody approves, signs or saves a file before this device has checked it. */
-  function isDisabled(name: ActionName): boolean {
-    if (name === 'approve' || name === 'sign')
-      return !file?.isIntact || !isAllowed(state, userId, name);
-    return name === 'saveOriginal' && !file?.isIntact;
-  }
-
-  const barActions = listBarActions(state, userId);
+  const context = { state, userId, isFileChanged: integrity.isChanged };
+  const isFileIntact = file !== undefined && !integrity.isChanged;
+  const barActions: ActionName[] = listBarActions(context);
   const offersNextDocument = hasActed && !findPendingParticipant(state, userId);
   return {
-    barActions,
-    menuActions: listMenuActions(state, userId),
+    // The next document becomes the main button, and the row keeps one other.
+    barActions: offersNextDocument ? barActions.slice(-1) : barActions,
+    menuActions: listMenuActions(context),
     offersNextDocument,
     hasActionBar: offersNextDocument || barActions.length > 0,
     sheet,
     startAction,
-    isDisabled,
-    isBusy: (name: ActionName) =>
-      (name === 'nudge' && nudge.isBusy) || (name === 'restore' && archive.isBusy),
+    isDisabled: (name: ActionName) => ACTIONS[name].needsIntactFile === true && !isFileIntact,
+    isBusy: (name: ActionName) => commands[name]?.isBusy,
     openMenu: () => openSheet('menu'),
     openRounds: () => openSheet('rounds'),
     closeSheet: () => setSheet(null),

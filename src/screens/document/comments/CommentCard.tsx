@@ -1,25 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Comment } from '../../../../core/schemas/document';
+import { PageLink } from './PageLink';
+import type { Comment, DocumentState } from '../../../../core/schemas/document';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { SPACE } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 
 interface CommentCardProps {
   comment: Comment;
-  currentRound: number;
+  state: DocumentState;
   onGoToPage: (pageNumber: number) => void;
 }
 
-export function CommentCard({ comment, currentRound, onGoToPage }: CommentCardProps) {
+export function CommentCard({ comment, state, onGoToPage }: CommentCardProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { fullName, createdAt, round, page, text } = comment;
-  const isFromEarlierRound = round > 0 && round < currentRound;
+  const isFromEarlierRound = round > 0 && round < state.round;
   return (
     <Card>
       <View style={styles.header}>
@@ -34,14 +34,7 @@ export function CommentCard({ comment, currentRound, onGoToPage }: CommentCardPr
       </View>
       <AppText selectable>{text}</AppText>
       {page !== null && (
-        <Button
-          label={t('document.comments.goToPage', { pageNumber: page })}
-          icon="document-text-outline"
-          variant="secondary"
-          isCompact
-          onPress={() => onGoToPage(page)}
-          style={styles.pageButton}
-        />
+        <PageLink state={state} comment={comment} pageNumber={page} onGoToPage={onGoToPage} />
       )}
     </Card>
   );
@@ -50,5 +43,4 @@ export function CommentCard({ comment, currentRound, onGoToPage }: CommentCardPr
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   author: { flex: 1 },
-  pageButton: { alignSelf: 'flex-start' },
 });

@@ -9,49 +9,56 @@ import { Checkbox } from '../../../components/Checkbox';
 import { FormTextField } from '../../../components/FormTextField';
 import { SPACE } from '../../../constants/theme';
 import type { CommentForm } from '../../../hooks/document/useCommentForm';
-import { useCall } from '../../../hooks/useCall';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { IsLockedContext } from '../../../hooks/useIsLocked';
 
 interface CommentComposerProps {
   documentId: string;
-  form: CommentForm;
+  commentForm: CommentForm;
   /** The page that the comment can be linked to; null when there is no file. */
   pageNumber: number | null;
 }
 
-export function CommentComposer({ documentId, form, pageNumber }: CommentComposerProps) {
+export function CommentComposer({
+  documentId,
+  commentForm: { form, addComment },
+  pageNumber,
+}: CommentComposerProps) {
   const { t } = useTranslation();
   const { field: pageLink } = useController({ control: form.control, name: 'isLinkedToPage' });
-  const addComment = useCall('addComment', { onSuccess: () => form.reset() });
-  const submitComment = form.handleSubmit(({ text, isLinkedToPage }) =>
+  const submission = useFormSubmission(form, addComment, ({ text, isLinkedToPage }) =>
     addComment.run({ documentId, text, page: isLinkedToPage ? pageNumber : null }),
   );
 
   return (
     <Card>
-      <FormTextField
-        control={form.control}
-        name="text"
-        label={t('document.comments.field')}
-        placeholder={t('document.comments.placeholder')}
-        isLabelHidden
-        multiline
-        readOnly={addComment.isBusy}
-      />
-      <ActionError action={{ error: addComment.error, retry: submitComment }} />
+      <IsLockedContext value={addComment.isBusy}>
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t('document.comments.field')}
+          placeholder={t('document.comments.placeholder')}
+          isLabelHidden
+          multiline
+        />
+      </IsLockedContext>
+      <ActionError action={submission} />
       <View style={styles.controls}>
         {pageNumber !== null && (
-          <Checkbox
-            label={t('document.comments.linkToPage', { pageNumber })}
-            isChecked={pageLink.value}
-            onChange={pageLink.onChange}
-          />
+          <IsLockedContext value={addComment.isBusy}>
+            <Checkbox
+              label={t('document.comments.linkToPage', { pageNumber })}
+              isChecked={pageLink.value}
+              onChange={pageLink.onChange}
+            />
+          </IsLockedContext>
         )}
         <Button
           label={t('document.comments.post')}
           isCompact
           needsConnection
           isBusy={addComment.isBusy}
-          onPress={submitComment}
+          onPress={submission.run}
           style={styles.post}
         />
       </View>

@@ -6,6 +6,7 @@ import { findDenialCode } from '../../../../core/engine/permissions';
 import { getVisibleFile } from '../../../../core/engine/selectors';
 import { queryComments } from '../../../../core/queries/documentRecords';
 import type { DocumentState } from '../../../../core/schemas/document';
+import { AppText } from '../../../components/AppText';
 import { Callout } from '../../../components/Callout';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
@@ -15,13 +16,13 @@ import { useMemberScope } from '../../../hooks/useSession';
 
 interface CommentsPanelProps {
   state: DocumentState;
-  form: CommentForm;
+  commentForm: CommentForm;
   /** The page that the viewer shows. */
   pageNumber: number;
   onGoToPage: (pageNumber: number) => void;
 }
 
-export function CommentsPanel({ state, form, pageNumber, onGoToPage }: CommentsPanelProps) {
+export function CommentsPanel({ state, commentForm, pageNumber, onGoToPage }: CommentsPanelProps) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
   const comments = useLiveList(queryComments({ documentId: state.id }));
@@ -35,9 +36,19 @@ export function CommentsPanel({ state, form, pageNumber, onGoToPage }: CommentsP
       source={comments}
       header={
         denialCode ? (
-          <Callout icon="lock-closed-outline" message={t(`errors.${denialCode}`)} />
+          <Callout icon="lock-closed-outline" message={t(`errors.${denialCode}`)}>
+            {commentForm.hasUnsentText && (
+              <AppText variant="small" selectable>
+                {t('document.comments.unsent', { text: commentForm.form.getValues('text') })}
+              </AppText>
+            )}
+          </Callout>
         ) : (
-          <CommentComposer documentId={state.id} form={form} pageNumber={linkablePageNumber} />
+          <CommentComposer
+            documentId={state.id}
+            commentForm={commentForm}
+            pageNumber={linkablePageNumber}
+          />
         )
       }
       empty={
@@ -50,7 +61,7 @@ export function CommentsPanel({ state, form, pageNumber, onGoToPage }: CommentsP
         />
       }
       renderItem={(comment) => (
-        <CommentCard comment={comment} currentRound={state.round} onGoToPage={onGoToPage} />
+        <CommentCard comment={comment} state={state} onGoToPage={onGoToPage} />
       )}
     />
   );

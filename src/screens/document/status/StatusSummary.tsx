@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FileChangedBanner } from './FileChangedBanner';
 import { PreviousRoundNote } from './PreviousRoundNote';
 import { ReasonNote } from './ReasonNote';
 import { StatusLine } from './StatusLine';
@@ -9,34 +10,25 @@ import type { DocumentState } from '../../../../core/schemas/document';
 import { Callout } from '../../../components/Callout';
 import { SPACE } from '../../../constants/theme';
 import { useMemberScope } from '../../../hooks/useSession';
-import type { CheckedFile } from '../../../services/fileService';
 
 /** What a reader must know before the first page: the status, and whatever has gone wrong. */
 export function StatusSummary({
   state,
-  file,
+  isFileChanged,
   onOpenRounds,
 }: {
   state: DocumentState;
-  file: CheckedFile | undefined;
+  isFileChanged: boolean;
   onOpenRounds: () => void;
 }) {
   const { t } = useTranslation();
   const { interruption } = state;
   const fileId = getVisibleFile(state, useMemberScope().userId)?.fileId;
-  const isFileChanged = file?.isIntact === false || fileId === state.corruptFileId;
   const isUnsentReplacement = state.sentFile !== null && fileId !== state.sentFile.fileId;
 
   return (
     <View role="region" aria-label={t('document.status.label')} style={styles.summary}>
-      {isFileChanged && (
-        <Callout
-          tone="danger"
-          icon="warning-outline"
-          title={t('errors.file_changed')}
-          message={t('document.status.fileChanged')}
-        />
-      )}
+      {isFileChanged && <FileChangedBanner state={state} />}
       <StatusLine state={state} />
       {interruption && (
         <ReasonNote

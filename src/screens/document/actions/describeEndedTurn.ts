@@ -1,0 +1,44 @@
+import type { TFunction } from 'i18next';
+
+import { findPendingParticipant, listParticipants } from '../../../../core/engine/selectors';
+import type { DocumentState } from '../../../../core/schemas/document';
+
+/** The turn that a sheet was opened for. */
+export interface Turn {
+  userId: string;
+  round: number;
+  role: 'coordinator' | 'signer';
+}
+
+/** Who ended `turn` and why, or null while it is still pending in `state`. */
+export function describeEndedTurn(
+  t: TFunction,
+  state: DocumentState,
+  { userId, round, role }: Turn,
+): { title: string; message: string | null } | null {
+  const { interruption, initiator } = state;
+  if (state.round !== round)
+    return {
+      title: t('document.endedTurn.resent', { name: initiator.fullName }),
+      message: t('document.endedTurn.readAgain'),
+    };
+  if (interruption)
+    return {
+      title: t(`document.interruption.${interruption.cause}`, {
+        name: interruption.person.fullName,
+      }),
+      message: interruption.comment,
+    };
+  if (findPendingParticipant(state, userId)?.role === role) return null;
+
+  const hasActed = listParticipants(state).some(
+    (participant) =>
+      participant.userId === userId && participant.role === role && participant.actedAt !== null,
+  );
+  return {
+    title: hasActed
+      ? t(`document.endedTurn.done.${role}`)
+      : t('document.endedTurn.completed', { name: initiator.fullName }),
+    message: t('document.endedTurn.nothingLeft'),
+  };
+}
