@@ -1,21 +1,25 @@
-import { doc, type FirestoreError, writeBatch } from 'firebase/firestore';
-
-import { getBackend } from './backend';
-import { toRecordError } from './recordService';
+import { commitWrites, type RecordWrite } from './recordService';
 import { getServerTime } from './serverClock';
 import { getPrivateSectionPath, PRIVATE_SECTIONS, type Profile } from '../../core/schemas/user';
 
-/** Saves all sections in one commit. A private section that is null is deleted. */
-export async function saveProfile(userId: string, profile: Profile): Promise<void> {
-  const { db } = getBackend();
-  const batch = writeBatch(db).update(doc(db, 'users', userId), profile.personal);
+/** The edited fields of each edited section. A private section that is null is deleted. */
+export type ProfileEdits = Partial<Record<keyof Profile, object | null>>;
+
+/** Saves all sections in one commit. */
+export function saveProfileEdits(userId: string, edits: ProfileEdits): Promise<void> {
+  const writes: RecordWrite[] = [];
+  if (edits.personal)
+    writes.push({ type: 'merge', path: `users/${userId}`, fields: edits.personal });
   for (const section of PRIVATE_SECTIONS) {
-    const reference = doc(db, getPrivateSectionPath(userId, section));
-    const fields = profile[section];
-    if (fields) batch.set(reference, { ...fields, userId, updatedAt: getServerTime() });
-    else batch.delete(reference);
+    const path = getPrivateSectionPath(userId, section);
+    const fields = edits[section];
+    if (fields === null) writes.push({ type: 'delete', path });
+    if (fields)
+      writes.push({
+        type: 'merge',
+        path,
+        fields: { ...fields, userId, updatedAt: getServerTime() },
+      });
   }
-  await batch.commit().catch((error: FirestoreError) => {
-    throw toRecordError(error);
-  });
+  return commitWrites(writes);
 }

@@ -1,7 +1,6 @@
 import {
   and,
   collection,
-  deleteDoc,
   doc,
   type FirestoreError,
   getCountFromServer,
@@ -13,17 +12,22 @@ import {
   orderBy,
   query,
   type Query,
-  setDoc,
-  updateDoc,
+  runTransaction,
+  type Transaction,
   where,
 } from 'firebase/firestore';
+import pTimeout from 'p-timeout';
 
 import { getBackend } from './backend';
 import { createConnectionError } from './networkService';
 import type { CollectionName, RecordOf } from '../../core/collections';
+import { SECOND_MS } from '../../core/durations';
 import { AppError } from '../../core/errors';
 import { upgradeRecord } from '../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../core/queries/querySpec';
+
+const TOKEN_TIMEOUT_MS = 10 * SECOND_MS;
+const CONNECTION_ERROR_CODES: FirestoreError['code'][] = ['unavailable', 'deadline-exceeded'];
 
 export interface Observer<Data> {
   onData: (data: Data) => void;
@@ -45,7 +49,7 @@ export function toClientQuery(spec: QuerySpec): Query {
 export function toRecordError(error: FirestoreError): Error {
   if (error.code === 'permission-denied')
     return new AppError('not_found', 'Firestore refused the request with `permission-denied`');
-  return error.code === 'unavailable' ? createConnectionError() : error;
+  return CONNECTION_ERROR_CODES.includes(error.code) ? createConnectionError() : error;
 }
 
 function rethrowRecordError(error: FirestoreError): never {
@@ -91,14 +95,40 @@ export async function countRecords(spec: QuerySpec, maxCount: number): Promise<n
   return snapshot.data().count;
 }
 
+export type RecordWrite =
+  { type: 'set' | 'merge'; path: string; fields: object } | { type: 'delete'; path: string };
+
+/**
+ * Commits `writes` atomically, or fails. Without a connection, a plain write would hang in the SDK's
+ * queue and be stored later. A transaction is a single request, which times out after 15 seconds.
+ */
+export async function commitWrites(writes: RecordWrite[]): Promise<void> {
+  if (writes.length === 0) return;
+  const { auth, db } = getBackend();
+  // The transaction would wait for a token refresh, which can take a minute to fail.
+  const tokenRefresh = auth.authStateReady().then(() => auth.currentUser?.getIdToken());
+  await pTimeout(tokenRefresh, { milliseconds: TOKEN_TIMEOUT_MS }).catch(() => {
+    throw createConnectionError();
+  });
+
+  async function stageWrites(transaction: Transaction): Promise<void> {
+    for (const write of writes) {
+      const reference = doc(db, write.path);
+      if (write.type === 'delete') transaction.delete(reference);
+      else transaction.set(reference, write.fields, { merge: write.type === 'merge' });
+    }
+  }
+  await runTransaction(db, stageWrites, { maxAttempts: 1 }).catch(rethrowRecordError);
+}
+
 export function saveRecord(path: string, record: object): Promise<void> {
-  return setDoc(doc(getBackend().db, path), record).catch(rethrowRecordError);
+  return commitWrites([{ type: 'set', path, fields: record }]);
 }
 
 export function updateRecord(path: string, changes: object): Promise<void> {
-  return updateDoc(doc(getBackend().db, path), changes).catch(rethrowRecordError);
+  return commitWrites([{ type: 'merge', path, fields: changes }]);
 }
 
 export function deleteRecord(path: string): Promise<void> {
-  return deleteDoc(doc(getBackend().db, path)).catch(rethrowRecordError);
+  return commitWrites([{ type: 'delete', path }]);
 }

@@ -1,5 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { get, useWatch } from 'react-hook-form';
 
 import {
   type PrivateSection,
@@ -7,8 +6,10 @@ import {
   type ProfileInput,
   profileSchema,
 } from '../../../core/schemas/user';
-import { saveProfile } from '../../services/profileService';
+import { type ProfileEdits, saveProfileEdits } from '../../services/profileService';
 import { useAction } from '../useAction';
+import { useFormSubmission } from '../useFormSubmission';
+import { useRecordForm } from '../useRecordForm';
 import { useSession } from '../useSession';
 
 function toFormValues({ personal, bank, company }: Partial<Profile>): ProfileInput {
@@ -31,19 +32,37 @@ function toFormValues({ personal, bank, company }: Partial<Profile>): ProfileInp
   };
 }
 
-export function useProfileForm(initialProfile: Partial<Profile>, onSaved?: () => void) {
+/** Follows `storedProfile` and saves only the edited fields, which keeps another device's changes. */
+export function useProfileForm(storedProfile: Partial<Profile>, onSaved?: () => void) {
   const { user } = useSession();
-  const { control, handleSubmit, reset, setValue, clearErrors, formState } = useForm({
-    resolver: zodResolver(profileSchema),
-    defaultValues: toFormValues(initialProfile),
-  });
+  const { form, hasEdits, pickEditedValues } = useRecordForm(
+    profileSchema,
+    toFormValues(storedProfile),
+  );
+  const { control, reset, setValue, clearErrors, formState } = form;
   const values = useWatch({ control });
-  const save = useAction((profile: Profile) => saveProfile(user.id, profile), {
-    onSuccess(_output, profile) {
-      reset(toFormValues(profile));
-      onSaved?.();
+
+  function pickEditedFields(sections: Partial<Profile>): ProfileEdits {
+    const entries = Object.entries(sections).map(([section, fields]) => {
+      const isEdited = ([name]: [string, unknown]) =>
+        get(formState.dirtyFields, `${section}.${name}`);
+      return [section, fields && Object.fromEntries(Object.entries(fields).filter(isEdited))];
+    });
+    return Object.fromEntries(entries);
+  }
+
+  const saveAction = useAction(
+    (sections: Partial<Profile>) => saveProfileEdits(user.id, pickEditedFields(sections)),
+    {
+      onSuccess(_output, sections) {
+        reset(toFormValues({ ...storedProfile, ...sections }), { keepDirtyValues: false });
+        onSaved?.();
+      },
     },
-  });
+  );
+  const save = useFormSubmission(form, saveAction, (profile) =>
+    saveAction.run(pickEditedValues(profile)),
+  );
 
   function clearSection(section: PrivateSection): void {
     setValue(section, toFormValues({})[section], { shouldDirty: true });
@@ -54,9 +73,8 @@ export function useProfileForm(initialProfile: Partial<Profile>, onSaved?: () =>
     control,
     values,
     save,
-    isDirty: formState.isDirty,
+    hasEdits,
     hasErrors: Object.keys(formState.errors).length > 0,
-    submit: handleSubmit((profile) => save.run(profile)),
     clearSection,
   };
 }

@@ -7,7 +7,6 @@ import type { Profile } from '../../../core/schemas/user';
 import { ActionError } from '../../components/ActionError';
 import { FieldError } from '../../components/FieldError';
 import { FooterButton } from '../../components/FooterButton';
-import { LeaveGuard } from '../../components/LeaveGuard';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { TwoColumns } from '../../components/TwoColumns';
@@ -18,7 +17,7 @@ import { showToast } from '../../stores/toastStore';
 export function ProfileScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
-  if (profile.data) return <ProfileEditor initialProfile={profile.data} />;
+  if (profile.data) return <ProfileEditor storedProfile={profile.data} />;
   return (
     <Screen title={t('account.profile.title')} width="content">
       <Loaded source={profile}>{() => null}</Loaded>
@@ -26,26 +25,31 @@ export function ProfileScreen() {
   );
 }
 
-function ProfileEditor({ initialProfile }: { initialProfile: Profile }) {
+function ProfileEditor({ storedProfile }: { storedProfile: Profile }) {
   const { t } = useTranslation();
-  const form = useProfileForm(initialProfile, () => showToast(t('account.profile.saved')));
+  const form = useProfileForm(storedProfile, () => showToast(t('account.profile.saved')));
   const footer = (
     <>
       {form.hasErrors && <FieldError message={t('account.profile.hasErrors')} />}
-      <ActionError action={{ error: form.save.error, retry: form.submit }} />
+      <ActionError action={form.save} />
       <FooterButton
         label={t('common.save')}
         needsConnection
         isBusy={form.save.isBusy}
-        onPress={form.submit}
+        onPress={form.save.run}
       />
     </>
   );
   return (
-    <Screen title={t('account.profile.title')} width="content" footer={footer}>
+    <Screen
+      title={t('account.profile.title')}
+      width="content"
+      footer={footer}
+      action={form.save}
+      hasUnsavedInput={form.hasEdits}
+    >
       <PersonalSection form={form} />
       <TwoColumns first={<BankSection form={form} />} second={<CompanySection form={form} />} />
-      <LeaveGuard hasUnsavedInput={form.isDirty} />
     </Screen>
   );
 }

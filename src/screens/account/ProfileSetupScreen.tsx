@@ -23,12 +23,12 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) 
       maxWidth={LAYOUT.formWidth}
     >
       <PersonalSection form={form} />
-      <ActionError action={{ error: form.save.error, retry: form.submit }} />
+      <ActionError action={form.save} />
       <Button
         label={t('account.setup.submit')}
         needsConnection
         isBusy={form.save.isBusy}
-        onPress={form.submit}
+        onPress={form.save.run}
       />
       <View>
         <Button
