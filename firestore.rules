@@ -25,13 +25,29 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid == userId;
     }
 
+    // A membership of format version 1 has no `isGuest`.
+    function hasMembership(workspaceId, isGuest) {
+      let membership = getRecord('memberships', workspaceId + '_' + request.auth.uid);
+      return membership.status == 'active' && membership.get('isGuest', false) == isGuest;
+    }
+
+    // Never true of a guest.
     function isMember(workspaceId) {
-      return isSignedIn() && getRecord('memberships', workspaceId + '_' + request.auth.uid).status == 'active';
+      return isSignedIn() && hasMembership(workspaceId, false);
+    }
+
+    function isGuest(workspaceId) {
+      return isSignedIn() && hasMembership(workspaceId, true);
     }
 
     function mayOpen(documentId) {
       let row = getRecord('documents', documentId);
       return isMember(row.workspaceId) && request.auth.uid in row.readerIds;
+    }
+
+    function isGuestOf(documentId) {
+      let row = getRecord('documents', documentId);
+      return isGuest(row.workspaceId) && request.auth.uid in row.guestIds;
     }
 
     function changesOnly(fields) {
@@ -98,13 +114,19 @@ service cloud.firestore {
       allow read: if isMember(resource.data.workspaceId);
     }
 
-    // A draft has no pending or watching user. Naming those fields makes the Inbox queries provable.
+    // `initiatorId`, `pendingIds` and `watcherIds` admit nobody else. Naming them makes the Inbox queries provable.
     match /documents/{id} {
       allow read: if isMember(resource.data.workspaceId)
-        && (resource.data.status != 'draft'
+        && (resource.data.isVisibleToMembers == true
+          || request.auth.uid in resource.data.readerIds
           || resource.data.initiatorId == request.auth.uid
           || request.auth.uid in resource.data.pendingIds
           || request.auth.uid in resource.data.watcherIds);
+      allow read: if isGuest(resource.data.workspaceId)
+        && (request.auth.uid in resource.data.guestIds || request.auth.uid in resource.data.pendingIds);
+      // A row of format version 1 is never confidential. A query cannot prove that a field is absent.
+      allow get: if isMember(resource.data.workspaceId)
+        && !('isVisibleToMembers' in resource.data) && resource.data.status != 'draft';
     }
 
     match /documentStates/{documentId} {
@@ -114,6 +136,20 @@ service cloud.firestore {
     match /{collection}/{id} {
       allow read: if collection in ['routeSteps', 'participants', 'rounds', 'signatures', 'comments', 'auditEvents', 'filings']
         && mayOpen(resource.data.documentId);
+    }
+
+    match /guestViews/{documentId} {
+      allow get: if isGuestOf(documentId);
+    }
+
+    // These two hold only the current round.
+    match /{collection}/{id} {
+      allow read: if collection in ['routeSteps', 'participants'] && isGuestOf(resource.data.documentId);
+    }
+
+    match /signatures/{id} {
+      allow read: if isGuestOf(resource.data.documentId)
+        && resource.data.round == getRecord('documents', resource.data.documentId).round;
     }
 
     match /signingKeys/{id} {

@@ -21,6 +21,8 @@ export const ERROR_STATUSES = {
 
   admin_required: 'permission-denied',
   already_member: 'already-exists',
+  already_guest: 'already-exists',
+  guest_not_allowed: 'permission-denied',
   last_admin: 'failed-precondition',
   member_limit: 'resource-exhausted',
   invitation_limit: 'resource-exhausted',
@@ -59,11 +61,13 @@ export const ERROR_STATUSES = {
   filing_date_too_early: 'invalid-argument',
   receipt_changed: 'failed-precondition',
   evidence_invalid: 'failed-precondition',
+  migration_in_progress: 'unavailable',
   register_too_large: 'resource-exhausted',
 
   route_no_signer: 'invalid-argument',
   route_empty_step: 'invalid-argument',
   route_duplicate_user: 'invalid-argument',
+  route_guest_observer: 'invalid-argument',
   route_too_many_steps: 'invalid-argument',
   route_too_many_participants: 'invalid-argument',
   route_out_of_date: 'failed-precondition',
@@ -123,6 +127,7 @@ const TRANSIENT_CODES: ErrorCode[] = [
   'server_error',
   'mail_unavailable',
   'file_url_invalid',
+  'migration_in_progress',
 ];
 
 /** Whether the same request may succeed when it is repeated. */

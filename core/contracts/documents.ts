@@ -34,6 +34,7 @@ export const documentContracts = {
     {
       workspaceId: idSchema,
       ...documentDetailsSchema.shape,
+      isConfidential: allowAbsent(z.boolean()),
       /** Asks for an `uploadUrl`, which saves the round trip of `getUploadUrl`. */
       fileName: allowAbsent(fileNameSchema),
     },
@@ -56,7 +57,12 @@ export const documentContracts = {
   ),
   deleteDraft: defineDocumentMutation({}),
   moveDocument: defineDocumentMutation({ folderId: allowAbsent(idSchema) }),
-  sendDocument: defineDocumentMutation(planFields),
+  setConfidential: defineDocumentMutation({ isConfidential: z.boolean() }),
+  /** `message` goes to every participant, guests included. */
+  sendDocument: defineDocumentMutation({
+    ...planFields,
+    message: allowEmpty(optionalCommentSchema),
+  }),
   act: defineDocumentMutation({
     round: z.int().nonnegative(),
     sha256: sha256Schema,
@@ -66,6 +72,7 @@ export const documentContracts = {
     /** Actions that share a batch id make one mail per reader, after `finishBatch`. */
     batchId: allowAbsent(idSchema),
   }),
+  requestChanges: defineDocumentMutation({ text: commentTextSchema }),
   completeDocument: defineDocumentMutation({}),
   recallDocument: defineDocumentMutation({ comment: commentTextSchema }),
   nudgeDocument: defineDocumentMutation({}),
@@ -79,4 +86,9 @@ export const documentContracts = {
   /** `round` names an earlier round whose file was opened. */
   logView: defineDocumentMutation({ round: allowAbsent(z.int().positive()) }),
   logDownload: defineDocumentMutation({}),
+  getMigrationStatus: defineContract(
+    'query',
+    { workspaceId: idSchema },
+    z.object({ isMigrating: z.boolean() }),
+  ),
 };

@@ -17,7 +17,13 @@ const fileMatchSchema = z.object({
   verdict: z.enum(['signed', 'in_progress', 'interrupted', 'earlier_round', 'invalid']),
   /** Empty if `verdict` is `invalid`. */
   signatures: z.array(
-    signatureSchema.pick({ id: true, fullName: true, position: true, signedAt: true }),
+    signatureSchema.pick({
+      id: true,
+      fullName: true,
+      position: true,
+      isGuest: true,
+      signedAt: true,
+    }),
   ),
 });
 export type FileMatch = z.infer<typeof fileMatchSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineContract, noOutput } from './defineContract';
+import { unchainedEventSchema } from '../schemas/auditEvent';
 import { allowAbsent, idSchema, nameSchema } from '../schemas/fields';
 import { keyValiditySchema, publicKeySchema } from '../schemas/signature';
 
@@ -16,6 +17,11 @@ export const signingContracts = {
     noOutput,
   ),
   revokeKey: defineContract('mutation', { publicKey: publicKeySchema }, noOutput),
+  getSignedEvents: defineContract(
+    'query',
+    { documentId: idSchema },
+    z.object({ events: z.array(unchainedEventSchema) }),
+  ),
   getSignerKeys: defineContract(
     'query',
     { documentId: idSchema },

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../durations';
-import { closeRoute, markCompleted, updateParticipants } from './closing';
+import { closeRoute, markCompleted, notifyGuestsOfCopy, updateParticipants } from './closing';
 import { getReaderIds, getUniqueUserIds, isOutstanding, listParticipants } from './selectors';
 import {
   chainTransitions,
@@ -23,7 +23,10 @@ export function advanceRoute(previous: DocumentState, command: Command): Transit
 
   if (state.status === 'signed') {
     return isRouteFinished
-      ? markCompleted(state, { ...command, actor: SYSTEM_ACTOR })
+      ? chainTransitions(
+          markCompleted(state, { ...command, actor: SYSTEM_ACTOR }),
+          notifyGuestsOfCopy,
+        )
       : activateNextTurn(state, command);
   }
   if (outstanding.some(({ role }) => role === 'signer')) return activateNextTurn(state, command);
@@ -34,7 +37,10 @@ export function advanceRoute(previous: DocumentState, command: Command): Transit
   );
   return chainTransitions(signed, (next) =>
     isRouteFinished
-      ? createTransition({ ...closeRoute(next), completesAt: command.at + AUTO_COMPLETE_DELAY_MS })
+      ? notifyGuestsOfCopy({
+          ...closeRoute(next),
+          completesAt: command.at + AUTO_COMPLETE_DELAY_MS,
+        })
       : activateNextTurn(next, command),
   );
 }
@@ -49,11 +55,14 @@ function activateNextTurn(state: DocumentState, command: Command): Transition {
   const activated = turn.filter((participant) => participant.state === 'waiting');
   if (activated.length === 0) return createTransition(state);
 
+  const activatedGuestIds = getUniqueUserIds(activated.filter(({ isGuest }) => isGuest));
+  const request = { actor: state.initiator, detail: state.message };
   return createTransition(
     {
       ...updateParticipants(state, activated, { state: 'pending' }),
       currentStep: stepIndex + 1,
       pendingSince: command.at,
+      guestIds: [...new Set([...state.guestIds, ...activatedGuestIds])],
       nudgedAt: null,
     },
     {
@@ -61,12 +70,12 @@ function activateNextTurn(state: DocumentState, command: Command): Transition {
         {
           type: 'approval_required',
           userIds: getUserIdsWithRole(activated, 'coordinator'),
-          actor: state.initiator,
+          ...request,
         },
         {
           type: 'signature_required',
           userIds: getUserIdsWithRole(activated, 'signer'),
-          actor: state.initiator,
+          ...request,
         },
       ],
     },

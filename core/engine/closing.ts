@@ -3,6 +3,7 @@ import { assertAllowed } from './permissions';
 import {
   getReaderIds,
   getUniqueUserIds,
+  isAwaitingAction,
   listOutstandingParticipants,
   listParticipants,
   listPendingParticipants,
@@ -10,6 +11,7 @@ import {
 import { chainTransitions, type Command, createTransition, type Transition } from './transition';
 import type { DocumentState, Interruption } from '../schemas/document';
 import type { Participant } from '../schemas/route';
+import { pickPerson } from '../schemas/user';
 
 /** `targets` are compared by identity, because one user can be a participant of several steps. */
 export function updateParticipants(
@@ -48,7 +50,14 @@ export function markCompleted(state: DocumentState, { actor, at }: Command): Tra
 
 export function completeByInitiator(state: DocumentState, command: Command): Transition {
   assertAllowed(state, command.actor.userId, 'complete');
-  return markCompleted(state, command);
+  const completed = markCompleted(state, command);
+  return isAwaitingAction(state) ? chainTransitions(completed, notifyGuestsOfCopy) : completed;
+}
+
+/** Runs once, when the route ends: from then on the document can be exported. */
+export function notifyGuestsOfCopy(state: DocumentState): Transition {
+  const userIds = state.guestIds;
+  return createTransition(state, { notices: [{ type: 'copy_ready', userIds }] });
 }
 
 /** Ends the round early, and notifies the initiator and every participant whom the route has reached. */
@@ -86,7 +95,7 @@ export function returnForRemovedMember(
   );
   if (!participant) return createTransition(state);
 
-  const person = { userId, fullName: participant.fullName, position: participant.position };
+  const person = pickPerson(participant);
   const returned = createTransition(state, {
     events: [{ action: 'returned', detail: person.fullName }],
   });

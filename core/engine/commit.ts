@@ -1,6 +1,7 @@
 import { appendAuditEvent } from '../audit/chain';
 import type { CollectionRecord } from '../collections';
-import { getVisibleFile } from './selectors';
+import { toGuestNotice } from './guestView';
+import { getReaderIds, getVisibleFile, listParticipants } from './selectors';
 import { type Command, getNextRecordId, type Transition } from './transition';
 import type { AuditEvent } from '../schemas/auditEvent';
 import type { DocumentState } from '../schemas/document';
@@ -25,6 +26,7 @@ export function prepareCommit(transition: Transition, command: Command): Commit 
       userId: actor.userId,
       userName: actor.fullName,
       userPosition: actor.position,
+      ...(actor.isGuest && { isGuest: true }),
       action,
       detail,
       at: command.at,
@@ -38,7 +40,7 @@ export function prepareCommit(transition: Transition, command: Command): Commit 
   return {
     state: { ...state, auditHead, revision: state.revision + 1 },
     events,
-    notices: createNotices(transition, command),
+    notices: redactGuestNotices(state, createNotices(transition, command)),
     records: transition.records,
   };
 }
@@ -53,10 +55,23 @@ function createNotices({ state, notices }: Transition, command: Command): Notice
       documentTitle: state.title,
       type,
       actorName: actor.fullName,
+      ...(actor.isGuest && { isActorGuest: true }),
       detail,
       deadline: state.deadline,
       createdAt: command.at,
       readAt: null,
     })),
+  );
+}
+
+/** Every notice passes through here, so no engine function has to know what guests may learn. */
+function redactGuestNotices(state: DocumentState, notices: Notice[]): Notice[] {
+  const readerIds = getReaderIds(state);
+  // The participants who are not readers are the route's guests.
+  const guests = listParticipants(state).filter(({ userId }) => !readerIds.includes(userId));
+  return notices.flatMap((notice) =>
+    guests.some(({ userId }) => userId === notice.userId)
+      ? (toGuestNotice(state, notice) ?? [])
+      : notice,
   );
 }

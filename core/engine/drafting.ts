@@ -23,6 +23,9 @@ export function createDraftState(
     corruptFileId: null,
     plan: { steps: [], deadline: null },
     steps: [],
+    message: null,
+    guestIds: [],
+    guestIdsWithCopy: [],
     shares: [],
     interruption: null,
     deadline: null,
@@ -33,11 +36,21 @@ export function createDraftState(
     nudgedAt: null,
     filingStatus: null,
     isArchived: false,
+    isConfidential: false,
     auditHead: EMPTY_AUDIT_HEAD,
     createdAt: command.at,
     updatedAt: command.at,
   };
   return createTransition(state, { events: [{ action: 'created', detail: fields.title }] });
+}
+
+/** The row shows an edit at once, so the guests of the ended round lose the document with it. */
+function applyUnsentEdit(
+  state: DocumentState,
+  command: Command,
+  changes: Partial<DocumentState>,
+): DocumentState {
+  return { ...state, ...changes, guestIds: [], updatedAt: command.at };
 }
 
 export function editDetails(
@@ -48,18 +61,16 @@ export function editDetails(
   assertAllowed(state, command.actor.userId, 'edit');
   const fieldNames = Object.keys(details) as (keyof DocumentDetails)[];
   if (fieldNames.every((name) => details[name] === state[name])) return createTransition(state);
-  return createTransition(
-    { ...state, ...details, updatedAt: command.at },
-    { events: [{ action: 'edited', detail: details.title }] },
-  );
+  return createTransition(applyUnsentEdit(state, command, details), {
+    events: [{ action: 'edited', detail: details.title }],
+  });
 }
 
 export function attachFile(state: DocumentState, command: Command, file: FileInfo): Transition {
   assertAllowed(state, command.actor.userId, 'edit');
-  return createTransition(
-    { ...state, file, updatedAt: command.at },
-    { events: [{ action: 'file_uploaded', detail: file.fileName }] },
-  );
+  return createTransition(applyUnsentEdit(state, command, { file }), {
+    events: [{ action: 'file_uploaded', detail: file.fileName }],
+  });
 }
 
 /** Keeps the route editor's unsent work. It is not audited, because it has no effect until Send. */

@@ -14,12 +14,20 @@ interface Requirement {
   errorCode: ErrorCode;
 }
 
-const READER: Requirement = {
-  isMet: (state, userId) => getReaderIds(state).includes(userId),
+const GUEST: Requirement = {
+  isMet: (state, userId) => state.guestIds.includes(userId),
+  errorCode: 'wrong_role',
+};
+const READER_OR_GUEST: Requirement = {
+  isMet: (state, userId) => getReaderIds(state).includes(userId) || GUEST.isMet(state, userId),
   errorCode: 'document_access_denied',
 };
 const INITIATOR: Requirement = {
   isMet: (state, userId) => state.initiator.userId === userId,
+  errorCode: 'initiator_required',
+};
+const INITIATOR_IF_CONFIDENTIAL: Requirement = {
+  isMet: (state, userId) => !state.isConfidential || INITIATOR.isMet(state, userId),
   errorCode: 'initiator_required',
 };
 const CONTRIBUTOR: Requirement = {
@@ -75,21 +83,23 @@ function requirePendingRole(role: RouteRole): Requirement {
 
 /** The server enforces this table, and the app reads it to choose which buttons to show. */
 const REQUIREMENTS = {
-  open: [READER],
+  open: [READER_OR_GUEST],
   edit: [INITIATOR, requireStatus(['draft', 'returned'], 'document_not_editable')],
   delete: [INITIATOR, requireStatus(['draft'], 'document_already_sent')],
   move: [INITIATOR],
+  setConfidential: [INITIATOR],
   approve: [PENDING, requirePendingRole('coordinator'), FILE_INTACT],
   return: [PENDING, requirePendingRole('coordinator')],
   sign: [PENDING, requirePendingRole('signer'), FILE_INTACT],
   decline: [PENDING, requirePendingRole('signer')],
+  requestChanges: [GUEST, PENDING],
   complete: [INITIATOR, requireStatus(['signed'], 'document_not_signed'), FILE_INTACT],
   recall: [INITIATOR, requireStatus(['under_review'], 'document_not_under_review')],
   nudge: [INITIATOR, AWAITING_ACTION, OTHER_USER_PENDING],
   archive: [INITIATOR, requireStatus(['returned'], 'document_not_returned')],
   comment: [CONTRIBUTOR, COMMENTS_OPEN],
-  share: [CONTRIBUTOR, SENT],
-  export: [READER, ROUTE_FINISHED, FILE_INTACT],
+  share: [CONTRIBUTOR, INITIATOR_IF_CONFIDENTIAL, SENT],
+  export: [READER_OR_GUEST, ROUTE_FINISHED, FILE_INTACT],
   recordFiling: [CONTRIBUTOR, requireFilingStatus(['awaiting', 'rejected'])],
   recordFilingOutcome: [CONTRIBUTOR, requireFilingStatus(['filed'])],
   correctFilingOutcome: [CONTRIBUTOR, requireFilingStatus(['accepted', 'rejected'])],

@@ -1,7 +1,9 @@
 import type { CollectionRecord } from '../collections';
+import { toGuestView } from './guestView';
 import {
   getReaderIds,
   getUniqueUserIds,
+  isVisibleToMembers,
   listOutstandingParticipants,
   listPendingParticipants,
 } from './selectors';
@@ -15,6 +17,7 @@ export function projectState(state: DocumentState): CollectionRecord[] {
     { collection: 'documents', record: toDocumentRow(state) },
     { collection: 'searchEntries', record: toSearchEntry(state) },
     ...projectRoute(state),
+    ...projectGuestView(state),
   ];
 }
 
@@ -36,6 +39,8 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     pendingSince: state.pendingSince,
     filingStatus: state.filingStatus,
     isArchived: state.isArchived,
+    isConfidential: state.isConfidential,
+    isVisibleToMembers: isVisibleToMembers(state),
     createdAt: state.createdAt,
     updatedAt: state.updatedAt,
     initiatorId: state.initiator.userId,
@@ -46,6 +51,8 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     pageCount: state.file?.pageCount ?? 0,
     readerIds,
     watcherIds: readerIds.filter((userId) => userId !== state.initiator.userId),
+    sharedWithIds: getUniqueUserIds(state.shares),
+    guestIds: state.guestIds,
     pendingIds: getUniqueUserIds(pending),
     pendingSignerIds: getUniqueUserIds(pending.filter(({ role }) => role === 'signer')),
     pendingNames: pending.map(({ fullName }) => fullName),
@@ -78,6 +85,12 @@ function getUrgencyKey({
   if (status === 'draft' || (status === 'returned' && !isArchived))
     return TIMESTAMP_BOUND + newestFirst;
   return 3 * TIMESTAMP_BOUND + newestFirst;
+}
+
+function projectGuestView(state: DocumentState): CollectionRecord[] {
+  return state.guestIds.length > 0
+    ? [{ collection: 'guestViews', record: toGuestView(state) }]
+    : [];
 }
 
 function projectRoute({ id: documentId, steps }: DocumentState): CollectionRecord[] {

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '../errors';
 import { LIMITS } from '../limits';
 import type { RoutePlan } from '../schemas/route';
+import type { Person } from '../schemas/user';
 
 export interface RouteError {
   code: ErrorCode;
@@ -20,7 +21,7 @@ export function findRouteLimitErrors(steps: RoutePlan): RouteError[] {
 /** Every reason why the plan cannot be sent at `now`. An empty list means that it is valid. */
 export function findRouteErrors(
   { steps, deadline }: { steps: RoutePlan; deadline: number | null },
-  activeMemberIds: ReadonlySet<string>,
+  membersById: ReadonlyMap<string, Person>,
   now: number,
 ): RouteError[] {
   const errors = findRouteLimitErrors(steps);
@@ -30,8 +31,11 @@ export function findRouteErrors(
     if (userIds.length === 0) errors.push({ code: 'route_empty_step', stepIndex });
     if (new Set(userIds).size < userIds.length)
       errors.push({ code: 'route_duplicate_user', stepIndex });
-    if (userIds.some((userId) => !activeMemberIds.has(userId)))
+    if (userIds.some((userId) => !membersById.has(userId)))
       errors.push({ code: 'not_a_member', stepIndex });
+    const observers = participants.filter(({ role }) => role === 'observer');
+    if (observers.some(({ userId }) => membersById.get(userId)?.isGuest))
+      errors.push({ code: 'route_guest_observer', stepIndex });
   });
 
   const hasSigner = steps.some((step) => step.participants.some(({ role }) => role === 'signer'));

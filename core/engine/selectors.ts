@@ -1,6 +1,7 @@
 import type { DocumentRow, DocumentState } from '../schemas/document';
 import type { FileInfo } from '../schemas/file';
 import type { Participant, Step } from '../schemas/route';
+import type { PersonLabel } from '../schemas/user';
 
 export function getUniqueUserIds(people: { userId: string }[]): string[] {
   return [...new Set(people.map((person) => person.userId))];
@@ -38,20 +39,39 @@ export function listOutstandingParticipants(state: DocumentState): Participant[]
   return isAwaitingAction(state) ? listParticipants(state).filter(isOutstanding) : [];
 }
 
-/** Users who may open the document, for as long as they are active members of its workspace. */
+function listMemberParticipants(state: DocumentState): Participant[] {
+  return listParticipants(state).filter(({ isGuest }) => !isGuest);
+}
+
+/** Users who may read all of the document, for as long as they are active members and not guests. */
 export function getReaderIds(state: DocumentState): string[] {
-  return getUniqueUserIds([state.initiator, ...listParticipants(state), ...state.shares]);
+  return getUniqueUserIds([state.initiator, ...listMemberParticipants(state), ...state.shares]);
 }
 
 /** The initiator, coordinators and signers: the readers who are more than observers. */
 export function getContributorIds(state: DocumentState): string[] {
-  const reviewers = listParticipants(state).filter(({ role }) => role !== 'observer');
+  const reviewers = listMemberParticipants(state).filter(({ role }) => role !== 'observer');
   return getUniqueUserIds([state.initiator, ...reviewers]);
+}
+
+/** Whether members who may not open the document still see its row. */
+export function isVisibleToMembers({ status, isConfidential }: DocumentState): boolean {
+  return status !== 'draft' && !isConfidential;
 }
 
 /** A replacement file stays private to the initiator until it is sent. */
 export function getVisibleFile(state: DocumentState, userId: string): FileInfo | null {
   return userId === state.initiator.userId ? state.file : state.sentFile;
+}
+
+/** A step holds a user only once, so `pendingNames` and `pendingIds` have the same order. */
+export function listPendingPeople({
+  pendingIds,
+  pendingNames,
+  guestIds,
+}: DocumentRow): PersonLabel[] {
+  const guestFlags = pendingIds.map((userId) => guestIds.includes(userId));
+  return pendingNames.map((fullName, index) => ({ fullName, isGuest: guestFlags[index] }));
 }
 
 export function isOverdue(

@@ -14,20 +14,18 @@ import {
 } from './transition';
 import { type DocumentState, getRoundId } from '../schemas/document';
 import type { RoutePlan, Step } from '../schemas/route';
-import type { Person } from '../schemas/user';
+import { type Person, pickPerson } from '../schemas/user';
 
-/** Sends `state.plan` as a new round. `activeMembers` holds the route's users who are still members. */
+/** Sends `state.plan` as a new round. `members` holds the route's users who have a membership. */
 export function startRound(
   state: DocumentState,
   command: Command,
-  activeMembers: Person[],
+  members: Person[],
+  message: string | null = null,
 ): Transition {
   assertAllowed(state, command.actor.userId, 'edit');
-  const [routeError] = findRouteErrors(
-    state.plan,
-    new Set(getUniqueUserIds(activeMembers)),
-    command.at,
-  );
+  const membersById = new Map(members.map((member) => [member.userId, member]));
+  const [routeError] = findRouteErrors(state.plan, membersById, command.at);
   if (routeError) throw new AppError(routeError.code);
   assertThat(state.file, 'file_missing');
   assertThat(state.file.fileId !== state.corruptFileId, 'file_changed');
@@ -37,7 +35,9 @@ export function startRound(
     status: 'under_review',
     round: state.round + 1,
     initiator: command.actor,
-    steps: createSteps(state.plan.steps, activeMembers),
+    steps: createSteps(state.plan.steps, membersById),
+    message,
+    guestIds: [],
     sentFile: state.file,
     deadline: state.plan.deadline,
     nextReminderAt: getNextReminderTime(state.plan.deadline, command.at),
@@ -47,27 +47,26 @@ export function startRound(
   };
   const observers = listParticipants(sentState).filter(({ role }) => role === 'observer');
   const sent = createTransition(sentState, {
-    events: [{ action: 'sent' }],
-    notices: [{ type: 'shared', userIds: excludeActor(getUniqueUserIds(observers), command) }],
+    events: [{ action: 'sent', detail: message }],
+    notices: [
+      {
+        type: 'shared',
+        userIds: excludeActor(getUniqueUserIds(observers), command),
+        detail: message,
+      },
+    ],
     records: archiveRound(state),
   });
   return chainTransitions(sent, (next) => advanceRoute(next, command));
 }
 
-function createSteps(plan: RoutePlan, activeMembers: Person[]): Step[] {
+function createSteps(plan: RoutePlan, membersById: ReadonlyMap<string, Person>): Step[] {
   return plan.map(({ mode, participants }) => ({
     mode,
     participants: participants.map(({ userId, role }) => {
-      const member = activeMembers.find((person) => person.userId === userId);
+      const member = membersById.get(userId);
       assertThat(member, 'not_a_member');
-      return {
-        userId,
-        fullName: member.fullName,
-        position: member.position,
-        role,
-        state: 'waiting',
-        actedAt: null,
-      };
+      return { ...pickPerson(member), role, state: 'waiting', actedAt: null };
     }),
   }));
 }

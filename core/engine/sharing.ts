@@ -38,8 +38,28 @@ export function removeShare(
   const share = state.shares.find(({ userId }) => userId === observerId);
   assertThat(share, 'not_found');
   assertThat(canRemoveShare(state, command.actor.userId, share), 'sharer_required');
+  return endShare(state, observerId);
+}
+
+/** Checks no permission. Without a share for `observerId` it changes nothing. */
+export function endShare(state: DocumentState, observerId: string): Transition {
+  const share = state.shares.find(({ userId }) => userId === observerId);
+  if (!share) return createTransition(state);
   return createTransition(
     { ...state, shares: state.shares.filter((candidate) => candidate !== share) },
     { events: [{ action: 'unshared', detail: share.fullName }] },
+  );
+}
+
+export function changeConfidentiality(
+  state: DocumentState,
+  command: Command,
+  isConfidential: boolean,
+): Transition {
+  assertAllowed(state, command.actor.userId, 'setConfidential');
+  if (isConfidential === state.isConfidential) return createTransition(state);
+  return createTransition(
+    { ...state, isConfidential },
+    { events: [{ action: isConfidential ? 'confidential_on' : 'confidential_off' }] },
   );
 }

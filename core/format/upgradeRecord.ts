@@ -6,6 +6,19 @@ type FieldDefaults = {
 
 /** For each collection, the values of the fields that a record of format version 1 lacks. */
 const FIELD_DEFAULTS: FieldDefaults = {
+  documents: ({ status }) => ({
+    isConfidential: false,
+    isVisibleToMembers: status !== 'draft',
+    guestIds: [],
+    sharedWithIds: [],
+  }),
+  documentStates: () => ({
+    isConfidential: false,
+    guestIds: [],
+    guestIdsWithCopy: [],
+    message: null,
+  }),
+  searchEntries: () => ({ confidentialReaderIds: [] }),
   memberships: () => ({
     isGuest: false,
   }),

@@ -8,9 +8,10 @@ interface HashScope {
 export function queryDocumentsByHash({ sha256, userId }: HashScope): QuerySpec<'documents'> {
   return {
     collection: 'documents',
-    filters: [
-      ['sentSha256', '==', sha256],
+    filters: [['sentSha256', '==', sha256]],
+    anyOf: [
       ['readerIds', 'array-contains', userId],
+      ['guestIds', 'array-contains', userId],
     ],
     orderBy: ['updatedAt', 'desc'],
   };

@@ -1,8 +1,5 @@
 import type { MemberScope } from './inbox';
 import type { QuerySpec } from './querySpec';
-import { documentStatusSchema } from '../schemas/document';
-
-const SENT_STATUSES = documentStatusSchema.exclude(['draft']).options;
 
 export function queryWorkspaceFolders({
   workspaceId,
@@ -16,7 +13,7 @@ export function querySubfolders({ folderId }: { folderId: string }): QuerySpec<'
   return { collection: 'folders', filters: [['parentId', '==', folderId]] };
 }
 
-/** Includes every user's drafts, so the rules refuse it: only the server runs it. */
+/** Includes drafts and confidential documents, so the rules refuse it: only the server runs it. */
 export function queryAllFolderDocuments({
   folderId,
 }: {
@@ -25,7 +22,7 @@ export function queryAllFolderDocuments({
   return { collection: 'documents', filters: [['folderId', '==', folderId]] };
 }
 
-/** Sent documents and the user's own drafts. A null `folderId` selects those that are in no folder. */
+/** The rows that the user may see. A null `folderId` selects those that are in no folder. */
 export function queryVisibleFolderDocuments({
   workspaceId,
   userId,
@@ -38,8 +35,8 @@ export function queryVisibleFolderDocuments({
       ['folderId', '==', folderId],
     ],
     anyOf: [
-      ['status', 'in', SENT_STATUSES],
-      ['initiatorId', '==', userId],
+      ['isVisibleToMembers', '==', true],
+      ['readerIds', 'array-contains', userId],
     ],
     orderBy: ['createdAt', 'desc'],
   };

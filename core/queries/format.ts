@@ -7,3 +7,12 @@ const EARLIER_VERSIONS = Array.from({ length: FORMAT_VERSION - 1 }, (_, index) =
 export function queryOutdatedStates(): QuerySpec<'documentStates'> {
   return { collection: 'documentStates', filters: [['formatVersion', 'in', EARLIER_VERSIONS]] };
 }
+
+export function queryOutdatedWorkspaceStates({
+  workspaceId,
+}: {
+  workspaceId: string;
+}): QuerySpec<'documentStates'> {
+  const spec = queryOutdatedStates();
+  return { ...spec, filters: [...spec.filters, ['workspaceId', '==', workspaceId]] };
+}

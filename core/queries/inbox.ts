@@ -62,3 +62,8 @@ export function queryUpdatedDocuments({
     orderBy: ['updatedAt', 'desc'],
   };
 }
+
+/** The documents that have reached a guest. */
+export function queryGuestDocuments({ workspaceId, userId }: MemberScope) {
+  return queryByUrgency(workspaceId, ['guestIds', 'array-contains', userId]);
+}

@@ -18,7 +18,6 @@ export function querySearchEntries(params: SearchParams): QuerySpec<'searchEntri
   const { kind, status, isAwaitingFiling, createdFrom, createdTo, cursor } = params;
   const filters: FieldFilter[] = [
     ['workspaceId', '==', params.workspaceId],
-    ['audience', 'in', [ALL_MEMBERS, params.userId]],
     ...params.terms.map((term): FieldFilter => [`prefixes.${term}`, '==', true]),
   ];
   if (kind) filters.push(['kind', '==', kind]);
@@ -29,5 +28,9 @@ export function querySearchEntries(params: SearchParams): QuerySpec<'searchEntri
   else if (createdTo !== null) filters.push([RECORD_ID, '>', getEntryIdPrefix(createdTo)]);
   if (createdFrom !== null)
     filters.push([RECORD_ID, '<', getEntryIdPrefix(createdFrom) + MAX_ID_SUFFIX]);
-  return { collection: 'searchEntries', filters, orderBy: [RECORD_ID, 'asc'] };
+  const anyOf: FieldFilter[] = [
+    ['audience', 'in', [ALL_MEMBERS, params.userId]],
+    ['confidentialReaderIds', 'array-contains', params.userId],
+  ];
+  return { collection: 'searchEntries', filters, anyOf, orderBy: [RECORD_ID, 'asc'] };
 }

@@ -15,12 +15,15 @@ const auditActionSchema = z.enum([
   'recalled',
   'nudged',
   'commented',
+  'changes_requested',
   'viewed',
   'downloaded',
   'receipt_downloaded',
   'exported',
   'shared',
   'unshared',
+  'confidential_on',
+  'confidential_off',
   'completed',
   'archived',
   'restored',
@@ -43,6 +46,8 @@ export const auditEventSchema = auditHeadSchema.extend({
   userId: idSchema,
   userName: z.string(),
   userPosition: z.string().nullable(),
+  /** Set if the actor is a guest. It only labels the name, and is not hashed. */
+  isGuest: z.boolean().optional(),
   action: auditActionSchema,
   at: timestampSchema,
   detail: z.string().nullable(),
@@ -52,5 +57,14 @@ export const auditEventSchema = auditHeadSchema.extend({
   previousHash: sha256Schema,
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;
+
+/** An event without its position in the chain, which would reveal the events around it. */
+export const unchainedEventSchema = auditEventSchema.omit({
+  id: true,
+  sequence: true,
+  hash: true,
+  previousHash: true,
+});
+export type UnchainedEvent = z.infer<typeof unchainedEventSchema>;
 
 export const auditCollections = { auditEvents: auditEventSchema };

@@ -69,6 +69,10 @@ const documentBaseSchema = documentDetailsSchema.extend({
   pendingSince: timestampSchema.nullable(),
   filingStatus: filingStatusSchema.nullable(),
   isArchived: z.boolean(),
+  /** To a member who may not open a confidential document, it does not exist. */
+  isConfidential: z.boolean(),
+  /** The guests whose turn in this round has come. Guests are never among the readers. */
+  guestIds: z.array(idSchema),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -88,6 +92,10 @@ const documentStateSchema = documentBaseSchema.extend({
   /** What the route editor shows: the unsent edits, or the route last sent. */
   plan: z.object({ steps: routePlanSchema, deadline: timestampSchema.nullable() }),
   steps: z.array(stepSchema),
+  /** What the initiator wrote to all participants at Send. */
+  message: z.string().nullable(),
+  /** The guests who have exported the signed document. */
+  guestIdsWithCopy: z.array(idSchema),
   shares: z.array(personSchema.extend({ sharedBy: idSchema })),
   interruption: interruptionSchema.nullable(),
   sentAt: timestampSchema.nullable(),
@@ -98,7 +106,29 @@ const documentStateSchema = documentBaseSchema.extend({
 });
 export type DocumentState = z.infer<typeof documentStateSchema>;
 
-/** What lists show and rules check, projected from the state. */
+/** The part of the state that guests read. A field that is not listed here never reaches them. */
+export const guestViewSchema = documentStateSchema.pick({
+  id: true,
+  workspaceId: true,
+  title: true,
+  kind: true,
+  counterparty: true,
+  status: true,
+  round: true,
+  currentStep: true,
+  deadline: true,
+  pendingSince: true,
+  sentAt: true,
+  initiator: true,
+  sentFile: true,
+  corruptFileId: true,
+  steps: true,
+  message: true,
+  guestIds: true,
+});
+export type GuestView = z.infer<typeof guestViewSchema>;
+
+/** What lists show and rules check, projected from the state. Its guests read it, so it holds no internal text. */
 export const documentRowSchema = documentBaseSchema.extend({
   initiatorId: idSchema,
   initiatorName: z.string(),
@@ -107,9 +137,12 @@ export const documentRowSchema = documentBaseSchema.extend({
   /** Hash of the current round's file, by which a received file is looked up. */
   sentSha256: sha256Schema.nullable(),
   pageCount: z.int().nonnegative(),
+  /** Sent and not confidential. One field, so that a folder's query needs one filter for it. */
+  isVisibleToMembers: z.boolean(),
   readerIds: z.array(idSchema),
   /** Readers other than the initiator. */
   watcherIds: z.array(idSchema),
+  sharedWithIds: z.array(idSchema),
   pendingIds: z.array(idSchema),
   pendingSignerIds: z.array(idSchema),
   pendingNames: z.array(z.string()),
@@ -162,6 +195,7 @@ const draftDeletionSchema = z.object({ id: idSchema, dueAt: timestampSchema });
 export const documentCollections = {
   documents: documentRowSchema,
   documentStates: documentStateSchema,
+  guestViews: guestViewSchema,
   rounds: roundSchema,
   comments: commentSchema,
   draftDeletions: draftDeletionSchema,

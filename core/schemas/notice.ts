@@ -13,6 +13,8 @@ const noticeTypeSchema = z.enum([
   'completed',
   'shared',
   'commented',
+  'changes_requested',
+  'copy_ready',
   'nudged',
   'deadline_soon',
   'deadline_reached',
@@ -42,6 +44,9 @@ export const noticeSchema = z.object({
   type: noticeTypeSchema,
   /** Who caused the notice; empty for the schedule. For `member_removed` and `mail_delayed`, whom it is about. */
   actorName: z.string(),
+  isActorGuest: z.boolean().optional(),
+  /** Set on a notice that was redacted for a guest. A guest gets no other. */
+  isForGuest: z.boolean().optional(),
   /** The reason or comment text, if any. */
   detail: z.string().nullable(),
   deadline: timestampSchema.nullable(),

@@ -21,6 +21,8 @@ const participantSchema = personSchema.extend({
   role: routeRoleSchema,
   state: z.enum(['waiting', 'pending', 'approved', 'signed', 'returned', 'declined']),
   actedAt: timestampSchema.nullable(),
+  /** When this guest last asked for changes. */
+  changesRequestedAt: timestampSchema.optional(),
 });
 export type Participant = z.infer<typeof participantSchema>;
 

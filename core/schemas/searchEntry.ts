@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { documentKindSchema, documentStatusSchema } from './document';
 import { allowAbsent, idSchema, optionalTitleSchema, timestampSchema } from './fields';
 
-/** The `audience` of a sent document. A draft's audience is its initiator's user id. */
+/** The `audience` of a sent document. That of a draft or a confidential one is its initiator's user id. */
 export const ALL_MEMBERS = 'members';
 
 const searchEntrySchema = z.object({
@@ -11,6 +11,8 @@ const searchEntrySchema = z.object({
   documentId: idSchema,
   workspaceId: idSchema,
   audience: idSchema,
+  /** Those who find a confidential document. Empty for any other. */
+  confidentialReaderIds: z.array(idSchema),
   kind: documentKindSchema,
   status: documentStatusSchema,
   /** Also true after a rejection, because the document must be filed again. */

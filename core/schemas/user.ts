@@ -91,9 +91,18 @@ export const personSchema = z.object({
   userId: idSchema,
   fullName: z.string(),
   position: z.string().nullable(),
+  /** Set on someone who takes part as a guest of the workspace. */
+  isGuest: z.boolean().optional(),
 });
 export type Person = z.infer<typeof personSchema>;
+/** What is needed to show a name, which is marked if it is a guest's. */
+export type PersonLabel = Pick<Person, 'fullName' | 'isGuest'>;
 
 export function toPerson(user: User): Person {
   return { userId: user.id, fullName: user.fullName || user.email, position: user.position };
+}
+
+/** Only the `Person` fields of a larger record, such as a membership. */
+export function pickPerson({ userId, fullName, position, isGuest }: Person): Person {
+  return { userId, fullName, position, ...(isGuest && { isGuest }) };
 }

@@ -1,4 +1,5 @@
 import { listPrefixes } from './words';
+import { getReaderIds, isVisibleToMembers } from '../engine/selectors';
 import type { DocumentState } from '../schemas/document';
 import { TIMESTAMP_BOUND } from '../schemas/fields';
 import { ALL_MEMBERS, type SearchEntry } from '../schemas/searchEntry';
@@ -20,7 +21,8 @@ export function toSearchEntry(state: DocumentState): SearchEntry {
     id: `${getEntryIdPrefix(state.createdAt)}_${state.id}`,
     documentId: state.id,
     workspaceId: state.workspaceId,
-    audience: state.status === 'draft' ? state.initiator.userId : ALL_MEMBERS,
+    audience: isVisibleToMembers(state) ? ALL_MEMBERS : state.initiator.userId,
+    confidentialReaderIds: state.isConfidential ? getReaderIds(state) : [],
     kind: state.kind,
     status: state.status,
     isAwaitingFiling: state.filingStatus === 'awaiting' || state.filingStatus === 'rejected',

@@ -1,8 +1,8 @@
 import { foldForSearch } from '../text';
 
 const MAX_PREFIX_LENGTH = 24;
-/** Firestore allows 100 filters in a query, and the two audiences double each of ours. */
-const MAX_TERM_COUNT = 30;
+/** Firestore allows 100 filters in a query, and the three audiences triple each of ours. */
+const MAX_TERM_COUNT = 24;
 
 const UNSPACED_RUN =
   /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+)/u;

@@ -26,10 +26,11 @@ async function collectPersonalData(context: CallerContext) {
   const notices = await fetchAllRecords(context, queryUserNotices(owner));
   const events = await fetchAllRecords(context, queryUserAuditEvents(owner));
 
-  // Rows and notices quote a workspace's content, which a former member may no longer read.
+  // Rows and notices quote a workspace's content, which a former member may no longer read, even as a guest.
   function isInActiveWorkspace(record: { workspaceId: string }): boolean {
     return memberships.some(
-      ({ workspaceId, status }) => workspaceId === record.workspaceId && status === 'active',
+      ({ workspaceId, status, isGuest }) =>
+        workspaceId === record.workspaceId && status === 'active' && !isGuest,
     );
   }
 

@@ -12,7 +12,7 @@ export const act: CallHandler<'act'> = async (context) => {
   const { input, caller, store } = context;
   const { documentId, signature } = input;
   const [state, signingKey, storedSignature] = await Promise.all([
-    loadDocument(context, documentId),
+    loadDocument(context, documentId, { allowGuest: true }),
     signature && store.get('signingKeys', getSigningKeyId(caller.id, signature.publicKey)),
     signature && store.get('signatures', getSignatureId(documentId, signature)),
     markNoticesRead(context, documentId),

@@ -1,22 +1,32 @@
 import { markNoticesRead } from './markNoticesRead';
 import { storeTransition } from './storeTransition';
 import { assertAllowed } from '../../../core/engine/permissions';
+import { getReaderIds, isVisibleToMembers } from '../../../core/engine/selectors';
 import type { Command, Transition } from '../../../core/engine/transition';
 import { assertThat } from '../../../core/errors';
 import type { DocumentState } from '../../../core/schemas/document';
-import { toPerson } from '../../../core/schemas/user';
+import { pickPerson, toPerson } from '../../../core/schemas/user';
+import type { Membership } from '../../../core/schemas/workspace';
 import type { CallerContext } from '../server/context';
-import { requireMembership } from '../workspaces/memberships';
+import { assertGuestPolicy, type GuestPolicy, requireMembership } from '../workspaces/memberships';
+
+/** The server's twin of the rule for `documents` in firestore.rules. */
+function canSeeRow(state: DocumentState, { userId, isGuest }: Membership): boolean {
+  if (isGuest) return state.guestIds.includes(userId);
+  return isVisibleToMembers(state) || getReaderIds(state).includes(userId);
+}
 
 /** Loads a document that the caller may open. To anyone who may not even see it, it does not exist. */
 export async function loadDocument(
   context: CallerContext,
   documentId: string,
+  policy: GuestPolicy = {},
 ): Promise<DocumentState> {
   const state = await context.store.get('documentStates', documentId);
   assertThat(state, 'not_found');
-  await requireMembership(context, state.workspaceId);
-  assertThat(state.status !== 'draft' || state.initiator.userId === context.caller.id, 'not_found');
+  const membership = await requireMembership(context, state.workspaceId, { allowGuest: true });
+  assertThat(canSeeRow(state, membership), 'not_found');
+  assertGuestPolicy(membership, policy);
   assertAllowed(state, context.caller.id, 'open');
   return state;
 }
@@ -27,7 +37,9 @@ export function stageTransition(
   previous: DocumentState | null,
   decide: (command: Command) => Transition,
 ): void {
-  const command = { actor: toPerson(context.caller), at: context.clock.now() };
+  const { caller, clock } = context;
+  const isGuest = previous?.guestIds.includes(caller.id);
+  const command = { actor: pickPerson({ ...toPerson(caller), isGuest }), at: clock.now() };
   storeTransition(context, previous, decide(command), command);
 }
 
@@ -35,10 +47,11 @@ export function stageTransition(
 export async function changeDocument(
   context: CallerContext & { input: { documentId: string } },
   decide: (state: DocumentState, command: Command) => Transition,
+  policy: GuestPolicy = {},
 ): Promise<void> {
   const { documentId } = context.input;
   const [state] = await Promise.all([
-    loadDocument(context, documentId),
+    loadDocument(context, documentId, policy),
     markNoticesRead(context, documentId),
   ]);
   stageTransition(context, state, (command) => decide(state, command));

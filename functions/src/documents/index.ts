@@ -4,6 +4,7 @@ import { archiveDocument } from './archiveDocument';
 import { completeDocument } from './completeDocument';
 import { createDraft } from './createDraft';
 import { deleteDraft, finishDueDraftDeletions } from './deleteDraft';
+import { getMigrationStatus } from './getMigrationStatus';
 import { logDownload } from './logDownload';
 import { logView } from './logView';
 import { migrateDocuments } from './migrateDocuments';
@@ -11,8 +12,10 @@ import { moveDocument } from './moveDocument';
 import { nudgeDocument } from './nudgeDocument';
 import { processDueDocuments } from './processDueDocuments';
 import { recallDocument } from './recallDocument';
+import { requestChanges } from './requestChanges';
 import { saveRoutePlan } from './saveRoutePlan';
 import { sendDocument } from './sendDocument';
+import { setConfidential } from './setConfidential';
 import { shareDocument } from './shareDocument';
 import { unshareDocument } from './unshareDocument';
 import { updateDocument } from './updateDocument';
@@ -24,13 +27,16 @@ export const documentHandlers = {
   completeDocument,
   createDraft,
   deleteDraft,
+  getMigrationStatus,
   logDownload,
   logView,
   moveDocument,
   nudgeDocument,
   recallDocument,
+  requestChanges,
   saveRoutePlan,
   sendDocument,
+  setConfidential,
   shareDocument,
   unshareDocument,
   updateDocument,

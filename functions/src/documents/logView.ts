@@ -7,7 +7,7 @@ import type { CallHandler } from '../server/context';
 export const logView: CallHandler<'logView'> = async (context) => {
   const { documentId, round } = context.input;
   const [state] = await Promise.all([
-    loadDocument(context, documentId),
+    loadDocument(context, documentId, { allowGuest: true }),
     markNoticesRead(context, documentId),
   ]);
   const file = await findVisibleFile(context, state, round);

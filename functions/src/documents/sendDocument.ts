@@ -6,10 +6,10 @@ import { startRound } from '../../../core/engine/sending';
 import { chainTransitions } from '../../../core/engine/transition';
 import { LIMITS } from '../../../core/limits';
 import type { CallHandler } from '../server/context';
-import { requireActiveMembers } from '../workspaces/memberships';
+import { loadUnchangedMemberships } from '../workspaces/memberships';
 
 export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
-  const { documentId, steps, deadline, basePlanHashes } = context.input;
+  const { documentId, steps, deadline, message, basePlanHashes } = context.input;
   const state = await loadDocument(context, documentId);
   assertPlanIsCurrent(state, { steps, deadline }, basePlanHashes);
   const { workspaceId, kind } = state;
@@ -18,11 +18,11 @@ export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
     0,
     LIMITS.routeParticipants,
   );
-  const members = await requireActiveMembers(context, workspaceId, userIds);
+  const members = await loadUnchangedMemberships(context, workspaceId, userIds);
 
   stageTransition(context, state, (command) =>
     chainTransitions(editPlan(state, command, { steps, deadline }), (planned) =>
-      startRound(planned, command, members),
+      startRound(planned, command, members, message),
     ),
   );
 

@@ -16,7 +16,7 @@ export const downloadRoute: FileRoute<{ documentId: string; file: FileInfo }> = 
     // No byte is read before the view is in the audit log.
     await runUnitOfWork(requestContext, async ({ store }) => {
       const context = { ...requestContext, store };
-      const state = await loadDocument(context, documentId);
+      const state = await loadDocument(context, documentId, { allowGuest: true });
       await stageView(context, state, { source: 'download', file });
     });
     return {

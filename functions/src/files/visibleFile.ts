@@ -1,3 +1,4 @@
+import { toGuestView } from '../../../core/engine/guestView';
 import { getVisibleFile } from '../../../core/engine/selectors';
 import { assertThat } from '../../../core/errors';
 import { type DocumentState, getRoundId } from '../../../core/schemas/document';
@@ -11,6 +12,10 @@ export async function findVisibleFile(
   state: DocumentState,
   round: number | null,
 ): Promise<FileInfo | null> {
+  if (state.guestIds.includes(caller.id)) {
+    assertThat(round === null || round === state.round, 'not_found');
+    return toGuestView(state).sentFile;
+  }
   if (round === null) return getVisibleFile(state, caller.id);
   if (round === state.round) return state.sentFile;
 
@@ -28,7 +33,7 @@ export async function loadVisibleFile(
   context: CallerContext,
   { documentId, round }: { documentId: string; round: number | null },
 ): Promise<{ state: DocumentState; file: FileInfo }> {
-  const state = await loadDocument(context, documentId);
+  const state = await loadDocument(context, documentId, { allowGuest: true });
   const file = await findVisibleFile(context, state, round);
   assertThat(file, 'file_missing', `Document ${documentId} has no file`);
   return { state, file };

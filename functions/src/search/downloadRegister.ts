@@ -3,6 +3,7 @@ import { renderRegister } from './renderRegister';
 import type { ParsedCallInput } from '../../../core/contracts';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
+import { isWorkspaceMigrating } from '../documents/getMigrationStatus';
 import type { CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
 import { requireMembership } from '../workspaces/memberships';
@@ -27,6 +28,13 @@ export const registerRoute: FileRoute<ParsedCallInput<'getRegisterUrl'>> = {
 };
 
 export const getRegisterUrl: CallHandler<'getRegisterUrl'> = async (context) => {
-  await requireMembership(context, context.input.workspaceId);
+  const { workspaceId, text } = context.input;
+  await requireMembership(context, workspaceId);
+  // An entry of an earlier format version can lack today's search terms, and a file cannot say so.
+  assertThat(
+    !text || !(await isWorkspaceMigrating(context, workspaceId)),
+    'migration_in_progress',
+    `Workspace ${workspaceId} has documents of an earlier format version`,
+  );
   return { url: createFileUrl(context, registerRoute, context.input) };
 };

@@ -8,7 +8,7 @@ import { requireMembership } from '../workspaces/memberships';
 
 type EntryReference = Pick<SearchEntry, 'id' | 'documentId'>;
 
-/** The matches among the workspace's sent documents and the caller's own drafts, newest first. */
+/** The matches among the rows that the caller may see, newest first. */
 export async function findEntries(
   context: CallerContext,
   { text, ...criteria }: SearchCriteria & { cursor: string | null },

@@ -1,9 +1,11 @@
 import { stringify } from 'csv-stringify/sync';
 
 import { REGISTER_STRINGS } from './registerStrings';
+import { listPendingPeople } from '../../../core/engine/selectors';
 import { getDocumentLink } from '../../../core/links';
 import type { DocumentRow } from '../../../core/schemas/document';
 import type { Language } from '../../../core/schemas/fields';
+import type { PersonLabel } from '../../../core/schemas/user';
 import { createTranslator } from '../i18n/createTranslator';
 import { resolveTimeZone } from '../i18n/resolveTimeZone';
 
@@ -35,6 +37,8 @@ export function renderRegister(
   const zone = resolveTimeZone(timeZone);
   const timeFormat = createTimeFormat(zone);
   const formatTime = (time: number | null) => (time === null ? null : timeFormat.format(time));
+  const formatName = ({ fullName, isGuest }: PersonLabel) =>
+    isGuest ? t('guestName', { name: fullName }) : fullName;
 
   const columns: [header: string, getValue: (row: DocumentRow) => string | number | null][] = [
     [t('title'), (row) => markAsText(row.title)],
@@ -43,7 +47,7 @@ export function renderRegister(
     [t('status'), (row) => t(`status_${row.status}`)],
     [t('filing'), (row) => row.filingStatus && t(`filing_${row.filingStatus}`)],
     [t('initiator'), (row) => row.initiatorName],
-    [t('holders'), (row) => row.pendingNames.join(', ')],
+    [t('holders'), (row) => listPendingPeople(row).map(formatName).join(', ')],
     [t('createdAt', { zone }), (row) => formatTime(row.createdAt)],
     [t('updatedAt', { zone }), (row) => formatTime(row.updatedAt)],
     [t('deadline', { zone }), (row) => formatTime(row.deadline)],

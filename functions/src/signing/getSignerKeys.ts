@@ -1,4 +1,4 @@
-import { querySignatures } from '../../../core/queries/documentRecords';
+import { queryRoundSignatures, querySignatures } from '../../../core/queries/documentRecords';
 import type { KeyValidity, Signature } from '../../../core/schemas/signature';
 import { getSigningKeyId } from '../../../core/signing/ed25519';
 import { loadDocument } from '../documents/changeDocument';
@@ -25,7 +25,10 @@ export async function loadSignerKeys(
 
 export const getSignerKeys: CallHandler<'getSignerKeys'> = async (context) => {
   const { documentId } = context.input;
-  await loadDocument(context, documentId);
-  const signatures = await context.store.list(querySignatures({ documentId }), MAX_SIGNATURE_COUNT);
+  const { round, guestIds } = await loadDocument(context, documentId, { allowGuest: true });
+  const query = guestIds.includes(context.caller.id)
+    ? queryRoundSignatures({ documentId, round })
+    : querySignatures({ documentId });
+  const signatures = await context.store.list(query, MAX_SIGNATURE_COUNT);
   return { keys: await loadSignerKeys(context, signatures) };
 };

@@ -1,5 +1,6 @@
+import { getSignedEvents } from './getSignedEvents';
 import { getSignerKeys } from './getSignerKeys';
 import { registerKey } from './registerKey';
 import { revokeKey } from './revokeKey';
 
-export const signingHandlers = { getSignerKeys, registerKey, revokeKey };
+export const signingHandlers = { getSignedEvents, getSignerKeys, registerKey, revokeKey };

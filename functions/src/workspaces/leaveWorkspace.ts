@@ -6,7 +6,7 @@ import type { CallHandler } from '../server/context';
 export const leaveWorkspace: CallHandler<'leaveWorkspace'> = async (context) => {
   const { workspaceId } = context.input;
   await incrementWorkspaceRevision(context, workspaceId);
-  const membership = await requireMembership(context, workspaceId);
+  const membership = await requireMembership(context, workspaceId, { allowGuest: true });
   assertThat(!(await isLastAdmin(context, membership)), 'last_admin');
   stageMemberRemoval(context, membership);
 };

@@ -3,14 +3,25 @@ import { queryActiveAdmins } from '../../../core/queries/workspaces';
 import { getMembershipId, type Membership } from '../../../core/schemas/workspace';
 import type { CallerContext, StoreContext } from '../server/context';
 
+/** A call refuses guests unless it sets `allowGuest`, and must then give them nothing internal. */
+export interface GuestPolicy {
+  allowGuest?: boolean;
+}
+
 /** To anyone but an active member, a workspace and all that it holds do not exist. */
 export async function requireMembership(
   { store, caller }: CallerContext,
   workspaceId: string,
+  policy: GuestPolicy = {},
 ): Promise<Membership> {
   const membership = await store.get('memberships', getMembershipId(workspaceId, caller.id));
   assertThat(membership?.status === 'active', 'not_found');
+  assertGuestPolicy(membership, policy);
   return membership;
+}
+
+export function assertGuestPolicy({ id, isGuest }: Membership, { allowGuest }: GuestPolicy): void {
+  assertThat(allowGuest || !isGuest, 'guest_not_allowed', `Membership ${id} has \`isGuest\` set`);
 }
 
 export async function requireAdmin(
@@ -22,16 +33,14 @@ export async function requireAdmin(
   return membership;
 }
 
-/** The active members among `userIds`. The commit fails if one of them is removed before it. */
-export async function requireActiveMembers(
+/** The memberships of `userIds`, with guests and invitations. The commit fails if one changes before it. */
+export async function loadUnchangedMemberships(
   { store }: StoreContext,
   workspaceId: string,
   userIds: string[],
 ): Promise<Membership[]> {
   const ids = userIds.map((userId) => getMembershipId(workspaceId, userId));
-  const members = (await store.getMany('memberships', ids)).filter(
-    ({ status }) => status === 'active',
-  );
+  const members = await store.getMany('memberships', ids);
   for (const { id } of members) store.requireUnchanged('memberships', id);
   return members;
 }

@@ -11,7 +11,7 @@ export function usePlanValidation(plan: Plan, members: ActiveMembers) {
   const { t } = useTranslation();
   const now = useNow();
   const [hasFailed, setHasFailed] = useState(false);
-  const errors = findRouteErrors(plan, new Set(members.keys()), now);
+  const errors = findRouteErrors(plan, members, now);
   const lastError = errors.at(-1);
   if (hasFailed && !lastError) setHasFailed(false);
 

@@ -48,7 +48,7 @@ export const document = {
     returned: 'Returned by {{name}}',
     declined: 'Declined by {{name}}',
     recalled: 'Recalled by {{name}}',
-    member_removed: 'Returned because {{name}} left the workspace',
+    member_removed: 'Returned because {{name}} left the workspace or did not join it',
   },
   actions: {
     approve: 'Approve',
@@ -160,7 +160,9 @@ export const document = {
     eachView: 'Each view',
     showEarlier: 'Show earlier events',
     completedAutomatically: 'The document was completed automatically',
-    returnedAutomatically: 'The document was returned because {{detail}} left the workspace',
+    returnedAutomatically:
+      'The document was returned because {{detail}} left the workspace or did not join it',
+    unsharedAutomatically: '{{detail}} left the workspace and is no longer an observer',
     movedOut: '{{name}} took the document out of its folder',
     exportedEvidence: '{{name}} exported the evidence pack',
     actions: {
@@ -176,6 +178,9 @@ export const document = {
       recalled: '{{name}} recalled the document',
       nudged: '{{name}} sent a reminder',
       commented: '{{name}} commented',
+      changes_requested: '{{name}} asked for changes',
+      confidential_on: '{{name}} made the document confidential',
+      confidential_off: '{{name}} turned Confidential off',
       viewed: '{{name}} viewed the document',
       receipt_downloaded: '{{name}} downloaded a filing receipt',
       downloaded: '{{name}} saved the original file',

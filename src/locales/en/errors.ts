@@ -19,7 +19,10 @@ export const errors = {
   email_refused: 'The mail server does not accept this address. Check it for typing mistakes.',
   recent_sign_in_required: 'Confirm that it is you with a new e-mail code.',
   admin_required: 'Only a workspace admin can do this.',
-  already_member: 'This person is already a member.',
+  already_member: 'This person is already a member, or is invited as one.',
+  already_guest:
+    'This person is already a guest. To invite them as a member, remove the guest first.',
+  guest_not_allowed: 'A guest can only review and sign the documents that are sent to them.',
   last_admin: 'A workspace needs an admin. Make someone else an admin first.',
   member_limit: 'A workspace can have at most {{limits.workspaceMembers}} members.',
   invitation_limit: 'You can send at most {{limits.invitationsPerDay}} invitations a day.',
@@ -60,11 +63,13 @@ export const errors = {
   receipt_changed: 'The stored receipt no longer matches the one that was uploaded.',
   evidence_invalid:
     'The signatures or the history of this document fail their check, so it cannot be exported. Open Verify for details.',
+  migration_in_progress: 'Older documents are still being updated. Try again in a few minutes.',
   register_too_large:
     'A register holds at most {{limits.registerRows}} documents. Narrow the dates and export it in parts.',
   route_no_signer: 'Add at least one signer.',
   route_empty_step: 'Add someone to this step, or remove it.',
   route_duplicate_user: 'A person can be in a step only once.',
+  route_guest_observer: 'A guest can be a signer or a coordinator, but not an observer.',
   route_too_many_steps: 'A route can have at most {{limits.routeSteps}} steps.',
   route_too_many_participants:
     'A route can have at most {{limits.routeParticipants}} participants.',

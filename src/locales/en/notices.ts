@@ -27,6 +27,8 @@ export const notices = {
     completed: 'Signed and completed',
     shared: '{{name}} shared it with you',
     commented: '{{name}} commented',
+    changes_requested: '{{name}} asks for changes',
+    copy_ready: 'Your signed copy is ready',
     nudged: '{{name}} is waiting for your decision',
     deadline_soon: 'Due within a day',
     deadline_reached: 'The deadline has arrived',

@@ -164,6 +164,7 @@ export const document = {
     showEarlier: 'Показать более ранние',
     completedAutomatically: 'Документ завершён автоматически',
     returnedAutomatically: 'Документ возвращён: {{detail}} больше не в пространстве',
+    unsharedAutomatically: 'Доступ закрыт: {{detail}} больше не в пространстве',
     movedOut: '{{name}}: документ убран из папки',
     exportedEvidence: '{{name}}: выгружен пакет доказательств',
     actions: {
@@ -179,6 +180,9 @@ export const document = {
       recalled: '{{name}}: документ отозван',
       nudged: '{{name}}: отправлено напоминание',
       commented: '{{name}}: добавлен комментарий',
+      changes_requested: '{{name}}: запрошены правки',
+      confidential_on: '{{name}}: документ сделан конфиденциальным',
+      confidential_off: '{{name}}: конфиденциальность снята',
       viewed: '{{name}}: документ просмотрен',
       receipt_downloaded: '{{name}}: скачана квитанция о подаче',
       downloaded: '{{name}}: сохранён оригинал файла',

@@ -27,6 +27,8 @@ export const notices = {
     completed: 'Подписан и завершён',
     shared: '{{name}} открывает вам доступ',
     commented: '{{name}} комментирует',
+    changes_requested: '{{name}} просит внести правки',
+    copy_ready: 'Ваша подписанная копия готова',
     nudged: '{{name}} ждёт вашего решения',
     deadline_soon: 'До срока меньше суток',
     deadline_reached: 'Срок наступил',

@@ -12,6 +12,8 @@ export const NOTICE_APPEARANCE: Record<NoticeType, Appearance> = {
   completed: STATUS_APPEARANCE.completed,
   shared: { tone: 'primary', icon: ROLE_ICONS.observer },
   commented: { tone: 'primary', icon: 'chatbubble-outline' },
+  changes_requested: { tone: 'warning', icon: 'chatbubble-ellipses-outline' },
+  copy_ready: STATUS_APPEARANCE.signed,
   nudged: { tone: 'info', icon: 'notifications-outline' },
   deadline_soon: { tone: 'warning', icon: 'alarm-outline' },
   deadline_reached: { tone: 'danger', icon: 'alarm-outline' },

@@ -60,7 +60,7 @@ describe('sending', () => {
       createSequentialStep(['signer', signer]),
       createSequentialStep(['coordinator', coordinator]),
     ];
-    expect(findRouteErrors({ steps, deadline: null }, new Set(['signer']), 0)).toEqual([
+    expect(findRouteErrors({ steps, deadline: null }, new Map([['signer', signer]]), 0)).toEqual([
       { code: 'not_a_member', stepIndex: 1 },
     ]);
   });

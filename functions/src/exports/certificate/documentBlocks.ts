@@ -35,11 +35,11 @@ export function createFactsBlock(
     { label: t('documentId'), value: document.id },
     { label: t('pageCount'), value: String(document.file.pageCount) },
     { label: t('fileHash'), value: formatHash(document.file.sha256) },
-    {
-      label: t('auditHash', { sequence: audit.head.sequence }),
-      value: formatHash(audit.head.hash),
-    },
   ];
+  if (audit) {
+    const { sequence, hash } = audit.head;
+    facts.push({ label: t('auditHash', { sequence }), value: formatHash(hash) });
+  }
   if (evidenceSha256) facts.push({ label: t('evidenceHash'), value: formatHash(evidenceSha256) });
 
   const rowHeight = TEXT_STYLES.hash.lineHeight + FACT_GAP;

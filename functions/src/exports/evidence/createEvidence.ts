@@ -5,6 +5,7 @@ import {
   type VerifiedRound,
   verifyRound,
 } from './signingRecords';
+import { expandGuestView, toGuestView } from '../../../../core/engine/guestView';
 import { listParticipants } from '../../../../core/engine/selectors';
 import { assertThat } from '../../../../core/errors';
 import type { AuditEvent } from '../../../../core/schemas/auditEvent';
@@ -43,13 +44,24 @@ export function createEvidence(
   return parsed.data;
 }
 
+/** Built from the guest view alone. The history is checked as for a member, and then left out. */
+export function createGuestEvidence(
+  state: DocumentState,
+  records: SigningRecords,
+  exportedAt: number,
+): Evidence {
+  const { file, ...guestState } = expandGuestView(toGuestView(state));
+  assertThat(file, 'file_missing', `Document ${state.id} has no file`);
+  return { ...createEvidence({ ...guestState, file }, records, exportedAt), audit: null };
+}
+
 function findLoggedTitle(events: AuditEvent[]): string | null | undefined {
   return events.findLast(({ action }) => action === 'created' || action === 'edited')?.detail;
 }
 
 /** Those who acted, in the order and with the names and positions that the audit chain records. */
 function listActors({ events, signatures }: VerifiedRound): EvidenceParticipant[] {
-  return events.flatMap(({ action, userId, userName, userPosition, at, detail }) => {
+  return events.flatMap(({ action, userId, userName, userPosition, isGuest, at, detail }) => {
     if (action !== 'sent' && action !== 'approved' && action !== 'signed') return [];
     const signature =
       action === 'signed' ? signatures.find((stored) => stored.signature === detail) : undefined;
@@ -57,6 +69,7 @@ function listActors({ events, signatures }: VerifiedRound): EvidenceParticipant[
       userId,
       fullName: userName,
       position: userPosition,
+      isGuest,
       role: ROLES_BY_ACTION[action],
       action,
       at: signature?.signedAt ?? at,

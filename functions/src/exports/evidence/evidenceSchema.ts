@@ -31,9 +31,12 @@ export const evidenceSchema = z.object({
   participants: z.array(evidenceParticipantSchema),
   signatures: z.array(signatureSchema.omit({ id: true })),
   keys: z.array(keyValiditySchema.extend({ fingerprint: sha256Schema })),
-  audit: z.object({
-    head: auditHeadSchema,
-    events: z.array(auditEventSchema.omit({ id: true })),
-  }),
+  /** Null in a guest's pack. */
+  audit: z
+    .object({
+      head: auditHeadSchema,
+      events: z.array(auditEventSchema.omit({ id: true })),
+    })
+    .nullable(),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;

@@ -6,11 +6,13 @@ import { formatNames } from '../../../utils/formatNames';
 
 /** Actions whose detail is a person's own words, shown below the sentence. */
 const QUOTED_ACTIONS: AuditAction[] = [
+  'sent',
   'approved',
   'returned',
   'declined',
   'recalled',
   'commented',
+  'changes_requested',
   'filed',
   'filing_accepted',
   'filing_rejected',
@@ -27,6 +29,8 @@ export function getEntrySentence(t: TFunction, { events }: HistoryEntry): string
   if (action === 'completed' && isAutomatic) return t('document.history.completedAutomatically');
   if (action === 'returned' && isAutomatic)
     return t('document.history.returnedAutomatically', values);
+  if (action === 'unshared' && isAutomatic)
+    return t('document.history.unsharedAutomatically', values);
   if (action === 'moved' && detail === null) return t('document.history.movedOut', values);
   if (action === 'exported' && detail === 'evidence')
     return t('document.history.exportedEvidence', values);
