@@ -3,6 +3,7 @@ import { httpsCallableFromURL } from 'firebase/functions';
 import { signInWithToken } from '../../src/services/authService';
 import { getBackend } from '../../src/services/backend';
 import { selectWorkspace } from '../../src/stores/preferencesStore';
+import { useSessionStore } from '../../src/stores/sessionStore';
 import type { DevProfile } from '../server/createDevFunctions';
 
 export async function signInAsTestUser(profile: DevProfile): Promise<void> {
@@ -20,6 +21,8 @@ export async function signInFromUrl(): Promise<void> {
   const token = parameters.get('testToken');
   if (!token) return;
   history.replaceState(null, '', location.pathname + location.search);
+  // The stored session may be another test user's.
+  useSessionStore.setState({ userId: null });
   await signInWithToken(token);
   selectWorkspace(parameters.get('workspaceId'));
 }

@@ -8,8 +8,9 @@ import { resetLaunchUrl } from '../navigation/linking';
 import { subscribeToNetwork } from '../services/networkService';
 import { useIsOffline } from '../stores/networkStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
+import { useSessionStore } from '../stores/sessionStore';
 
-/** Starts what every screen relies on. Returns true once the stored preferences are loaded. */
+/** Starts what every screen relies on. Returns true once the stored preferences and session are loaded. */
 export function useAppStartup(): boolean {
   const [isReady, setIsReady] = useState(false);
   const isOffline = useIsOffline();
@@ -19,7 +20,10 @@ export function useAppStartup(): boolean {
   useEffect(() => subscribeToNetwork(), []);
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
   useEffect(() => {
-    void Promise.resolve(usePreferencesStore.persist.rehydrate()).then(() => {
+    void Promise.all([
+      usePreferencesStore.persist.rehydrate(),
+      useSessionStore.persist.rehydrate(),
+    ]).then(() => {
       applyLanguage(usePreferencesStore.getState().language);
       setIsReady(true);
     });

@@ -1,34 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
-import { useDevice } from './useAppParts';
 import { useCompleteList } from './useCompleteList';
 import { useLiveRecord } from './useLiveRecord';
 import type { Session } from './useSession';
 import { hasErrorCode } from '../../core/errors';
 import { queryUserMemberships } from '../../core/queries/workspaces';
-import { signOutUser, subscribeToUserId } from '../services/authService';
-import { clearFileCache } from '../services/fileCache';
-import { clearOfflineCache, pruneOfflineCache } from '../services/offlineCache';
-import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore';
+import { signOutUser } from '../services/authService';
+import { pruneOfflineCache } from '../services/offlineCache';
+import { usePreferencesStore } from '../stores/preferencesStore';
 import type { Loadable } from '../types/loadable';
-
-/** Undefined until Auth has restored its state. A sign-out clears everything cached for the user. */
-export function useSignedInUserId(): string | null | undefined {
-  const queryClient = useQueryClient();
-  const { files } = useDevice();
-  const [userId, setUserId] = useState<string | null>();
-  useEffect(() => subscribeToUserId(setUserId), []);
-  useEffect(() => {
-    if (userId !== null) return;
-    selectWorkspace(null);
-    queryClient.clear();
-    clearFileCache();
-    void clearOfflineCache();
-    files.deleteTemporaryFiles?.();
-  }, [userId, queryClient, files]);
-  return userId;
-}
 
 /** The user's profile and memberships, live, so that a removal or a sign-out elsewhere applies at once. */
 export function useSessionState(userId: string): Loadable<Session> {
@@ -42,11 +22,6 @@ export function useSessionState(userId: string): Loadable<Session> {
   useEffect(() => {
     if (isSessionRevoked) void signOutUser();
   }, [isSessionRevoked]);
-
-  const language = user?.language;
-  useEffect(() => {
-    if (language) usePreferencesStore.setState({ language });
-  }, [language]);
 
   const { refetch: refetchUser } = userRecord;
   const { refetch: refetchMemberships } = membershipList;

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { getBackend } from './backend';
+import { useSessionStore } from '../stores/sessionStore';
 
 const KEY_PREFIX = 'offline:';
 /** The key of a list is its `QuerySpec` as JSON. */
 const WORKSPACE_FILTER_PATTERN = /"workspaceId","==","([^"]+)"/;
 
 function getStorageKey(key: string): string {
-  return `${KEY_PREFIX}${getBackend().auth.currentUser?.uid}:${key}`;
+  return `${KEY_PREFIX}${useSessionStore.getState().userId}:${key}`;
 }
 
 export async function loadOfflineCopy<Data>(key: string): Promise<Data | null> {
@@ -15,7 +15,7 @@ export async function loadOfflineCopy<Data>(key: string): Promise<Data | null> {
 }
 
 export async function saveOfflineCopy(key: string, data: unknown): Promise<void> {
-  if (!getBackend().auth.currentUser) return;
+  if (useSessionStore.getState().userId === null) return;
   // Storage holds about 5 MB. When it is full, the cache starts again from the lists in use.
   await AsyncStorage.setItem(getStorageKey(key), JSON.stringify(data)).catch(() =>
     clearOfflineCache(),

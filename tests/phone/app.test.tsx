@@ -215,6 +215,6 @@ describe('deleting the account', () => {
     const sharedFile = writeTemporaryFile('export.json', new Uint8Array(1));
     await deleteAccount();
     expect(sharedFile.exists).toBe(false);
-    expect(await AsyncStorage.getAllKeys()).toEqual(['preferences']);
+    expect(new Set(await AsyncStorage.getAllKeys())).toEqual(new Set(['preferences', 'session']));
   });
 });

@@ -9,7 +9,9 @@ import { AppError } from '../../core/errors';
 import { AppPartsContext } from '../../src/hooks/useAppParts';
 import { SessionContext } from '../../src/hooks/useSession';
 import { ReauthenticationForm } from '../../src/screens/auth/ReauthenticationForm';
+import { signInWithToken } from '../../src/services/authService';
 import { callServer } from '../../src/services/callService';
+import { useSessionStore } from '../../src/stores/sessionStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -38,6 +40,10 @@ async function enterText(label: string, text: string): Promise<void> {
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  useSessionStore.setState({ signedInAt: 1000, codeRequest: null });
+  jest
+    .mocked(signInWithToken)
+    .mockImplementation(async () => useSessionStore.setState({ signedInAt: 2000 }));
   jest.mocked(callServer).mockResolvedValue({ token: 'custom-token' });
   render(
     <AppPartsContext value={{ crashReporter: { reportError: jest.fn() } }}>
@@ -91,4 +97,28 @@ it('takes the mailed link after too many wrong codes', async () => {
     linkToken: 'abc',
   });
   expect(onConfirmed).toHaveBeenCalledTimes(1);
+});
+
+it('retries an interrupted sign-in without sending the used code again', async () => {
+  jest.mocked(signInWithToken).mockRejectedValueOnce(new AppError('connection_needed'));
+  await enterText('Six-digit code', '123456');
+  jest.mocked(callServer).mockClear();
+
+  await pressButton('Retry');
+
+  expect(callServer).not.toHaveBeenCalled();
+  expect(onConfirmed).toHaveBeenCalledTimes(1);
+});
+
+it("leaves the code field's caret on, without which Android offers no Paste", () => {
+  const { caretHidden, contextMenuHidden } = screen.getByLabelText('Six-digit code').props;
+  expect(caretHidden || contextMenuHidden).toBeFalsy();
+});
+
+it('accepts a pasted code that is longer than six characters', async () => {
+  expect(screen.getByLabelText('Six-digit code')).not.toHaveProp('maxLength');
+
+  await enterText('Six-digit code', '123 456\n');
+
+  expect(callServer).toHaveBeenLastCalledWith('verifyCode', { email: EMAIL, code: '123456' });
 });

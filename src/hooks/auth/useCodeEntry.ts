@@ -8,13 +8,12 @@ import { parseCodeInput, SIGN_IN } from '../../../core/signIn';
 import { useErrorMessage } from '../useErrorMessage';
 
 /** The state of the code field. The last digit submits the code, and a refusal clears it. */
-export function useCodeEntry(email: string, onSignedIn?: () => void) {
+export function useCodeEntry(email: string) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<Error | 'incomplete' | 'clipboardEmpty'>();
   const signIn = useCodeSignIn({
-    onSuccess: () => onSignedIn?.(),
     onError(error) {
       if (isTransientError(error)) return;
       setCode('');

@@ -1,20 +1,29 @@
+import { useRef } from 'react';
+
 import type { CallInput } from '../../../core/contracts';
 import { signInWithToken } from '../../services/authService';
 import { callServer } from '../../services/callService';
+import { useSessionStore } from '../../stores/sessionStore';
 import { type ActionOptions, useAction } from '../useAction';
 
-async function signInWithCode(input: CallInput<'verifyCode'>): Promise<void> {
-  await signInWithToken((await callServer('verifyCode', input)).token);
-}
-
-async function signInWithLink(input: CallInput<'verifySignInLink'>): Promise<void> {
-  await signInWithToken((await callServer('verifySignInLink', input)).token);
+function useSignIn<Input>(
+  requestToken: (input: Input) => Promise<{ token: string }>,
+  options?: ActionOptions<Input, void>,
+) {
+  // A code or link works once, so a retry continues with the token that it has already given.
+  const unusedTokenRef = useRef<string>(null);
+  return useAction(async (input: Input) => {
+    unusedTokenRef.current ??= (await requestToken(input)).token;
+    await signInWithToken(unusedTokenRef.current);
+    unusedTokenRef.current = null;
+    useSessionStore.setState({ codeRequest: null });
+  }, options);
 }
 
 export function useCodeSignIn(options: ActionOptions<CallInput<'verifyCode'>, void>) {
-  return useAction(signInWithCode, options);
+  return useSignIn((input) => callServer('verifyCode', input), options);
 }
 
-export function useLinkSignIn(onSignedIn?: () => void) {
-  return useAction(signInWithLink, { onSuccess: () => onSignedIn?.() });
+export function useLinkSignIn(options: ActionOptions<CallInput<'verifySignInLink'>, void> = {}) {
+  return useSignIn((input) => callServer('verifySignInLink', input), options);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { languageSchema } from '../../../core/schemas/fields';
+import { type Language, languageSchema } from '../../../core/schemas/fields';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
@@ -15,6 +15,7 @@ import { useUserSettingsUpdate } from '../../hooks/account/useUserSettingsUpdate
 import { useSession } from '../../hooks/useSession';
 import { getLanguage } from '../../locales/i18n';
 import { type ThemePreference, usePreferencesStore } from '../../stores/preferencesStore';
+import { useSessionStore } from '../../stores/sessionStore';
 
 const THEMES: ThemePreference[] = ['system', 'light', 'dark'];
 
@@ -22,7 +23,13 @@ export function PreferencesSection() {
   const { t } = useTranslation();
   const { user } = useSession();
   const selectedTheme = usePreferencesStore((store) => store.theme);
-  const settingsUpdate = useUserSettingsUpdate();
+  const languageUpdate = useUserSettingsUpdate();
+  const noticeUpdate = useUserSettingsUpdate();
+
+  function selectLanguage(language: Language): void {
+    useSessionStore.setState({ unsavedLanguage: null });
+    languageUpdate.run({ language });
+  }
 
   return (
     <Section title={t('account.sections.preferences')}>
@@ -31,7 +38,8 @@ export function PreferencesSection() {
           label={t('account.preferences.language')}
           options={languageSchema.options.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
           value={getLanguage()}
-          onChange={(language) => settingsUpdate.run({ language })}
+          needsConnection
+          onChange={selectLanguage}
         />
         <Divider />
         <Preference
@@ -49,7 +57,7 @@ export function PreferencesSection() {
           subtitle={t('account.preferences.emailNoticesHint')}
           needsConnection
           value={user.emailNoticesEnabled}
-          onChange={(emailNoticesEnabled) => settingsUpdate.run({ emailNoticesEnabled })}
+          onChange={(emailNoticesEnabled) => noticeUpdate.run({ emailNoticesEnabled })}
         />
       </Card>
     </Section>

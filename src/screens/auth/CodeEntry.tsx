@@ -9,15 +9,10 @@ import { Button } from '../../components/Button';
 import { SPACE } from '../../constants/theme';
 import { useCodeEntry } from '../../hooks/auth/useCodeEntry';
 
-export interface CodeEntryProps {
-  email: string;
-  onSignedIn?: () => void;
-}
-
-export function CodeEntry({ email, onSignedIn }: CodeEntryProps) {
+export function CodeEntry({ email }: { email: string }) {
   const { t } = useTranslation();
-  const entry = useCodeEntry(email, onSignedIn);
-  if (entry.isLinkRequired) return <LinkEntry email={email} onSignedIn={onSignedIn} />;
+  const entry = useCodeEntry(email);
+  if (entry.isLinkRequired) return <LinkEntry email={email} />;
 
   return (
     <>

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CodeEntry, type CodeEntryProps } from './CodeEntry';
+import { CodeEntry } from './CodeEntry';
 import { SIGN_IN } from '../../../core/signIn';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
@@ -10,30 +9,38 @@ import { Button } from '../../components/Button';
 import { SPACE } from '../../constants/theme';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
 import { useCountdown } from '../../hooks/auth/useCountdown';
+import { useSessionStore } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 
 /** Takes the code that has just been mailed to `email`, and offers to mail another. */
-export function CodeForm({ email, onSignedIn }: CodeEntryProps) {
+export function CodeForm({ email }: { email: string }) {
   const { t } = useTranslation();
-  const [resendCount, setResendCount] = useState(0);
-  const resend = useCodeRequest(() => {
-    setResendCount((count) => count + 1);
-    showToast(t('auth.code.resent'));
-  });
+  const requestedAt = useSessionStore((store) => store.codeRequest?.requestedAt ?? 0);
+  const resend = useCodeRequest(() => showToast(t('auth.code.resent')));
 
   // The key resets the field and the countdown for each new code.
   return (
-    <View key={resendCount} style={styles.form}>
-      <CodeEntry email={email} onSignedIn={onSignedIn} />
-      <ResendButton isBusy={resend.isBusy} onPress={() => resend.run(email)} />
+    <View key={requestedAt} style={styles.form}>
+      <CodeEntry email={email} />
+      <ResendButton
+        requestedAt={requestedAt}
+        isBusy={resend.isBusy}
+        onPress={() => resend.run(email)}
+      />
       <ActionError action={resend} />
     </View>
   );
 }
 
-function ResendButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }) {
+interface ResendButtonProps {
+  requestedAt: number;
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+function ResendButton({ requestedAt, isBusy, onPress }: ResendButtonProps) {
   const { t } = useTranslation();
-  const seconds = useCountdown(SIGN_IN.resendDelayMs);
+  const seconds = useCountdown(requestedAt + SIGN_IN.resendDelayMs);
   if (seconds > 0) {
     return (
       <AppText variant="small" isSecondary style={styles.countdown}>

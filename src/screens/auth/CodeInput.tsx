@@ -45,7 +45,8 @@ export function CodeInput({ code, error, onChange }: CodeInputProps) {
         <TextInput
           aria-label={t('auth.code.label')}
           autoFocus
-          caretHidden
+          // On Android, `caretHidden` would also remove the Paste menu.
+          selectionColor="transparent"
           inputMode="numeric"
           autoComplete="one-time-code"
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -8,12 +8,18 @@ import { Callout } from '../../components/Callout';
 import { TextField } from '../../components/TextField';
 import { useLinkSignIn } from '../../hooks/auth/useSignIn';
 
-/** Takes the mailed link as text, for a user who is already signed in or whose links open in another app. */
-export function LinkEntry({ email, onSignedIn }: { email: string; onSignedIn?: () => void }) {
+/** Takes the mailed link as text, for a user whose links open in another app. */
+export function LinkEntry({ email }: { email: string }) {
   const { t } = useTranslation();
   const [link, setLink] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
-  const signIn = useLinkSignIn(onSignedIn);
+  const signIn = useLinkSignIn();
+
+  function changeLink(text: string): void {
+    setLink(text);
+    setIsMalformed(false);
+    signIn.reset();
+  }
 
   function submitLink(): void {
     const linkToken = findSignInToken(link);
@@ -32,10 +38,11 @@ export function LinkEntry({ email, onSignedIn }: { email: string; onSignedIn?: (
         autoCapitalize="none"
         autoCorrect={false}
         value={link}
-        onChangeText={setLink}
+        readOnly={signIn.isBusy}
+        onChangeText={changeLink}
         onSubmitEditing={submitLink}
       />
-      <ActionError action={signIn} />
+      <ActionError action={{ error: signIn.error, retry: submitLink }} />
       <Button
         label={t('auth.code.confirm')}
         needsConnection

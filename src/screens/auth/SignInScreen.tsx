@@ -13,18 +13,25 @@ import { Callout } from '../../components/Callout';
 import { FormTextField } from '../../components/FormTextField';
 import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { findCodeRecipient, useSessionStore } from '../../stores/sessionStore';
 
 const emailFormSchema = accountContracts.requestCode.input.pick({ email: true });
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const [recipient, setRecipient] = useState<string | null>(null);
+  const [recipient, setRecipient] = useState(findCodeRecipient);
   const request = useCodeRequest(setRecipient);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: '' },
+    defaultValues: { email: recipient ?? '' },
   });
-  const submitEmail = handleSubmit(({ email }) => request.run(email));
+  const submission = useFormSubmission(form, request, ({ email }) => request.run(email));
+
+  function changeAddress(): void {
+    useSessionStore.setState({ codeRequest: null });
+    setRecipient(null);
+  }
 
   return (
     <SignInLayout>
@@ -36,20 +43,21 @@ export function SignInScreen() {
         >
           <FormTextField
             {...EMAIL_INPUT_PROPS}
-            control={control}
+            control={form.control}
             name="email"
             label={t('auth.email.label')}
             placeholder={t('auth.email.placeholder')}
             autoComplete="email"
             autoFocus
-            onSubmitEditing={() => submitEmail()}
+            readOnly={request.isBusy}
+            onSubmitEditing={() => submission.run()}
           />
-          <ActionError action={{ error: request.error, retry: submitEmail }} />
+          <ActionError action={submission} />
           <Button
             label={t('auth.email.submit')}
             needsConnection
             isBusy={request.isBusy}
-            onPress={submitEmail}
+            onPress={submission.run}
           />
         </SignInStep>
       ) : (
@@ -64,7 +72,7 @@ export function SignInScreen() {
             label={t('auth.code.changeEmail')}
             variant="text"
             isCompact
-            onPress={() => setRecipient(null)}
+            onPress={changeAddress}
           />
         </SignInStep>
       )}

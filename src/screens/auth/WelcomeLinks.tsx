@@ -8,12 +8,19 @@ import { LANGUAGE_NAMES } from '../../constants/languages';
 import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePreferencesStore } from '../../stores/preferencesStore';
+import { useSessionStore } from '../../stores/sessionStore';
 import { INFO_PAGES } from '../info/infoPages';
 
 export function WelcomeLinks() {
   const { t, i18n } = useTranslation();
   const navigation = useAppNavigation();
   const otherLanguage = i18n.language === 'ru' ? 'en' : 'ru';
+
+  function switchLanguage(): void {
+    usePreferencesStore.setState({ language: otherLanguage });
+    useSessionStore.setState({ unsavedLanguage: otherLanguage });
+  }
+
   return (
     <View style={styles.links}>
       {INFO_PAGES.map(({ screen, titleKey }) => (
@@ -28,7 +35,7 @@ export function WelcomeLinks() {
         icon="globe-outline"
         variant="onDark"
         isCompact
-        onPress={() => usePreferencesStore.setState({ language: otherLanguage })}
+        onPress={switchLanguage}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../../constants/theme';
 import { useBottomPadding, useIsWide, useTopInset } from '../../hooks/useLayout';
 import type { ScreenProps } from '../../navigation/types';
 import { usePreferencesStore } from '../../stores/preferencesStore';
+import { findCodeRecipient } from '../../stores/sessionStore';
 
 /** In a shorter window the sign-in button comes before the features, so that it is in view. */
 const FULL_LAYOUT_HEIGHT = 740;
@@ -23,6 +25,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const paddingTop = useTopInset() + (isWide ? SPACE.xxl : SPACE.md);
   const paddingBottom = useBottomPadding();
   const hasPendingDocument = usePreferencesStore((store) => store.pendingDocumentId !== null);
+
+  // The system can end the app while its user fetches the code from their mail.
+  useEffect(() => {
+    if (findCodeRecipient()) navigation.navigate('SignIn');
+  }, [navigation]);
 
   const introduction = (
     <View style={styles.group}>

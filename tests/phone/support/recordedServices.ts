@@ -10,12 +10,14 @@ import { getBackend } from '../../../src/services/backend';
 import { callServer } from '../../../src/services/callService';
 import { subscribeToList } from '../../../src/services/listService';
 import { fetchRecords, subscribeToRecord } from '../../../src/services/recordService';
+import { useSessionStore } from '../../../src/stores/sessionStore';
 import type recordedStore from '../../stores/format-1.json';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('firebase/firestore', () => ({}));
 jest.mock('../../../src/services/authService', () => ({
   signOutUser: jest.fn(),
+  subscribeToSignInTime: jest.fn(),
   subscribeToUserId: jest.fn(),
 }));
 jest.mock('../../../src/services/backend', () => ({ getBackend: jest.fn() }));
@@ -76,14 +78,11 @@ export function simulateServer(store: Store): void {
 }
 
 export function simulateSession(userId: string | null): void {
-  const auth = { currentUser: userId && { uid: userId } };
-  jest.mocked(getBackend).mockReturnValue({ auth, settings: { appUrl: APP_URL } });
+  useSessionStore.setState({ userId });
+  jest.mocked(getBackend).mockReturnValue({ settings: { appUrl: APP_URL } });
   jest.mocked(subscribeToUserId).mockImplementation((onChange) => {
     onChange(userId);
-    jest.mocked(signOutUser).mockImplementation(async () => {
-      auth.currentUser = null;
-      onChange(null);
-    });
+    jest.mocked(signOutUser).mockImplementation(async () => onChange(null));
     return jest.fn();
   });
 }
