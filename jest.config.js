@@ -3,6 +3,7 @@ export default {
   maxWorkers: 2,
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/phone'],
     setupFiles: ['<rootDir>/tests/phone/support/animationLibraries.ts'],
