@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import type { UserClient } from '../../dev/client/UserClient';
 import { hashBytes } from '../../functions/src/files/hashBytes';
+import { countReads } from '../support/countReads';
 import {
   alterOneByte,
   createSignedDocument,
@@ -62,6 +63,17 @@ describe('checking a file', () => {
         signatures: [{ fullName: 'Ada Byron', signedAt }],
       },
     ]);
+  });
+
+  it('reads each event once when several rounds have the file', async () => {
+    const steps = [createSequentialStep(['signer', signer])];
+    const documentId = await createRecalledDocument(bytes);
+    await team.owner.call('sendDocument', { documentId, steps });
+    const readCount = await countReads(server.db, () => checkFile(signer, bytes));
+
+    await signer.call('logView', { documentId });
+
+    expect(await countReads(server.db, () => checkFile(signer, bytes))).toBe(readCount + 1);
   });
 
   it('recognizes a signed copy that someone else exported', async () => {

@@ -1,6 +1,7 @@
 import {
   loadSigningRecords,
   type SentRound,
+  type SigningRecords,
   type VerifiedRound,
   verifyRound,
 } from './evidence/signingRecords';
@@ -74,9 +75,9 @@ function getVerdict(
   return verified.isFullySigned ? 'signed' : 'in_progress';
 }
 
-async function describeMatch(context: CallerContext, readable: ReadableRound): Promise<FileMatch> {
+function describeMatch(readable: ReadableRound, records: SigningRecords): FileMatch {
   const { state, fileKind, sentRound } = readable;
-  const verified = verifyRound(sentRound, await loadSigningRecords(context, state));
+  const verified = verifyRound(sentRound, records);
   return {
     documentId: state.id,
     title: state.title,
@@ -94,14 +95,25 @@ async function describeMatch(context: CallerContext, readable: ReadableRound): P
   };
 }
 
+/** The rounds of one document share its audit chain, which is read once. */
+function describeMatches(context: CallerContext, rounds: ReadableRound[]): Promise<FileMatch[]> {
+  const recordsByDocument = new Map<string, Promise<SigningRecords>>();
+  return Promise.all(
+    rounds.map(async (round) => {
+      const { state } = round;
+      const records = recordsByDocument.get(state.id) ?? loadSigningRecords(context, state);
+      recordsByDocument.set(state.id, records);
+      return describeMatch(round, await records);
+    }),
+  );
+}
+
 export const checkFile: CallHandler<'checkFile'> = async (context) => {
   const candidates = await listCandidates(context, context.input.sha256);
   const rounds = await Promise.all(
     candidates.map((candidate) => loadReadableRound(context, candidate)),
   );
   const readableRounds = rounds.filter((round) => round !== null);
-  const matches = await Promise.all(
-    readableRounds.slice(0, MAX_MATCH_COUNT).map((round) => describeMatch(context, round)),
-  );
+  const matches = await describeMatches(context, readableRounds.slice(0, MAX_MATCH_COUNT));
   return { matches, hasMore: readableRounds.length > matches.length };
 };
