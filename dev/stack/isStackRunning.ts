@@ -2,7 +2,7 @@ import { getStackAddresses } from './environment';
 import { SetupError } from './prerequisites';
 
 export function isStackRunning(): Promise<boolean> {
-  return fetch(`${getStackAddresses().functionsUrl}/files/health`).then(
+  return fetch(`${getStackAddresses().functionsUrl}/health`).then(
     (response) => response.ok,
     () => false,
   );

@@ -38,6 +38,10 @@ export function createFunctions(getParts: () => ServerParts) {
       { cors: true, memory: '2GiB', concurrency: 4, timeoutSeconds: 300 },
       (request, response) => serveFileRequest(getParts(), request, response),
     ),
+    // The app's connectivity probe has its own instances, so that it never waits behind a transfer.
+    health: onRequest({ cors: true, secrets: [] }, (_request, response) => {
+      response.set('Cache-Control', 'no-store').status(204).end();
+    }),
     runSchedule: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: 300 }, () =>
       runTask(runScheduledJobs),
     ),

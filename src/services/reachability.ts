@@ -9,7 +9,7 @@ import { useNetworkStore } from '../stores/networkStore';
  */
 export function configureReachability(functionsUrl: string): void {
   NetInfo.configure({
-    reachabilityUrl: `${functionsUrl}/files/health`,
+    reachabilityUrl: `${functionsUrl}/health`,
     async reachabilityTest({ status }) {
       const isReachable = status === 204;
       if (isReachable) useNetworkStore.setState({ isOffline: false });

@@ -18,12 +18,6 @@ export async function serveFileRequest(
   response: Response,
 ): Promise<void> {
   response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
-  // The app's connectivity check polls this path.
-  if (request.path.endsWith('/health')) {
-    response.status(204).end();
-    return;
-  }
-
   try {
     sendResult(response, await executeFileRoute(parts, request));
   } catch (error) {
