@@ -48,7 +48,8 @@ export function SideRail({ activeTab }: { activeTab: string }) {
       <ListRow
         title={workspaceName}
         subtitle={t('common.switchWorkspace')}
-        onPress={() => navigation.navigate('Workspaces')}
+        // Removing the open screens lets their leave guards ask before the workspace changes.
+        onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Workspaces' }] })}
       />
     </View>
   );

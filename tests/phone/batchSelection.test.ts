@@ -27,3 +27,16 @@ it('leaves out the document past the limit, and names the limit', () => {
   expect(selectAllRows(LIMITS.batchDocuments + 1)).toHaveLength(LIMITS.batchDocuments);
   expect(useToastStore.getState().message).toContain(String(LIMITS.batchDocuments));
 });
+
+it.each([
+  ['keeps', 'a colleague in the same step acts', { updatedAt: 2 }, 1],
+  ['drops', 'it is sent again with another file', { round: 2, sha256: 'other' }, 0],
+  ['drops', 'it reaches the user again in a later step', { currentStep: 2 }, 0],
+])('%s a selected row when %s', (_outcome, _cause, changes, selectedCount) => {
+  const row = { id: 'lease', round: 1, currentStep: 1, sha256: 'first', updatedAt: 1 };
+  const { result, rerender } = renderHook(useBatchSelection, { initialProps: { data: [row] } });
+  act(() => result.current.setRowSelected(row, true));
+
+  rerender({ data: [{ ...row, ...changes }] });
+  expect(result.current.selectedRows).toHaveLength(selectedCount);
+});

@@ -65,14 +65,14 @@ function createPendingRow(title: string): DocumentRow {
 }
 
 /** Answers the newest listener of "Needs my action". Like Firestore, `data()` gives a new object each time. */
-function emitSnapshot(changedRows: DocumentRow[]): void {
+function emitSnapshot(changedRows: DocumentRow[], { fromCache = false } = {}): void {
   const toRecord = (row: DocumentRow) => ({ id: row.id, data: () => ({ ...row }) });
   const [, , onNext] = jest
     .mocked(onSnapshot)
     .mock.calls.findLast(([spec]) => spec.filters.some(([field]) => field === 'pendingIds'));
   act(() =>
     onNext({
-      metadata: { fromCache: false },
+      metadata: { fromCache },
       docs: ROWS.map((row) => toRecord(changedRows.find(({ id }) => id === row.id) ?? row)),
       docChanges: () => changedRows.map((row) => ({ doc: toRecord(row) })),
     }),
@@ -122,6 +122,12 @@ it('shows the refresh spinner from the pull until the server answers', () => {
   expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
   emitSnapshot(ROWS);
   expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+});
+
+it('marks the list as out of date when its listener loses the server', async () => {
+  emitSnapshot([], { fromCache: true });
+  await act(() => jest.runOnlyPendingTimersAsync());
+  expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
 });
 
 it('starts a selection with the row that is long-pressed', () => {

@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type Folder, folderDetailsSchema } from '../../../core/schemas/folder';
@@ -8,6 +6,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import type { Action } from '../../hooks/useAction';
 import { useCall } from '../../hooks/useCall';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useMembership } from '../../hooks/useSession';
 
 interface CreateFolderSheetProps {
@@ -30,7 +29,7 @@ export function CreateFolderSheet({ parent, onCreated, onClose }: CreateFolderSh
       title={t('folders.create.title')}
       message={parent ? t('folders.create.inside', { name: parent.name }) : undefined}
       confirmLabel={t('folders.create.confirm')}
-      initialName=""
+      storedName=""
       action={creation}
       onSubmit={(name) => creation.run({ workspaceId, parentId: parent?.id, name })}
       onClose={onClose}
@@ -41,13 +40,19 @@ export function CreateFolderSheet({ parent, onCreated, onClose }: CreateFolderSh
 export function RenameFolderSheet({ folder, onClose }: { folder: Folder; onClose: () => void }) {
   const { t } = useTranslation();
   const renaming = useCall('renameFolder', { onSuccess: onClose });
+
+  function saveName(name: string): void {
+    if (name === folder.name) onClose();
+    else renaming.run({ folderId: folder.id, name });
+  }
+
   return (
     <FolderNameSheet
       title={t('folders.rename')}
       confirmLabel={t('common.save')}
-      initialName={folder.name}
+      storedName={folder.name}
       action={renaming}
-      onSubmit={(name) => renaming.run({ folderId: folder.id, name })}
+      onSubmit={saveName}
       onClose={onClose}
     />
   );
@@ -55,16 +60,13 @@ export function RenameFolderSheet({ folder, onClose }: { folder: Folder; onClose
 
 interface FolderNameSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
   action: Omit<Action, 'run'>;
-  initialName: string;
+  storedName: string;
   onSubmit: (name: string) => void;
 }
 
-function FolderNameSheet({ initialName, onSubmit, ...sheetProps }: FolderNameSheetProps) {
+function FolderNameSheet({ storedName, onSubmit, ...sheetProps }: FolderNameSheetProps) {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(folderDetailsSchema),
-    defaultValues: { name: initialName },
-  });
+  const { form } = useRecordForm(folderDetailsSchema, { name: storedName });
   const submitName = ({ name }: { name: string }) => onSubmit(name);
   return (
     <FormSheet {...sheetProps} form={form} onSubmit={submitName}>

@@ -32,24 +32,11 @@ export function FolderPickerSheet({
   onClose,
 }: FolderPickerSheetProps) {
   const { t } = useTranslation();
-  const browser = useFolderBrowser(selectedId);
   const [isCreating, setIsCreating] = useState(false);
   if (isCreating)
     return (
       <CreateFolderSheet parent={null} onCreated={onPick} onClose={() => setIsCreating(false)} />
     );
-
-  function renderRow(folder: Folder | null) {
-    const folderId = folder?.id ?? null;
-    return (
-      <FolderTreeRow
-        folder={folder}
-        browser={browser}
-        isSelected={folderId === selectedId}
-        onPress={() => onPick(folderId)}
-      />
-    );
-  }
 
   const footer = (
     <>
@@ -66,7 +53,33 @@ export function FolderPickerSheet({
   );
 
   return (
-    <Sheet title={title} onClose={onClose} isScrollable={false} footer={footer}>
+    <Sheet title={title} action={action} onClose={onClose} isScrollable={false} footer={footer}>
+      <FolderOptions selectedId={selectedId} onPick={onPick} />
+    </Sheet>
+  );
+}
+
+function FolderOptions({
+  selectedId,
+  onPick,
+}: Pick<FolderPickerSheetProps, 'selectedId' | 'onPick'>) {
+  const { t } = useTranslation();
+  const browser = useFolderBrowser(selectedId);
+
+  function renderRow(folder: Folder | null) {
+    const folderId = folder?.id ?? null;
+    return (
+      <FolderTreeRow
+        folder={folder}
+        browser={browser}
+        isSelected={folderId === selectedId}
+        onPress={() => onPick(folderId)}
+      />
+    );
+  }
+
+  return (
+    <>
       {browser.isFilterable && (
         <View style={styles.filter}>
           <SearchField
@@ -83,7 +96,7 @@ export function FolderPickerSheet({
         renderItem={renderRow}
         empty={<FolderTreeEmptyState isFiltered={browser.isFiltered} />}
       />
-    </Sheet>
+    </>
   );
 }
 

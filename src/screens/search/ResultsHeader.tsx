@@ -5,6 +5,7 @@ import type { SearchCriteria } from '../../../core/schemas/searchEntry';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { TransferProgress } from '../../components/TransferProgress';
 import { SPACE } from '../../constants/theme';
 import { useRegisterExport } from '../../hooks/search/useRegisterExport';
 import type { SearchResults } from '../../hooks/search/useSearchResults';
@@ -39,6 +40,7 @@ export function ResultsHeader({ criteria, hasCriteria, results }: ResultsHeaderP
           onPress={() => registerExport.run(criteria)}
         />
       </View>
+      <TransferProgress label={t('search.export')} action={registerExport} />
       <ActionError action={registerExport} />
     </View>
   );
