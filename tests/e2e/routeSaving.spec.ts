@@ -1,7 +1,7 @@
-import { disconnectPage } from './support/connection';
+import { disconnectPage, dropNextCall, holdCall } from './support/connection';
 import { getButton, getStepCard, sendRoute } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { createPlannedDraft, getDeadlineField, holdCall, removeStep } from './support/routeEditor';
+import { createPlannedDraft, getDeadlineField, removeStep } from './support/routeEditor';
 
 const UNSAVED_TITLE = 'Your last change is not saved';
 
@@ -23,11 +23,11 @@ test('a stale save leaves the newer plan, until the user chooses their own', asy
 }) => {
   const { openOptions, plan, savePlan, expectStoredPlan } = await createPlannedDraft();
   const page = await openApp(openOptions);
-  const releaseSaves = await holdCall(page, 'saveRoutePlan');
+  const heldSave = await holdCall(page, 'saveRoutePlan');
   await removeStep(page, 1);
 
   await savePlan({ ...plan, deadline: null });
-  releaseSaves();
+  heldSave.release();
 
   await expect(page.getByText('You now see that version')).toBeVisible();
   await expect(getStepCard(page, 1)).toContainText('Ada Lind');
@@ -40,11 +40,11 @@ test('a stale save leaves the newer plan, until the user chooses their own', asy
 test('Send is refused when the plan has changed on another device', async ({ openApp }) => {
   const { openOptions, plan, savePlan, readState } = await createPlannedDraft();
   const page = await openApp(openOptions);
-  const releaseSend = await holdCall(page, 'sendDocument');
+  const heldSend = await holdCall(page, 'sendDocument');
   await getButton(page, 'Send').click();
 
   await savePlan({ ...plan, deadline: null });
-  releaseSend();
+  heldSend.release();
 
   await expect(page.getByText('Check it before you send')).toBeVisible();
   await expect(page.getByText('Add a deadline')).toBeVisible();
@@ -81,7 +81,7 @@ test('an edit that failed to save never replaces a plan finished elsewhere', asy
 }) => {
   const { openOptions, plan, savePlan, expectStoredPlan } = await createPlannedDraft();
   const page = await openApp(openOptions);
-  await page.route('**/saveRoutePlan', (route) => route.abort(), { times: 1 });
+  await dropNextCall(page, 'saveRoutePlan');
   await removeStep(page, 1);
   await page.getByText(UNSAVED_TITLE).waitFor();
   await savePlan({ ...plan, deadline: null });
@@ -133,12 +133,12 @@ test('Send carries an edit whose save is still in flight', async ({ openApp }) =
 test('Back waits for a save in flight', async ({ openApp }) => {
   const { openOptions, readState } = await createPlannedDraft();
   const page = await openApp(openOptions);
-  const releaseSaves = await holdCall(page, 'saveRoutePlan');
+  const heldSave = await holdCall(page, 'saveRoutePlan');
   await getButton(page, 'Remove the deadline').click();
 
   await getButton(page, 'Back').click();
   await expect(page.getByText('Saving…')).toBeVisible();
-  releaseSaves();
+  heldSave.release();
 
   await expect(getStepCard(page, 1)).toBeHidden();
   expect((await readState()).plan.deadline).toBeNull();
@@ -147,7 +147,7 @@ test('Back waits for a save in flight', async ({ openApp }) => {
 test('Back asks before it discards an edit that failed to save', async ({ openApp }) => {
   const { openOptions, plan, expectStoredPlan } = await createPlannedDraft();
   const page = await openApp(openOptions);
-  await page.route('**/saveRoutePlan', (route) => route.abort(), { times: 1 });
+  await dropNextCall(page, 'saveRoutePlan');
   await getButton(page, 'Remove the deadline').click();
   await page.getByText(UNSAVED_TITLE).waitFor();
 

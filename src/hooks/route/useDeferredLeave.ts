@@ -1,6 +1,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { areLeaveGuardsBypassed } from '../../utils/leaveGuardBypass';
 import { useAppNavigation } from '../useAppNavigation';
 
 /**
@@ -13,7 +14,7 @@ export function useDeferredLeave(isSaving: boolean, hasSaveFailed: boolean): boo
   if (deferredAction && hasSaveFailed) setDeferredAction(null);
 
   usePreventRemove(isSaving, ({ data: { action } }) => {
-    if (action.type === 'POP_TO') navigation.dispatch(action);
+    if (areLeaveGuardsBypassed()) navigation.dispatch(action);
     else setDeferredAction(action);
   });
   useEffect(() => {

@@ -11,6 +11,7 @@ import { useDocumentWorkspace } from '../../hooks/document/useDocumentWorkspace'
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMemberScope } from '../../hooks/useSession';
 import type { Loadable } from '../../types/loadable';
+import { bypassLeaveGuards } from '../../utils/leaveGuardBypass';
 
 interface DocumentGateProps {
   /** The screen's title until the state has loaded. */
@@ -38,7 +39,8 @@ export function DocumentGate({
   useDocumentWorkspace(state?.workspaceId);
   useFocusEffect(
     useCallback(() => {
-      if (isDenied) navigation.popTo('Document', { documentId });
+      // The listener can report a Send before its reply, while the screen's guard still blocks leaving.
+      if (isDenied) bypassLeaveGuards(() => navigation.popTo('Document', { documentId }));
     }, [isDenied, navigation, documentId]),
   );
 

@@ -86,6 +86,8 @@ export function DocumentRouteForm({ state, members }: DocumentRouteFormProps) {
         />
       }
       footer={footer}
+      action={send}
+      hasUnsavedInput={hasUnsavedEdit}
     >
       {!file && <DraftCard state={state} />}
       <PlanEditor

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type SavedRoute, savedRouteNameSchema } from '../../../core/schemas/savedRoute';
 import { normalizeSingleLine } from '../../../core/text';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useRouteSaving } from '../../hooks/route/useSavedRoutes';
 import { showToast } from '../../stores/toastStore';
@@ -16,43 +16,41 @@ interface SaveRouteSheetProps extends Pick<SavedRoute, 'kind' | 'steps'> {
 
 export function SaveRouteSheet({ kind, steps, existingRoutes, onClose }: SaveRouteSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(savedRouteNameSchema),
     defaultValues: { name: '' },
   });
-  const typedName = normalizeSingleLine(useWatch({ control, name: 'name' }));
+  const typedName = normalizeSingleLine(useWatch({ control: form.control, name: 'name' }));
   const replacedRoute = existingRoutes.find(({ name }) => name === typedName);
   const saving = useRouteSaving(() => {
     showToast(t('route.saved.done'));
     onClose();
   });
-  const saveRoute = handleSubmit(({ name }) =>
-    saving.run({
-      id: replacedRoute?.id,
-      name,
-      kind,
-      steps: steps.filter(({ participants }) => participants.length > 0),
-    }),
-  );
+
+  function saveRoute({ name }: { name: string }): void {
+    const filledSteps = steps.filter(({ participants }) => participants.length > 0);
+    saving.run({ id: replacedRoute?.id, name, kind, steps: filledSteps });
+  }
 
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('route.saved.save')}
       message={t('route.saved.saveMessage')}
       confirmLabel={t('common.save')}
       action={saving}
-      onConfirm={saveRoute}
+      form={form}
+      onSubmit={saveRoute}
       onClose={onClose}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="name"
         label={t('route.saved.name')}
         hint={replacedRoute && !saving.isBusy ? t('route.saved.replaces') : undefined}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={saveRoute}
+        onSubmitEditing={form.handleSubmit(saveRoute)}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

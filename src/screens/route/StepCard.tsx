@@ -11,7 +11,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
-import { PillGroup } from '../../components/PillGroup';
+import { SegmentedButtons } from '../../components/SegmentedButtons';
 import { LAYOUT, SPACE } from '../../constants/theme';
 import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
 
@@ -81,13 +81,14 @@ export function StepCard({
       )}
       {participants.length > 1 && (
         <View style={styles.mode}>
-          <PillGroup
+          <SegmentedButtons
             label={t('route.mode.label')}
             options={stepModeSchema.options.map((value) => ({
               value,
               label: t(`route.mode.${value}`),
             }))}
             value={mode}
+            needsConnection
             onChange={(nextMode) => onChange({ mode: nextMode, participants })}
           />
           <AppText variant="caption" isSecondary>
