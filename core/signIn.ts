@@ -11,9 +11,11 @@ export const SIGN_IN = {
   failuresBeforeLink: 10,
 } as const;
 
+export const SIGN_IN_LINK_PATH = 'sign-in/link';
+
 /** A browser does not send the fragment, so the token stays out of the web server's access log. */
 export function getSignInLink(appUrl: string, email: string, token: string): string {
-  return `${appUrl}/sign-in/link#${new URLSearchParams({ email, token })}`;
+  return `${appUrl}/${SIGN_IN_LINK_PATH}#${new URLSearchParams({ email, token })}`;
 }
 
 export function findSignInEmail(link: string): string | null {

@@ -27,7 +27,7 @@ export function PushBanner() {
 
   if (!message) return null;
   return (
-    // `usePushRegistration` announces the message to screen readers.
+    // `usePushAnnouncements` announces the message to screen readers.
     <View aria-hidden style={[styles.region, { top: top + SPACE.sm }]}>
       <View testID="push-banner" style={styles.banner}>
         <IconTile icon="notifications" />

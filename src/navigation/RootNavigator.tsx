@@ -37,7 +37,8 @@ export function RootNavigator() {
   const navigationRef = useNavigationContainerRef<RootParams>();
   const [readyStage, setReadyStage] = useState<Stage>();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
-  const linking = useMemo(() => createLinking(stage === 'inWorkspace'), [stage]);
+  const email = session?.user.email;
+  const linking = useMemo(() => createLinking(stage === 'inWorkspace', email), [stage, email]);
   const hasRestarted = useCrashStore((store) => store.hasRestarted);
   const screens = Object.entries(STAGE_SCREENS[stage]);
   const startState = { routes: screens.slice(0, 1).map(([name]) => ({ name })) };

@@ -1,5 +1,6 @@
 import { RootNavigator } from './RootNavigator';
 import { useLanguageSync } from '../hooks/account/useLanguageSync';
+import { useOwnSignInLink } from '../hooks/auth/useOwnSignInLink';
 import { useSignedInUserId } from '../hooks/auth/useSignedInUserId';
 import { useDeviceRegistration } from '../hooks/useDeviceRegistration';
 import { usePushAnnouncements } from '../hooks/usePushAnnouncements';
@@ -29,6 +30,7 @@ function SignedInNavigator({ userId }: { userId: string }) {
 /** A component of its own, so that the state of these hooks does not render the navigator again. */
 function SessionEffects() {
   useLanguageSync();
+  useOwnSignInLink();
   usePushAnnouncements();
   return null;
 }

@@ -2,15 +2,17 @@ import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-
 import { createURL, getInitialURL } from 'expo-linking';
 
 import type { RootParams, ScreenName, TabParams } from './types';
+import { SIGN_IN_LINK_PATH } from '../../core/signIn';
 import { getBackend } from '../services/backend';
 import { usePreferencesStore } from '../stores/preferencesStore';
+import { storeSignInLink, useSignInLinkStore } from '../stores/signInLinkStore';
 
 const config: LinkingOptions<RootParams>['config'] = {
   initialRouteName: 'Tabs',
   screens: {
     Welcome: 'welcome',
     SignIn: 'sign-in',
-    SignInLink: 'sign-in/link',
+    SignInLink: SIGN_IN_LINK_PATH,
     ProfileSetup: 'setup',
     Workspaces: 'workspaces',
     Tabs: {
@@ -79,8 +81,21 @@ async function readLaunchUrlOnce(): Promise<string | null> {
   return getInitialURL();
 }
 
+/** A signed-in user sees the link's screen only for another account. `useOwnSignInLink` takes their own. */
+function resolveSignInLink(path: string, signedInEmail: string | undefined) {
+  // A phone passes the fragment with the path. A browser has stored it before the app starts.
+  if (path.includes('#')) storeSignInLink(path);
+  const { link } = useSignInLinkStore.getState();
+  const needsScreen =
+    signedInEmail === undefined || (link !== null && link.email !== signedInEmail);
+  return needsScreen ? { routes: [{ name: 'SignInLink' }] } : undefined;
+}
+
 /** While `canOpenDocuments` is false, a link to a document is stored for after sign-in. */
-export function createLinking(canOpenDocuments: boolean): LinkingOptions<RootParams> {
+export function createLinking(
+  canOpenDocuments: boolean,
+  signedInEmail: string | undefined,
+): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL('/'), getBackend().settings.appUrl],
     config,
@@ -89,9 +104,8 @@ export function createLinking(canOpenDocuments: boolean): LinkingOptions<RootPar
     getPathFromState: (state, options) =>
       getPathFromState(state, options).replace(/\?fileId=.*/, ''),
     getStateFromPath(path, options) {
-      // A phone passes a link's fragment with its path. A browser leaves it in the address bar.
-      if (/^\/?sign-in\/link.*#/.test(path))
-        return { routes: [{ name: 'SignInLink', params: { link: path } }] };
+      if (path.replace(/^\//, '').startsWith(SIGN_IN_LINK_PATH))
+        return resolveSignInLink(path, signedInEmail);
 
       const documentId = /^\/?documents\/([\w-]+)/.exec(path)?.[1];
       if (!documentId || canOpenDocuments) return addParentTab(getStateFromPath(path, options));

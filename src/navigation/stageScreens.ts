@@ -29,7 +29,8 @@ import { WorkspacesScreen } from '../screens/workspaces/WorkspacesScreen';
 export type Stage = 'signedOut' | 'newUser' | 'noWorkspace' | 'inWorkspace';
 type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
-const INFO_SCREENS: Screens = {
+const COMMON_SCREENS: Screens = {
+  SignInLink: SignInLinkScreen,
   Help: HelpScreen,
   About: AboutScreen,
   Privacy: PrivacyScreen,
@@ -40,16 +41,15 @@ export const STAGE_SCREENS: Record<Stage, Screens> = {
   signedOut: {
     Welcome: WelcomeScreen,
     SignIn: SignInScreen,
-    SignInLink: SignInLinkScreen,
-    ...INFO_SCREENS,
+    ...COMMON_SCREENS,
   },
-  newUser: { ProfileSetup: ProfileSetupScreen, ...INFO_SCREENS },
+  newUser: { ProfileSetup: ProfileSetupScreen, ...COMMON_SCREENS },
   noWorkspace: {
     Workspaces: WorkspacesScreen,
     Profile: ProfileScreen,
     Devices: DevicesScreen,
     Security: SecurityScreen,
-    ...INFO_SCREENS,
+    ...COMMON_SCREENS,
   },
   inWorkspace: {
     Tabs: TabNavigator,
@@ -69,6 +69,6 @@ export const STAGE_SCREENS: Record<Stage, Screens> = {
     Members: MembersScreen,
     Devices: DevicesScreen,
     Security: SecurityScreen,
-    ...INFO_SCREENS,
+    ...COMMON_SCREENS,
   },
 };

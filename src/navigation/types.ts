@@ -19,8 +19,7 @@ type DocumentParams = { documentId: string };
 export type RootParams = {
   Welcome: undefined;
   SignIn: undefined;
-  /** `link` is set only on a phone. */
-  SignInLink: { link?: string } | undefined;
+  SignInLink: undefined;
   ProfileSetup: undefined;
   Workspaces: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -8,6 +8,7 @@ import { browserFileAccess } from './fileAccess';
 import { browserKeyVault } from './keyVault';
 import { browserPdfRenderer, downloadPdfjs } from './pdfRenderer';
 import { browserScanTools } from './scanTools';
+import { receiveSignInLinks } from './signInLinks';
 import { stackGroupProps } from './stackGroupProps';
 import { pressControlOnSpace } from './spaceKey';
 
@@ -24,8 +25,7 @@ export function createDevice(): Device {
   i18next.on('languageChanged', (language) =>
     document.documentElement.setAttribute('lang', language),
   );
-  // Sign-in links differ only in their fragment, for which a browser does not load the page again.
-  window.addEventListener('hashchange', () => location.reload());
+  receiveSignInLinks();
   window.addEventListener('keydown', pressControlOnSpace);
   // For a link to a document, pdf.js loads while the session is restored.
   if (location.href.startsWith(getDocumentLink(location.origin, ''))) void downloadPdfjs();

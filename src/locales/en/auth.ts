@@ -38,6 +38,8 @@ export const auth = {
   link: {
     title: 'One more tap',
     message: 'This link signs you in as {{email}}. Go on only if that is your address.',
+    otherAccount: '{{email}} will be signed out on this device.',
+    confirmed: 'Confirmed that it is you',
     submit: 'Sign in',
     invalidTitle: 'This link does not work',
     requestNew: 'Get a new link',

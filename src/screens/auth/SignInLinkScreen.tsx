@@ -1,42 +1,44 @@
-import { getLinkingURL } from 'expo-linking';
+import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInLayout } from './SignInLayout';
 import { SignInStep } from './SignInStep';
 import { hasErrorCode } from '../../../core/errors';
-import { emailSchema } from '../../../core/schemas/fields';
-import { findSignInEmail, findSignInToken } from '../../../core/signIn';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { useLinkSignIn } from '../../hooks/auth/useSignIn';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ScreenProps } from '../../navigation/types';
+import { SessionContext } from '../../hooks/useSession';
+import { clearSignInLink, type SignInLink, useSignInLinkStore } from '../../stores/signInLinkStore';
 
-export function SignInLinkScreen({ route: { params } }: ScreenProps<'SignInLink'>) {
-  const link = params?.link ?? getLinkingURL() ?? '';
-  const email = emailSchema.safeParse(findSignInEmail(link)).data;
-  const linkToken = findSignInToken(link) ?? undefined;
+export function SignInLinkScreen() {
+  const link = useSignInLinkStore((store) => store.link);
+  useEffect(() => clearSignInLink, []);
   return (
     <SignInLayout>
-      <LinkConfirmation key={linkToken} email={email} linkToken={linkToken} />
+      <LinkConfirmation key={link?.linkToken} link={link} />
     </SignInLayout>
   );
 }
 
 /** The link is used only after a tap, so a mail scanner that opens it does not consume it. */
-function LinkConfirmation({ email, linkToken }: { email?: string; linkToken?: string }) {
+function LinkConfirmation({ link }: { link: SignInLink | null }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const session = use(SessionContext);
   const signIn = useLinkSignIn();
 
-  if (!email || !linkToken || hasErrorCode(signIn.error, 'sign_in_link_invalid')) {
+  if (!link || hasErrorCode(signIn.error, 'sign_in_link_invalid')) {
     return (
       <SignInStep
         icon="unlink-outline"
         title={t('auth.link.invalidTitle')}
         message={t('errors.sign_in_link_invalid')}
       >
-        <Button label={t('auth.link.requestNew')} onPress={() => navigation.replace('SignIn')} />
+        {!session && (
+          <Button label={t('auth.link.requestNew')} onPress={() => navigation.replace('SignIn')} />
+        )}
       </SignInStep>
     );
   }
@@ -44,14 +46,21 @@ function LinkConfirmation({ email, linkToken }: { email?: string; linkToken?: st
     <SignInStep
       icon="link-outline"
       title={t('auth.link.title')}
-      message={t('auth.link.message', { email })}
+      message={t('auth.link.message', { email: link.email })}
     >
+      {session && (
+        <Callout
+          tone="warning"
+          icon="log-out-outline"
+          message={t('auth.link.otherAccount', { email: session.user.email })}
+        />
+      )}
       <ActionError action={signIn} />
       <Button
         label={t('auth.link.submit')}
         needsConnection
         isBusy={signIn.isBusy}
-        onPress={() => signIn.run({ email, linkToken })}
+        onPress={() => signIn.run(link)}
       />
     </SignInStep>
   );
