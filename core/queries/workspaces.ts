@@ -28,16 +28,30 @@ export function queryActiveAdmins({
   };
 }
 
-/** Documents whose route still needs the member's action, now or in a later step. */
-export function queryOutstandingDocuments({
+/** What a removal changes: documents that still need the user, are shared with them, or reached them as a guest. */
+export function queryAttachedDocuments({
   workspaceId,
   userId,
 }: MemberScope): QuerySpec<'documents'> {
   return {
     collection: 'documents',
-    filters: [
-      ['workspaceId', '==', workspaceId],
+    filters: [['workspaceId', '==', workspaceId]],
+    anyOf: [
       ['outstandingIds', 'array-contains', userId],
+      ['sharedWithIds', 'array-contains', userId],
+      ['guestIds', 'array-contains', userId],
+    ],
+  };
+}
+
+/** Includes every route on which the user is an observer or has still to act. */
+export function queryRoutedDocuments({ workspaceId, userId }: MemberScope): QuerySpec<'documents'> {
+  return {
+    collection: 'documents',
+    filters: [['workspaceId', '==', workspaceId]],
+    anyOf: [
+      ['outstandingIds', 'array-contains', userId],
+      ['watcherIds', 'array-contains', userId],
     ],
   };
 }

@@ -86,6 +86,16 @@ export class UserClient {
     await member.call('answerInvitation', { workspaceId, accept: true });
   }
 
+  /** Leaves the invitation open, as it is until a guest follows their link. */
+  inviteGuest(workspaceId: string, email: string): Promise<void> {
+    return this.call('inviteMember', { workspaceId, email, role: 'member', isGuest: true });
+  }
+
+  async addGuest(workspaceId: string, guest: UserClient): Promise<void> {
+    await this.inviteGuest(workspaceId, guest.profile.email);
+    await guest.call('answerInvitation', { workspaceId, accept: true });
+  }
+
   registerKey(): Promise<void> {
     this.keyRegistration ??= this.call('registerKey', {
       publicKey: derivePublicKey(this.secretKey),

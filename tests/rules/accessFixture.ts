@@ -1,17 +1,19 @@
+import { createGuest } from '../support/guests';
 import { startIsolatedServer } from '../support/isolatedServer';
 import { uploadReceipt } from '../support/receipts';
-import { createSequentialStep } from '../support/routes';
+import { createParallelStep, createSequentialStep } from '../support/routes';
 import { createTeam, createUser } from '../support/team';
 
 /** One workspace, built through the real calls, with a document in each state and every kind of caller. */
 export async function createAccessFixture() {
   const server = await startIsolatedServer();
   const team = await createTeam(
-    ['Initiator', 'Participant', 'Observer', 'Member', 'Removed', 'Dual'],
+    ['Initiator', 'Participant', 'Observer', 'Member', 'Removed', 'Dual', 'Former member'],
     server,
   );
   const { workspaceId, owner: admin } = team;
-  const [initiator, participant, observer, member, removed, dualMember] = team.members;
+  const [initiator, participant, observer, member, removed, dualMember, formerMemberGuest] =
+    team.members;
   const stranger = await createUser('Stranger', server);
   const invited = await createUser('Invited', server);
   await admin.call('inviteMember', { workspaceId, email: invited.profile.email, role: 'admin' });
@@ -20,11 +22,30 @@ export async function createAccessFixture() {
   });
   const { folderId } = await initiator.call('createFolder', { workspaceId, name: 'Contracts' });
 
+  // Before, during and after their turn on the document under review.
+  const waitingGuest = await createGuest(team, 'Waiting guest');
+  const pendingGuest = await createGuest(team, 'Pending guest');
+  const finishedGuest = await createGuest(team, 'Finished guest');
+  const invitedGuest = await createUser('Invited guest', server);
+  await admin.inviteGuest(workspaceId, invitedGuest.profile.email);
+
   async function sendDocument(role: 'coordinator' | 'signer') {
-    const steps = [createSequentialStep([role, participant], ['observer', removed])];
-    if (role === 'coordinator') steps.push(createSequentialStep(['signer', participant]));
+    const firstStep = createSequentialStep(
+      ['coordinator', finishedGuest],
+      ['observer', removed],
+      ['observer', formerMemberGuest],
+    );
+    const steps =
+      role === 'signer'
+        ? [firstStep, createSequentialStep([role, participant])]
+        : [
+            firstStep,
+            createParallelStep([role, participant], [role, pendingGuest], [role, invitedGuest]),
+            createSequentialStep(['signer', participant], ['signer', waitingGuest]),
+          ];
     const documentId = await team.sendDocument(steps, { initiator, kind: 'government' });
     await initiator.call('shareDocument', { documentId, userId: observer.userId });
+    await finishedGuest.act(documentId, 'approve');
     return { documentId, steps };
   }
 
@@ -34,6 +55,7 @@ export async function createAccessFixture() {
   const { documentId: reviewId, steps } = await sendDocument('coordinator');
   await participant.act(reviewId, 'return', 'Wrong price');
   await initiator.call('sendDocument', { documentId: reviewId, steps });
+  await finishedGuest.act(reviewId, 'approve');
   const { documentId: signedId } = await sendDocument('signer');
   await participant.act(signedId, 'sign');
   const { documentId: filedId } = await sendDocument('signer');
@@ -48,6 +70,8 @@ export async function createAccessFixture() {
   await initiator.call('recordFiling', { documentId: filedId, receiptId, ...filingDetails });
   const [{ id: filingId }] = await team.listRecords('filings', filedId);
   await admin.call('removeMember', { workspaceId, userId: removed.userId });
+  await admin.call('removeMember', { workspaceId, userId: formerMemberGuest.userId });
+  await admin.addGuest(workspaceId, formerMemberGuest);
 
   const users = {
     stranger,
@@ -59,6 +83,11 @@ export async function createAccessFixture() {
     observer,
     participant,
     initiator,
+    invitedGuest,
+    waitingGuest,
+    pendingGuest,
+    finishedGuest,
+    formerMemberGuest,
   };
   const createClaims = ({ userId }) => ({
     sub: userId,
@@ -90,6 +119,13 @@ export async function createAccessFixture() {
 }
 
 export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;
+
+/** Turns Confidential on or off for every sent document. */
+export async function setAllConfidential(fixture: AccessFixture, isConfidential: boolean) {
+  const { initiator, returnedId, reviewId, signedId, filedId } = fixture;
+  for (const documentId of [returnedId, reviewId, signedId, filedId])
+    await initiator.call('setConfidential', { documentId, isConfidential });
+}
 
 /** The names of the callers for whom `isAllowed` resolves to true. */
 export async function listAllowedCallers(

@@ -10,7 +10,12 @@ const PARTICIPANT = ['participant'];
 const CONTRIBUTORS = [...INITIATOR, ...PARTICIPANT];
 const READERS = [...CONTRIBUTORS, 'observer'];
 const MEMBERS = [...READERS, 'member', 'dualMember', 'admin'];
-const SIGNED_IN = [...MEMBERS, 'stranger', 'invited', 'removed'];
+/** The guests whom the document under review has reached, and those whom the signed ones have. */
+const REVIEW_GUESTS = ['pendingGuest', 'finishedGuest'];
+const SIGNED_GUESTS = ['finishedGuest'];
+const GUESTS = [...REVIEW_GUESTS, 'waitingGuest', 'formerMemberGuest'];
+const INVITED = ['invited', 'invitedGuest'];
+const SIGNED_IN = [...MEMBERS, ...GUESTS, ...INVITED, 'stranger', 'removed'];
 const EVERYONE = [...SIGNED_IN, 'signedOut', 'otherProvider', 'revokedSession'];
 
 type Fields = (fixture: AccessFixture) => Record<string, unknown>;
@@ -33,6 +38,9 @@ const allowReads = (callers: string[], filter: Fields): CollectionRow => ({
   list: callers,
 });
 const READER_ROW = allowReads(READERS, ({ reviewId }) => ({ documentId: reviewId }));
+const ROUTE_ROW = allowReads([...READERS, ...REVIEW_GUESTS], ({ reviewId }) => ({
+  documentId: reviewId,
+}));
 const FILED_READER_ROW = allowReads(READERS, ({ filedId }) => ({ documentId: filedId }));
 const OWNER_READ_ROW = allowReads(INITIATOR, ({ initiator }) => ({ userId: initiator.userId }));
 const OWNER_WRITE_ROW = {
@@ -55,7 +63,19 @@ export const COLLECTION_ACCESS: Record<string, CollectionRow> = {
     userId: invited.userId,
   })),
   folders: allowReads(MEMBERS, ({ workspaceId }) => ({ workspaceId })),
-  documents: allowReads(MEMBERS, ({ workspaceId }) => ({ workspaceId, status: 'under_review' })),
+  documents: {
+    filter: ({ workspaceId }) => ({
+      workspaceId,
+      status: 'under_review',
+      isVisibleToMembers: true,
+    }),
+    get: [...MEMBERS, ...REVIEW_GUESTS],
+    list: MEMBERS,
+  },
+  'documents (by a query that could match a confidential one)': {
+    filter: ({ workspaceId }) => ({ workspaceId, status: 'under_review' }),
+    get: [...MEMBERS, ...REVIEW_GUESTS],
+  },
   'documents (a draft)': allowReads(INITIATOR, ({ workspaceId, initiator }) => ({
     workspaceId,
     status: 'draft',
@@ -66,12 +86,17 @@ export const COLLECTION_ACCESS: Record<string, CollectionRow> = {
     status: 'active',
   })),
   documentStates: { filter: ({ reviewId }) => ({ id: reviewId }), get: READERS },
-  routeSteps: READER_ROW,
-  participants: READER_ROW,
+  guestViews: { filter: ({ reviewId }) => ({ id: reviewId }), get: REVIEW_GUESTS },
+  routeSteps: ROUTE_ROW,
+  participants: ROUTE_ROW,
   rounds: READER_ROW,
   comments: READER_ROW,
   auditEvents: READER_ROW,
-  signatures: FILED_READER_ROW,
+  signatures: { ...FILED_READER_ROW, get: [...READERS, ...SIGNED_GUESTS] },
+  'signatures (of the current round)': allowReads(
+    [...READERS, ...SIGNED_GUESTS],
+    ({ filedId }) => ({ documentId: filedId, round: 1 }),
+  ),
   filings: FILED_READER_ROW,
   signingKeys: allowReads(PARTICIPANT, ({ participant }) => ({ userId: participant.userId })),
   notices: {
@@ -86,6 +111,10 @@ export const COLLECTION_ACCESS: Record<string, CollectionRow> = {
     workspaceId,
     userId: removed.userId,
   })),
+  'notices (of a guest who was a member)': allowReads(
+    NOBODY,
+    ({ workspaceId, formerMemberGuest }) => ({ workspaceId, userId: formerMemberGuest.userId }),
+  ),
   pushTokens: OWNER_WRITE_ROW,
   savedRoutes: {
     ...OWNER_WRITE_ROW,
@@ -163,14 +192,18 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
   signOutEverywhere: [SIGNED_IN, () => ({})],
   // The last admin of a workspace that has other members can neither leave it nor delete the account.
   deleteAccount: [SIGNED_IN.filter((name) => name !== 'admin'), () => ({})],
-  leaveWorkspace: [MEMBERS.filter((name) => name !== 'admin'), forWorkspace()],
+  leaveWorkspace: [[...MEMBERS, ...GUESTS].filter((name) => name !== 'admin'), forWorkspace()],
 
   createWorkspace: [SIGNED_IN, () => ({ name: 'New' })],
   inviteMember: [ADMIN, forWorkspace({ email: EMAIL, role: 'admin' })],
-  answerInvitation: [['invited'], forWorkspace({ accept: true })],
+  answerInvitation: [INVITED, forWorkspace({ accept: true })],
   changeMemberRole: [
     ADMIN,
     ({ workspaceId, dualMember }) => ({ workspaceId, userId: dualMember.userId, role: 'admin' }),
+  ],
+  previewMemberRemoval: [
+    ADMIN,
+    ({ workspaceId, finishedGuest }) => ({ workspaceId, userId: finishedGuest.userId }),
   ],
   removeMember: [ADMIN, ({ workspaceId, member }) => ({ workspaceId, userId: member.userId })],
 
@@ -178,6 +211,7 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
   renameFolder: [[...INITIATOR, ...ADMIN], ({ folderId }) => ({ folderId, name: 'Leases' })],
   deleteFolder: [[...INITIATOR, ...ADMIN], ({ folderId }) => ({ folderId })],
   searchDocuments: [MEMBERS, forWorkspace()],
+  getMigrationStatus: [MEMBERS, forWorkspace()],
   getRegisterUrl: [MEMBERS, forWorkspace()],
 
   createDraft: [MEMBERS, forWorkspace(DETAILS)],
@@ -191,10 +225,12 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
   archiveDocument: [INITIATOR, forDocument('returnedId', { isArchived: true })],
   deleteDraft: [INITIATOR, forDocument('draftId')],
   moveDocument: [INITIATOR, ({ reviewId, folderId }) => ({ documentId: reviewId, folderId })],
+  setConfidential: [INITIATOR, forDocument('reviewId', { isConfidential: true })],
   recallDocument: [INITIATOR, forDocument('reviewId', { comment: 'Wrong file' })],
   nudgeDocument: [INITIATOR, forDocument('reviewId')],
   completeDocument: [INITIATOR, forDocument('signedId')],
-  act: [PARTICIPANT, ({ approval }) => approval],
+  requestChanges: [['pendingGuest'], forDocument('reviewId', { text: 'Clause 4' })],
+  act: [[...PARTICIPANT, 'pendingGuest'], ({ approval }) => approval],
   finishBatch: [SIGNED_IN, () => ({ batchId: 'batch' })],
   addComment: [CONTRIBUTORS, forDocument('reviewId', { text: 'Note' })],
   shareDocument: [
@@ -205,10 +241,10 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
     INITIATOR,
     ({ reviewId, observer }) => ({ documentId: reviewId, userId: observer.userId }),
   ],
-  logView: [READERS, forDocument('reviewId')],
-  logDownload: [READERS, forDocument('reviewId')],
-  getFileUrl: [READERS, forDocument('reviewId')],
-  reportIntegrityFailure: [READERS, forDocument('reviewId')],
+  logView: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
+  logDownload: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
+  getFileUrl: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
+  reportIntegrityFailure: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
 
   registerKey: [
     SIGNED_IN,
@@ -218,8 +254,9 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
     PARTICIPANT,
     ({ participant }) => ({ publicKey: derivePublicKey(participant.secretKey) }),
   ],
-  getSignerKeys: [READERS, forDocument('signedId')],
-  getExportUrl: [READERS, forDocument('signedId', { format: 'evidence' })],
+  getSignedEvents: [[...READERS, ...SIGNED_GUESTS], forDocument('signedId')],
+  getSignerKeys: [[...READERS, ...SIGNED_GUESTS], forDocument('signedId')],
+  getExportUrl: [[...READERS, ...SIGNED_GUESTS], forDocument('signedId', { format: 'evidence' })],
   checkFile: [SIGNED_IN, ({ approval }) => ({ sha256: approval.sha256 })],
 
   recordFiling: [

@@ -73,7 +73,7 @@ it.each([
 describe.each(['user', 'bank', 'company', 'notice', 'pushToken', 'savedRoute'])(
   'a %s record',
   (recordName) => {
-    it.each([{ role: 'admin' }, { plan: 'pro' }])(
+    it.each([{ role: 'admin' }, { isGuest: false }, { plan: 'pro' }])(
       'cannot be given the field %j',
       async (changes) => {
         expect(await tryOwnerUpdate(recordName, changes)).toBe(false);

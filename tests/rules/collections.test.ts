@@ -1,8 +1,13 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { listAllowedCallers } from './accessFixture';
+import { listAllowedCallers, setAllConfidential } from './accessFixture';
 import { COLLECTION_ACCESS } from './accessTable';
-import { createRulesEnvironment, isPermitted, type RulesEnvironment } from './rulesEnvironment';
+import {
+  createRulesEnvironment,
+  isPermitted,
+  listReadableRecords,
+  type RulesEnvironment,
+} from './rulesEnvironment';
 import { collections } from '../../core/collections';
 
 let environment: RulesEnvironment;
@@ -66,4 +71,28 @@ it.each(Object.entries(COLLECTION_ACCESS))(
 
 it.each(Object.keys(collections))('%s cannot be listed without a filter', async (collection) => {
   expect(await isPermitted(environment.clients.admin.collection(collection).get())).toBe(false);
+});
+
+describe('a confidential document', () => {
+  beforeAll(() => setAllConfidential(environment, true));
+  afterAll(() => setAllConfidential(environment, false));
+
+  it('shows its row only to those who may open it', async () => {
+    const allowedCallers = await listAllowedCallers(environment, (caller) =>
+      isPermitted(environment.clients[caller].doc(`documents/${environment.reviewId}`).get()),
+    );
+    expect(allowedCallers).toEqual(
+      new Set(['initiator', 'participant', 'observer', 'pendingGuest', 'finishedGuest']),
+    );
+  });
+
+  it('is in no record that an admin can read', async () => {
+    const { server, clients, reviewId, filedId } = environment;
+
+    const readable = JSON.stringify(await listReadableRecords(server, clients.admin));
+
+    expect(readable).toContain(environment.folderId);
+    expect(readable).not.toContain(reviewId);
+    expect(readable).not.toContain(filedId);
+  });
 });

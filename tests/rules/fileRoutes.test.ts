@@ -25,11 +25,14 @@ it('the access table has a row for every file route', () => {
 });
 
 describe('a URL that has not expired', () => {
-  /** Gets a URL as the initiator, and returns the function that requests it. */
-  async function prepareRequest({ name, method }: (typeof fileRoutes)[number]) {
+  /** Gets a URL as `holder`, and returns the function that requests it. */
+  async function prepareRequest(
+    { name, method }: (typeof fileRoutes)[number],
+    holder = fixture.initiator,
+  ) {
     const callName = FILE_ROUTE_CALLS[name];
     const [, createInput] = CALL_ACCESS[callName];
-    const { url } = await fixture.initiator.call(callName, createInput(fixture));
+    const { url } = await holder.call(callName, createInput(fixture));
     const body = method === 'PUT' ? await createPdf() : undefined;
     return () => fetchFileUrl(url, { method, body });
   }
@@ -53,4 +56,31 @@ describe('a URL that has not expired', () => {
       await expect(sendRequest()).rejects.toMatchObject({ code: 'not_found' });
     },
   );
+
+  it.each(fileRoutes.filter(({ name }) => name !== 'personalData'))(
+    'of $name is refused once its holder is a guest',
+    async (route) => {
+      const sendRequest = await prepareRequest(route);
+      const membershipId = getMembershipId(fixture.workspaceId, fixture.initiator.userId);
+
+      await overrideRecord(`memberships/${membershipId}`, { isGuest: true });
+
+      await expect(sendRequest()).rejects.toMatchObject({
+        code: route.name === 'register' ? 'guest_not_allowed' : 'not_found',
+      });
+    },
+  );
+
+  it.each([
+    ['download', 'reviewId'],
+    ['export', 'signedId'],
+    ['receiptDownload', 'filedId'],
+  ])('of %s does not find a confidential document after its share ends', async (name, idName) => {
+    const route = fileRoutes.find((candidate) => candidate.name === name);
+    const sendRequest = await prepareRequest(route, fixture.observer);
+
+    await overrideRecord(`documentStates/${fixture[idName]}`, { isConfidential: true, shares: [] });
+
+    await expect(sendRequest()).rejects.toMatchObject({ code: 'not_found' });
+  });
 });

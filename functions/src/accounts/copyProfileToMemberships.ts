@@ -3,6 +3,7 @@ import { toPerson } from '../../../core/schemas/user';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
 import { runUnitOfWork } from '../store/runUnitOfWork';
+import { copyNameToRoutes } from '../workspaces/copyNameToRoutes';
 
 /** Reads the current user record, not the one in the event, because triggers arrive in any order. */
 export function copyProfileToMemberships(parts: ServerParts, userId: string): Promise<void> {
@@ -14,7 +15,9 @@ export function copyProfileToMemberships(parts: ServerParts, userId: string): Pr
       ]);
       if (!user || membership?.status !== 'active') return;
       store.requireUnchanged('users', user.id);
-      store.save('memberships', { ...membership, ...toPerson(user) });
+      const updated = { ...membership, ...toPerson(user) };
+      store.save('memberships', updated);
+      if (membership.fullName === membership.email) copyNameToRoutes({ ...parts, store }, updated);
     }),
   );
 }

@@ -55,7 +55,9 @@ async function loadReadableRound(
   { documentId, fileKind, earlierRound }: Candidate,
 ): Promise<ReadableRound | null> {
   try {
-    const state = await loadDocument(context, documentId);
+    const state = await loadDocument(context, documentId, { allowGuest: true });
+    // A guest who was once a member is still among the readers of an earlier round.
+    if (earlierRound && state.guestIds.includes(context.caller.id)) return null;
     const { round, steps, sentFile: file } = state;
     return file && { state, fileKind, sentRound: earlierRound ?? { round, steps, file } };
   } catch (error) {
@@ -86,12 +88,15 @@ function describeMatch(readable: ReadableRound, records: SigningRecords): FileMa
     round: sentRound.round,
     fileKind,
     verdict: getVerdict(readable, verified),
-    signatures: (verified?.signatures ?? []).map(({ id, fullName, position, signedAt }) => ({
-      id,
-      fullName,
-      position,
-      signedAt,
-    })),
+    signatures: (verified?.signatures ?? []).map(
+      ({ id, fullName, position, isGuest = false, signedAt }) => ({
+        id,
+        fullName,
+        position,
+        isGuest,
+        signedAt,
+      }),
+    ),
   };
 }
 

@@ -1,6 +1,7 @@
+import { GUEST_NOTICE_STRINGS } from './guestNoticeStrings';
 import { NOTICE_STRINGS } from './noticeStrings';
 import { type MailBlock, renderMail } from './renderMail';
-import { getDocumentLink } from '../../../core/links';
+import { getDocumentLink, getRecipientLink } from '../../../core/links';
 import type { PushMessage } from '../../../core/pushGateway';
 import type { Language } from '../../../core/schemas/fields';
 import { ACTION_NOTICE_TYPES } from '../../../core/schemas/notice';
@@ -40,15 +41,15 @@ export function renderNoticeMail(
   reader: MailReader,
   messages: NoticeMessages,
 ): Mail {
-  const { email, language } = reader;
-  const t = createTranslator(NOTICE_STRINGS, language);
+  const { email, language, workspaceName } = reader;
+  const t = createTranslator(reader.isGuest ? GUEST_NOTICE_STRINGS : NOTICE_STRINGS, language);
   const { title, body } = summarizeNotices(language, messages);
-  const subject = `${title}: ${body}`;
+  const subject = t('subject', { title, body, workspaceName });
   const blocks: MailBlock[] = [];
 
   if (messages.length === 1) {
     const [message] = messages;
-    const url = getDocumentLink(appUrl, message.notice.documentId);
+    const url = getReaderLink(appUrl, reader, message.notice.documentId);
     blocks.push({ type: 'heading', text: body }, ...describeNotice(t, reader, message));
     blocks.push({ type: 'link', text: t('openDocument'), url });
   } else {
@@ -58,8 +59,17 @@ export function renderNoticeMail(
 
   if (messages.some(({ notice }) => notice.type === 'completed'))
     blocks.push({ type: 'footnote', text: t('keepHashes') });
-  blocks.push({ type: 'footnote', text: t('footer', { name: reader.fullName }) });
+  blocks.push({
+    type: 'footnote',
+    text: t('footer', { name: reader.fullName, email, workspaceName }),
+  });
   return renderMail({ to: email, language, subject, blocks });
+}
+
+function getReaderLink(appUrl: string, reader: MailReader, documentId: string): string {
+  return reader.isGuest || reader.status === 'invited'
+    ? getRecipientLink(appUrl, documentId, reader)
+    : getDocumentLink(appUrl, documentId);
 }
 
 /** Each document once, followed by its notices. */
@@ -73,7 +83,7 @@ function listDocuments(
   const blocks = [...titles]
     .slice(0, MAX_LISTED_DOCUMENTS)
     .flatMap(([documentId, title]): MailBlock[] => [
-      { type: 'item', text: title, url: getDocumentLink(appUrl, documentId) },
+      { type: 'item', text: title, url: getReaderLink(appUrl, reader, documentId) },
       ...messages
         .filter(({ notice }) => notice.documentId === documentId)
         .flatMap((message) => describeNotice(t, reader, message)),
@@ -89,8 +99,12 @@ function describeNotice(
   { notice, sha256, auditHead }: NoticeMessage,
 ): MailBlock[] {
   const { type, actorName, detail, deadline } = notice;
+  const name = notice.isActorGuest ? t('guestName', { name: actorName }) : actorName;
   const blocks: MailBlock[] = [
-    { type: 'paragraph', text: t(`sentence.${type}`, { name: actorName }) },
+    {
+      type: 'paragraph',
+      text: t(`sentence.${type}`, { name, workspaceName: reader.workspaceName }),
+    },
   ];
   if (detail) blocks.push({ type: 'quote', text: detail });
   if (deadline !== null && ACTION_NOTICE_TYPES.includes(type))
@@ -98,6 +112,8 @@ function describeNotice(
       type: 'paragraph',
       text: t('deadline', { time: formatMailTime(deadline, reader) }),
     });
+  if (type === 'copy_ready' && sha256)
+    blocks.push({ type: 'hash', text: t('fileHash', { hash: sha256 }) });
   if (type === 'completed' && sha256) {
     blocks.push({ type: 'hash', text: t('fileHash', { hash: sha256 }) });
     blocks.push({ type: 'hash', text: t('chainHash', auditHead) });

@@ -42,6 +42,8 @@ const en = {
   'sentence.filing_rejected': '{{name}} recorded that the authority rejected this filing.',
   'sentence.mail_delayed':
     '{{name}} has not accepted the invitation yet, and has had all the e-mails that one day allows. This one goes out within a day, or sooner if they accept.',
+  subject: '{{title}}: {{body}}',
+  guestName: '{{name}} (guest)',
   documents_one: '{{count}} document',
   documents_other: '{{count}} documents',
   unlisted: 'And {{count}} more, which you will find in Quillane under Notifications.',
@@ -100,6 +102,8 @@ const ru = {
   'sentence.filing_rejected': '{{name}} отмечает, что госорган не принял документ.',
   'sentence.mail_delayed':
     'Дневной лимит писем для {{name}} исчерпан, пока приглашение не принято. Письмо уйдёт в течение суток, а если приглашение примут, то раньше.',
+  subject: '{{title}}: {{body}}',
+  guestName: '{{name}} (гость)',
   documents_one: '{{count}} документ',
   documents_few: '{{count}} документа',
   documents_many: '{{count}} документов',

@@ -23,8 +23,11 @@ async function loadDigest(
     store.get('memberships', getMembershipId(workspaceId, userId)),
     store.getMany('documentStates', documentIds),
   ]);
-  const [first, ...rest] = selectCurrentNotices(queued, states);
-  if (!membership || !first) return null;
+  if (!membership) return null;
+  // A former member who is now a guest is still addressed by the documents that they were on.
+  const readable = queued.filter(({ notice }) => !membership.isGuest || notice.isForGuest);
+  const [first, ...rest] = selectCurrentNotices(readable, states);
+  if (!first) return null;
   const messages: NoticeMessages = [first, ...rest];
   return { user, membership, states, messages };
 }
@@ -53,8 +56,9 @@ export async function sendNoticeMail(
   const digest = await loadDigest(context, recipient, queued);
   if (!digest) return 'obsolete';
   const { user, membership, states, messages } = digest;
-  // Until they accept, mail is the only way to reach someone.
-  if (membership.status === 'active' && !user?.emailNoticesEnabled) return 'obsolete';
+  // Guests and invited people have no list of notifications, so only mail reaches them.
+  const hasNoticeList = membership.status === 'active' && !membership.isGuest;
+  if (hasNoticeList && !user?.emailNoticesEnabled) return 'obsolete';
 
   // Someone who has never signed in gets the initiator's language and time zone.
   const initiatorId = states[0]?.initiator.userId;

@@ -1,7 +1,8 @@
-import { finishMemberRemoval } from './memberRemoval';
+import { copyNameToRoutes } from './copyNameToRoutes';
+import { stageMemberRemoval } from './memberRemoval';
 import { assertThat } from '../../../core/errors';
 import { toPerson } from '../../../core/schemas/user';
-import { getMembershipId } from '../../../core/schemas/workspace';
+import { getMembershipId, type Membership } from '../../../core/schemas/workspace';
 import type { CallHandler } from '../server/context';
 
 export const answerInvitation: CallHandler<'answerInvitation'> = async (context) => {
@@ -10,14 +11,12 @@ export const answerInvitation: CallHandler<'answerInvitation'> = async (context)
   const invitation = await store.get('memberships', id);
   assertThat(invitation?.status === 'invited', 'not_found');
   if (!input.accept) {
-    store.delete('memberships', id);
+    stageMemberRemoval(context, invitation);
     return;
   }
 
-  // Left to the schedule, an unfinished removal would delete the drafts that the member creates from now on.
-  const unfinishedRemoval = await store.get('memberRemovals', id);
-  if (unfinishedRemoval) await finishMemberRemoval(context, unfinishedRemoval);
-
+  const membership: Membership = { ...invitation, ...toPerson(caller), status: 'active' };
   store.requireUnchanged('users', caller.id);
-  store.save('memberships', { ...invitation, ...toPerson(caller), status: 'active' });
+  store.save('memberships', membership);
+  copyNameToRoutes(context, membership);
 };

@@ -1,4 +1,9 @@
-import { isLastAdmin, incrementWorkspaceRevision, requireAdmin } from './memberships';
+import {
+  assertGuestPolicy,
+  isLastAdmin,
+  incrementWorkspaceRevision,
+  requireAdmin,
+} from './memberships';
 import { assertThat } from '../../../core/errors';
 import { getMembershipId } from '../../../core/schemas/workspace';
 import type { CallHandler } from '../server/context';
@@ -9,6 +14,7 @@ export const changeMemberRole: CallHandler<'changeMemberRole'> = async (context)
   await requireAdmin(context, workspaceId);
   const member = await context.store.get('memberships', getMembershipId(workspaceId, userId));
   assertThat(member, 'not_found');
+  assertGuestPolicy(member, { allowGuest: role === 'member' });
   assertThat(role === 'admin' || !(await isLastAdmin(context, member)), 'last_admin');
   context.store.save('memberships', { ...member, role });
 };

@@ -4,6 +4,7 @@ import { createWorkspace } from './createWorkspace';
 import { inviteMember } from './inviteMember';
 import { leaveWorkspace } from './leaveWorkspace';
 import { finishDueMemberRemovals } from './memberRemoval';
+import { previewMemberRemoval } from './previewMemberRemoval';
 import { removeMember } from './removeMember';
 
 export const workspaceHandlers = {
@@ -12,6 +13,7 @@ export const workspaceHandlers = {
   createWorkspace,
   inviteMember,
   leaveWorkspace,
+  previewMemberRemoval,
   removeMember,
 };
 export const workspaceJobs = [finishDueMemberRemovals];

@@ -1,9 +1,6 @@
-import { returnForRemovedMember } from '../../../core/engine/closing';
+import { detachRemovedMember } from '../../../core/engine/memberChanges';
 import { queryDueMemberRemovals } from '../../../core/queries/schedule';
-import {
-  queryEditableDocuments,
-  queryOutstandingDocuments,
-} from '../../../core/queries/workspaces';
+import { queryAttachedDocuments, queryEditableDocuments } from '../../../core/queries/workspaces';
 import type { MemberRemoval, Membership } from '../../../core/schemas/workspace';
 import { changeDocumentAsSystem } from '../documents/changeDocumentAsSystem';
 import { deleteUnsentWork } from '../documents/deleteUnsentWork';
@@ -21,32 +18,30 @@ export const MAX_INLINE_DOCUMENTS = 10;
  * draft requires the membership to exist, so it either fails or is visible to the cleanup's queries.
  */
 export function stageMemberRemoval(context: StoreContext, membership: Membership): void {
-  const { id, workspaceId, userId, status } = membership;
+  const { id, workspaceId, userId } = membership;
   context.store.delete('memberships', id);
-  if (status === 'invited') return;
-
   const removal = { id, workspaceId, userId, dueAt: context.clock.now() };
   context.store.save('memberRemovals', removal);
   deferCleanup(context, async () => {
-    const [outstandingCount, editableCount] = await Promise.all([
-      context.store.count(queryOutstandingDocuments(removal)),
+    const [attachedCount, editableCount] = await Promise.all([
+      context.store.count(queryAttachedDocuments(removal)),
       context.store.count(queryEditableDocuments(removal)),
     ]);
-    if (outstandingCount + editableCount <= MAX_INLINE_DOCUMENTS)
+    if (attachedCount + editableCount <= MAX_INLINE_DOCUMENTS)
       await finishMemberRemoval(context, removal);
   });
 }
 
-/** Returns the documents that still need the member, and deletes their unsent work. It is idempotent. */
+/** Detaches the member from their documents, and deletes their unsent work. It is idempotent. */
 export async function finishMemberRemoval(
   parts: ServerParts,
   removal: MemberRemoval,
 ): Promise<void> {
   await runAsBatch(parts, `removal_${removal.id}`, (batchParts) =>
-    forEachRecord(parts, queryOutstandingDocuments(removal), async ({ id }) => {
+    forEachRecord(parts, queryAttachedDocuments(removal), async ({ id }) => {
       if (await hasRejoined(parts, removal)) return;
       await changeDocumentAsSystem(batchParts, id, (state, command) =>
-        returnForRemovedMember(state, command, removal.userId),
+        detachRemovedMember(state, command, removal.userId),
       );
     }),
   );
@@ -63,7 +58,7 @@ export function finishDueMemberRemovals(parts: ServerParts): Promise<void> {
   );
 }
 
-/** Rejoining finishes the removal first, so a slower run of it can find only the member's new work. */
+/** A new invitation finishes the removal first, so a slower run of it can find only the member's new work. */
 async function hasRejoined({ db }: ServerParts, { id }: MemberRemoval): Promise<boolean> {
-  return (await db.collection('memberships').doc(id).get()).get('status') === 'active';
+  return (await db.collection('memberships').doc(id).get()).exists;
 }
