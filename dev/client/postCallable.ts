@@ -21,10 +21,12 @@ export async function postCallable<Result>(
   url: string,
   data: unknown,
   idToken?: string,
+  headers?: Record<string, string>,
 ): Promise<Result> {
   const response = await fetch(url, {
     method: 'POST',
     headers: {
+      ...headers,
       'Content-Type': 'application/json',
       ...(idToken && { Authorization: `Bearer ${idToken}` }),
     },

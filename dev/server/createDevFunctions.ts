@@ -2,6 +2,7 @@ import { onCall, onRequest } from 'firebase-functions/https';
 
 import { emailSchema, type Language } from '../../core/schemas/fields';
 import { createSignInToken, getOrCreateUser } from '../../functions/src/accounts/accounts';
+import { resolveEmail } from '../../functions/src/accounts/resolveEmail';
 import { createFunctions } from '../../functions/src/createFunctions';
 import type { ServerParts } from '../../functions/src/server/parts';
 import { runUnitOfWork } from '../../functions/src/store/runUnitOfWork';
@@ -17,7 +18,9 @@ export interface DevProfile {
 async function signInTestUser(parts: ServerParts, profile: DevProfile) {
   const { fullName, position = null, language = 'en' } = profile;
   const email = emailSchema.parse(profile.email);
-  const user = await runUnitOfWork(parts, (context) => getOrCreateUser(context, email, language));
+  const user = await runUnitOfWork(parts, async (context) =>
+    getOrCreateUser(context, await resolveEmail(context, email), language),
+  );
   if (!user.fullName)
     await parts.db.collection('users').doc(user.id).update({ fullName, position });
   return { userId: user.id, token: await createSignInToken(parts, user) };

@@ -4,6 +4,7 @@ import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import type { ServerParts } from '../../functions/src/server/parts';
 import { HOST } from '../addresses';
 import { getDevSealCredentials } from './devSeal';
+import { getDevRequestSource } from './getDevRequestSource';
 import { createLocalPushSender } from './localPushSender';
 import { getAdminApp, getAdminDb } from '../stack/adminApp';
 import { getStackAddresses } from '../stack/environment';
@@ -28,6 +29,7 @@ export function createDevParts(): ServerParts {
       fileUrlSecret: 'development-file-url-secret',
       signInCodeSecret: 'development-sign-in-code-secret',
     },
+    getRequestSource: getDevRequestSource,
     getSealCredentials: getDevSealCredentials,
   };
 }

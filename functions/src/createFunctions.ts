@@ -17,10 +17,12 @@ export function createFunctions(getParts: () => ServerParts) {
 
   async function serveCall(name: string, request: CallableRequest<unknown>): Promise<unknown> {
     try {
-      return await executeCall(getParts(), {
+      const parts = getParts();
+      return await executeCall(parts, {
         name,
         token: request.auth?.token,
         data: request.data,
+        source: parts.getRequestSource(request),
       });
     } catch (error) {
       throw toHttpsError(error);

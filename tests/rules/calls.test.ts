@@ -36,7 +36,7 @@ async function findRefusalCode(
   try {
     await executeCall(
       { ...parts, db, auth },
-      { name, token, data: { requestId: randomUUID(), ...input } },
+      { name, token, data: { requestId: randomUUID(), ...input }, source: caller },
     );
     return null;
   } catch (error) {

@@ -8,6 +8,9 @@ import { postCallable } from '../../dev/client/postCallable';
 import type { Mail } from '../../functions/src/server/parts';
 
 export const EMAIL = 'dana.ek@example.com';
+/** Documentation addresses (RFC 5737), which only label a request's source. */
+export const OFFICE_SOURCE = '203.0.113.1';
+export const STRANGER_SOURCE = '198.51.100.1';
 
 /** An isolated server for the duration of the current test, with the steps of a sign-in. */
 export async function startSignInServer() {
@@ -15,8 +18,16 @@ export async function startSignInServer() {
   const server = await startIsolatedServer({ mailer: { send: sendMail } });
   onTestFinished(() => server.close());
 
-  function call<Name extends CallName>(name: Name, input: CallInput<Name>) {
-    return postCallable<CallOutput<Name>>(`${server.functionsUrl}/api/${name}`, input);
+  let source = OFFICE_SOURCE;
+
+  /** Applies to the calls that follow. */
+  function setSource(nextSource: string): void {
+    source = nextSource;
+  }
+
+  function call<Name extends CallName>(name: Name, input: CallInput<Name>, idToken?: string) {
+    const url = `${server.functionsUrl}/api/${name}`;
+    return postCallable<CallOutput<Name>>(url, input, idToken, { 'X-Forwarded-For': source });
   }
 
   async function requestMail(email = EMAIL, language?: 'ru'): Promise<Mail> {
@@ -46,6 +57,7 @@ export async function startSignInServer() {
   return {
     ...server,
     sendMail,
+    setSource,
     call,
     requestMail,
     verifyCode,

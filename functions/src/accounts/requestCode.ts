@@ -1,35 +1,42 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
 import { findUser, getAccountId } from './accounts';
+import { resolveEmail } from './resolveEmail';
 import { hashSecret } from './signInCodes';
-import { ADDRESS_MAIL_LIMITS, getShardId, UNKNOWN_ADDRESS_MAIL_QUOTA } from './signInLimits';
+import {
+  HOURLY_CODE_LIMIT,
+  MAILBOX_CODE_LIMIT,
+  RESEND_LIMIT,
+  SOURCE_ADDRESS_LIMIT,
+  SOURCE_UNUSED_CODE_LIMIT,
+} from './signInLimits';
 import { renderSignInMail } from './signInMail';
 import { AppError } from '../../../core/errors';
 import { getSignInLink, SIGN_IN } from '../../../core/signIn';
 import { logFailure } from '../logging/logFailure';
 import { RecipientRefusedError } from '../mail/recipientRefusal';
-import type { CallHandler } from '../server/context';
+import type { CallHandler, CallSource, StoreContext } from '../server/context';
 import type { Mail, ServerParts } from '../server/parts';
-import { consumeRateLimit, refundQuota, tryConsumeQuota } from '../server/rateLimit';
+import { consumeRateLimit, countUses, type RateLimit, refundQuota } from '../server/rateLimit';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
-/**
- * Past the quota for unknown addresses, the call still succeeds, because a refusal would reveal
- * which addresses have accounts. It then mails nothing and stores a code that no digits match.
- */
+type LimitUse = [limit: RateLimit, subjectId: string];
+
+interface LimitUses {
+  address: LimitUse[];
+  source: LimitUse[];
+}
+
 export const requestCode: CallHandler<'requestCode'> = async (context) => {
   const { store, clock, settings, input } = context;
-  const { email } = input;
+  const email = await resolveEmail(context, input.email);
   const id = getAccountId(email);
-  for (const limit of ADDRESS_MAIL_LIMITS) await consumeRateLimit(context, limit, id);
-
-  const user = await findUser(context, email);
-  const canSendMail =
-    user !== null || (await tryConsumeQuota(context, UNKNOWN_ADDRESS_MAIL_QUOTA, getShardId(id)));
+  const [user, uses] = await Promise.all([findUser(context, email), listLimitUses(context, id)]);
+  for (const use of [...uses.address, ...uses.source]) await consumeRateLimit(context, ...use);
 
   const language = user?.language ?? input.language ?? 'en';
-  const code = canSendMail ? generateCode() : generateToken();
-  const linkToken = generateToken();
+  const code = String(randomInt(10 ** SIGN_IN.codeLength)).padStart(SIGN_IN.codeLength, '0');
+  const linkToken = randomBytes(32).toString('base64url');
   const storedCode = {
     id,
     codeHash: hashSecret(context, email, code),
@@ -40,38 +47,45 @@ export const requestCode: CallHandler<'requestCode'> = async (context) => {
   };
   store.save('signInCodes', storedCode, { deleteAt: storedCode.expiresAt });
 
-  if (!canSendMail) {
-    logFailure(`Sign-in mail dropped: quota ${UNKNOWN_ADDRESS_MAIL_QUOTA.name} is exhausted`);
-    return;
-  }
   // The outbox is not used: it would store the code in plain text, and hide a failure from the user.
   const linkUrl = getSignInLink(settings.appUrl, email, linkToken);
   store.runAfterCommit(() =>
-    sendSignInMail(context, renderSignInMail({ email, language, code, linkUrl })),
+    sendSignInMail(context, renderSignInMail({ email, language, code, linkUrl }), uses),
   );
 };
 
-function generateCode(): string {
-  return String(randomInt(10 ** SIGN_IN.codeLength)).padStart(SIGN_IN.codeLength, '0');
+async function listLimitUses(
+  context: StoreContext & CallSource,
+  accountId: string,
+): Promise<LimitUses> {
+  const { sourceId } = context;
+  const pairId = `${sourceId}_${accountId}`;
+  const source: LimitUse[] = [[SOURCE_UNUSED_CODE_LIMIT, sourceId]];
+  const isNewAddress = (await countUses(context, HOURLY_CODE_LIMIT, pairId)) === 0;
+  if (isNewAddress) source.push([SOURCE_ADDRESS_LIMIT, sourceId]);
+  return {
+    address: [
+      [HOURLY_CODE_LIMIT, pairId],
+      [RESEND_LIMIT, pairId],
+      [MAILBOX_CODE_LIMIT, accountId],
+    ],
+    source,
+  };
 }
 
-function generateToken(): string {
-  return randomBytes(32).toString('base64url');
-}
-
-/** An outage does not count against the address's limits. A refused address does, or it could be tried without end. */
-async function sendSignInMail(parts: ServerParts, mail: Mail): Promise<void> {
+/** Unsent mail does not count against its address. A refusal counts against the source, or it could try without end. */
+async function sendSignInMail(parts: ServerParts, mail: Mail, uses: LimitUses): Promise<void> {
   try {
     await parts.mailer.send(mail);
   } catch (error) {
     logFailure('Sign-in mail failed', { error });
-    if (!(error instanceof RecipientRefusedError)) await refundAddressLimits(parts, mail.to);
-    throw new AppError('mail_unavailable');
+    const isRefused = error instanceof RecipientRefusedError;
+    await runUnitOfWork(parts, async (context) => {
+      for (const use of isRefused ? uses.address : [...uses.address, ...uses.source])
+        await refundQuota(context, ...use);
+    });
+    throw isRefused
+      ? new AppError('email_refused', 'The SMTP server refused the address in `email`')
+      : new AppError('mail_unavailable', 'The SMTP server did not accept the sign-in mail');
   }
-}
-
-function refundAddressLimits(parts: ServerParts, email: string): Promise<void> {
-  return runUnitOfWork(parts, async (context) => {
-    for (const limit of ADDRESS_MAIL_LIMITS) await refundQuota(context, limit, getAccountId(email));
-  });
 }

@@ -1,9 +1,11 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import { createSignInToken, getAccountId, getOrCreateUser } from './accounts';
+import { SOURCE_UNUSED_CODE_LIMIT } from './signInLimits';
 import type { SignInCode } from '../../../core/schemas/account';
-import type { StoreContext } from '../server/context';
+import type { CallSource, StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
+import { refundQuota } from '../server/rateLimit';
 
 /** Keyed, because a plain hash of six digits can be reversed by trying each value. */
 export function hashSecret({ settings }: ServerParts, email: string, secret: string): string {
@@ -25,12 +27,14 @@ export async function findUnexpiredCode(
 
 /** Consumes a verified code together with its link, and creates the user at the first sign-in. */
 export async function completeSignIn(
-  context: StoreContext,
+  context: StoreContext & CallSource,
   email: string,
   storedCode: SignInCode,
 ): Promise<{ token: string }> {
   context.store.delete('signInCodes', storedCode.id);
   context.store.delete('signInFailures', storedCode.id);
   const user = await getOrCreateUser(context, email, storedCode.language);
-  return { token: await createSignInToken(context, user) };
+  const token = await createSignInToken(context, user);
+  await refundQuota(context, SOURCE_UNUSED_CODE_LIMIT, context.sourceId);
+  return { token };
 }

@@ -1,34 +1,69 @@
-import { HOUR_MS } from '../../../core/durations';
+import { DAY_MS, HOUR_MS } from '../../../core/durations';
 import { SIGN_IN } from '../../../core/signIn';
-import type { Quota, RateLimit } from '../server/rateLimit';
+import type { RateLimit } from '../server/rateLimit';
 
-/** The limits on sign-in mail to one address. */
-export const ADDRESS_MAIL_LIMITS: RateLimit[] = [
-  {
-    name: 'codesPerHour',
-    maxCount: SIGN_IN.codesPerHour,
-    windowMs: HOUR_MS,
-    errorCode: 'code_hourly_limit',
-  },
-  {
-    name: 'codeResend',
-    maxCount: 1,
-    windowMs: SIGN_IN.resendDelayMs,
-    errorCode: 'code_resend_too_soon',
-  },
-];
+// Each limit that all sources share is above what one source can use, so one stranger blocks nobody.
+// None depends on whether an address has an account.
 
-/** Per shard: mail to addresses that have never signed in. 2,000 an hour in all. */
-export const UNKNOWN_ADDRESS_MAIL_QUOTA: Quota = {
-  name: 'unknownAddressMail',
-  maxCount: 125,
-  windowMs: HOUR_MS,
+/** Per address and source. */
+export const RESEND_LIMIT: RateLimit = {
+  name: 'codeResend',
+  maxCount: 1,
+  windowMs: SIGN_IN.resendDelayMs,
+  errorCode: 'code_resend_too_soon',
 };
 
-/** Per shard: wrong codes for known addresses. Past it, only links sign in. 1,024 an hour in all. */
-export const WRONG_CODE_QUOTA: Quota = { name: 'wrongCodes', maxCount: 64, windowMs: HOUR_MS };
+/** Per address and source. */
+export const HOURLY_CODE_LIMIT: RateLimit = {
+  name: 'codesPerHour',
+  maxCount: SIGN_IN.codesPerHour,
+  windowMs: HOUR_MS,
+  errorCode: 'code_hourly_limit',
+};
 
-/** Service-wide quotas are split over 16 records, so that concurrent sign-ins seldom conflict. */
+/** Per address, from all sources together. */
+export const MAILBOX_CODE_LIMIT: RateLimit = {
+  name: 'mailboxCodes',
+  maxCount: 50,
+  windowMs: HOUR_MS,
+  errorCode: 'code_hourly_limit',
+};
+
+/** Per source: distinct addresses. An office shares one source. */
+export const SOURCE_ADDRESS_LIMIT: RateLimit = {
+  name: 'sourceAddresses',
+  maxCount: 200,
+  windowMs: HOUR_MS,
+  errorCode: 'code_source_limit',
+};
+
+/** Per source. Each sign-in takes one use back, so this counts mail that nobody asked for. */
+export const SOURCE_UNUSED_CODE_LIMIT: RateLimit = {
+  name: 'sourceUnusedCodes',
+  maxCount: 500,
+  windowMs: DAY_MS,
+  errorCode: 'code_source_limit',
+};
+
+/** Per source. */
+export const SOURCE_WRONG_CODE_LIMIT: RateLimit = {
+  name: 'sourceWrongCodes',
+  maxCount: 200,
+  windowMs: HOUR_MS,
+  errorCode: 'code_link_required',
+};
+
+/** Per shard: bounds guessing from many sources at 1,024 an hour in all. */
+export const SERVICE_WRONG_CODE_LIMIT: RateLimit = {
+  name: 'wrongCodes',
+  maxCount: 256,
+  windowMs: HOUR_MS,
+  errorCode: 'code_link_required',
+};
+
+const SHARD_COUNT = 4;
+
+/** The service-wide count is split over several records, so that concurrent sign-ins conflict less. */
 export function getShardId(accountId: string): string {
-  return accountId.charAt(0);
+  return String(parseInt(accountId.charAt(0), 16) % SHARD_COUNT);
 }

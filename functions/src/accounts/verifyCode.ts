@@ -1,10 +1,11 @@
 import { getAccountId } from './accounts';
+import { resolveEmail } from './resolveEmail';
 import { areHashesEqual, completeSignIn, findUnexpiredCode, hashSecret } from './signInCodes';
-import { getShardId, WRONG_CODE_QUOTA } from './signInLimits';
+import { getShardId, SERVICE_WRONG_CODE_LIMIT, SOURCE_WRONG_CODE_LIMIT } from './signInLimits';
 import { AppError, assertThat, type ErrorCode } from '../../../core/errors';
 import { SIGN_IN } from '../../../core/signIn';
 import type { CallHandler, StoreContext } from '../server/context';
-import { hasQuotaLeft, refundQuota, tryConsumeQuota } from '../server/rateLimit';
+import { consumeRateLimit, refundQuota } from '../server/rateLimit';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
 interface AttemptCounts {
@@ -16,18 +17,24 @@ interface AttemptCounts {
 
 /** Each attempt is committed as a failure before the comparison, so parallel guesses cannot outrun the count. */
 export const verifyCode: CallHandler<'verifyCode'> = async (callContext) => {
-  const { email, code } = callContext.input;
-  const attempt = await runUnitOfWork(callContext, (context) => recordAttempt(context, email));
+  const { input, sourceId } = callContext;
+  const email = await resolveEmail(callContext, input.email);
+  const attempt = await runUnitOfWork(callContext, (context) =>
+    recordAttempt(context, email, sourceId),
+  );
 
   return runUnitOfWork(callContext, async (context) => {
     const storedCode = await findUnexpiredCode(context, email);
     assertThat(storedCode, 'code_expired');
-    const isCorrect = areHashesEqual(storedCode.codeHash, hashSecret(context, email, code));
+    const isCorrect = areHashesEqual(storedCode.codeHash, hashSecret(context, email, input.code));
     assertThat(isCorrect, findExceededLimit(attempt) ?? 'code_wrong');
 
-    if (attempt.isKnownAddress)
-      await refundQuota(context, WRONG_CODE_QUOTA, getShardId(storedCode.id));
-    return completeSignIn(context, email, storedCode);
+    const result = await completeSignIn({ ...context, sourceId }, email, storedCode);
+    await Promise.all([
+      refundQuota(context, SOURCE_WRONG_CODE_LIMIT, sourceId),
+      refundQuota(context, SERVICE_WRONG_CODE_LIMIT, getShardId(storedCode.id)),
+    ]);
+    return result;
   });
 };
 
@@ -36,13 +43,16 @@ function findExceededLimit({ attemptCount, failureCount }: AttemptCounts): Error
   return attemptCount >= SIGN_IN.attemptsPerCode ? 'code_attempts_exceeded' : null;
 }
 
-async function recordAttempt(context: StoreContext, email: string) {
+async function recordAttempt(
+  context: StoreContext,
+  email: string,
+  sourceId: string,
+): Promise<AttemptCounts> {
   const { store } = context;
   const id = getAccountId(email);
-  const [storedCode, failures, account] = await Promise.all([
+  const [storedCode, failures] = await Promise.all([
     findUnexpiredCode(context, email),
     store.get('signInFailures', id),
-    store.get('accounts', id),
   ]);
   assertThat(storedCode, 'code_expired');
   const previous = {
@@ -52,14 +62,12 @@ async function recordAttempt(context: StoreContext, email: string) {
   const errorCode = findExceededLimit(previous);
   if (errorCode) throw new AppError(errorCode);
 
-  // An unknown address gets the same answer but consumes nothing, so a flood of them blocks no user.
-  const isKnownAddress = account !== null;
-  const checkQuota = isKnownAddress ? tryConsumeQuota : hasQuotaLeft;
-  assertThat(await checkQuota(context, WRONG_CODE_QUOTA, getShardId(id)), 'code_link_required');
+  await consumeRateLimit(context, SOURCE_WRONG_CODE_LIMIT, sourceId);
+  await consumeRateLimit(context, SERVICE_WRONG_CODE_LIMIT, getShardId(id));
 
   const attemptCount = previous.attemptCount + 1;
   const failureCount = previous.failureCount + 1;
   store.save('signInCodes', { ...storedCode, attemptCount });
   store.save('signInFailures', { id, failureCount });
-  return { attemptCount, failureCount, isKnownAddress };
+  return { attemptCount, failureCount };
 }

@@ -4,7 +4,7 @@ import { logFailure } from '../logging/logFailure';
 import { RecipientRefusedError } from '../mail/recipientRefusal';
 import type { StoreContext } from '../server/context';
 import type { Mail } from '../server/parts';
-import { hasQuotaLeft, tryConsumeQuota } from '../server/rateLimit';
+import { countUses, tryConsumeQuota } from '../server/rateLimit';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 import { INVITEE_MAIL_QUOTA } from '../workspaces/invitationLimits';
 
@@ -39,7 +39,8 @@ export async function sendMemberMail(
   mail: Mail,
 ): Promise<SendOutcome> {
   const isInvited = status === 'invited';
-  const mustWait = isInvited && !(await hasQuotaLeft(context, INVITEE_MAIL_QUOTA, id));
+  const mustWait =
+    isInvited && (await countUses(context, INVITEE_MAIL_QUOTA, id)) >= INVITEE_MAIL_QUOTA.maxCount;
   const outcome = mustWait ? 'delayed' : await sendMail(context, mail);
 
   const mailProblem = outcome === 'sent' ? null : outcome;

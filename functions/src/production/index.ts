@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 
 import { createFunctions } from '../createFunctions';
+import { readRequestSource } from './readRequestSource';
 import { getSmtpSettings, readEnvironment, SECRET_NAMES } from './settings';
 import { createSmtpMailer } from '../mail/smtpMailer';
 import type { ServerParts } from '../server/parts';
@@ -26,6 +27,7 @@ function createProductionParts(): ServerParts {
       fileUrlSecret: environment.FILE_URL_SECRET,
       signInCodeSecret: environment.SIGN_IN_CODE_SECRET,
     },
+    getRequestSource: ({ rawRequest }) => readRequestSource(rawRequest.headers),
     getSealCredentials: () => ({
       pkcs12: Buffer.from(environment.SEAL_PKCS12_BASE64, 'base64'),
       password: environment.SEAL_PASSWORD,

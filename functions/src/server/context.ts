@@ -26,9 +26,14 @@ export type CallContext<Name extends CallName> = (CallKind<Name> extends 'public
   input: ParsedCallInput<Name>;
 };
 
+export interface CallSource {
+  /** Identifies the network that the call came from. */
+  sourceId: string;
+}
+
 /** Reads through `store` and stages its writes there. It runs again after a write conflict. */
 export type CallHandler<Name extends CallName> = (
-  context: CallContext<Name>,
+  context: CallContext<Name> & CallSource,
 ) => Promise<CallOutput<Name>>;
 
 export type CallHandlers = { [Name in CallName]: CallHandler<Name> };

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { authenticateSession, readSession } from './authentication';
 import type { StoreContext } from './context';
+import { hashSource } from './hashSource';
 import type { ServerParts } from './parts';
 import { runMutation } from './runMutation';
 import { contracts, isCallName } from '../../../core/contracts';
@@ -18,14 +19,17 @@ interface CallRequest {
   name: string;
   token: DecodedIdToken | undefined;
   data: unknown;
+  source: string;
 }
 
-type UntypedHandler = (context: StoreContext & { input: unknown }) => Promise<unknown>;
+type UntypedHandler = (
+  context: StoreContext & { input: unknown; sourceId: string },
+) => Promise<unknown>;
 
 /** Authenticates, validates and runs one call, and commits what its handler staged. */
 export async function executeCall(
   parts: ServerParts,
-  { name, token, data }: CallRequest,
+  { name, token, data, source }: CallRequest,
 ): Promise<unknown> {
   assertThat(isCallName(name), 'not_found');
   if (JSON.stringify(data ?? null).length > MAX_INPUT_LENGTH)
@@ -33,23 +37,24 @@ export async function executeCall(
   const contract: Contract = contracts[name];
   // TypeScript cannot correlate the two look-ups by `name`; `CallHandlers` checks each pair.
   const handler = callHandlers[name] as UntypedHandler;
+  const sourceId = hashSource(parts, source);
 
   if (contract.kind === 'public') {
     const input = parseInput(contract.input, data);
-    return runUnitOfWork(parts, (context) => handler({ ...context, input }));
+    return runUnitOfWork(parts, (context) => handler({ ...context, input, sourceId }));
   }
 
   const session = readSession(token);
   const input = parseInput(contract.input, data);
   if (contract.kind === 'query') {
     return runUnitOfWork(parts, async (context) =>
-      handler({ ...(await authenticateSession(context, session)), input }),
+      handler({ ...(await authenticateSession(context, session)), input, sourceId }),
     );
   }
 
   const { requestId } = parseInput(requestEnvelopeSchema, data);
   return runMutation(parts, { session, requestKey: `${name}/${requestId}` }, (context) =>
-    handler({ ...context, input }),
+    handler({ ...context, input, sourceId }),
   );
 }
 

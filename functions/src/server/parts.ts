@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { CallableRequest } from 'firebase-functions/https';
 
 import type { PushGateway } from '../../../core/pushGateway';
 
@@ -46,6 +47,8 @@ export interface ServerParts {
   pushGateway?: Pick<PushGateway, 'send'>;
   settings: ServerSettings;
   getSealCredentials(): SealCredentials;
+  /** The network that a call came from, by which strangers are rate-limited. */
+  getRequestSource(request: CallableRequest<unknown>): string;
   /** Set during bulk work, not by the entry point: the outbox holds messages until that batch ends. */
   outboxBatchKey?: string;
 }

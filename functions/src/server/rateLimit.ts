@@ -19,13 +19,12 @@ async function loadRecentUses({ store, clock }: StoreContext, quota: Quota, subj
   return { id, usedAt: record?.usedAt.filter((time) => time > windowStart) ?? [] };
 }
 
-export async function hasQuotaLeft(
+export async function countUses(
   context: StoreContext,
   quota: Quota,
   subjectId: string,
-): Promise<boolean> {
-  const { usedAt } = await loadRecentUses(context, quota, subjectId);
-  return usedAt.length < quota.maxCount;
+): Promise<number> {
+  return (await loadRecentUses(context, quota, subjectId)).usedAt.length;
 }
 
 /** Counts one use, or returns false if none is left. The commit's precondition serializes parallel uses. */
@@ -48,7 +47,11 @@ export async function consumeRateLimit(
   limit: RateLimit,
   subjectId: string,
 ): Promise<void> {
-  assertThat(await tryConsumeQuota(context, limit, subjectId), limit.errorCode);
+  assertThat(
+    await tryConsumeQuota(context, limit, subjectId),
+    limit.errorCode,
+    `Rate limit ${limit.name} allows ${limit.maxCount} uses in ${limit.windowMs} ms`,
+  );
 }
 
 /** Takes back the latest use. */

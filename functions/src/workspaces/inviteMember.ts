@@ -1,24 +1,22 @@
-import { INVITER_LIMIT, SERVICE_INVITATION_LIMIT } from './invitationLimits';
+import { consumeInvitationLimits } from './invitationLimits';
 import { incrementWorkspaceRevision, requireAdmin } from './memberships';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
 import { queryWorkspaceMemberships } from '../../../core/queries/workspaces';
 import { getMembershipId } from '../../../core/schemas/workspace';
-import { getAccountId, reserveUserId } from '../accounts/accounts';
-import { getShardId } from '../accounts/signInLimits';
+import { reserveUserId } from '../accounts/accounts';
+import { resolveEmail } from '../accounts/resolveEmail';
 import { enqueueMessages } from '../outbox/enqueueMessages';
 import type { CallHandler } from '../server/context';
-import { consumeRateLimit } from '../server/rateLimit';
 
 /** Inviting an address again updates its role and repeats the mail. */
 export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
   const { store, caller, clock } = context;
-  const { workspaceId, email, role } = context.input;
+  const { workspaceId, role } = context.input;
   await incrementWorkspaceRevision(context, workspaceId);
   const { workspaceName, fullName: inviterName } = await requireAdmin(context, workspaceId);
-  const accountId = getAccountId(email);
-  await consumeRateLimit(context, INVITER_LIMIT, caller.id);
-  await consumeRateLimit(context, SERVICE_INVITATION_LIMIT, getShardId(accountId));
+  const email = await resolveEmail(context, context.input.email);
+  await consumeInvitationLimits(context, email);
 
   const userId = await reserveUserId(context, email);
   const id = getMembershipId(workspaceId, userId);

@@ -1,0 +1,19 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
+import ipaddr from 'ipaddr.js';
+
+/** One site can be assigned a whole /48 (RFC 6177). */
+const IPV6_PREFIX_LENGTH = 48;
+
+/**
+ * The network that a request came from. Google's front end appends the address of its peer to
+ * X-Forwarded-For and passes the earlier entries on unverified, so only the last one counts.
+ */
+export function readRequestSource(headers: IncomingHttpHeaders): string {
+  const lastEntry = String(headers['x-forwarded-for']).split(',').at(-1) ?? '';
+  const address = ipaddr.process(lastEntry.trim());
+  if (address.kind() === 'ipv4') return address.toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(
+    `${address.toString()}/${IPV6_PREFIX_LENGTH}`,
+  ).toString();
+}
