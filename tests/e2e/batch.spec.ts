@@ -37,7 +37,7 @@ test('a batch gives each document its own result, and a failure does not stop th
   const sheet = getBatchSheet(page);
   await expect(sheet.getByRole('listitem')).toHaveText([
     /^Altered invoice.*Not signed.*File changed; cannot sign/,
-    /^Resent invoice.*Not signed.*Sent again by Olivia Owner/,
+    /^Resent invoice.*Skipped.*Sent again by Olivia Owner/,
     /^Sound invoice.*Signed/,
     /^Lease.*Approved/,
   ]);

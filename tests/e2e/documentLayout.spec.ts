@@ -15,13 +15,16 @@ function listBounds(locator: Locator): Promise<DOMRect[]> {
   );
 }
 
-async function expectRoomyLayout(page: Page, stage: string, buttonLabels: string[]): Promise<void> {
+async function expectLayoutTargets(
+  page: Page,
+  stage: string,
+  buttonLabels: string[],
+): Promise<void> {
   const buttons = page.getByRole('group', { name: 'Next steps' }).getByRole('button');
   await expect(buttons).toContainText(buttonLabels);
   await waitForDrawnPage(page);
   const [{ height }] = await listBounds(getPageScroller(page));
   const heightShare = height / page.viewportSize().height;
-  console.log('SHARE', stage, heightShare);
 
   expect(heightShare, stage).toBeGreaterThanOrEqual(0.6);
   expect(new Set((await listBounds(buttons)).map(({ top }) => top)).size, stage).toBe(1);
@@ -36,21 +39,21 @@ test('the initiator has one row of buttons, and 60% of the height for the page, 
     deadline: Date.now() + 3 * DAY_MS,
   });
   const page = await openApp({ user: team.owner, ...link });
-  await expectRoomyLayout(page, 'under review', ['Recall', 'Remind']);
+  await expectLayoutTargets(page, 'under review', ['Recall', 'Remind']);
 
   await coordinator.act(documentId, 'return', LONG_REASON);
-  await expectRoomyLayout(page, 'returned', ['Edit', 'Send again']);
+  await expectLayoutTargets(page, 'returned', ['Edit', 'Send again']);
 
   await resendWithFile('Second version');
   await expect(page.getByText('Round 2: the file has changed')).toBeVisible();
-  await expectRoomyLayout(page, 'second round', ['Recall', 'Remind']);
+  await expectLayoutTargets(page, 'second round', ['Recall', 'Remind']);
 
   await coordinator.act(documentId, 'approve');
   await signer.act(documentId, 'sign');
-  await expectRoomyLayout(page, 'signed', ['Verify', 'Complete']);
+  await expectLayoutTargets(page, 'signed', ['Verify', 'Complete']);
 
   await team.owner.call('completeDocument', { documentId });
-  await expectRoomyLayout(page, 'completed', ['Signed copy', 'Track the filing']);
+  await expectLayoutTargets(page, 'completed', ['Signed copy', 'Track the filing']);
 });
 
 test('after a signature the row leads to the next document, and the toast covers no control', async ({
@@ -60,7 +63,7 @@ test('after a signature the row leads to the next document, and the toast covers
   for (const id of [documentId, await team.sendDocument(steps)])
     await coordinator.act(id, 'approve');
   const page = await openApp({ user: signer, ...link });
-  await expectRoomyLayout(page, 'to sign', ['Decline', 'Sign']);
+  await expectLayoutTargets(page, 'to sign', ['Decline', 'Sign']);
 
   await signOpenDocument(page);
   const toastText = page.getByText('Your signature is recorded');
@@ -72,5 +75,5 @@ test('after a signature the row leads to the next document, and the toast covers
     [],
   );
   await expectStatus(page, 'Signed');
-  await expectRoomyLayout(page, 'just signed', ['Signed copy', 'Next document']);
+  await expectLayoutTargets(page, 'just signed', ['Signed copy', 'Next document']);
 });
