@@ -19,7 +19,7 @@ export default {
       ],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|p-timeout|@noble|@shopify))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|p-limit|p-timeout|yocto-queue|@noble|@shopify))',
       // Babel loads these while it transforms, so they must not be transformed themselves.
       '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
     ],

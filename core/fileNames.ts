@@ -1,3 +1,4 @@
+import { LIMITS } from './limits';
 import { normalizeSingleLine } from './text';
 
 /** File systems allow 255 bytes in a name. The rest is left for the extension. */
@@ -13,6 +14,12 @@ export function toSafeFileName(name: string, extension: string): string {
   return `${characters.join('') || 'document'}.${extension}`;
 }
 
-export function stripPdfExtension(fileName: string): string {
+/** A valid title from a file's name. */
+export function suggestTitle(fileName: string): string {
+  const name = normalizeSingleLine(fileName);
+  return (stripPdfExtension(name).trim() || name).slice(0, LIMITS.titleLength);
+}
+
+function stripPdfExtension(fileName: string): string {
   return fileName.replace(/\.pdf$/i, '');
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { defineContract, noOutput } from './defineContract';
-import { documentDetailsSchema, documentKindSchema } from '../schemas/document';
+import { documentKindSchema } from '../schemas/document';
+import { draftDetailsSchema } from '../schemas/draftDetails';
 import {
   allowAbsent,
   allowEmpty,
@@ -33,8 +34,7 @@ export const documentContracts = {
     'mutation',
     {
       workspaceId: idSchema,
-      ...documentDetailsSchema.shape,
-      isConfidential: allowAbsent(z.boolean()),
+      ...draftDetailsSchema.shape,
       /** Asks for an `uploadUrl`, which saves the round trip of `getUploadUrl`. */
       fileName: allowAbsent(fileNameSchema),
     },
@@ -62,6 +62,8 @@ export const documentContracts = {
   sendDocument: defineDocumentMutation({
     ...planFields,
     message: allowEmpty(optionalCommentSchema),
+    /** As in `act`. */
+    batchId: allowAbsent(idSchema),
   }),
   act: defineDocumentMutation({
     round: z.int().nonnegative(),

@@ -33,8 +33,8 @@ export interface SavableFile {
 }
 
 export interface FileAccess {
-  /** Resolves to null if the user cancels. */
-  pickPdf(): Promise<LocalFile | null>;
+  /** Resolves to no files if the user cancels. */
+  pickPdfs(options: { isMultiple: boolean }): Promise<LocalFile[]>;
   createPdf(name: string, bytes: Bytes): LocalFile;
   /** Opens the share sheet on a phone, and starts a download in a browser. */
   saveFile(file: SavableFile): Promise<void>;

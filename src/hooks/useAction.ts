@@ -24,11 +24,18 @@ export interface Action<Input = void> {
   retry: () => void;
   /** Present only while the work can be stopped, which is from `progress` 0 until it reaches 1. */
   cancel?: () => void;
+  /** Clears the error. */
   reset: () => void;
   isBusy: boolean;
   /** The fraction that the running work has last reported, if any. */
   progress: number | null;
   error: Error | null;
+}
+
+/** An action that runs while the user goes on, and that a later action waits for. */
+export interface AwaitableAction<Input = never> extends Action<Input> {
+  /** Repeats a run that has failed. A new failure is shown as this action's, so it only cancels the caller. */
+  waitForSuccess: () => Promise<void>;
 }
 
 /**
@@ -38,11 +45,12 @@ export interface Action<Input = void> {
 export function useAction<Input = void, Output = void>(
   perform: (input: Input, transfer: TransferOptions) => Promise<Output>,
   { onSuccess, onError, needsConnection = true }: ActionOptions<Input, Output> = {},
-): Action<Input> {
+): AwaitableAction<Input> {
   const { crashReporter } = useAppParts();
   const [progress, setProgress] = useState<number | null>(null);
   // A ref, because a second tap can arrive before the busy state has rendered.
   const runningRef = useRef<AbortController>(null);
+  const latestSuccessRef = useRef<Promise<boolean>>(null);
   useEffect(() => () => runningRef.current?.abort(), []);
 
   const mutation = useMutation({
@@ -67,15 +75,32 @@ export function useAction<Input = void, Output = void>(
     if (runningRef.current) return;
     runningRef.current = new AbortController();
     setProgress(null);
-    mutation.mutate({ input, signal: runningRef.current.signal });
+    latestSuccessRef.current = mutation
+      .mutateAsync({ input, signal: runningRef.current.signal })
+      .then(
+        () => true,
+        () => false,
+      );
+  }
+
+  function retry(): void {
+    run(variables?.input as Input);
+  }
+
+  async function waitForSuccess(): Promise<void> {
+    if (mutation.isError) retry();
+    if (!(await latestSuccessRef.current)) throw new CancelledError();
   }
 
   const isCancellable = isPending && progress !== null && progress < 1;
   return {
     run,
-    retry: () => run(variables?.input as Input),
+    retry,
+    waitForSuccess,
     cancel: isCancellable ? () => runningRef.current?.abort() : undefined,
-    reset: mutation.reset,
+    reset() {
+      if (!runningRef.current) mutation.reset();
+    },
     isBusy: isPending,
     progress: isPending ? progress : null,
     error: mutation.error instanceof CancelledError ? null : mutation.error,

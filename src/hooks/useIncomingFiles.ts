@@ -14,13 +14,13 @@ export interface FileHandover {
 export const FileHandoverContext = createContext<FileHandover | null>(null);
 
 /** While its screen has the focus, incoming files go to `onFiles`, and start no new document. */
-export function useIncomingFiles(onFiles: FileReceiver): void {
+export function useIncomingFiles(onFiles: FileReceiver, isEnabled = true): void {
   const handover = use(FileHandoverContext);
-  const isFocused = useIsFocused();
+  const isReceiving = useIsFocused() && isEnabled;
   const receiveFiles = useEffectEvent(onFiles);
   useEffect(() => {
-    if (isFocused) return handover?.registerReceiver((files) => receiveFiles(files));
-  }, [handover, isFocused]);
+    if (isReceiving) return handover?.registerReceiver((files) => receiveFiles(files));
+  }, [handover, isReceiving]);
 }
 
 /** While its screen has the focus, incoming files start a document in `folderId`. */

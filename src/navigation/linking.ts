@@ -1,4 +1,9 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createURL, getInitialURL } from 'expo-linking';
 
 import type { RootParams, ScreenName, TabParams } from './types';
@@ -100,9 +105,13 @@ export function createLinking(
     prefixes: [createURL('/'), getBackend().settings.appUrl],
     config,
     getInitialURL: readLaunchUrlOnce,
-    // People copy a document's address, which must not name one version of its file.
-    getPathFromState: (state, options) =>
-      getPathFromState(state, options).replace(/\?fileId=.*/, ''),
+    getPathFromState(state, options) {
+      // A reload then opens the draft's route, and not an empty form.
+      const { draftId } = (findFocusedRoute(state)?.params ?? {}) as { draftId?: string };
+      if (draftId) return `/documents/${draftId}/route`;
+      // People copy a document's address, which must not name one version of its file.
+      return getPathFromState(state, options).replace(/\?fileId=.*/, '');
+    },
     getStateFromPath(path, options) {
       if (path.replace(/^\//, '').startsWith(SIGN_IN_LINK_PATH))
         return resolveSignInLink(path, signedInEmail);

@@ -24,7 +24,8 @@ export type RootParams = {
   Workspaces: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Folder: { folderId: string };
-  NewDocument: { folderId?: string } | undefined;
+  /** `draftId` is set while the screen shows that draft's route. */
+  NewDocument: { folderId?: string; draftId?: string } | undefined;
   EditDocument: DocumentParams;
   /** With `documentId` the scan replaces that document's file; otherwise it becomes a new draft. */
   Scanner:
@@ -34,6 +35,7 @@ export type RootParams = {
         title?: string;
         kind?: DocumentKind;
         counterparty?: string;
+        isConfidential?: boolean;
       }
     | undefined;
   RouteEditor: DocumentParams;

@@ -50,6 +50,7 @@ test('a government document is tracked from awaiting filing to accepted, with it
   await expect(page.getByText(format(today, 'd MMM yyyy'), { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: 'Record the answer' }).click();
+  await page.getByRole('radio', { name: 'Accepted' }).click();
   await saveButton.click();
   await expect(page.getByText('Nothing more to do').filter({ visible: true })).toBeVisible();
   const download = page.waitForEvent('download');

@@ -83,3 +83,14 @@ export async function createTeam(
 }
 
 export type Team = Awaited<ReturnType<typeof createTeam>>;
+
+export async function listDocumentRows({
+  server,
+  workspaceId,
+}: Team): Promise<RecordOf<'documents'>[]> {
+  const { docs } = await server.db
+    .collection('documents')
+    .where('workspaceId', '==', workspaceId)
+    .get();
+  return docs.map((snapshot) => snapshot.data() as RecordOf<'documents'>);
+}

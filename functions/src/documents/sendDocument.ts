@@ -5,6 +5,7 @@ import { getUniqueUserIds } from '../../../core/engine/selectors';
 import { startRound } from '../../../core/engine/sending';
 import { chainTransitions } from '../../../core/engine/transition';
 import { LIMITS } from '../../../core/limits';
+import { joinBatch } from '../outbox/batches';
 import type { CallHandler } from '../server/context';
 import { loadUnchangedMemberships } from '../workspaces/memberships';
 
@@ -20,7 +21,7 @@ export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
   );
   const members = await loadUnchangedMemberships(context, workspaceId, userIds);
 
-  stageTransition(context, state, (command) =>
+  stageTransition(joinBatch(context, context.input.batchId), state, (command) =>
     chainTransitions(editPlan(state, command, { steps, deadline }), (planned) =>
       startRound(planned, command, members, message),
     ),

@@ -27,10 +27,13 @@ function toLocalFile(file: File): LocalFile {
 }
 
 export const browserFileAccess: FileAccess = {
-  async pickPdf() {
-    const { assets } = await getDocumentAsync({ type: 'application/pdf', base64: false });
-    const file = assets?.[0]?.file;
-    return file ? toLocalFile(file) : null;
+  async pickPdfs({ isMultiple }) {
+    const { assets } = await getDocumentAsync({
+      type: 'application/pdf',
+      multiple: isMultiple,
+      base64: false,
+    });
+    return assets?.flatMap(({ file }) => (file ? toLocalFile(file) : [])) ?? [];
   },
 
   createPdf: (name, bytes) => toLocalFile(new File([bytes], name)),

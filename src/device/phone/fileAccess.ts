@@ -52,14 +52,14 @@ function toLocalFile(file: File, name: string): LocalFile {
 }
 
 export const phoneFileAccess: FileAccess = {
-  async pickPdf() {
+  async pickPdfs({ isMultiple }) {
     const { assets } = await getDocumentAsync({
       type: 'application/pdf',
+      multiple: isMultiple,
       copyToCacheDirectory: true,
     });
-    const asset = assets?.[0];
     // The picker's own `size` can be null, so the size comes from the cached copy.
-    return asset ? toLocalFile(new File(asset.uri), asset.name) : null;
+    return assets?.map(({ uri, name }) => toLocalFile(new File(uri), name)) ?? [];
   },
   createPdf: (name, bytes) => toLocalFile(writeTemporaryFile('scan.pdf', bytes), name),
   // On Android the receiving app reads the file after the sheet has closed, so it stays until a launch or a sign-out.

@@ -1,13 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { type DraftDetails, draftDetailsSchema } from '../../../core/schemas/draftDetails';
+import { useRecordForm } from '../useRecordForm';
 
-import { type DocumentDetails, documentDetailsSchema } from '../../../core/schemas/document';
-
-export function useDetailsForm({ title, kind, folderId, counterparty }: DocumentDetails) {
-  return useForm({
-    resolver: zodResolver(documentDetailsSchema),
-    defaultValues: { title, kind, folderId, counterparty: counterparty ?? '' },
-  });
+export function useDetailsForm({
+  title,
+  kind,
+  folderId,
+  counterparty,
+  isConfidential,
+}: DraftDetails) {
+  const values = { title, kind, folderId, counterparty: counterparty ?? '', isConfidential };
+  return useRecordForm(draftDetailsSchema, values);
 }
 
-export type DetailsForm = ReturnType<typeof useDetailsForm>;
+export type DetailsControl = ReturnType<typeof useDetailsForm>['form']['control'];

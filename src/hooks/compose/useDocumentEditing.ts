@@ -2,63 +2,51 @@ import { useState } from 'react';
 
 import { useDetailsForm } from './useDetailsForm';
 import { useFileSelection } from './useFileSelection';
-import type { DocumentDetails, DocumentState } from '../../../core/schemas/document';
+import type { DocumentState } from '../../../core/schemas/document';
+import type { DraftDetails } from '../../../core/schemas/draftDetails';
+import type { LocalFile, TransferOptions } from '../../device/fileAccess';
+import { replaceFile } from '../../services/draftService';
 import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
-import { useDraftUpload } from '../useDraftUpload';
-import { takeFirstFile, useIncomingFiles } from '../useIncomingFiles';
+import { useFormSubmission } from '../useFormSubmission';
 
-interface DetailsUpdate {
-  details: DocumentDetails;
-  onSaved: () => void;
+interface DocumentChanges {
+  file: LocalFile | undefined;
+  details: Partial<DraftDetails>;
 }
 
 export function useDocumentEditing(state: DocumentState) {
   const documentId = state.id;
   const navigation = useAppNavigation();
   const [sendCall] = useState(createIdempotentCaller);
-  const form = useDetailsForm(state);
-  const { isDirty } = form.formState;
+  const [storedFile, setStoredFile] = useState<LocalFile>();
+  const { form, hasEdits, pickEditedValues } = useDetailsForm(state);
+
+  // The file goes first, so that its refusal or cancellation leaves the whole document as it was.
+  async function saveChanges(
+    { file, details }: DocumentChanges,
+    transfer: TransferOptions,
+  ): Promise<void> {
+    if (file && file !== storedFile) await replaceFile(documentId, file, transfer);
+    setStoredFile(file);
+    if (Object.keys(details).length > 0)
+      await sendCall('updateDocument', { documentId, ...details });
+  }
 
   function leaveScreen(): void {
     if (!navigation.isFocused()) return;
-    const isAboveRouteEditor = navigation.getState().routes.at(-2)?.name === 'RouteEditor';
-    navigation.popTo(isAboveRouteEditor ? 'RouteEditor' : 'Document', { documentId });
+    const previousScreen = navigation.getState().routes.at(-2)?.name;
+    if (previousScreen === 'RouteEditor' || previousScreen === 'NewDocument') navigation.goBack();
+    else navigation.popTo('Document', { documentId });
   }
 
-  async function saveDetails({ details }: DetailsUpdate): Promise<void> {
-    // Unchanged details would add an `edited` event that records nothing.
-    if (!isDirty) return;
-    await sendCall('updateDocument', { documentId, ...details });
-    form.reset(form.getValues());
-  }
+  const save = useAction(saveChanges, { onSuccess: leaveScreen });
+  const selection = useFileSelection({ onChange: save.reset });
+  const [file] = selection.files;
+  const submission = useFormSubmission(form, save, (values) =>
+    save.run({ file, details: pickEditedValues(values) }),
+  );
 
-  const update = useAction(saveDetails, { onSuccess: (_, { onSaved }) => onSaved() });
-  const upload = useDraftUpload(leaveScreen);
-  const selection = useFileSelection(upload.reset);
-  useIncomingFiles((files) => {
-    const file = takeFirstFile(files);
-    if (upload.isBusy) file.release();
-    else selection.acceptDroppedFile(file);
-  });
-
-  function submitDetails(onSaved: () => void): void {
-    void form.handleSubmit((details) => update.run({ details, onSaved }))();
-  }
-
-  function saveFile(): void {
-    if (selection.file) upload.run({ file: selection.file, documentId });
-    else leaveScreen();
-  }
-
-  return {
-    form,
-    selection,
-    update,
-    upload,
-    saveChanges: () => submitDetails(saveFile),
-    // The scanner ends on the Document screen, so the details are saved before it opens.
-    openScanner: () => submitDetails(() => navigation.navigate('Scanner', { documentId })),
-  };
+  return { form, selection, submission, hasUnsavedInput: hasEdits || file !== undefined };
 }

@@ -1,34 +1,62 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { AppError } from '../../../core/errors';
-import { LIMITS } from '../../../core/limits';
+import { DeviceError } from '../../device/DeviceError';
 import type { LocalFile } from '../../device/fileAccess';
+import { assertFileSize } from '../../services/draftService';
 import { useAction } from '../useAction';
 import { useDevice } from '../useAppParts';
 
-/** The PDF that a form will upload. A file over the size limit is refused as soon as it is picked. */
-export function useFileSelection(onSelected?: (file: LocalFile) => void) {
-  const { files } = useDevice();
-  const [file, setFile] = useState<LocalFile | null>(null);
-  useEffect(() => () => file?.release(), [file]);
+interface FileSelectionOptions {
+  maxCount?: number;
+  onChange?: (files: LocalFile[]) => void;
+}
 
-  async function selectFile(droppedFile: LocalFile | undefined): Promise<void> {
-    const candidate = droppedFile ?? (await files.pickPdf());
-    if (!candidate) return;
-    if (candidate.byteCount > LIMITS.fileBytes) {
-      candidate.release();
-      throw new AppError('file_too_large');
-    }
-    setFile(candidate);
-    onSelected?.(candidate);
+export type FileSelection = ReturnType<typeof useFileSelection>;
+
+function releaseFiles(files: LocalFile[]): void {
+  for (const file of files) file.release();
+}
+
+/** The PDFs that a form will upload. It releases each one that is replaced, removed or left at unmount. */
+export function useFileSelection({ maxCount = 1, onChange }: FileSelectionOptions = {}) {
+  const { pickPdfs } = useDevice().files;
+  const [files, setFiles] = useState<LocalFile[]>([]);
+  const releaseSelection = useEffectEvent(() => releaseFiles(files));
+  useEffect(() => () => releaseSelection(), []);
+
+  function replaceFiles(nextFiles: LocalFile[]): void {
+    releaseFiles(files.filter((file) => !nextFiles.includes(file)));
+    setFiles(nextFiles);
+    onChange?.(nextFiles);
   }
 
-  const { run, error } = useAction(selectFile, { needsConnection: false });
+  function assertAcceptable([firstFile, ...otherFiles]: LocalFile[]): void {
+    if (otherFiles.length >= maxCount)
+      throw new DeviceError(maxCount === 1 ? 'compose.file.onlyOne' : 'compose.file.tooMany');
+    // In a stack, a file that is too large fails alone, at its upload.
+    if (firstFile && otherFiles.length === 0) assertFileSize(firstFile);
+  }
+
+  async function selectFiles(incomingFiles: LocalFile[] | undefined): Promise<void> {
+    const candidates = incomingFiles ?? (await pickPdfs({ isMultiple: maxCount > 1 }));
+    try {
+      assertAcceptable(candidates);
+    } catch (error) {
+      releaseFiles(candidates);
+      throw error;
+    }
+    if (candidates.length > 0) replaceFiles(candidates);
+  }
+
+  const { run, error, reset } = useAction(selectFiles, { needsConnection: false });
   return {
-    file,
+    files,
     error,
-    pickFile: () => run(undefined),
-    acceptDroppedFile: run,
-    removeFile: () => setFile(null),
+    pickFiles: () => run(undefined),
+    acceptFiles: run,
+    removeFile(removedFile: LocalFile): void {
+      reset();
+      replaceFiles(files.filter((file) => file !== removedFile));
+    },
   };
 }

@@ -1,52 +1,78 @@
 import { useRef } from 'react';
 
 import { useDetailsForm } from './useDetailsForm';
+import { useDraftUploader } from './useDraftUploader';
 import { useFileSelection } from './useFileSelection';
-import { stripPdfExtension } from '../../../core/fileNames';
+import { useStack } from './useStack';
+import { suggestTitle } from '../../../core/fileNames';
 import { LIMITS } from '../../../core/limits';
+import type { DraftDetails } from '../../../core/schemas/draftDetails';
+import type { LocalFile } from '../../device/fileAccess';
+import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
-import { useDraftUpload } from '../useDraftUpload';
-import { takeFirstFile, useIncomingFiles } from '../useIncomingFiles';
+import { useFormSubmission } from '../useFormSubmission';
 
+export type NewDocument = ReturnType<typeof useNewDocument>;
+
+/** The files and details of New document, and their upload, which goes on while the route is built. */
 export function useNewDocument(initialFolderId: string | null) {
   const navigation = useAppNavigation();
-  const form = useDetailsForm({
+  const { form, hasEdits } = useDetailsForm({
     title: '',
     kind: 'contract',
     folderId: initialFolderId,
     counterparty: null,
+    isConfidential: false,
   });
-  const upload = useDraftUpload((documentId) => {
-    if (navigation.isFocused()) navigation.replace('RouteEditor', { documentId });
-  });
-
+  const { draftId, uploadDraft, discardDraft } = useDraftUploader();
+  const upload = useAction(uploadDraft);
+  const stack = useStack();
   const suggestedTitleRef = useRef('');
-  const selection = useFileSelection(({ name }) => {
+
+  function handleFilesChange([firstFile, ...otherFiles]: LocalFile[]): void {
     upload.reset();
     const title = form.getValues('title');
-    if (title && title !== suggestedTitleRef.current) return;
-    suggestedTitleRef.current = stripPdfExtension(name).slice(0, LIMITS.titleLength);
-    form.setValue('title', suggestedTitleRef.current, { shouldValidate: true });
+    const isTitleTyped = title !== '' && title !== suggestedTitleRef.current;
+    // A stack hides the title field, which must then hold a valid value.
+    if (isTitleTyped && otherFiles.length === 0) return;
+    suggestedTitleRef.current = firstFile ? suggestTitle(firstFile.name) : '';
+    form.setValue('title', suggestedTitleRef.current, { shouldValidate: firstFile !== undefined });
+  }
+
+  const selection = useFileSelection({
+    maxCount: LIMITS.batchDocuments,
+    onChange: handleFilesChange,
   });
 
-  useIncomingFiles((files) => {
-    const file = takeFirstFile(files);
-    if (upload.isBusy) file.release();
-    else selection.acceptDroppedFile(file);
-  });
+  function startUpload(details: DraftDetails): void {
+    const [file, ...otherFiles] = selection.files;
+    if (otherFiles.length > 0) stack.startStack(selection.files, details);
+    else if (file) upload.run({ file, details });
+  }
 
-  function openScanner(): void {
-    const { title, kind, folderId, counterparty } = form.getValues();
+  async function openScanner(): Promise<void> {
+    const { title, kind, folderId, counterparty, isConfidential } = form.getValues();
+    // A scan with no title gets a default one.
+    const hasTitle = title.trim() !== '';
+    if (!(await form.trigger(hasTitle ? undefined : 'counterparty', { shouldFocus: true }))) return;
     navigation.navigate('Scanner', {
       kind,
-      ...(title && { title }),
+      ...(hasTitle && { title }),
       ...(folderId && { folderId }),
       ...(counterparty && { counterparty }),
+      ...(isConfidential && { isConfidential }),
     });
   }
 
-  const submitDraft = form.handleSubmit((details) => {
-    if (selection.file) upload.run({ file: selection.file, details });
-  });
-  return { form, selection, upload, openScanner, submitDraft };
+  return {
+    form,
+    hasUnsavedInput: hasEdits || selection.files.length > 0,
+    selection,
+    submission: useFormSubmission(form, upload, startUpload),
+    upload,
+    stack,
+    draftId,
+    discardDraft,
+    openScanner,
+  };
 }

@@ -41,7 +41,7 @@ export function useFileCheck() {
 
   const lookUp = useAction(lookUpFile, { onSuccess: (output) => setResult(output) });
   const selection = useAction(async (droppedFile: LocalFile | null) => {
-    const localFile = droppedFile ?? (await files.pickPdf());
+    const localFile = droppedFile ?? (await files.pickPdfs({ isMultiple: false }))[0];
     if (!localFile) return;
     const hashedFile = await hashLocalFile(localFile);
     setFile(hashedFile);

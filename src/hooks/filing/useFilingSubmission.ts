@@ -14,7 +14,8 @@ export type FilingSubmission = ReturnType<typeof useFilingSubmission>;
 /** Holds the picked receipt, uploads it, and then records the entry that references it. */
 export function useFilingSubmission(documentId: string, onRecorded: () => void) {
   const [sendCall] = useState(createIdempotentCaller);
-  const receipt = useFileSelection();
+  const action = useAction(recordEntry, { onSuccess: onRecorded });
+  const receipt = useFileSelection({ onChange: action.reset });
   // A retry after a lost reply must repeat the same input, so it reuses the finished upload.
   const uploadRef = useRef<{ file: LocalFile; receiptId: string }>(null);
 
@@ -28,12 +29,13 @@ export function useFilingSubmission(documentId: string, onRecorded: () => void) 
   }
 
   async function recordEntry(
-    entry: FilingDetails | FilingOutcome,
+    entry: FilingDetails | (FilingOutcome & { isCorrection: boolean }),
     transfer: TransferOptions,
   ): Promise<void> {
+    const [file] = receipt.files;
     const target = {
       documentId,
-      receiptId: receipt.file && (await uploadReceipt(receipt.file, transfer)),
+      receiptId: file && (await uploadReceipt(file, transfer)),
     };
     try {
       if ('outcome' in entry) await sendCall('recordFilingOutcome', { ...target, ...entry });
@@ -45,5 +47,5 @@ export function useFilingSubmission(documentId: string, onRecorded: () => void) 
     }
   }
 
-  return { ...useAction(recordEntry, { onSuccess: onRecorded }), receipt };
+  return { ...action, receipt };
 }

@@ -1,28 +1,29 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toSafeFileName } from '../../../core/fileNames';
 import { mergePages } from '../../../core/scan/mergePages';
-import { type DocumentDetails, documentDetailsSchema } from '../../../core/schemas/document';
+import { type DraftDetails, draftDetailsSchema } from '../../../core/schemas/draftDetails';
 import { DeviceError } from '../../device/DeviceError';
-import type { LocalFile } from '../../device/fileAccess';
+import type { Bytes, TransferOptions } from '../../device/fileAccess';
 import type { RootParams } from '../../navigation/types';
+import { replaceFile } from '../../services/draftService';
 import type { Scan } from '../../stores/scanStore';
+import { useDraftUploader } from '../compose/useDraftUploader';
 import { useAction } from '../useAction';
 import { useDevice } from '../useAppParts';
-import { useDraftUpload } from '../useDraftUpload';
 import { useFormat } from '../useFormat';
 
 type ScanTarget = NonNullable<RootParams['Scanner']>;
 
-/** The scanner has no form to correct a detail in, so an absent or invalid one gets its default. */
-function parseDetails(target: ScanTarget, defaultTitle: string): DocumentDetails {
-  const { title, kind, folderId, counterparty } = documentDetailsSchema.shape;
+/** New document validates what it passes on. A link can hold anything, so an invalid detail gets its default. */
+function parseDetails(target: ScanTarget, defaultTitle: string): Omit<DraftDetails, 'folderId'> {
+  const { title, kind, counterparty } = draftDetailsSchema.shape;
   return {
     title: title.catch(defaultTitle).parse(target.title),
     kind: kind.catch('other').parse(target.kind),
-    folderId: folderId.catch(null).parse(target.folderId),
     counterparty: counterparty.catch(null).parse(target.counterparty),
+    isConfidential: Boolean(target.isConfidential),
   };
 }
 
@@ -31,38 +32,47 @@ export function useSaveScan(scan: Scan, target: ScanTarget, onSaved: (documentId
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { files, scanTools } = useDevice();
-  const upload = useDraftUpload(onSaved);
-  const [pdfFile, setPdfFile] = useState<LocalFile | null>(null);
-  useEffect(() => () => pdfFile?.release(), [pdfFile]);
+  const { uploadDraft, discardDraft } = useDraftUploader();
+  const [chosenFolderId, setChosenFolderId] = useState(target.folderId ?? null);
 
-  async function mergeAndUpload(): Promise<void> {
-    upload.reset();
+  async function mergeScan(): Promise<Bytes> {
     const pages = (await scan.finishProcessing()).map(({ status, image }, index) => {
       if (status === 'ready' && image)
         return { layout: image.layout, readJpeg: () => scanTools.readImage(image.uri) };
       scan.selectPage(index);
       throw new DeviceError('scanner.errors.unreadablePage');
     });
-    const details = parseDetails(
-      target,
-      t('scanner.defaultTitle', { date: formatDate(Date.now()) }),
-    );
-    const file = files.createPdf(toSafeFileName(details.title, 'pdf'), await mergePages(pages));
-    setPdfFile(file);
-    upload.run(target.documentId ? { file, documentId: target.documentId } : { file, details });
+    return mergePages(pages);
   }
 
-  const merge = useAction(mergeAndUpload);
-  const readyCount = scan.pages.filter(({ status }) => status === 'ready').length;
+  async function saveScan(folderId: string | null, transfer: TransferOptions): Promise<string> {
+    transfer.onProgress(0);
+    const defaultTitle = t('scanner.defaultTitle', { date: formatDate(Date.now()) });
+    const details = { ...parseDetails(target, defaultTitle), folderId };
+    const file = files.createPdf(toSafeFileName(details.title, 'pdf'), await mergeScan());
+    try {
+      if (!target.documentId) return await uploadDraft({ file, details }, transfer);
+      await replaceFile(target.documentId, file, transfer);
+      return target.documentId;
+    } finally {
+      file.release();
+    }
+  }
+
+  const action = useAction(saveScan, { onSuccess: onSaved });
   const isPageRepaired =
-    merge.error instanceof DeviceError && scan.pages.every(({ status }) => status !== 'failed');
+    action.error instanceof DeviceError &&
+    action.error.messageKey === 'scanner.errors.unreadablePage' &&
+    scan.pages.every(({ status }) => status !== 'failed');
   return {
-    run: merge.run,
-    retry: merge.retry,
-    isBusy: merge.isBusy || upload.isBusy,
-    error: isPageRepaired ? null : (merge.error ?? upload.error),
-    isUploading: upload.isBusy,
-    progress: upload.progress ?? readyCount / Math.max(1, scan.pages.length),
+    ...action,
+    error: isPageRepaired ? null : action.error,
+    run: () => action.run(chosenFolderId),
+    saveInFolder(folderId: string | null): void {
+      setChosenFolderId(folderId);
+      action.run(folderId);
+    },
+    discardDraft,
   };
 }
 

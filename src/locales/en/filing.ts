@@ -5,6 +5,8 @@ export const filing = {
   permanence: 'An entry goes into the document’s history, and cannot be edited or deleted.',
   recordFiling: 'Record the filing',
   recordFilingOutcome: 'Record the answer',
+  correctFilingOutcome: 'Correct the answer',
+  correction: 'Corrects the earlier answer',
   authority: 'Authority',
   authorityExample: 'For example, Tax Office No. 7',
   filedOn: 'Date filed',
@@ -12,7 +14,12 @@ export const filing = {
   reason: 'Reason',
   note: 'Note',
   recordedBy: 'Recorded by {{name}} · {{time}}',
-  outcome: { label: 'The authority’s answer', accepted: 'Accepted', rejected: 'Rejected' },
+  outcome: {
+    label: 'The authority’s answer',
+    required: 'Choose what the authority answered.',
+    accepted: 'Accepted',
+    rejected: 'Rejected',
+  },
   statusHint: {
     awaiting: 'Ready to go to the authority',
     filed: 'Waiting for the authority’s answer',

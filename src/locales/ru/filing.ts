@@ -5,6 +5,8 @@ export const filing = {
   permanence: 'Запись попадёт в историю документа. Изменить или удалить её будет нельзя.',
   recordFiling: 'Отметить подачу',
   recordFilingOutcome: 'Записать ответ',
+  correctFilingOutcome: 'Исправить ответ',
+  correction: 'Исправляет прежний ответ',
   authority: 'Госорган',
   authorityExample: 'Например, ИФНС № 7',
   filedOn: 'Дата подачи',
@@ -12,7 +14,12 @@ export const filing = {
   reason: 'Причина',
   note: 'Примечание',
   recordedBy: 'Автор записи: {{name}} · {{time}}',
-  outcome: { label: 'Ответ госоргана', accepted: 'Принят', rejected: 'Не принят' },
+  outcome: {
+    label: 'Ответ госоргана',
+    required: 'Выберите, что ответил госорган.',
+    accepted: 'Принят',
+    rejected: 'Не принят',
+  },
   statusHint: {
     awaiting: 'Документ можно подавать в госорган',
     filed: 'Ждём ответа госоргана',

@@ -1,16 +1,23 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CounterpartyField } from './CounterpartyField';
 import { documentKindSchema } from '../../../core/schemas/document';
-import { Callout } from '../../components/Callout';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { PillGroup } from '../../components/PillGroup';
 import { KIND_ICONS } from '../../constants/documentAppearance';
-import type { DetailsForm } from '../../hooks/compose/useDetailsForm';
+import type { DetailsControl } from '../../hooks/compose/useDetailsForm';
 import { FolderField } from '../folders/FolderField';
 
-export function DetailsFields({ control }: { control: DetailsForm['control'] }) {
+/** The documents of a stack take their titles from their files. */
+export function DetailsFields({
+  control,
+  isStack = false,
+}: {
+  control: DetailsControl;
+  isStack?: boolean;
+}) {
   const { t } = useTranslation();
   const { field: kindField } = useController({ control, name: 'kind' });
   const { field: folderField } = useController({ control, name: 'folderId' });
@@ -22,7 +29,9 @@ export function DetailsFields({ control }: { control: DetailsForm['control'] }) 
 
   return (
     <>
-      <FormTextField control={control} name="title" label={t('compose.fields.title')} />
+      {!isStack && (
+        <FormTextField control={control} name="title" label={t('compose.fields.title')} />
+      )}
       <Field label={t('compose.fields.kind')}>
         <PillGroup
           label={t('compose.fields.kind')}
@@ -32,14 +41,7 @@ export function DetailsFields({ control }: { control: DetailsForm['control'] }) 
         />
       </Field>
       <FolderField folderId={folderField.value ?? null} onChange={folderField.onChange} />
-      <FormTextField
-        control={control}
-        name="counterparty"
-        label={t('compose.fields.counterparty')}
-        isOptional
-        autoCapitalize="words"
-      />
-      <Callout icon="lock-closed-outline" message={t('compose.visibility')} />
+      <CounterpartyField control={control} suggestsAtOnce={isStack} />
     </>
   );
 }

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailsFields } from './DetailsFields';
 import { FileField } from './FileField';
-import { UploadFooter } from './UploadFooter';
+import { UploadStatus } from './UploadStatus';
 import type { DocumentState } from '../../../core/schemas/document';
-import { LeaveGuard } from '../../components/LeaveGuard';
+import { FooterButton } from '../../components/FooterButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TwoColumns } from '../../components/TwoColumns';
 import { useDocumentEditing } from '../../hooks/compose/useDocumentEditing';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../navigation/types';
 import { DocumentGate } from '../document/DocumentGate';
 
@@ -31,16 +32,19 @@ export function EditDocumentScreen({ route }: ScreenProps<'EditDocument'>) {
 
 function DocumentEditor({ state }: { state: DocumentState }) {
   const { t } = useTranslation();
-  const { form, selection, update, upload, openScanner, saveChanges } = useDocumentEditing(state);
-  const isBusy = update.isBusy || upload.isBusy;
+  const navigation = useAppNavigation();
+  const { form, selection, submission, hasUnsavedInput } = useDocumentEditing(state);
 
   const footer = (
-    <UploadFooter
-      submitLabel={t('common.save')}
-      upload={upload}
-      update={update}
-      onSubmit={saveChanges}
-    />
+    <>
+      <UploadStatus action={submission} />
+      <FooterButton
+        label={t('common.save')}
+        needsConnection
+        isBusy={submission.isBusy}
+        onPress={submission.run}
+      />
+    </>
   );
   const fileSection = (
     <Section
@@ -49,13 +53,21 @@ function DocumentEditor({ state }: { state: DocumentState }) {
         state.file ? t('compose.file.current', { fileName: state.file.fileName }) : undefined
       }
     >
-      <FileField selection={selection} disabled={isBusy} onScan={openScanner} />
+      <FileField
+        selection={selection}
+        onScan={() => navigation.navigate('Scanner', { documentId: state.id })}
+      />
     </Section>
   );
   return (
-    <Screen title={t('compose.editTitle')} width="content" footer={footer}>
+    <Screen
+      title={t('compose.editTitle')}
+      width="content"
+      footer={footer}
+      action={submission}
+      hasUnsavedInput={hasUnsavedInput}
+    >
       <TwoColumns first={fileSection} second={<DetailsFields control={form.control} />} />
-      <LeaveGuard hasUnsavedInput={form.formState.isDirty || selection.file !== null} />
     </Screen>
   );
 }

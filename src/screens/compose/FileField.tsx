@@ -2,55 +2,59 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PickedFileCard } from './PickedFileCard';
+import { PickedStackCard } from './PickedStackCard';
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACE } from '../../constants/theme';
-import type { useFileSelection } from '../../hooks/compose/useFileSelection';
+import type { FileSelection } from '../../hooks/compose/useFileSelection';
 import { useDevice } from '../../hooks/useAppParts';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIncomingFiles } from '../../hooks/useIncomingFiles';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useIsWide } from '../../hooks/useLayout';
 import type { PressProps } from '../../hooks/usePressHandler';
 import { createStylesHook } from '../../hooks/useTheme';
 
 interface FileFieldProps {
-  selection: ReturnType<typeof useFileSelection>;
-  disabled: boolean;
+  selection: FileSelection;
+  acceptsStack?: boolean;
   onScan: () => void;
 }
 
-/** The two sources of a file, or the PDF that has been picked. */
-export function FileField({
-  selection: { file, error, pickFile },
-  disabled,
-  onScan,
-}: FileFieldProps) {
+/** The two sources of a file, or the PDFs that have been picked. */
+export function FileField({ selection, acceptsStack, onScan }: FileFieldProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const styles = useStyles();
   const isWide = useIsWide();
   const acceptsDrops = useDevice().files.DropOverlay !== undefined && isWide;
+  const isLocked = useIsLocked();
+  const { files, error, pickFiles, removeFile } = selection;
+  const [file] = files;
+  const sizeHint = t(acceptsStack ? 'compose.file.stackHint' : 'compose.file.uploadHint');
+  useIncomingFiles(selection.acceptFiles, !isLocked);
 
   return (
     <View style={styles.field}>
-      {file ? (
-        <PickedFileCard file={file} disabled={disabled} onChange={pickFile} />
-      ) : (
+      {files.length > 1 && <PickedStackCard selection={selection} />}
+      {file && files.length === 1 && (
+        <PickedFileCard file={file} onChange={pickFiles} onRemove={() => removeFile(file)} />
+      )}
+      {!file && (
         <View style={[styles.sources, isWide && styles.wideSources]}>
           <SourceTile
             icon="cloud-upload-outline"
             label={t('compose.file.upload')}
-            hint={t(acceptsDrops ? 'compose.file.dropHint' : 'compose.file.uploadHint')}
-            disabled={disabled}
-            onPress={pickFile}
+            hint={acceptsDrops ? t('compose.file.dropHint', { sizeHint }) : sizeHint}
+            onPress={pickFiles}
           />
           <SourceTile
             icon="scan-outline"
             label={t('compose.file.scan')}
             hint={t('compose.file.scanHint')}
-            disabled={disabled}
             onPress={onScan}
           />
         </View>

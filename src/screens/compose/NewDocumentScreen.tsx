@@ -1,35 +1,35 @@
-import { useTranslation } from 'react-i18next';
+import { useEffect, useState } from 'react';
 
-import { DetailsFields } from './DetailsFields';
-import { FileField } from './FileField';
-import { UploadFooter } from './UploadFooter';
-import { FieldError } from '../../components/FieldError';
-import { LeaveGuard } from '../../components/LeaveGuard';
-import { Screen } from '../../components/Screen';
-import { TwoColumns } from '../../components/TwoColumns';
+import { NewDocumentForm } from './NewDocumentForm';
+import { StackRouteForm } from './StackRouteForm';
+import type { Plan } from '../../../core/engine/planEditing';
 import { useNewDocument } from '../../hooks/compose/useNewDocument';
+import { useActiveMembers } from '../../hooks/route/useActiveMembers';
 import type { ScreenProps } from '../../navigation/types';
+import { DocumentRouteEditor } from '../route/RouteEditorScreen';
 
-export function NewDocumentScreen({ route }: ScreenProps<'NewDocument'>) {
-  const { t } = useTranslation();
-  const { form, selection, upload, openScanner, submitDraft } = useNewDocument(
-    route.params?.folderId ?? null,
-  );
-  const { isDirty, isSubmitted } = form.formState;
+/** The form, then the route. One screen holds both, so the upload runs on and a refusal returns to the form. */
+export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocument'>) {
+  const newDocument = useNewDocument(route.params?.folderId ?? null);
+  const { draftId, upload, discardDraft, stack } = newDocument;
+  // Loaded while the form is filled in, so the route editor does not wait for them.
+  const members = useActiveMembers();
+  const [builtPlan, setBuiltPlan] = useState<Plan | null>(null);
 
-  const footer = (
-    <>
-      {isSubmitted && !selection.file && <FieldError message={t('compose.file.required')} />}
-      <UploadFooter submitLabel={t('compose.continue')} upload={upload} onSubmit={submitDraft} />
-    </>
-  );
+  useEffect(() => navigation.setParams({ draftId: draftId ?? undefined }), [navigation, draftId]);
+
+  if (stack.items.length > 0) return <StackRouteForm stack={stack} members={members} />;
+  if (!draftId) return <NewDocumentForm newDocument={newDocument} />;
   return (
-    <Screen title={t('common.newDocument')} width="content" footer={footer}>
-      <TwoColumns
-        first={<FileField selection={selection} disabled={upload.isBusy} onScan={openScanner} />}
-        second={<DetailsFields control={form.control} />}
-      />
-      <LeaveGuard hasUnsavedInput={isDirty || selection.file !== null} />
-    </Screen>
+    <DocumentRouteEditor
+      documentId={draftId}
+      members={members}
+      newDraft={{
+        upload,
+        initialPlan: builtPlan,
+        onPlanChange: setBuiltPlan,
+        onDiscard: discardDraft,
+      }}
+    />
   );
 }

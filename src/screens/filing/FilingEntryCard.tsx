@@ -23,6 +23,11 @@ export function FilingEntryCard({ entry }: { entry: FilingEntry }) {
     <Card style={styles.card}>
       <View style={styles.row}>
         <FilingChip status={getEntryStatus(entry)} />
+        {'isCorrection' in entry && (
+          <AppText variant="label" isSecondary>
+            {t('filing.correction')}
+          </AppText>
+        )}
       </View>
       {'authority' in entry && (
         <>

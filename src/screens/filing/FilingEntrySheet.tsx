@@ -23,7 +23,7 @@ export function FilingEntrySheet<Values extends FieldValues, Output>({
     <FormSheet
       {...props}
       confirmLabel={t('common.save')}
-      hasUnsavedInput={props.action.receipt.file !== null}
+      hasUnsavedInput={props.action.receipt.files.length > 0}
     >
       {children}
       <ReceiptField submission={props.action} />

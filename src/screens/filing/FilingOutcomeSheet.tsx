@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FilingEntrySheet } from './FilingEntrySheet';
 import { hasRequiredReason } from '../../../core/engine/filing';
 import { filingOutcomeSchema } from '../../../core/schemas/filing';
+import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { PillGroup } from '../../components/PillGroup';
 import { FILING_APPEARANCE } from '../../constants/documentAppearance';
@@ -17,43 +18,53 @@ const formSchema = filingOutcomeSchema.refine(hasRequiredReason, {
 
 interface FilingOutcomeSheetProps {
   documentId: string;
+  /** Replaces the answer that is on record. */
+  isCorrection: boolean;
   onClose: () => void;
 }
 
-export function FilingOutcomeSheet({ documentId, onClose }: FilingOutcomeSheetProps) {
+export function FilingOutcomeSheet({ documentId, isCorrection, onClose }: FilingOutcomeSheetProps) {
   const { t } = useTranslation();
   const submission = useFilingSubmission(documentId, onClose);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { outcome: 'accepted', reason: '' },
+    defaultValues: { reason: '' },
   });
   const { control } = form;
-  const { field: outcomeField } = useController({ control, name: 'outcome' });
-  const isAccepted = outcomeField.value === 'accepted';
+  const { field: outcomeField, fieldState: outcomeState } = useController({
+    control,
+    name: 'outcome',
+  });
+  const isRejected = outcomeField.value === 'rejected';
 
   return (
     <FilingEntrySheet
-      title={t('filing.recordFilingOutcome')}
+      title={t(isCorrection ? 'filing.correctFilingOutcome' : 'filing.recordFilingOutcome')}
       form={form}
       action={submission}
-      onSubmit={submission.run}
+      onSubmit={(outcome) => submission.run({ ...outcome, isCorrection })}
       onClose={onClose}
     >
-      <PillGroup
+      <Field
         label={t('filing.outcome.label')}
-        options={filingOutcomeSchema.shape.outcome.options.map((value) => ({
-          value,
-          label: t(`filing.outcome.${value}`),
-          icon: FILING_APPEARANCE[value].icon,
-        }))}
-        value={outcomeField.value}
-        onChange={outcomeField.onChange}
-      />
+        error={outcomeState.invalid ? t('filing.outcome.required') : undefined}
+      >
+        <PillGroup
+          label={t('filing.outcome.label')}
+          options={filingOutcomeSchema.shape.outcome.options.map((value) => ({
+            value,
+            label: t(`filing.outcome.${value}`),
+            icon: FILING_APPEARANCE[value].icon,
+          }))}
+          value={outcomeField.value}
+          onChange={outcomeField.onChange}
+        />
+      </Field>
       <FormTextField
         control={control}
         name="reason"
-        label={t(isAccepted ? 'filing.note' : 'filing.reason')}
-        isOptional={isAccepted}
+        label={t(isRejected ? 'filing.reason' : 'filing.note')}
+        isOptional={!isRejected}
         multiline
       />
     </FilingEntrySheet>

@@ -21,7 +21,7 @@ import { useMemberScope } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { DocumentGate } from '../document/DocumentGate';
 
-const OPERATIONS = ['recordFiling', 'recordFilingOutcome'] as const;
+const OPERATIONS = ['recordFiling', 'recordFilingOutcome', 'correctFilingOutcome'] as const;
 
 export function FilingScreen({ route }: ScreenProps<'Filing'>) {
   const { t } = useTranslation();
@@ -38,23 +38,24 @@ function FilingTracker({ state }: { state: DocumentState }) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
   const [openSheet, setOpenSheet] = useState<(typeof OPERATIONS)[number] | null>(null);
-  const sheetProps = { documentId: state.id, onClose: () => setOpenSheet(null) };
+  const closeSheet = () => setOpenSheet(null);
 
-  const nextOperation = OPERATIONS.find((name) => isAllowed(state, userId, name));
-  const footer = nextOperation && (
+  const buttons = OPERATIONS.filter((name) => isAllowed(state, userId, name)).map((name) => (
     <FooterButton
-      label={t(`filing.${nextOperation}`)}
+      key={name}
+      label={t(`filing.${name}`)}
       icon="create-outline"
+      variant={name === 'correctFilingOutcome' ? 'text' : 'primary'}
       needsConnection
-      onPress={() => setOpenSheet(nextOperation)}
+      onPress={() => setOpenSheet(name)}
     />
-  );
+  ));
 
   return (
     <Screen
       title={t('filing.title')}
       subtitle={state.title}
-      footer={footer}
+      footer={buttons.length > 0 && buttons}
       width="content"
       isScrollable={false}
     >
@@ -67,10 +68,14 @@ function FilingTracker({ state }: { state: DocumentState }) {
           message={t('filing.unavailable.message')}
         />
       )}
-      {openSheet === 'recordFiling' && (
-        <FilingDetailsSheet {...sheetProps} defaultAuthority={state.counterparty ?? ''} />
+      {openSheet === 'recordFiling' && <FilingDetailsSheet state={state} onClose={closeSheet} />}
+      {(openSheet === 'recordFilingOutcome' || openSheet === 'correctFilingOutcome') && (
+        <FilingOutcomeSheet
+          documentId={state.id}
+          isCorrection={openSheet === 'correctFilingOutcome'}
+          onClose={closeSheet}
+        />
       )}
-      {openSheet === 'recordFilingOutcome' && <FilingOutcomeSheet {...sheetProps} />}
     </Screen>
   );
 }

@@ -14,18 +14,19 @@ import type { FilingSubmission } from '../../hooks/filing/useFilingSubmission';
 export function ReceiptField({ submission }: { submission: FilingSubmission }) {
   const { t } = useTranslation();
   const { receipt } = submission;
+  const [file] = receipt.files;
   return (
     <Field label={t('filing.receipt.label')} isOptional>
-      {receipt.file ? (
+      {file ? (
         <View style={styles.file}>
           <IconTile icon="document-attach-outline" />
           <AppText numberOfLines={2} style={styles.fileName}>
-            {receipt.file.name}
+            {file.name}
           </AppText>
           <IconButton
             icon="trash-outline"
             label={t('filing.receipt.remove')}
-            onPress={receipt.removeFile}
+            onPress={() => receipt.removeFile(file)}
           />
         </View>
       ) : (
@@ -33,11 +34,11 @@ export function ReceiptField({ submission }: { submission: FilingSubmission }) {
           label={t('filing.receipt.attach')}
           icon="attach"
           variant="secondary"
-          onPress={receipt.pickFile}
+          onPress={receipt.pickFiles}
         />
       )}
       <TransferProgress label={t('filing.receipt.uploading')} action={submission} />
-      <ActionError action={{ error: receipt.error, retry: receipt.pickFile }} />
+      <ActionError action={{ error: receipt.error, retry: receipt.pickFiles }} />
     </Field>
   );
 }

@@ -1,109 +1,103 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DraftCard } from './DraftCard';
-import { PlanEditor } from './PlanEditor';
+import { RouteForm } from './RouteForm';
 import { UnsavedPlanNotice } from './UnsavedPlanNotice';
 import type { Plan } from '../../../core/engine/planEditing';
 import type { DocumentState } from '../../../core/schemas/document';
-import { ActionError } from '../../components/ActionError';
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { SPACE } from '../../constants/theme';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
 import { useDeferredLeave } from '../../hooks/route/useDeferredLeave';
-import { usePlanValidation } from '../../hooks/route/usePlanValidation';
+import { useDocumentSending } from '../../hooks/route/useDocumentSending';
 import { useStoredPlan } from '../../hooks/route/useStoredPlan';
+import type { AwaitableAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCall } from '../../hooks/useCall';
-import { useIsWide } from '../../hooks/useLayout';
-import { playSuccessHaptic } from '../../utils/haptics';
+import type { Loadable } from '../../types/loadable';
+import { UploadStatus } from '../compose/UploadStatus';
 
-interface DocumentRouteFormProps {
-  state: DocumentState;
-  members: ActiveMembers;
+/** A draft that New document has just created. */
+interface NewDraft {
+  upload: AwaitableAction;
+  /** The route that was built for an earlier file, which was refused or cancelled. */
+  initialPlan: Plan | null;
+  onPlanChange: (plan: Plan) => void;
+  onDiscard: () => void;
 }
 
-/** Binds a `PlanEditor` to one document: it saves each edit, and sends the document. */
-export function DocumentRouteForm({ state, members }: DocumentRouteFormProps) {
+export interface DocumentRouteFormProps {
+  state: DocumentState;
+  members: Loadable<ActiveMembers>;
+  newDraft?: NewDraft;
+}
+
+/** Binds the Route screen to one document: it saves each edit, and sends the document. */
+export function DocumentRouteForm({ state, members, newDraft }: DocumentRouteFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
   const { id: documentId, file } = state;
   const stored = useStoredPlan(state);
   const { plan, basePlanHashes } = stored;
-  const validation = usePlanValidation(plan, members);
   const hasUnsavedEdit = stored.saveError !== null || stored.conflictingPlan !== null;
-  const isLeaving = useDeferredLeave(stored.isSaving, hasUnsavedEdit);
-  const send = useCall('sendDocument', {
-    onSuccess() {
-      playSuccessHaptic();
-      if (navigation.isFocused()) navigation.popTo('Document', { documentId });
-    },
-  });
+  // The state can show the file although the upload's reply was lost.
+  const upload = file ? undefined : newDraft?.upload;
+  const isUploadUnfinished = Boolean(upload?.isBusy || upload?.error);
+  const isLeaving = useDeferredLeave(stored.isSaving && !isUploadUnfinished, hasUnsavedEdit);
+  const send = useDocumentSending(state, upload);
 
-  const clearSendError = useEffectEvent(() => send.reset());
-  useEffect(() => clearSendError(), [file?.fileId]);
+  const restoreInitialPlan = useEffectEvent(() => {
+    if (newDraft?.initialPlan && plan.steps.length === 0) stored.setPlan(newDraft.initialPlan);
+  });
+  useEffect(() => restoreInitialPlan(), []);
 
   function changePlan(nextPlan: Plan): void {
-    send.reset();
     stored.setPlan(nextPlan);
+    newDraft?.onPlanChange(nextPlan);
   }
 
-  function sendDocument(): void {
-    if (validation.validate()) send.run({ documentId, ...plan, basePlanHashes });
-  }
-
-  const footer = (
-    <View style={[styles.footer, isWide && styles.wideFooter]}>
-      {validation.summary !== null && <FieldError message={validation.summary} />}
-      <ActionError action={{ error: send.error, retry: sendDocument }} />
+  const status = (
+    <>
+      {upload && <UploadStatus action={upload} />}
+      {!file && !upload && <DraftCard state={state} />}
       {hasUnsavedEdit && !send.error && <UnsavedPlanNotice stored={stored} onSave={changePlan} />}
-      <Button
-        label={t('route.send')}
-        icon="paper-plane-outline"
-        needsConnection
-        isBusy={send.isBusy}
-        onPress={sendDocument}
-      />
-    </View>
+    </>
+  );
+  const editButton = (
+    <IconButton
+      icon="create-outline"
+      label={t('compose.editTitle')}
+      needsConnection
+      disabled={isUploadUnfinished || send.isBusy}
+      onPress={() => navigation.navigate('EditDocument', { documentId })}
+    />
   );
 
   return (
-    <Screen
-      title={t('route.title')}
-      subtitle={isLeaving ? t('route.saving') : state.title}
-      width={isWide ? 'content' : 'form'}
-      actions={
-        <IconButton
-          icon="create-outline"
-          label={t('compose.editTitle')}
-          needsConnection
-          onPress={() => navigation.navigate('EditDocument', { documentId })}
-        />
-      }
-      footer={footer}
-      action={send}
-      hasUnsavedInput={hasUnsavedEdit}
-    >
-      {!file && <DraftCard state={state} />}
-      <PlanEditor
-        value={plan}
-        onChange={changePlan}
+    <>
+      <RouteForm
+        subtitle={isLeaving ? t('route.saving') : state.title}
+        headerActions={editButton}
         kind={state.kind}
         members={members}
-        errors={validation.errors}
+        plan={plan}
+        status={status}
+        sendLabel={t('route.send')}
+        action={send}
+        hasUnsavedInput={hasUnsavedEdit && !isUploadUnfinished}
+        onPlanChange={changePlan}
+        onSend={(message) => send.run({ documentId, ...plan, basePlanHashes, message })}
       >
         {file && <DraftCard state={state} />}
-      </PlanEditor>
-    </Screen>
+      </RouteForm>
+      {isUploadUnfinished && !send.isBusy && (
+        <LeaveGuard
+          action={upload}
+          hasUnsavedInput
+          message={t('compose.discardUpload')}
+          onDiscard={newDraft?.onDiscard}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACE.md },
-  wideFooter: { minWidth: 280, maxWidth: '100%', alignSelf: 'flex-end' },
-});

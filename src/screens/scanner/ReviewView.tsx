@@ -6,8 +6,8 @@ import { LookPicker } from './LookPicker';
 import { PagePreview } from './PagePreview';
 import { PageStrip } from './PageStrip';
 import { PageToolbar } from './PageToolbar';
+import { SaveFailure } from './SaveFailure';
 import { ScannerLayout } from './ScannerLayout';
-import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
@@ -50,7 +50,7 @@ export function ReviewView({ scan, page, save, onCrop, onRetake, onBack }: Revie
       }
       controls={
         <>
-          <ActionError action={save} />
+          <SaveFailure save={save} />
           {page.status !== 'failed' && <LookPicker scan={scan} page={page} />}
           <PageToolbar scan={scan} page={page} onCrop={onCrop} onRetake={onRetake} />
           <PageStrip

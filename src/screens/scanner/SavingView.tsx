@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { FittedBox } from './FittedBox';
 import { ScannerLayout } from './ScannerLayout';
 import { Card } from '../../components/Card';
-import { Progress } from '../../components/Progress';
+import { TransferProgress } from '../../components/TransferProgress';
 import { FIXED_COLORS, SPACE } from '../../constants/theme';
 import type { SaveScan } from '../../hooks/scanner/useSaveScan';
 import type { ScanPage } from '../../stores/scanPage';
@@ -20,6 +20,8 @@ export function SavingView({
   onBack: () => void;
 }) {
   const { t } = useTranslation();
+  const readyCount = pages.filter(({ status }) => status === 'ready').length;
+  const isPreparing = readyCount < pages.length;
   const cover = pages[0]?.image;
   return (
     <ScannerLayout
@@ -27,9 +29,9 @@ export function SavingView({
       subtitle={t('common.pages', { count: pages.length })}
       footer={
         <Card style={styles.progress}>
-          <Progress
-            label={t(save.isUploading ? 'scanner.saving.uploading' : 'scanner.saving.preparing')}
-            fraction={save.progress}
+          <TransferProgress
+            label={t(isPreparing ? 'scanner.saving.preparing' : 'scanner.saving.uploading')}
+            action={isPreparing ? { ...save, progress: readyCount / pages.length } : save}
           />
         </Card>
       }

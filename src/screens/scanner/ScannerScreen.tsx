@@ -12,6 +12,7 @@ import { useSaveScan } from '../../hooks/scanner/useSaveScan';
 import { useScan } from '../../hooks/scanner/useScan';
 import type { ScreenProps } from '../../navigation/types';
 import { getCorners } from '../../stores/scanPage';
+import { showToast } from '../../stores/toastStore';
 
 type Mode = 'capture' | 'review' | 'retake' | 'crop';
 
@@ -30,6 +31,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
     if (!navigation.isFocused()) return;
     const { key, routes } = navigation.getState();
     const previousRoute = routes.at(-2);
+    // Edit document may hold details that are not saved yet.
+    if (previousRoute?.name === 'EditDocument') {
+      showToast(t('compose.file.replaced'));
+      return navigation.goBack();
+    }
     const isAboveForm = previousRoute?.name === 'NewDocument';
     if (isAboveForm) {
       navigation.dispatch({
@@ -96,10 +102,12 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
     <>
       {renderMode()}
       <LeaveGuard
+        action={save}
         hasUnsavedInput={scan.pages.length > 0}
         title={t('scanner.discard.title')}
         message={t('scanner.discard.message', { count: scan.pages.length })}
         onBack={save.isBusy ? undefined : backHandlers[mode]}
+        onDiscard={save.discardDraft}
       />
     </>
   );

@@ -18,11 +18,16 @@ export async function disconnectPage(page: Page): Promise<void> {
 }
 
 /** Makes the page's requests of one call hang until `release`. `started` resolves at the first of them. */
-export async function holdCall(page: Page, name: CallName) {
+export function holdCall(page: Page, name: CallName) {
+  return holdRequests(page, `**/${name}`, 'POST');
+}
+
+export async function holdRequests(page: Page, url: string, method: string) {
   const events = new EventEmitter();
   const started = once(events, 'start');
   const released = once(events, 'release');
-  await page.route(`**/${name}`, async (route) => {
+  await page.route(url, async (route) => {
+    if (route.request().method() !== method) return route.fallback();
     events.emit('start');
     await released;
     await route.fallback();
@@ -33,4 +38,9 @@ export async function holdCall(page: Page, name: CallName) {
 /** Fails the page's next request of one call before it reaches the server. */
 export async function dropNextCall(page: Page, name: CallName): Promise<void> {
   await page.route(`**/${name}`, (route) => route.abort(), { times: 1 });
+}
+
+/** Like `holdCall`, for the page's file uploads. */
+export function holdUploads(page: Page) {
+  return holdRequests(page, '**/files/**', 'PUT');
 }

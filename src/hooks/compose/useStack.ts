@@ -1,0 +1,43 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { DraftDetails } from '../../../core/schemas/draftDetails';
+import type { LocalFile } from '../../device/fileAccess';
+import { createStack, type StackRoute } from '../../services/stackService';
+import { showToast } from '../../stores/toastStore';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { useAction } from '../useAction';
+import { useMembership } from '../useSession';
+
+export type Stack = ReturnType<typeof useStack>;
+
+/** Several files that share their details and one route. `items` is empty until `startStack`. */
+export function useStack() {
+  const { t } = useTranslation();
+  const { workspaceId } = useMembership();
+  const [stack] = useState(() => createStack(workspaceId));
+  const items = useStore(stack.store, (state) => state.items);
+  const upload = useAction((_input: void, transfer) => stack.uploadItems(transfer));
+
+  const send = useAction(async (route: StackRoute, transfer) => {
+    await upload.waitForSuccess();
+    // Repeats the uploads that were interrupted.
+    await stack.uploadItems(transfer);
+    const sentCount = await stack.sendItems(route, randomUUID());
+    if (sentCount > 0) playSuccessHaptic();
+  });
+
+  return {
+    items,
+    upload,
+    send,
+    startStack(files: LocalFile[], details: DraftDetails): void {
+      stack.setItems(files, details);
+      upload.run();
+    },
+    discardDrafts: () =>
+      void stack.deleteUnsentDrafts().catch(() => showToast(t('compose.stack.draftsKept'))),
+  };
+}

@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { CallInput } from '../../../core/contracts';
+import type { DocumentState } from '../../../core/schemas/document';
+import { createIdempotentCaller } from '../../services/idempotentCaller';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { type AwaitableAction, useAction } from '../useAction';
+import { useAppNavigation } from '../useAppNavigation';
+
+/** Sends a document once `upload` has stored its file, and then shows it. */
+export function useDocumentSending(
+  { id: documentId, file }: DocumentState,
+  upload?: AwaitableAction,
+) {
+  const navigation = useAppNavigation();
+  const [sendCall] = useState(createIdempotentCaller);
+
+  async function sendDocument(input: CallInput<'sendDocument'>): Promise<void> {
+    await upload?.waitForSuccess();
+    await sendCall('sendDocument', input);
+  }
+
+  const send = useAction(sendDocument, {
+    onSuccess() {
+      playSuccessHaptic();
+      if (navigation.isFocused()) navigation.popTo('Document', { documentId });
+    },
+  });
+
+  const clearError = useEffectEvent(() => {
+    if (send.error) send.reset();
+  });
+  useEffect(() => clearError(), [file?.fileId]);
+  return send;
+}

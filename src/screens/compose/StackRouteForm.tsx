@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StackItemList } from './StackItemList';
+import { StackResult } from './StackResult';
+import { UploadStatus } from './UploadStatus';
+import type { Plan } from '../../../core/engine/planEditing';
+import { FieldError } from '../../components/FieldError';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { Progress } from '../../components/Progress';
+import { TransferProgress } from '../../components/TransferProgress';
+import type { Stack } from '../../hooks/compose/useStack';
+import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { Loadable } from '../../types/loadable';
+import { RouteForm } from '../route/RouteForm';
+
+/** One route for all the documents of a stack. */
+export function StackRouteForm({
+  stack,
+  members,
+}: {
+  stack: Stack;
+  members: Loadable<ActiveMembers>;
+}) {
+  const { t } = useTranslation();
+  const [plan, setPlan] = useState<Plan>({ steps: [], deadline: null });
+  const { items, upload, send, discardDrafts } = stack;
+  const unsentItems = items.filter(({ status }) => status === 'queued' || status === 'uploaded');
+  const sentCount = items.filter(({ status }) => status === 'sent').length;
+  const failedCount = items.filter(({ error }) => error).length;
+  const summary = t('compose.stack.outcome', { sentCount, totalCount: items.length });
+  const [firstUnsentItem] = unsentItems;
+  if (!firstUnsentItem) return <StackResult items={items} summary={summary} />;
+
+  const status = (
+    <>
+      <UploadStatus action={upload} />
+      {send.cancel && <TransferProgress label={t('compose.uploading')} action={send} />}
+      {sentCount > 0 && <Progress label={summary} fraction={sentCount / items.length} />}
+      {failedCount > 0 && (
+        <FieldError message={t('compose.stack.failed', { count: failedCount })} />
+      )}
+    </>
+  );
+  return (
+    <>
+      <RouteForm
+        subtitle={t('compose.stack.title', { count: items.length })}
+        kind={firstUnsentItem.details.kind}
+        members={members}
+        plan={plan}
+        status={status}
+        sendLabel={t('compose.stack.send', { count: unsentItems.length })}
+        action={send}
+        onPlanChange={setPlan}
+        onSend={(message) => send.run({ ...plan, message })}
+      >
+        <StackItemList items={items} />
+      </RouteForm>
+      <LeaveGuard
+        hasUnsavedInput={!send.isBusy || send.cancel !== undefined}
+        message={t('compose.stack.discard', { count: unsentItems.length })}
+        onDiscard={discardDrafts}
+      />
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand';
+
+import { createDraftUploader, type DraftUploader } from './draftService';
+import { createIdempotentCaller } from './idempotentCaller';
+import type { CallInput } from '../../core/contracts';
+import { isTransientError } from '../../core/errors';
+import { suggestTitle } from '../../core/fileNames';
+import type { DraftDetails } from '../../core/schemas/draftDetails';
+import type { LocalFile, TransferOptions } from '../device/fileAccess';
+import { CancelledError } from '../utils/CancelledError';
+
+/** Enough to hide the round trips between files, and too few for any upload to stall. */
+const CONCURRENCY = 3;
+
+export type StackRoute = Pick<CallInput<'sendDocument'>, 'steps' | 'deadline' | 'message'>;
+
+export interface StackItem {
+  file: LocalFile;
+  details: DraftDetails;
+  uploader: DraftUploader;
+  /** The last step that succeeded. A refused file takes no further step. */
+  status: 'queued' | 'uploaded' | 'sent' | 'refused';
+  documentId?: string;
+  /** Why the next step failed. */
+  error?: unknown;
+}
+
+/** Uploads and sends the documents of a stack. A failure stays with its item, and the others go on. */
+export function createStack(workspaceId: string) {
+  const store = createStore<{ items: StackItem[] }>(() => ({ items: [] }));
+  const sendCall = createIdempotentCaller();
+  const limit = pLimit(CONCURRENCY);
+
+  function listItems(status: StackItem['status']): StackItem[] {
+    return store.getState().items.filter((item) => item.status === status);
+  }
+
+  function updateItem({ file }: StackItem, changes: Partial<StackItem>): void {
+    store.setState(({ items }) => ({
+      items: items.map((item) =>
+        item.file === file ? { ...item, error: undefined, ...changes } : item,
+      ),
+    }));
+  }
+
+  async function uploadItem(item: StackItem, transfer: TransferOptions): Promise<void> {
+    if (transfer.signal.aborted) return;
+    try {
+      const documentId = await item.uploader.uploadDraft({ ...item, workspaceId }, transfer);
+      updateItem(item, { status: 'uploaded', documentId });
+    } catch (error) {
+      if (error instanceof CancelledError) return;
+      updateItem(item, { status: isTransientError(error) ? 'queued' : 'refused', error });
+    }
+    transfer.onProgress(1);
+  }
+
+  /** After a cancellation, the files that were not uploaded stay queued. */
+  async function uploadItems({ signal, onProgress }: TransferOptions): Promise<void> {
+    const items = listItems('queued');
+    const fractions = items.map(() => 0);
+    await limit.map(items, (item, index) =>
+      uploadItem(item, {
+        signal,
+        onProgress(fraction) {
+          fractions[index] = fraction;
+          onProgress(fractions.reduce((sum, value) => sum + value) / items.length);
+        },
+      }),
+    );
+    if (signal.aborted) throw new CancelledError();
+  }
+
+  /** Resolves to the number of documents sent. They share `batchId`, so each reader gets one mail. */
+  async function sendItems(route: StackRoute, batchId: string): Promise<number> {
+    const items = listItems('uploaded');
+    await limit.map(items, async (item) => {
+      if (!item.documentId) return;
+      await sendCall('sendDocument', { ...route, documentId: item.documentId }, () => ({
+        batchId,
+      })).then(
+        () => updateItem(item, { status: 'sent' }),
+        (error: unknown) => updateItem(item, { error }),
+      );
+    });
+    // The server also releases the mail of a batch that is never finished.
+    await Promise.allSettled([sendCall('finishBatch', { batchId })]);
+    return items.length - listItems('uploaded').length;
+  }
+
+  return {
+    store,
+    uploadItems,
+    sendItems,
+    setItems(files: LocalFile[], details: DraftDetails): void {
+      const items = files.map<StackItem>((file) => ({
+        file,
+        details: { ...details, title: suggestTitle(file.name) },
+        uploader: createDraftUploader(),
+        status: 'queued',
+      }));
+      store.setState({ items });
+    },
+    async deleteUnsentDrafts(): Promise<void> {
+      const items = [...listItems('queued'), ...listItems('uploaded')];
+      await limit.map(items, ({ uploader }) => uploader.deleteDraft());
+    },
+  };
+}
