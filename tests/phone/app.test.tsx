@@ -15,7 +15,9 @@ import { verifyDocumentSignature } from '../../core/signing/documentSignature';
 import { App } from '../../src/App';
 import { createDevice } from '../../src/device/phone';
 import { writeTemporaryFile } from '../../src/device/phone/fileAccess';
+import { signOutUser } from '../../src/services/authService';
 import { callServer } from '../../src/services/callService';
+import { cacheFile, getCachedFile } from '../../src/services/fileCache';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
 import { showToast } from '../../src/stores/toastStore';
 import recordedStore from '../stores/format-1.json';
@@ -123,6 +125,14 @@ it('applies the theme preference to native dialogs', async () => {
   launchApp('account');
   fireEvent.press(await screen.findByText('Dark'));
   expect(setColorScheme).toHaveBeenCalledWith('dark');
+});
+
+it('drops the opened files from memory at sign-out', async () => {
+  launchApp('account');
+  await screen.findByText('Sign out');
+  cacheFile(COMPLETED.file.sha256, new Uint8Array(1));
+  await act(() => signOutUser());
+  expect(getCachedFile(COMPLETED.file.sha256)).toBeUndefined();
 });
 
 describe('the Document screen', () => {

@@ -129,6 +129,13 @@ it('refuses a page that the file does not have', async () => {
   expect(mockSetPage).not.toHaveBeenCalled();
 });
 
+it('shows the progress of the download', () => {
+  renderViewer({ data: undefined, progress: 0.4 });
+  expect(screen.getByRole('progressbar', { name: 'Opening the file' })).toHaveAccessibilityValue({
+    now: 40,
+  });
+});
+
 it('opens at a page that was requested during the download', async () => {
   renderViewer({ data: undefined });
   act(() => viewerRef.current?.goToPage(7));

@@ -29,6 +29,8 @@ export function createDevice(): Device {
   window.addEventListener('keydown', pressControlOnSpace);
   // For a link to a document, pdf.js loads while the session is restored.
   if (location.href.startsWith(getDocumentLink(location.origin, ''))) void downloadPdfjs();
+  // Otherwise it loads at the first tap, which is after the launch and before the first download ends.
+  else window.addEventListener('pointerdown', () => void downloadPdfjs(), { once: true });
   return {
     files: browserFileAccess,
     keyVault: browserKeyVault,
