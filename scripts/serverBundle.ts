@@ -28,7 +28,7 @@ export async function prepareServerBundle(
 
   return {
     absWorkingDir: ROOT_DIRECTORY,
-    entryPoints: { index: entryPath },
+    entryPoints: { index: entryPath, pdfProcess: 'functions/src/pdf/pdfProcess.ts' },
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',

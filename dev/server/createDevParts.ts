@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import type { ServerParts } from '../../functions/src/server/parts';
 import { HOST } from '../addresses';
+import { DEV_PDF_PROCESS } from './devPdfProcess';
 import { getDevSealCredentials } from './devSeal';
 import { getDevRequestSource } from './getDevRequestSource';
 import { createLocalPushSender } from './localPushSender';
@@ -30,6 +31,7 @@ export function createDevParts(): ServerParts {
       signInCodeSecret: 'development-sign-in-code-secret',
     },
     getRequestSource: getDevRequestSource,
+    pdfProcessEntry: DEV_PDF_PROCESS,
     getSealCredentials: getDevSealCredentials,
   };
 }

@@ -7,9 +7,9 @@ import { type IsolatedServer, startIsolatedServer } from '../support/isolatedSer
 import { createPdf } from '../support/pdfs';
 import { createTeam, type Team } from '../support/team';
 
-/** The parser is stopped at 10 seconds or 384 MiB, and one allocation can overshoot the latter. */
+/** The PDF process is ended after 10 seconds of CPU time. */
 const TIMEOUT_MS = 15 * SECOND_MS;
-const MAX_MEMORY_GROWTH_BYTES = 768 * 1024 * 1024;
+const MAX_MEMORY_GROWTH_BYTES = 256 * 1024 * 1024;
 
 let server: IsolatedServer;
 let team: Team;
@@ -20,7 +20,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-/** The server runs in this process, so the growth includes its parser thread. */
+/** The server runs in this process, which must hold no more than copies of the upload. */
 async function measureUpload(documentId: string, bytes: Buffer) {
   const samples = [process.memoryUsage.rss()];
   const timer = setInterval(() => samples.push(process.memoryUsage.rss()), 5);

@@ -11,7 +11,7 @@ interface BuiltExport {
   sealedFile: { kind: SealedFileKind; bytes: Uint8Array };
 }
 
-/** Import this module lazily: it loads the PDF library. */
+/** The `export` task of the PDF process. */
 export async function buildExport(
   format: ExportFormat,
   source: ExportSource,

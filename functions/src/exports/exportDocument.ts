@@ -10,6 +10,7 @@ import type { FileInfo } from '../../../core/schemas/file';
 import { changeDocument, loadDocument } from '../documents/changeDocument';
 import { readFile } from '../files/fileStore';
 import { hashBytes } from '../files/hashBytes';
+import { runPdfTask } from '../pdf/runPdfTask';
 import type { CallContext, CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
 import { runUnitOfWork } from '../store/runUnitOfWork';
@@ -45,14 +46,13 @@ export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
   async handle(requestContext, input) {
     const context = { ...requestContext, input };
     const { state, file } = await loadExportableDocument(context);
-    const [original, records, { buildExport }] = await Promise.all([
+    const [original, records] = await Promise.all([
       readIntactFile(context, file),
       loadSigningRecords(context, state),
-      import('./buildExport'),
     ]);
 
     const exportedAt = context.clock.now();
-    const { download, sealedFile } = await buildExport(input.format, {
+    const { download, sealedFile } = await runPdfTask(context, 'export', input.format, {
       original,
       evidence: createEvidence({ ...state, file }, records, exportedAt),
       credentials: context.getSealCredentials(),

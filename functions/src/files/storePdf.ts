@@ -1,8 +1,8 @@
 import { writeFile } from './fileStore';
-import { inspectPdf } from './inspectPdf';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
 import type { FileInfo } from '../../../core/schemas/file';
+import { runPdfTask } from '../pdf/runPdfTask';
 import type { ServerParts } from '../server/parts';
 
 export interface UploadParams {
@@ -17,6 +17,6 @@ export async function storePdf(
   bytes: Buffer,
 ): Promise<FileInfo> {
   assertThat(bytes.length <= LIMITS.fileBytes, 'file_too_large');
-  const { pageCount } = await inspectPdf(bytes);
+  const { pageCount } = await runPdfTask(parts, 'inspect', bytes);
   return { ...(await writeFile(parts, documentId, bytes)), fileName, pageCount };
 }

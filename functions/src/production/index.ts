@@ -28,6 +28,7 @@ function createProductionParts(): ServerParts {
       signInCodeSecret: environment.SIGN_IN_CODE_SECRET,
     },
     getRequestSource: ({ rawRequest }) => readRequestSource(rawRequest.headers),
+    pdfProcessEntry: { modulePath: 'pdfProcess.js' },
     getSealCredentials: () => ({
       pkcs12: Buffer.from(environment.SEAL_PKCS12_BASE64, 'base64'),
       password: environment.SEAL_PASSWORD,

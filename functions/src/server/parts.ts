@@ -38,6 +38,13 @@ export interface SealCredentials {
   password: string;
 }
 
+/** How Node starts `pdf/pdfProcess.ts`, which the bundle holds as `pdfProcess.js`. */
+export interface PdfProcessEntry {
+  /** Absolute, or relative to the working directory, which is the deployed package. */
+  modulePath: string;
+  execArgv?: string[];
+}
+
 /** Everything that an entry point hands to the server. */
 export interface ServerParts {
   db: Firestore;
@@ -46,6 +53,7 @@ export interface ServerParts {
   mailer: Mailer;
   pushGateway?: Pick<PushGateway, 'send'>;
   settings: ServerSettings;
+  pdfProcessEntry: PdfProcessEntry;
   getSealCredentials(): SealCredentials;
   /** The network that a call came from, by which strangers are rate-limited. */
   getRequestSource(request: CallableRequest<unknown>): string;

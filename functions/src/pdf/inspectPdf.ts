@@ -11,18 +11,28 @@ const OBJECT_START_PATTERN = /\d\s+\d+\s+obj\b/;
 /** Each look-up walks the page tree, so loading all of 2,000 pages would take seconds. */
 const MAX_SAMPLE_PAGES = 100;
 
-/** Judges a file by its content. Throws the upload code for a file that a signer could not read. */
+/** Validates `bytes` by their content. Throws the upload code for a file that a signer could not read. */
 export async function inspectPdf(bytes: Buffer): Promise<{ pageCount: number }> {
-  assertThat(bytes.subarray(0, HEADER_SEARCH_BYTES).includes('%PDF-'), 'not_a_pdf');
-  assertThat(!isTruncated(bytes), 'pdf_damaged');
-  assertThat(!(await exceedsInflationLimit(bytes)), 'pdf_damaged');
+  const hasHeader = bytes.subarray(0, HEADER_SEARCH_BYTES).includes('%PDF-');
+  assertThat(hasHeader, 'not_a_pdf', `No PDF header in the first ${HEADER_SEARCH_BYTES} bytes`);
+  assertThat(!isTruncated(bytes), 'pdf_damaged', 'No trailer follows the last object');
 
   return parsePdf(bytes, async (pdf) => {
-    assertThat(!(await isDynamicForm(pdf, bytes)), 'pdf_dynamic_form');
-    assertThat(pdf.numPages <= LIMITS.filePages, 'pdf_too_many_pages');
-    assertThat(pdf.numPages > 0, 'pdf_damaged');
+    const pageCount = pdf.numPages;
+    assertThat(
+      !(await isDynamicForm(pdf, bytes)),
+      'pdf_dynamic_form',
+      'The content is an XFA template',
+    );
+    assertThat(
+      pageCount <= LIMITS.filePages,
+      'pdf_too_many_pages',
+      `pageCount ${pageCount} exceeds ${LIMITS.filePages}`,
+    );
+    assertThat(pageCount > 0, 'pdf_damaged', 'The page tree is empty');
     await loadSamplePages(pdf);
-    return { pageCount: pdf.numPages };
+    assertThat(!exceedsInflationLimit(bytes), 'pdf_damaged', 'The streams inflate past the limit');
+    return { pageCount };
   });
 }
 
