@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { type AccessFixture, createAccessFixture, listAllowedCallers } from './accessFixture';
+import {
+  type AccessFixture,
+  createAccessFixture,
+  listAllowedCallers,
+  setAllConfidential,
+} from './accessFixture';
 import { CALL_ACCESS } from './accessTable';
 import { contracts } from '../../core/contracts';
 import { AppError } from '../../core/errors';
@@ -68,6 +73,28 @@ describe.each(Object.entries(CALL_ACCESS))('%s', (name, [callers, createInput]) 
         await findRefusalCode('initiator', name, { ...createInput(fixture), [field]: value }),
       ).toBe('invalid_input');
     });
+  });
+});
+
+const DOCUMENT_CALLS = Object.entries(CALL_ACCESS).filter(([name]) =>
+  ['documentId', 'filingId'].some((field) => field in contracts[name].input.shape),
+);
+
+describe.each(['waitingGuest', 'formerMemberGuest', 'invitedGuest'])(
+  'a document that has not reached %s',
+  (caller) => {
+    it.each(DOCUMENT_CALLS)('is not found by %s', async (name, [, createInput]) => {
+      expect(await findRefusalCode(caller, name, createInput(fixture))).toBe('not_found');
+    });
+  },
+);
+
+describe.each(['member', 'admin'])('a confidential document that %s may not open', (caller) => {
+  beforeAll(() => setAllConfidential(fixture, true));
+  afterAll(() => setAllConfidential(fixture, false));
+
+  it.each(DOCUMENT_CALLS)('is not found by %s', async (name, [, createInput]) => {
+    expect(await findRefusalCode(caller, name, createInput(fixture))).toBe('not_found');
   });
 });
 

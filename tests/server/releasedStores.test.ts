@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
@@ -9,7 +9,9 @@ import { documentStatusSchema } from '../../core/schemas/document';
 import { verifySignature } from '../../core/signing/verification';
 import { fetchFileUrl } from '../../dev/client/postCallable';
 import { readDocumentState, UserClient } from '../../dev/client/UserClient';
+import { migrateDocuments } from '../../functions/src/documents/migrateDocuments';
 import { hashBytes } from '../../functions/src/files/hashBytes';
+import { loadStore } from '../stores/loadStore';
 import { downloadEvidencePack } from '../support/exports';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
 
@@ -22,14 +24,7 @@ describe.each(STORE_FILES)('the released store %s', (fileName) => {
 
   beforeAll(async () => {
     server = await startIsolatedServer();
-    store = JSON.parse(await readFile(`tests/stores/${fileName}`, 'utf8'), (key, value) =>
-      key === 'bytes' ? Buffer.from(value, 'base64') : value,
-    );
-    const batch = server.db.batch();
-    for (const [name, records] of Object.entries(store)) {
-      for (const record of records) batch.set(server.db.collection(name).doc(record.id), record);
-    }
-    await batch.commit();
+    store = await loadStore(server, fileName);
     const users = await Promise.all(store.users.map((user) => UserClient.signIn(server, user)));
     clients = Object.fromEntries(users.map((user) => [user.userId, user]));
   });
@@ -86,6 +81,18 @@ describe.each(STORE_FILES)('the released store %s', (fileName) => {
     expect(
       verifySignature(signature, { fileSha256: file.sha256, keys, events: listEvents(id) }).isValid,
     ).toBe(true);
+  });
+
+  it('finds a document by its title', async () => {
+    const { id, workspaceId, initiator } = findState('declined');
+    await migrateDocuments(server.parts);
+
+    const { rows } = await clients[initiator.userId].call('searchDocuments', {
+      workspaceId,
+      text: 'Declined',
+    });
+
+    expect(rows).toMatchObject([{ id }]);
   });
 
   it('exports its completed document', async () => {

@@ -6,13 +6,16 @@ import { chainTransitions, type Command, type Transition } from '../../../core/e
 import { hashText } from '../../../core/hashing';
 import type { DocumentKind, DocumentState } from '../../../core/schemas/document';
 import type { RouteAction, RoutePlan } from '../../../core/schemas/route';
+import { pickPerson } from '../../../core/schemas/user';
 import { signDocument } from '../../../core/signing/documentSignature';
 
 export const INITIATOR_ID = 'initiator';
 const SECRET_KEY = new Uint8Array(32).fill(7);
 
+/** A user id that starts with "guest" gives a guest. */
 export function createPerson(userId: string) {
-  return { userId, fullName: `Name of ${userId}`, position: null };
+  const isGuest = userId.startsWith('guest');
+  return pickPerson({ userId, fullName: `Name of ${userId}`, position: null, isGuest });
 }
 
 /** Runs engine functions on one document in memory, and keeps every commit. */
