@@ -82,6 +82,8 @@ export const ERROR_STATUSES = {
   pdf_damaged: 'invalid-argument',
   pdf_dynamic_form: 'invalid-argument',
   pdf_too_many_pages: 'invalid-argument',
+  workspace_storage_limit: 'invalid-argument',
+  creator_storage_limit: 'invalid-argument',
 
   signature_required: 'invalid-argument',
   signature_invalid: 'invalid-argument',

@@ -2,6 +2,9 @@
 export const LIMITS = {
   fileBytes: 25 * 1024 * 1024,
   filePages: 2000,
+  workspaceStorageBytes: 20 * 1024 ** 3,
+  /** Of all the workspaces that one person created. */
+  creatorStorageBytes: 50 * 1024 ** 3,
   scanPages: 50,
   titleLength: 200,
   nameLength: 120,

@@ -26,6 +26,16 @@ export const fileContracts = {
       serverTime: timestampSchema,
     }),
   ),
+  getStorageUsage: defineContract(
+    'query',
+    { workspaceId: idSchema },
+    z.object({
+      usedBytes: z.int(),
+      limitBytes: z.int(),
+      /** Less than the difference when the quota of the workspace's creator has less left. */
+      freeBytes: z.int(),
+    }),
+  ),
   reportIntegrityFailure: defineContract(
     'mutation',
     { documentId, round },

@@ -21,6 +21,13 @@ const fileCheckSchema = z.object({
 });
 export type FileCheck = z.infer<typeof fileCheckSchema>;
 
+/** What a file counts for, and in which `storageUsage` records. */
+const storageChargeSchema = z.object({
+  byteCount: z.int().nonnegative(),
+  usageIds: z.array(idSchema),
+});
+export type StorageCharge = z.infer<typeof storageChargeSchema>;
+
 /** The header of a stored file. Its bytes are in `fileChunks`. */
 const storedFileSchema = z.object({
   id: idSchema,
@@ -28,7 +35,10 @@ const storedFileSchema = z.object({
   chunkCount: z.int().positive(),
   /** When the schedule may delete the file; null while it is attached. */
   sweepAt: timestampSchema.nullable(),
+  /** Absent until the file has been hashed. */
   lastCheck: fileCheckSchema.optional(),
+  /** Absent until the file has been counted. */
+  charge: storageChargeSchema.optional(),
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
 
@@ -46,8 +56,22 @@ const unpairedViewSchema = z.object({
 });
 export type ViewSource = z.infer<typeof unpairedViewSchema>['source'];
 
+/** The files of one workspace (`workspace_ID`), or of all that one person created (`creator_ID`). */
+const storageUsageSchema = z.object({
+  id: idSchema,
+  usedBytes: z.int().nonnegative(),
+  /** Only the operator sets it. Null means the default in `LIMITS`. */
+  limitBytes: z.int().nonnegative().nullable(),
+});
+export type StorageUsage = z.infer<typeof storageUsageSchema>;
+
+/** A document from format version 1 whose files are not yet in `storageUsage`. The id is the document's. */
+const uncountedDocumentSchema = z.object({ id: idSchema, workspaceId: idSchema });
+
 export const fileCollections = {
   files: storedFileSchema,
   fileChunks: fileChunkSchema,
+  storageUsage: storageUsageSchema,
+  uncountedDocuments: uncountedDocumentSchema,
   unpairedViews: unpairedViewSchema,
 };

@@ -9,11 +9,21 @@ import { MINUTE_MS } from '../../core/durations';
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
+const GIGABYTE = 1024 * MEGABYTE;
 
 /** Formatters for the current language, in the device's time zone. */
 export function useFormat() {
   const { t, i18n } = useTranslation();
   const locale = i18n.language === 'ru' ? ru : enGB;
+
+  function formatFileSize(byteCount: number): string {
+    if (byteCount < MEGABYTE)
+      return t('common.kilobytes', { size: Math.ceil(byteCount / KILOBYTE) });
+    const unit = byteCount < GIGABYTE ? MEGABYTE : GIGABYTE;
+    const size = (byteCount / unit).toLocaleString(i18n.language, { maximumFractionDigits: 1 });
+    return t(unit === MEGABYTE ? 'common.megabytes' : 'storage.gigabytes', { size });
+  }
+
   return {
     formatDate: (time: number) => format(time, 'd MMM yyyy', { locale }),
     formatShortDate: (time: number, now: number) =>
@@ -27,13 +37,6 @@ export function useFormat() {
         : formatDistanceStrict(time, now, { locale, addSuffix: true }),
     formatDuration: (durationMs: number) =>
       formatDistanceStrict(0, Math.max(durationMs, MINUTE_MS), { locale }),
-    formatFileSize: (byteCount: number) =>
-      byteCount < MEGABYTE
-        ? t('common.kilobytes', { size: Math.ceil(byteCount / KILOBYTE) })
-        : t('common.megabytes', {
-            size: (byteCount / MEGABYTE).toLocaleString(i18n.language, {
-              maximumFractionDigits: 1,
-            }),
-          }),
+    formatFileSize,
   };
 }

@@ -136,6 +136,8 @@ export const COLLECTION_ACCESS: Record<string, CollectionRow> = {
   searchEntries: SERVER_ONLY_ROW,
   signInCodes: SERVER_ONLY_ROW,
   signInFailures: SERVER_ONLY_ROW,
+  storageUsage: SERVER_ONLY_ROW,
+  uncountedDocuments: SERVER_ONLY_ROW,
   unpairedViews: SERVER_ONLY_ROW,
 };
 
@@ -196,6 +198,7 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
 
   createWorkspace: [SIGNED_IN, () => ({ name: 'New' })],
   inviteMember: [ADMIN, forWorkspace({ email: EMAIL, role: 'admin' })],
+  getStorageUsage: [ADMIN, forWorkspace()],
   answerInvitation: [INVITED, forWorkspace({ accept: true })],
   changeMemberRole: [
     ADMIN,

@@ -5,7 +5,7 @@ import { LIMITS } from '../../core/limits';
 import { fetchFileUrl } from '../../dev/client/postCallable';
 import { deleteOrphanedFiles } from '../../functions/src/files/deleteOrphanedFiles';
 import { hashBytes } from '../../functions/src/files/hashBytes';
-import { interceptNextCommit } from '../support/commits';
+import { repeatEveryCommit } from '../support/commits';
 import {
   expectRefusal,
   original,
@@ -43,10 +43,7 @@ describe('an upload', () => {
   it('is attached once when its commit is repeated after a lost reply', async () => {
     const documentId = await team.createDraft({ bytes: original });
     const { url } = await owner.call('getUploadUrl', { documentId, fileName: 'contract.pdf' });
-    interceptNextCommit(async (commit) => {
-      await commit();
-      await commit();
-    });
+    repeatEveryCommit();
 
     await putReplacement(url);
     await deleteOrphanedFiles(server.parts);

@@ -172,6 +172,17 @@ describe('a receipt', () => {
     expect(await downloadReceipt(filingId)).toEqual(bytes);
   });
 
+  it('has each download logged for its reader', async () => {
+    const { filingId } = await recordWithReceipt();
+    await downloadReceipt(filingId);
+    const { documentId, receipt } = (await server.db.doc(`filings/${filingId}`).get()).data();
+    expect((await team.listRecords('auditEvents', documentId)).at(-1)).toMatchObject({
+      action: 'receipt_downloaded',
+      userId: observer.userId,
+      sha256: receipt.sha256,
+    });
+  });
+
   it('is withheld from a member who may not open the document', async () => {
     const { filingId } = await recordWithReceipt();
     await expect(downloadReceipt(filingId, nonReader)).rejects.toMatchObject({

@@ -8,6 +8,7 @@ import { runUnitOfWork } from '../../functions/src/store/runUnitOfWork';
 import { expectRefusal, original, replacement, startFileFixture } from '../support/fileFixture';
 
 const { server, team, owner, recallAndReplace } = await startFileFixture();
+const parent = { id: 'document', workspaceId: team.workspaceId };
 
 describe('deleteOrphanedFiles', () => {
   async function countChunks(fileId: string): Promise<number> {
@@ -15,7 +16,7 @@ describe('deleteOrphanedFiles', () => {
   }
 
   it('deletes a file that was never attached, once no upload can still attach it', async () => {
-    const { fileId } = await writeFile(server.parts, await team.createDraft(), original);
+    const { fileId } = await writeFile(server.parts, parent, original);
     await deleteOrphanedFiles(server.parts);
     expect(await countChunks(fileId)).toBe(1);
 
@@ -25,7 +26,7 @@ describe('deleteOrphanedFiles', () => {
   });
 
   it('deletes one chunk per commit, to stay below the commit size limit', async () => {
-    const { fileId } = await writeFile(server.parts, 'document', Buffer.alloc(2_000_000));
+    const { fileId } = await writeFile(server.parts, parent, Buffer.alloc(2_000_000));
     server.clock.advance(HOUR_MS);
     const commit = vi.spyOn(WriteBatch.prototype, 'commit');
 
@@ -36,7 +37,7 @@ describe('deleteOrphanedFiles', () => {
   });
 
   it('lets no commit attach a file that it has begun to delete', async () => {
-    const { fileId } = await writeFile(server.parts, 'document', original);
+    const { fileId } = await writeFile(server.parts, parent, original);
     server.clock.advance(HOUR_MS);
     vi.spyOn(DocumentReference.prototype, 'delete').mockRejectedValue(new Error('Unavailable'));
     await expect(deleteOrphanedFiles(server.parts)).rejects.toThrow();

@@ -13,3 +13,12 @@ export function interceptNextCommit(
     return intercept(() => this.commit());
   });
 }
+
+/** Sends each commit twice, as the Firestore client does after a lost reply. */
+export function repeatEveryCommit(): void {
+  const { commit } = UnitOfWork.prototype;
+  vi.spyOn(UnitOfWork.prototype, 'commit').mockImplementation(async function (this: UnitOfWork) {
+    await commit.call(this);
+    await commit.call(this);
+  });
+}

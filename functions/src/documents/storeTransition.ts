@@ -32,6 +32,8 @@ export function storeState(
   next: DocumentState,
 ): void {
   context.store.save('documentStates', { ...next, formatVersion: FORMAT_VERSION });
+  if (previous?.formatVersion === 1)
+    context.store.save('uncountedDocuments', { id: next.id, workspaceId: next.workspaceId });
   storeProjections(context, previous, next);
 }
 

@@ -1,4 +1,5 @@
 import { listChunkIds, DELETION_STARTED } from './fileStore';
+import { addUsage } from './storageQuota';
 import { queryOrphanedFiles } from '../../../core/queries/files';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
@@ -18,7 +19,7 @@ export function deleteOrphanedFiles(parts: ServerParts): Promise<void> {
           db.collection('fileChunks').doc(chunkId).delete(),
         ),
       );
-      await db.collection('files').doc(id).delete();
+      await deleteHeader(parts, id);
     },
   );
 }
@@ -30,5 +31,13 @@ function claimFile(parts: ServerParts, fileId: string): Promise<boolean> {
     if (!header || header.sweepAt === null) return false;
     store.save('files', { ...header, sweepAt: DELETION_STARTED });
     return true;
+  });
+}
+
+function deleteHeader(parts: ServerParts, fileId: string): Promise<void> {
+  return runUnitOfWork(parts, async (context) => {
+    const charge = (await context.store.get('files', fileId))?.charge;
+    if (charge) await addUsage(context, charge.usageIds, -charge.byteCount);
+    context.store.delete('files', fileId);
   });
 }

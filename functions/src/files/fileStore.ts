@@ -1,13 +1,18 @@
-import type { DocumentReference, Firestore, WriteBatch } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 
 import { hashBytes } from './hashBytes';
+import { reserveStorage } from './storageQuota';
 import { HOUR_MS } from '../../../core/durations';
 import { assertThat } from '../../../core/errors';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { FileCheck, FileInfo, StoredFile } from '../../../core/schemas/file';
 import type { StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
+import { runUnitOfWork } from '../store/runUnitOfWork';
+
+/** The document that a file is stored for. */
+export type FileParent = Pick<DocumentState, 'id' | 'workspaceId'>;
 
 /** Stays below Firestore's limit of 1 MiB per record. */
 const CHUNK_BYTES = 900 * 1024;
@@ -18,8 +23,18 @@ const UNATTACHED_FILE_LIFETIME_MS = HOUR_MS;
 /** The `sweepAt` of a file whose chunks are being deleted. It can no longer be attached. */
 export const DELETION_STARTED = 0;
 
+function getChunkId(fileId: string, index: number): string {
+  return `${fileId}_${index}`;
+}
+
+/** Empty for a missing or malformed chunk, which the hash check then exposes. */
+export function getChunkBytes(chunk: DocumentSnapshot): Uint8Array {
+  const bytes: unknown = chunk.get('bytes');
+  return bytes instanceof Uint8Array ? bytes : new Uint8Array();
+}
+
 export function listChunkIds(fileId: string, chunkCount: number): string[] {
-  return Array.from({ length: chunkCount }, (_, index) => `${fileId}_${index}`);
+  return Array.from({ length: chunkCount }, (_, index) => getChunkId(fileId, index));
 }
 
 function countChunks(byteCount: number): number {
@@ -28,58 +43,72 @@ function countChunks(byteCount: number): number {
 
 export function listChunkReferences(
   db: Firestore,
-  { fileId, byteCount }: FileInfo,
+  { fileId, byteCount }: Pick<FileInfo, 'fileId' | 'byteCount'>,
 ): DocumentReference[] {
   return listChunkIds(fileId, countChunks(byteCount)).map((id) =>
     db.collection('fileChunks').doc(id),
   );
 }
 
-/** Resolves to the update time of the batch's first write. */
-async function commitChunk(batch: WriteBatch): Promise<string | null> {
-  const [result] = await batch.commit();
-  return result?.writeTime.valueOf() ?? null;
-}
-
 /** Stores `bytes` under a new id. The schedule deletes the file unless a commit calls `retainFile`. */
 export async function writeFile(
-  { db, clock }: ServerParts,
-  documentId: string,
+  parts: ServerParts,
+  parent: FileParent,
   bytes: Buffer,
 ): Promise<Pick<FileInfo, 'fileId' | 'sha256' | 'byteCount'>> {
-  const reference = db.collection('files').doc();
-  const fileId = reference.id;
-  const chunkCount = countChunks(bytes.length);
-  const header: StoredFile = {
-    id: fileId,
-    documentId,
-    chunkCount,
-    sweepAt: clock.now() + UNATTACHED_FILE_LIFETIME_MS,
-  };
-
-  const [firstBatch = db.batch(), ...laterBatches] = listChunkIds(fileId, chunkCount).map(
-    (id, index) => {
+  const { db } = parts;
+  const byteCount = bytes.length;
+  // The header comes first, so that an interrupted upload leaves no chunk without one.
+  const fileId = await createHeader(parts, parent, byteCount);
+  const chunkUpdateTimes = await pLimit(CONCURRENT_CHUNK_WRITES).map(
+    listChunkReferences(db, { fileId, byteCount }),
+    async (reference, index) => {
       const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
-      return db.batch().set(db.collection('fileChunks').doc(id), { id, fileId, bytes: chunk });
+      return (await reference.set({ id: reference.id, fileId, bytes: chunk })).writeTime.valueOf();
     },
   );
-  // The header comes first, so that an interrupted upload leaves no chunk without one.
-  const chunkUpdateTimes = [
-    await commitChunk(firstBatch.set(reference, header)),
-    ...(await pLimit(CONCURRENT_CHUNK_WRITES).map(laterBatches, commitChunk)),
-  ];
-  const sha256 = hashBytes(bytes);
-  await reference.update({ lastCheck: { sha256, chunkUpdateTimes } satisfies FileCheck });
-  return { fileId, sha256, byteCount: bytes.length };
+  const lastCheck: FileCheck = { sha256: hashBytes(bytes), chunkUpdateTimes };
+  await db.collection('files').doc(fileId).update({ lastCheck });
+  return { fileId, sha256: lastCheck.sha256, byteCount };
 }
 
-/** The bytes as they are stored now. A missing chunk is left out, which the hash check then exposes. */
+/** Commits a new file's header together with its charge against the quota, and returns its id. */
+async function createHeader(
+  parts: ServerParts,
+  parent: FileParent,
+  byteCount: number,
+): Promise<string> {
+  const { id } = parts.db.collection('files').doc();
+  await runUnitOfWork(parts, async (context) => {
+    // The SDK repeats a commit whose reply was lost, and the repeat then looks like a conflict.
+    if (await context.store.get('files', id)) return;
+    context.store.save('files', {
+      id,
+      documentId: parent.id,
+      chunkCount: countChunks(byteCount),
+      sweepAt: parts.clock.now() + UNATTACHED_FILE_LIFETIME_MS,
+      charge: await reserveStorage(context, parent.workspaceId, byteCount),
+    });
+  });
+  return id;
+}
+
+/** The size of a file whose header does not state it. Every chunk but the last is full. */
+export async function measureStoredFile(
+  { db }: ServerParts,
+  { id, chunkCount }: StoredFile,
+): Promise<number> {
+  const lastIndex = chunkCount - 1;
+  const lastChunk = await db.collection('fileChunks').doc(getChunkId(id, lastIndex)).get();
+  return lastIndex * CHUNK_BYTES + getChunkBytes(lastChunk).length;
+}
+
+/** The bytes as they are stored now. */
 export async function readFile({ db }: ServerParts, file: FileInfo): Promise<Buffer> {
   const chunks = await Promise.all(
     listChunkReferences(db, file).map((reference) => reference.get()),
   );
-  const contents = chunks.map((chunk): unknown => chunk.get('bytes'));
-  return Buffer.concat(contents.filter((bytes) => bytes instanceof Uint8Array));
+  return Buffer.concat(chunks.map(getChunkBytes));
 }
 
 /** Keeps the file for good, as part of the commit that attaches it. */

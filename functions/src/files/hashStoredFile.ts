@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { listChunkReferences } from './fileStore';
+import { getChunkBytes, listChunkReferences } from './fileStore';
 import type { FileCheck, FileInfo } from '../../../core/schemas/file';
 import type { ServerParts } from '../server/parts';
 
@@ -27,14 +27,13 @@ export async function hashStoredFile({ db }: ServerParts, file: FileInfo): Promi
   return check.sha256;
 }
 
-/** Holds one chunk in memory at a time. A missing chunk is left out, as in a download. */
+/** Holds one chunk in memory at a time. */
 async function hashChunks(references: DocumentReference[]): Promise<FileCheck> {
   const hash = createHash('sha256');
   const chunkUpdateTimes: FileCheck['chunkUpdateTimes'] = [];
   for (const reference of references) {
     const chunk = await reference.get();
-    const bytes: unknown = chunk.get('bytes');
-    if (bytes instanceof Uint8Array) hash.update(bytes);
+    hash.update(getChunkBytes(chunk));
     chunkUpdateTimes.push(formatUpdateTime(chunk));
   }
   return { sha256: hash.digest('hex'), chunkUpdateTimes };

@@ -17,8 +17,8 @@ export const uploadRoute: FileRoute<UploadParams> = {
   name: 'upload',
   method: 'PUT',
   async handle(requestContext, params, body) {
-    await loadEditableDocument(requestContext, params.documentId);
-    const file = await storePdf(requestContext, params, body);
+    const parent = await loadEditableDocument(requestContext, params.documentId);
+    const file = await storePdf(requestContext, parent, params.fileName, body);
 
     // The engine checks owner and status again, because a Send may have committed during the upload.
     await runUnitOfWork(requestContext, async ({ store }) => {

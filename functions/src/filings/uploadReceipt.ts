@@ -6,13 +6,14 @@ import type { CallerContext, CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
-async function assertEntryAllowed(context: CallerContext, documentId: string): Promise<void> {
+async function loadDocumentForFiling(context: CallerContext, documentId: string) {
   const state = await loadDocument(context, documentId);
   const userId = context.caller.id;
   const canRecordOutcome =
     isAllowed(state, userId, 'recordFilingOutcome') ||
     isAllowed(state, userId, 'correctFilingOutcome');
   if (!canRecordOutcome) assertAllowed(state, userId, 'recordFiling');
+  return state;
 }
 
 export const receiptUploadRoute: FileRoute<UploadParams> = {
@@ -20,8 +21,8 @@ export const receiptUploadRoute: FileRoute<UploadParams> = {
   method: 'PUT',
   async handle(context, params, body) {
     const { documentId } = params;
-    await assertEntryAllowed(context, documentId);
-    const file = await storePdf(context, params, body);
+    const state = await loadDocumentForFiling(context, documentId);
+    const file = await storePdf(context, state, params.fileName, body);
     const deleteAt = context.clock.now() + DAY_MS;
     await runUnitOfWork(context, async ({ store }) =>
       store.save('receiptUploads', { id: file.fileId, documentId, file }, { deleteAt }),
@@ -31,6 +32,6 @@ export const receiptUploadRoute: FileRoute<UploadParams> = {
 };
 
 export const getReceiptUploadUrl: CallHandler<'getReceiptUploadUrl'> = async (context) => {
-  await assertEntryAllowed(context, context.input.documentId);
+  await loadDocumentForFiling(context, context.input.documentId);
   return { url: createFileUrl(context, receiptUploadRoute, context.input) };
 };

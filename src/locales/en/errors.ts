@@ -82,6 +82,10 @@ export const errors = {
   not_a_pdf: 'This file is not a PDF. Save or export it as a PDF first.',
   pdf_password:
     'This PDF needs a password, so signers could not read it. Save a copy without the password.',
+  workspace_storage_limit:
+    'This workspace has no storage left for the file. Delete drafts that you do not need, or ask whoever runs the service to raise the limit.',
+  creator_storage_limit:
+    'This workspace shares its storage with the others that the same person created, and none is left for the file. Ask whoever runs the service to raise the limit.',
   pdf_damaged: 'This PDF is damaged or incomplete. Download or export it again.',
   pdf_dynamic_form:
     'This is a dynamic form that phones cannot show. Open it in Adobe Reader and print it to PDF.',

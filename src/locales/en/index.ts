@@ -15,6 +15,7 @@ import { route } from './route';
 import { scanner } from './scanner';
 import { search } from './search';
 import { signing } from './signing';
+import { storage } from './storage';
 import { validation } from './validation';
 import { verify } from './verify';
 import { viewer } from './viewer';
@@ -38,6 +39,7 @@ export const en = {
   scanner,
   search,
   signing,
+  storage,
   validation,
   verify,
   viewer,

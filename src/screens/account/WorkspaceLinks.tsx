@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StorageRow } from './StorageRow';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -41,6 +42,7 @@ export function WorkspaceLinks() {
             onPress={() => navigation.navigate('Members')}
           />
         )}
+        {role === 'admin' && <StorageRow />}
         <ListRow
           icon="document-lock-outline"
           title={t('account.checkFile.title')}
