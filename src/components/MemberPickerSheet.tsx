@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionError } from './ActionError';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { EmptyState } from './EmptyState';
@@ -11,6 +12,7 @@ import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import type { Membership } from '../../core/schemas/workspace';
 import { SPACE } from '../constants/theme';
+import type { Action } from '../hooks/useAction';
 import { useMembers } from '../hooks/useMembers';
 import { matchesMemberSearch } from '../utils/matchesMemberSearch';
 
@@ -18,17 +20,26 @@ interface MemberPickerSheetProps {
   title: string;
   description?: string;
   excludedUserIds: string[];
+  /** The action that `onPick` runs, for its progress and its error. */
+  action?: Pick<Action, 'isBusy' | 'error' | 'retry'>;
   onPick: (member: Membership) => void;
   onClose: () => void;
 }
 
-export function MemberPickerSheet({
-  title,
+export function MemberPickerSheet({ title, action, onClose, ...props }: MemberPickerSheetProps) {
+  const footer = action?.error && <ActionError action={action} />;
+  return (
+    <Sheet title={title} action={action} footer={footer} isScrollable={false} onClose={onClose}>
+      <MemberOptions {...props} />
+    </Sheet>
+  );
+}
+
+function MemberOptions({
   description,
   excludedUserIds,
   onPick,
-  onClose,
-}: MemberPickerSheetProps) {
+}: Omit<MemberPickerSheetProps, 'title' | 'onClose'>) {
   const { t } = useTranslation();
   const members = useMembers();
   const [searchText, setSearchText] = useState('');
@@ -37,7 +48,7 @@ export function MemberPickerSheet({
     .filter((member) => matchesMemberSearch(member, searchText));
 
   return (
-    <Sheet title={title} onClose={onClose} isScrollable={false}>
+    <>
       <View style={styles.search}>
         {description !== undefined && (
           <AppText variant="small" isSecondary>
@@ -72,7 +83,7 @@ export function MemberPickerSheet({
           </View>
         )}
       />
-    </Sheet>
+    </>
   );
 }
 

@@ -5,8 +5,6 @@ import { DocumentGate } from './DocumentGate';
 import { ReaderList } from './ReaderList';
 import { getReaderIds } from '../../../core/engine/selectors';
 import type { DocumentState } from '../../../core/schemas/document';
-import type { Membership } from '../../../core/schemas/workspace';
-import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -40,24 +38,21 @@ function ShareSettings({ state }: { state: DocumentState }) {
   const { t } = useTranslation();
   const { link, copyLink } = useCopyLink(state.id);
   const [isPicking, setIsPicking] = useState(false);
-  const share = useCall('shareDocument');
+  const share = useCall('shareDocument', { onSuccess: () => setIsPicking(false) });
 
-  function addObserver({ userId }: Membership): void {
+  function closePicker(): void {
     setIsPicking(false);
-    share.run({ documentId: state.id, userId });
+    share.reset();
   }
 
   const footer = (
-    <>
-      <ActionError action={share} />
-      <FooterButton
-        label={t('document.share.addObserver')}
-        icon="person-add-outline"
-        needsConnection
-        isBusy={share.isBusy}
-        onPress={() => setIsPicking(true)}
-      />
-    </>
+    <FooterButton
+      label={t('document.share.addObserver')}
+      icon="person-add-outline"
+      needsConnection
+      isBusy={share.isBusy}
+      onPress={() => setIsPicking(true)}
+    />
   );
   const linkSection = (
     <Section title={t('document.share.link')} description={t('document.share.linkHint')}>
@@ -84,7 +79,6 @@ function ShareSettings({ state }: { state: DocumentState }) {
       title={t('document.share.title')}
       subtitle={state.title}
       width="content"
-      action={share}
       footer={footer}
     >
       <TwoColumns first={linkSection} second={readersSection} />
@@ -92,8 +86,9 @@ function ShareSettings({ state }: { state: DocumentState }) {
         <MemberPickerSheet
           title={t('document.share.addObserver')}
           excludedUserIds={getReaderIds(state)}
-          onPick={addObserver}
-          onClose={() => setIsPicking(false)}
+          action={share}
+          onPick={({ userId }) => share.run({ documentId: state.id, userId })}
+          onClose={closePicker}
         />
       )}
     </Screen>

@@ -22,7 +22,7 @@ export function holdCall(page: Page, name: CallName) {
   return holdRequests(page, `**/${name}`, 'POST');
 }
 
-export async function holdRequests(page: Page, url: string, method: string) {
+export async function holdRequests(page: Page, url: string | RegExp, method: string) {
   const events = new EventEmitter();
   const started = once(events, 'start');
   const released = once(events, 'release');

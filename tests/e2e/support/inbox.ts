@@ -28,10 +28,14 @@ export function getDocumentCard(page: Page, title: string): Locator {
   return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
 }
 
-/** Selects `titles` in "Needs my action", or all of its documents, and opens the batch sheet. */
-export async function openBatch(page: Page, titles?: string[]): Promise<void> {
+/** Selects `titles` in "Needs my action", or all of its documents. */
+export async function selectDocuments(page: Page, titles?: string[]): Promise<void> {
   await page.getByRole('button', { name: 'Select', exact: true }).click();
   if (titles) for (const name of titles) await page.getByRole('checkbox', { name }).click();
   else await page.getByRole('button', { name: 'Select all' }).click();
+}
+
+export async function openBatch(page: Page, titles?: string[]): Promise<void> {
+  await selectDocuments(page, titles);
   await page.getByRole('button', { name: 'Continue' }).click();
 }
