@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { type TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 
 import { Field, type FieldProps } from './Field';
@@ -47,12 +47,13 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           outlineStyle={styles.outline}
-          contentStyle={[
+          // Flattened, so that its paddings also override Paper's inline ones in a browser.
+          contentStyle={StyleSheet.flatten([
             styles.input,
             props.multiline && styles.multiline,
             Boolean(trailing) && styles.withTrailing,
             style,
-          ]}
+          ])}
           {...props}
         />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

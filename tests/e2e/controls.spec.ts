@@ -1,4 +1,5 @@
 import { createTeam } from '../support/team';
+import { disconnectPage } from './support/connection';
 import { getButton } from './support/documents';
 import { expect, test } from './support/fixtures';
 
@@ -39,10 +40,17 @@ test('offline, a tap on a disabled button says that it needs a connection', asyn
   const { owner, workspaceId } = await createTeam();
   const page = await openApp({ user: owner, workspaceId, path: '/folders' });
   await expect(getButton(page, 'New folder')).toBeEnabled();
-  await page.context().setOffline(true);
+  await disconnectPage(page);
   await expect(getButton(page, 'New folder')).toBeDisabled();
 
   await getButton(page, 'New folder').click({ force: true });
 
   await expect(page.getByText('Connection needed', { exact: true })).toBeVisible();
+});
+
+test('the text of a search field starts after its icon', async ({ openApp }) => {
+  const { owner, workspaceId } = await createTeam();
+  const page = await openApp({ user: owner, workspaceId, path: '/search' });
+
+  await expect(page.getByRole('textbox')).toHaveCSS('padding-left', '44px');
 });
