@@ -100,7 +100,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopLeftRadius: RADIUS.md,
     borderTopRightRadius: RADIUS.md,
   },
-  row: { minHeight: LAYOUT.touchTarget, paddingVertical: 5 },
+  row: { minHeight: LAYOUT.touchTarget, paddingVertical: SPACE.xs },
   title: { flex: 14, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   titleText: { flex: 1 },
   status: { flex: 6, minWidth: 144, alignItems: 'flex-start' },

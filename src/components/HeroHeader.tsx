@@ -38,9 +38,10 @@ export function HeroHeader({
   const expansion = useDerivedValue(() =>
     withTiming(isCollapsed ? 0 : 1, { duration: COLLAPSE_DURATION_MS }),
   );
-  const columnStyle = useAnimatedStyle(() => ({
-    paddingVertical: SPACE.xs + SPACE.sm * expansion.value,
-  }));
+  const columnStyle = useAnimatedStyle(() => {
+    const padding = SPACE.xs + SPACE.sm * expansion.value;
+    return { paddingTop: padding, paddingBottom: padding };
+  });
   const titleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: COLLAPSED_TITLE_SCALE + (1 - COLLAPSED_TITLE_SCALE) * expansion.value }],
   }));

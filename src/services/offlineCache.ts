@@ -22,12 +22,9 @@ export async function saveOfflineCopy(key: string, data: unknown): Promise<void>
   );
 }
 
-/** With `keyFragment`, such as a workspace id, deletes only the copies whose key contains it. */
-export async function clearOfflineCache(keyFragment = ''): Promise<void> {
+export async function clearOfflineCache(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(
-    keys.filter((key) => key.startsWith(KEY_PREFIX) && key.includes(keyFragment)),
-  );
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
 }
 
 /** Deletes the lists of every workspace that is not in `activeWorkspaceIds`. */

@@ -18,6 +18,10 @@ test('inbox of a signer', async ({ openApp }) => {
   await page.getByRole('checkbox', { name: DEMO_TITLE }).click();
   await captureWithText(page, 'inbox-selection', 'Continue (1)');
 
+  await page.route(/google\.firestore\.v1/, (route) => route.abort());
+  await page.reload();
+  await captureWithText(page, 'inbox-stale', 'may be out of date');
+
   await reloadWithoutBackend(page);
   await captureWithText(page, 'inbox-offline', DEMO_TITLE);
 });

@@ -70,6 +70,7 @@ export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabPar
     <HeroScreen
       title={t('common.tabs.Folders')}
       subtitle={workspaceName}
+      listKey={browser.filterText}
       isScrollable={false}
       actions={<AddButton label={t('folders.create.title')} onPress={() => setIsCreating(true)} />}
       headerContent={

@@ -116,4 +116,4 @@ export function InboxScreen({ route, navigation }: BottomTabScreenProps<TabParam
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { paddingTop: SPACE.md } });
+const styles = StyleSheet.create({ toolbar: { paddingTop: SPACE.md, paddingBottom: SPACE.xs } });

@@ -97,6 +97,6 @@ export function SearchScreen({ route, navigation }: BottomTabScreenProps<TabPara
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: SPACE.md, paddingTop: SPACE.md },
+  filters: { gap: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
   error: { paddingHorizontal: SPACE.gutter },
 });
