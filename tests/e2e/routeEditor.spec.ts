@@ -1,5 +1,4 @@
 import { errors } from '../../src/locales/en/errors';
-import { compareNames } from '../../src/utils/compareNames';
 import { createPdf } from '../support/pdfs';
 import { createParallelStep, createSequentialStep } from '../support/routes';
 import { createTeam } from '../support/team';
@@ -225,9 +224,13 @@ test('the picker is sorted by name, and tells namesakes apart by address', async
     'Émile Roux',
     'Sam Hale',
   ]);
-  const namesakes = [members[0], members[3]];
-  for (const { userId } of namesakes)
-    await server.db.doc(`memberships/${workspaceId}_${userId}`).update({ position: 'Counsel' });
+  for (const [{ userId }, email] of [
+    [members[0], 'sam.sales@example.com'],
+    [members[3], 'sam.legal@example.com'],
+  ] as const)
+    await server.db
+      .doc(`memberships/${workspaceId}_${userId}`)
+      .update({ position: 'Counsel', email });
   const page = await openApp({
     user: owner,
     workspaceId,
@@ -239,7 +242,8 @@ test('the picker is sorted by name, and tells namesakes apart by address', async
   await expect(page.getByRole('dialog').getByRole('button', { name: '@' })).toContainText([
     'Émile Roux',
     'Olivia Owner',
-    ...namesakes.map(({ email }) => email).sort(compareNames),
+    'sam.legal@example.com',
+    'sam.sales@example.com',
     'zoe Adler',
   ]);
 });

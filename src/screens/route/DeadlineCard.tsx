@@ -18,8 +18,6 @@ import { useIsOffline } from '../../stores/networkStore';
 
 const DEFAULT_BUSINESS_DAY_COUNT = 3;
 const DEFAULT_HOUR = 18;
-/** With less room beside the label, the field wraps to its own line. */
-const MIN_CONTROLS_WIDTH = 248;
 
 function getDefaultDeadline(now: number): number {
   return setHours(
@@ -68,27 +66,23 @@ export function DeadlineCard({ deadline, isInPast, onChange }: DeadlineCardProps
     );
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.header}>
         <AppText variant="strong">{t('route.deadline.label')}</AppText>
-        <View style={styles.controls}>
-          <View style={styles.field}>
-            <DateTimeField
-              label={t('route.deadline.label')}
-              value={fieldValue}
-              disabled={isOffline}
-              onChange={onChange}
-              onClear={clearField}
-              onBlur={() => setClearedDeadline(null)}
-            />
-          </View>
-          <IconButton
-            icon="close"
-            label={t('route.deadline.remove')}
-            needsConnection
-            onPress={removeDeadline}
-          />
-        </View>
+        <IconButton
+          icon="close"
+          label={t('route.deadline.remove')}
+          needsConnection
+          onPress={removeDeadline}
+        />
       </View>
+      <DateTimeField
+        label={t('route.deadline.label')}
+        value={fieldValue}
+        disabled={isOffline}
+        onChange={onChange}
+        onClear={clearField}
+        onBlur={() => setClearedDeadline(null)}
+      />
       {deadline === null && (
         <AppText variant="caption" isSecondary>
           {t('route.deadline.incomplete')}
@@ -100,13 +94,12 @@ export function DeadlineCard({ deadline, isInPast, onChange }: DeadlineCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, paddingVertical: SPACE.md, paddingRight: SPACE.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  controls: {
-    flexGrow: 1,
-    flexBasis: MIN_CONTROLS_WIDTH,
+  card: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -SPACE.md,
+    marginBottom: -SPACE.md,
   },
-  field: { flex: 1 },
 });
