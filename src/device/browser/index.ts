@@ -9,8 +9,8 @@ import { browserKeyVault } from './keyVault';
 import { browserPdfRenderer, downloadPdfjs } from './pdfRenderer';
 import { browserScanTools } from './scanTools';
 import { receiveSignInLinks } from './signInLinks';
-import { stackGroupProps } from './stackGroupProps';
 import { pressControlOnSpace } from './spaceKey';
+import { stackGroupProps } from './stackGroupProps';
 
 export { authPersistence } from './authPersistence';
 

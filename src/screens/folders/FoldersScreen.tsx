@@ -107,7 +107,8 @@ export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabPar
       {isCreating && <CreateFolderSheet parent={null} onClose={() => setIsCreating(false)} />}
       {menuChoice && (
         <FolderOperationSheet
-          {...menuChoice}
+          folder={browser.tree.foldersById.get(menuChoice.folder.id) ?? menuChoice.folder}
+          operation={menuChoice.operation}
           onSubfolderCreated={() => browser.setExpanded(menuChoice.folder.id, true)}
           onClose={() => setMenuChoice(undefined)}
         />

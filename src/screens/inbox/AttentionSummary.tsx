@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { PillScroller } from '../../components/PillGroup';
 import { Touchable } from '../../components/Touchable';
 import { type Appearance, STATUS_APPEARANCE } from '../../constants/documentAppearance';
-import { FIXED_COLORS, LAYOUT, RADIUS, SPACE } from '../../constants/theme';
+import { FIXED_COLORS, LAYOUT, RADIUS } from '../../constants/theme';
 import type { Inbox } from '../../hooks/inbox/useInbox';
 import { useTheme } from '../../hooks/useTheme';
 import { formatRowCount, type RowCount } from '../../utils/rowCounts';
