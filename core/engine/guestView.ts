@@ -1,7 +1,12 @@
 import { toSafeFileName } from '../fileNames';
 import { createDraftState } from './drafting';
 import { listOutstandingParticipants } from './selectors';
-import { type DocumentState, type GuestView, guestViewSchema } from '../schemas/document';
+import {
+  type DocumentState,
+  type GuestView,
+  guestViewSchema,
+  type Interruption,
+} from '../schemas/document';
 import { ACTION_NOTICE_TYPES, type Notice, type NoticeType } from '../schemas/notice';
 
 /** The type under which a guest gets a notice. A type that is not listed never reaches a guest. */
@@ -18,7 +23,16 @@ const GUEST_NOTICE_TYPES: Partial<Record<NoticeType, NoticeType>> = {
 export function toGuestView(state: DocumentState): GuestView {
   const fileName = toSafeFileName(state.title, 'pdf');
   const sentFile = state.sentFile && { ...state.sentFile, fileName };
-  return guestViewSchema.parse({ ...state, sentFile });
+  return guestViewSchema.parse({ ...state, sentFile, interruption: redactInterruption(state) });
+}
+
+/** A guest learns that the round has ended, and never why. */
+function redactInterruption({ interruption, initiator }: DocumentState): Interruption | null {
+  if (!interruption) return null;
+  const { cause, person, at } = interruption;
+  return cause === 'member_removed'
+    ? { cause: 'recalled', person: initiator, comment: null, at }
+    : { cause, person, comment: null, at };
 }
 
 /** A state that is empty wherever `view` is silent, for the selectors and the permission table. */

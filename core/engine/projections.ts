@@ -25,6 +25,9 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
   const { interruption } = state;
   const pending = listPendingParticipants(state);
   const readerIds = getReaderIds(state);
+  // Guests read the row, and must not learn who has left the workspace.
+  const isInterruptionInternal =
+    state.interruption?.cause === 'member_removed' && state.guestIds.length > 0;
   return {
     id: state.id,
     workspaceId: state.workspaceId,
@@ -56,13 +59,15 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     pendingIds: getUniqueUserIds(pending),
     pendingSignerIds: getUniqueUserIds(pending.filter(({ role }) => role === 'signer')),
     pendingNames: pending.map(({ fullName }) => fullName),
-    ...(interruption && {
-      interruptedBy: {
-        cause: interruption.cause,
-        fullName: interruption.person.fullName,
-        at: interruption.at,
-      },
-    }),
+    ...(interruption &&
+      !isInterruptionInternal && {
+        interruptedBy: {
+          cause: interruption.cause,
+          fullName: interruption.person.fullName,
+          ...(interruption.person.isGuest && { isGuest: true }),
+          at: interruption.at,
+        },
+      }),
     outstandingIds: getUniqueUserIds(listOutstandingParticipants(state)),
     urgencyKey: getUrgencyKey(state),
     dueAt: state.completesAt ?? state.nextReminderAt,

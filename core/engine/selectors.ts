@@ -64,6 +64,10 @@ export function getVisibleFile(state: DocumentState, userId: string): FileInfo |
   return userId === state.initiator.userId ? state.file : state.sentFile;
 }
 
+export function canOpenRow({ readerIds, guestIds }: DocumentRow, userId: string): boolean {
+  return readerIds.includes(userId) || guestIds.includes(userId);
+}
+
 /** A step holds a user only once, so `pendingNames` and `pendingIds` have the same order. */
 export function listPendingPeople({
   pendingIds,

@@ -123,6 +123,7 @@ export const guestViewSchema = documentStateSchema.pick({
   sentFile: true,
   corruptFileId: true,
   steps: true,
+  interruption: true,
   message: true,
   guestIds: true,
 });
@@ -149,7 +150,7 @@ export const documentRowSchema = documentBaseSchema.extend({
   /** Present while the last round stands interrupted. The comment stays with those who may open it. */
   interruptedBy: interruptionSchema
     .pick({ cause: true, at: true })
-    .extend({ fullName: z.string() })
+    .extend(personSchema.pick({ fullName: true, isGuest: true }).shape)
     .optional(),
   /** Users whose action the route still needs, now or in a later step. */
   outstandingIds: z.array(idSchema),

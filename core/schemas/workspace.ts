@@ -31,6 +31,12 @@ const membershipSchema = personSchema.extend({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
+export type MemberKind = WorkspaceRole | 'guest';
+
+export function getMemberKind({ role, isGuest }: Membership): MemberKind {
+  return isGuest ? 'guest' : role;
+}
+
 export function getMembershipId(workspaceId: string, userId: string): string {
   return `${workspaceId}_${userId}`;
 }

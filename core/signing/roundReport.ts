@@ -1,14 +1,14 @@
 import { listEventsWithoutSignature, type SignatureVerdict } from './verification';
 import { listParticipants } from '../engine/selectors';
-import type { AuditEvent } from '../schemas/auditEvent';
+import type { UnchainedEvent } from '../schemas/auditEvent';
 import type { Round } from '../schemas/document';
+import type { PersonLabel } from '../schemas/user';
 
 export type RoundDefinition = Pick<Round, 'round' | 'file' | 'steps'>;
 
 /** A signature that the history or the route records, and that no signature record backs. */
-interface MissingSignature {
+interface MissingSignature extends PersonLabel {
   userId: string;
-  fullName: string;
   signedAt: number | null;
 }
 
@@ -20,14 +20,14 @@ export interface RoundReport {
   verdicts: SignatureVerdict[];
   missingSignatures: MissingSignature[];
   /** Signers on the route who have not signed. */
-  unsignedNames: string[];
+  unsignedSigners: PersonLabel[];
 }
 
 interface RoundFindings {
   fileSha256: string | null;
   verdicts: SignatureVerdict[];
   /** Only events that were committed before the signatures were read. */
-  events: AuditEvent[];
+  events: UnchainedEvent[];
 }
 
 export function createRoundReport(
@@ -43,12 +43,22 @@ export function createRoundReport(
 
   const missingByEvent = listEventsWithoutSignature(events, signatures)
     .filter((event) => event.round === round && !alteredSignerIds.includes(event.userId))
-    .map(({ userId, userName, at }) => ({ userId, fullName: userName, signedAt: at }));
+    .map(({ userId, userName, isGuest, at }) => ({
+      userId,
+      fullName: userName,
+      isGuest,
+      signedAt: at,
+    }));
   const reportedIds = [...signatures, ...missingByEvent].map(({ userId }) => userId);
   const unreportedSigners = signers.filter(({ userId }) => !reportedIds.includes(userId));
   const missingByRoute = unreportedSigners
     .filter(({ state }) => state === 'signed')
-    .map(({ userId, fullName, actedAt }) => ({ userId, fullName, signedAt: actedAt }));
+    .map(({ userId, fullName, isGuest, actedAt }) => ({
+      userId,
+      fullName,
+      isGuest,
+      signedAt: actedAt,
+    }));
 
   return {
     round,
@@ -56,9 +66,7 @@ export function createRoundReport(
     fileSha256,
     verdicts,
     missingSignatures: [...missingByEvent, ...missingByRoute],
-    unsignedNames: signers
-      .filter(({ state }) => state !== 'signed')
-      .map(({ fullName }) => fullName),
+    unsignedSigners: signers.filter(({ state }) => state !== 'signed'),
   };
 }
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../durations';
 import { verifyDocumentSignature } from './documentSignature';
-import type { AuditEvent } from '../schemas/auditEvent';
+import type { UnchainedEvent } from '../schemas/auditEvent';
 import type { KeyValidity, Signature } from '../schemas/signature';
 
 /** Server instances differ in their clocks, and a revocation is timed before it commits. */
@@ -12,7 +12,7 @@ export interface SignatureEvidence {
   /** Registered keys of the document's signers. */
   keys: KeyValidity[];
   /** The document's audit events. `verifyAuditChain` checks them separately. */
-  events: AuditEvent[];
+  events: UnchainedEvent[];
 }
 
 export interface SignatureChecks {
@@ -53,9 +53,9 @@ export function verifySignature(
 
 /** The `signed` events whose signature record has been deleted or altered. */
 export function listEventsWithoutSignature(
-  events: AuditEvent[],
+  events: UnchainedEvent[],
   signatures: Signature[],
-): AuditEvent[] {
+): UnchainedEvent[] {
   return events.filter(
     (event) =>
       event.action === 'signed' &&
@@ -63,7 +63,7 @@ export function listEventsWithoutSignature(
   );
 }
 
-function isEventOfSignature(event: AuditEvent, signature: Signature): boolean {
+function isEventOfSignature(event: UnchainedEvent, signature: Signature): boolean {
   return (
     event.action === 'signed' &&
     event.detail === signature.signature &&

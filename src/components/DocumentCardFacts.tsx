@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { isOverdue } from '../../core/engine/selectors';
+import { canOpenRow, isOverdue, listPendingPeople } from '../../core/engine/selectors';
 import { isDueSoon } from '../../core/engine/urgency';
 import type { DocumentRow } from '../../core/schemas/document';
 import { FILING_APPEARANCE, KIND_ICONS } from '../constants/documentAppearance';
@@ -12,6 +12,7 @@ import { SPACE, type Tone } from '../constants/theme';
 import { useFormat } from '../hooks/useFormat';
 import { useMemberScope } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
+import { formatName } from '../utils/formatNames';
 
 interface RowProps {
   row: DocumentRow;
@@ -38,7 +39,7 @@ export function DocumentTile({
       </View>
     );
   }
-  if (!row.readerIds.includes(userId))
+  if (!canOpenRow(row, userId))
     return <IconTile icon="lock-closed-outline" tone="neutral" size={size} />;
   const tone = isOverdue(row, now) ? 'danger' : 'primary';
   return <IconTile icon={KIND_ICONS[row.kind]} tone={tone} size={size} />;
@@ -49,8 +50,9 @@ export function DocumentSubtitle({ row }: Pick<RowProps, 'row'>) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
   const parts = [
+    row.isConfidential && t('guests.confidential.label'),
     t(`common.kind.${row.kind}`),
-    !row.readerIds.includes(userId) && t('inbox.card.noAccess'),
+    !canOpenRow(row, userId) && t('inbox.card.noAccess'),
     row.counterparty,
     row.initiatorId !== userId && t('inbox.card.from', { name: row.initiatorName }),
   ];
@@ -74,7 +76,7 @@ export function ProgressLabel({ row, now }: RowProps) {
       const role = row.pendingSignerIds.includes(userId) ? 'signer' : 'coordinator';
       return t(`inbox.card.heldByMe.${role}`, { duration });
     }
-    const [name, ...otherNames] = row.pendingNames;
+    const [name, ...otherNames] = listPendingPeople(row).map((person) => formatName(t, person));
     return otherNames.length === 0
       ? t('inbox.card.heldByOne', { name, duration })
       : t('inbox.card.heldByMany', { name, otherCount: otherNames.length, duration });
@@ -83,9 +85,12 @@ export function ProgressLabel({ row, now }: RowProps) {
   function describeProgress(): string {
     if (row.pendingSince !== null) return describePending(formatDuration(now - row.pendingSince));
     if (row.interruptedBy) {
-      const { cause, fullName, at } = row.interruptedBy;
+      const { cause, at } = row.interruptedBy;
       const time = formatRelativeTime(at, now);
-      return t(`inbox.card.interruption.${cause}`, { name: fullName, time });
+      return t(`inbox.card.interruption.${cause}`, {
+        name: formatName(t, row.interruptedBy),
+        time,
+      });
     }
     const updateText = t('inbox.card.updated', { time: formatRelativeTime(row.updatedAt, now) });
     if (row.status !== 'draft') return updateText;

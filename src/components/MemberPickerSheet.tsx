@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import type { Membership } from '../../core/schemas/workspace';
 import { SPACE } from '../constants/theme';
 import type { Action } from '../hooks/useAction';
 import { useMembers } from '../hooks/useMembers';
+import { formatName } from '../utils/formatNames';
 import { matchesMemberSearch } from '../utils/matchesMemberSearch';
 
 interface MemberPickerSheetProps {
@@ -22,6 +23,10 @@ interface MemberPickerSheetProps {
   excludedUserIds: string[];
   /** The action that `onPick` runs, for its progress and its error. */
   action?: Pick<Action, 'isBusy' | 'error' | 'retry'>;
+  /** Defaults to the active members who are not guests. */
+  isEligible?: (member: Membership) => boolean;
+  /** Content below the search field. */
+  renderExtra?: (searchText: string) => ReactNode;
   onPick: (member: Membership) => void;
   onClose: () => void;
 }
@@ -38,13 +43,15 @@ export function MemberPickerSheet({ title, action, onClose, ...props }: MemberPi
 function MemberOptions({
   description,
   excludedUserIds,
+  isEligible = ({ status, isGuest }) => status === 'active' && !isGuest,
+  renderExtra,
   onPick,
 }: Omit<MemberPickerSheetProps, 'title' | 'onClose'>) {
   const { t } = useTranslation();
   const members = useMembers();
   const [searchText, setSearchText] = useState('');
   const candidates = members.data
-    ?.filter(({ status, userId }) => status === 'active' && !excludedUserIds.includes(userId))
+    ?.filter((member) => isEligible(member) && !excludedUserIds.includes(member.userId))
     .filter((member) => matchesMemberSearch(member, searchText));
 
   return (
@@ -60,22 +67,31 @@ function MemberOptions({
           value={searchText}
           onChangeText={setSearchText}
         />
+        {renderExtra?.(searchText)}
       </View>
       <PagedList
         source={{ ...members, data: candidates }}
         rowGap={0}
         empty={
-          <EmptyState
-            icon="people-outline"
-            title={t('common.memberPicker.emptyTitle')}
-            message={t('common.memberPicker.emptyMessage')}
-          />
+          renderExtra ? (
+            <AppText isSecondary>{t('common.memberPicker.noMatch')}</AppText>
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title={t('common.memberPicker.emptyTitle')}
+              message={t('common.memberPicker.emptyMessage')}
+            />
+          )
         }
         renderItem={(member) => (
           <View style={styles.row}>
             <ListRow
-              title={member.fullName}
-              subtitle={[member.position, member.email].filter(Boolean).join(' · ')}
+              title={formatName(t, member)}
+              subtitle={
+                member.status === 'invited'
+                  ? t('guests.picker.invited')
+                  : [member.position, member.email].filter(Boolean).join(' · ')
+              }
               leading={<Avatar name={member.fullName} />}
               needsConnection
               onPress={() => onPick(member)}

@@ -1,16 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 
-import { TAB_NAMES, TabButton } from './TabButton';
+import { TabButton, useTabNames } from './TabButton';
 import { ToastAnchor } from '../components/ToastAnchor';
 import { ELEVATION, LAYOUT, SPACE } from '../constants/theme';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
-import { useUnreadBadge } from '../hooks/useUnreadBadge';
 
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const unreadBadge = useUnreadBadge();
+  const tabNames = useTabNames();
   const bottom = Math.max(insets.bottom, LAYOUT.tabBarInset);
   return (
     <>
@@ -19,13 +18,13 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
         style={[styles.backdrop, { height: bottom + LAYOUT.tabBarHeight }]}
       />
       <ToastAnchor role="tablist" style={[styles.bar, { bottom }]}>
-        {TAB_NAMES.map((name) => (
+        {tabNames.map((name) => (
           <TabButton
             key={name}
             name={name}
             layout="bar"
             isActive={state.routes[state.index]?.name === name}
-            unreadBadge={unreadBadge}
+
             onPress={() => navigation.navigate(name, undefined, { merge: true })}
           />
         ))}

@@ -1,10 +1,11 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, use, useEffect, useMemo, useState } from 'react';
+import { type ComponentType, use, useMemo, useState } from 'react';
 
 import { createLinking } from './linking';
-import { type Stage, STAGE_SCREENS } from './stageScreens';
+import { getStageScreens, type Stage } from './stageScreens';
 import type { RootParams, ScreenName } from './types';
+import { usePendingDocument } from './usePendingDocument';
 import { WorkspaceLayout } from './WorkspaceLayout';
 import { BRAND } from '../../core/brand';
 import { toNavigationTheme } from '../constants/libraryThemes';
@@ -12,7 +13,6 @@ import { useDevice } from '../hooks/useAppParts';
 import { type Session, SessionContext } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import { useCrashStore } from '../stores/crashStore';
-import { selectWorkspace, usePreferencesStore } from '../stores/preferencesStore';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -40,22 +40,10 @@ export function RootNavigator() {
   const email = session?.user.email;
   const linking = useMemo(() => createLinking(stage === 'inWorkspace', email), [stage, email]);
   const hasRestarted = useCrashStore((store) => store.hasRestarted);
-  const screens = Object.entries(STAGE_SCREENS[stage]);
+  const screens = Object.entries(getStageScreens(stage, session?.membership?.isGuest === true));
   const startState = { routes: screens.slice(0, 1).map(([name]) => ({ name })) };
 
-  // A stored link skips Workspace select. The document's screen then switches to its own workspace.
-  const pendingDocumentId = usePreferencesStore((store) => store.pendingDocumentId);
-  const firstWorkspaceId = session?.memberships.find(
-    ({ status }) => status === 'active',
-  )?.workspaceId;
-  useEffect(() => {
-    if (!pendingDocumentId || readyStage !== stage) return;
-    if (stage === 'noWorkspace' && firstWorkspaceId) selectWorkspace(firstWorkspaceId);
-    if (stage === 'inWorkspace') {
-      usePreferencesStore.setState({ pendingDocumentId: null });
-      navigationRef.navigate('Document', { documentId: pendingDocumentId });
-    }
-  }, [pendingDocumentId, readyStage, stage, firstWorkspaceId, navigationRef]);
+  usePendingDocument(navigationRef, readyStage === stage ? stage : undefined);
 
   const markStageReady = () => setReadyStage(stage);
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TAB_NAMES, TabButton } from './TabButton';
+import { TabButton, useTabNames } from './TabButton';
 import { Button } from '../components/Button';
 import { ListRow } from '../components/ListRow';
 import { Wordmark } from '../components/Wordmark';
@@ -10,34 +10,35 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useTopInset } from '../hooks/useLayout';
 import { useMembership } from '../hooks/useSession';
 import { createStylesHook } from '../hooks/useTheme';
-import { useUnreadBadge } from '../hooks/useUnreadBadge';
 
 export function SideRail({ activeTab }: { activeTab: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const topInset = useTopInset();
-  const unreadBadge = useUnreadBadge();
-  const { workspaceName } = useMembership();
+  const tabNames = useTabNames();
+  const { workspaceName, isGuest } = useMembership();
 
   return (
     <View role="navigation" style={[styles.rail, { paddingTop: topInset }]}>
       <View style={styles.main}>
         <Wordmark />
-        <Button
-          label={t('common.newDocument')}
-          icon="add"
-          needsConnection
-          onPress={() => navigation.navigate('NewDocument')}
-        />
+        {!isGuest && (
+          <Button
+            label={t('common.newDocument')}
+            icon="add"
+            needsConnection
+            onPress={() => navigation.navigate('NewDocument')}
+          />
+        )}
         <View role="tablist" style={styles.tabs}>
-          {TAB_NAMES.map((name) => (
+          {tabNames.map((name) => (
             <TabButton
               key={name}
               name={name}
               layout="rail"
               isActive={name === activeTab}
-              unreadBadge={unreadBadge}
+
               onPress={() =>
                 navigation.navigate('Tabs', { screen: name, merge: true }, { pop: true })
               }

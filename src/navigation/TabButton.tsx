@@ -7,7 +7,9 @@ import { Badge } from '../components/Badge';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { RADIUS, SPACE } from '../constants/theme';
+import { useMembership } from '../hooks/useSession';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
+import { useUnreadBadge } from '../hooks/useUnreadBadge';
 
 type TabName = keyof TabParams;
 
@@ -18,22 +20,43 @@ const TAB_ICONS = {
   Notices: 'notifications',
   Account: 'person',
 } as const satisfies Record<TabName, IconName>;
-export const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
+const MEMBER_TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
+const GUEST_TAB_NAMES: TabName[] = ['Inbox', 'Account'];
+
+export function useTabNames(): TabName[] {
+  return useMembership().isGuest ? GUEST_TAB_NAMES : MEMBER_TAB_NAMES;
+}
 
 interface TabButtonProps {
   name: TabName;
   layout: 'bar' | 'rail';
   isActive: boolean;
-  unreadBadge: string | null;
   onPress: () => void;
 }
 
-export function TabButton({ name, layout, isActive, unreadBadge, onPress }: TabButtonProps) {
+export function TabButton(props: TabButtonProps) {
+  return props.name === 'Notices' ? (
+    <NoticesTabButton {...props} />
+  ) : (
+    <BadgedTabButton {...props} badge={null} />
+  );
+}
+
+function NoticesTabButton(props: TabButtonProps) {
+  return <BadgedTabButton {...props} badge={useUnreadBadge()} />;
+}
+
+function BadgedTabButton({
+  name,
+  layout,
+  isActive,
+  badge,
+  onPress,
+}: TabButtonProps & { badge: string | null }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const label = t(`common.tabs.${name}`);
-  const badge = name === 'Notices' ? unreadBadge : null;
   const color = isActive ? colors.primary : colors.textSecondary;
   const isRail = layout === 'rail';
 

@@ -9,6 +9,7 @@ import { IsTabScreenContext, useIsWide } from '../hooks/useLayout';
 import { useMembership } from '../hooks/useSession';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { FoldersScreen } from '../screens/folders/FoldersScreen';
+import { GuestInboxScreen } from '../screens/inbox/GuestInboxScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -17,7 +18,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
   const isWide = useIsWide();
-  const { workspaceId } = useMembership();
+  const { workspaceId, isGuest } = useMembership();
   return (
     <IsTabScreenContext value>
       <Tab.Navigator
@@ -26,10 +27,14 @@ export function TabNavigator() {
         tabBar={(props) => !isWide && <BottomBar {...props} />}
         screenLayout={({ children }) => <TabContent key={workspaceId}>{children}</TabContent>}
       >
-        <Tab.Screen name="Inbox" component={InboxScreen} />
-        <Tab.Screen name="Folders" component={FoldersScreen} />
-        <Tab.Screen name="Search" component={SearchScreen} />
-        <Tab.Screen name="Notices" component={NoticesScreen} />
+        <Tab.Screen name="Inbox" component={isGuest ? GuestInboxScreen : InboxScreen} />
+        {!isGuest && (
+          <>
+            <Tab.Screen name="Folders" component={FoldersScreen} />
+            <Tab.Screen name="Search" component={SearchScreen} />
+            <Tab.Screen name="Notices" component={NoticesScreen} />
+          </>
+        )}
         <Tab.Screen name="Account" component={AccountScreen} />
       </Tab.Navigator>
     </IsTabScreenContext>

@@ -17,14 +17,17 @@ export function WorkspaceLayout({
   children: ReactNode;
 }) {
   const isWide = useIsWide();
-  const isInWorkspace = use(SessionContext)?.membership !== undefined;
+  const membership = use(SessionContext)?.membership;
   const tabsRoute = state.routes.find(({ name }) => name === 'Tabs');
   const activeTab = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Inbox';
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.row}>
-      {isInWorkspace && isWide && <SideRail activeTab={activeTab} />}
-      <IncomingFilesProvider isEnabled={isInWorkspace} focusedScreen={state.routes.at(-1)?.name}>
+      {membership && isWide && <SideRail activeTab={activeTab} />}
+      <IncomingFilesProvider
+        isEnabled={membership?.isGuest === false}
+        focusedScreen={state.routes.at(-1)?.name}
+      >
         <View role="main" style={styles.content}>
           {children}
         </View>

@@ -4,9 +4,10 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { createURL, getInitialURL } from 'expo-linking';
+import { createURL, getInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { RootParams, ScreenName, TabParams } from './types';
+import { parseLinkRecipient } from '../../core/links';
 import { SIGN_IN_LINK_PATH } from '../../core/signIn';
 import { getBackend } from '../services/backend';
 import { usePreferencesStore } from '../stores/preferencesStore';
@@ -20,6 +21,7 @@ const config: LinkingOptions<RootParams>['config'] = {
     SignInLink: SIGN_IN_LINK_PATH,
     ProfileSetup: 'setup',
     Workspaces: 'workspaces',
+    DocumentLink: 'invitation',
     Tabs: {
       screens: {
         Inbox: '',
@@ -117,9 +119,14 @@ export function createLinking(
         return resolveSignInLink(path, signedInEmail);
 
       const documentId = /^\/?documents\/([\w-]+)/.exec(path)?.[1];
-      if (!documentId || canOpenDocuments) return addParentTab(getStateFromPath(path, options));
+      // A phone passes a link's fragment with its path. A browser leaves it in the address bar.
+      const linkRecipient = parseLinkRecipient(path) ?? parseLinkRecipient(getLinkingURL() ?? '');
+      if (!documentId || (canOpenDocuments && !linkRecipient))
+        return addParentTab(getStateFromPath(path, options));
       // The first link is parsed during a render, in which a store must not be updated.
-      queueMicrotask(() => usePreferencesStore.setState({ pendingDocumentId: documentId }));
+      queueMicrotask(() =>
+        usePreferencesStore.setState({ pendingDocumentId: documentId, linkRecipient }),
+      );
       return undefined;
     },
   };

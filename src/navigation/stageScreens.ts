@@ -23,6 +23,7 @@ import { LazyScannerScreen } from '../screens/scanner/LazyScannerScreen';
 import { DevicesScreen } from '../screens/signing/DevicesScreen';
 import { VerifyScreen } from '../screens/verify/VerifyScreen';
 import { FileScreen } from '../screens/viewer/FileScreen';
+import { DocumentLinkScreen } from '../screens/workspaces/DocumentLinkScreen';
 import { MembersScreen } from '../screens/workspaces/MembersScreen';
 import { WorkspacesScreen } from '../screens/workspaces/WorkspacesScreen';
 
@@ -37,7 +38,7 @@ const COMMON_SCREENS: Screens = {
 };
 
 /** The screens that exist at each stage of a session. The first one is where the stage starts. */
-export const STAGE_SCREENS: Record<Stage, Screens> = {
+const STAGE_SCREENS: Record<Stage, Screens> = {
   signedOut: {
     Welcome: WelcomeScreen,
     SignIn: SignInScreen,
@@ -46,6 +47,7 @@ export const STAGE_SCREENS: Record<Stage, Screens> = {
   newUser: { ProfileSetup: ProfileSetupScreen, ...COMMON_SCREENS },
   noWorkspace: {
     Workspaces: WorkspacesScreen,
+    DocumentLink: DocumentLinkScreen,
     Profile: ProfileScreen,
     Devices: DevicesScreen,
     Security: SecurityScreen,
@@ -54,21 +56,30 @@ export const STAGE_SCREENS: Record<Stage, Screens> = {
   inWorkspace: {
     Tabs: TabNavigator,
     Workspaces: WorkspacesScreen,
-    Folder: FolderScreen,
-    NewDocument: NewDocumentScreen,
-    EditDocument: EditDocumentScreen,
-    Scanner: LazyScannerScreen,
-    RouteEditor: RouteEditorScreen,
+    DocumentLink: DocumentLinkScreen,
     Document: DocumentScreen,
     File: FileScreen,
     Verify: VerifyScreen,
-    Share: ShareScreen,
-    Filing: FilingScreen,
     CheckFile: CheckFileScreen,
     Profile: ProfileScreen,
-    Members: MembersScreen,
     Devices: DevicesScreen,
     Security: SecurityScreen,
     ...COMMON_SCREENS,
   },
 };
+
+/** The screens of a workspace that a guest does not have. */
+const MEMBER_SCREENS: Screens = {
+  Folder: FolderScreen,
+  NewDocument: NewDocumentScreen,
+  EditDocument: EditDocumentScreen,
+  Scanner: LazyScannerScreen,
+  RouteEditor: RouteEditorScreen,
+  Share: ShareScreen,
+  Filing: FilingScreen,
+  Members: MembersScreen,
+};
+
+export function getStageScreens(stage: Stage, isGuest: boolean): Screens {
+  return { ...STAGE_SCREENS[stage], ...(stage === 'inWorkspace' && !isGuest && MEMBER_SCREENS) };
+}

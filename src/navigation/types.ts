@@ -22,6 +22,7 @@ export type RootParams = {
   SignInLink: undefined;
   ProfileSetup: undefined;
   Workspaces: undefined;
+  DocumentLink: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Folder: { folderId: string };
   /** `draftId` is set while the screen shows that draft's route. */

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { toVersion1OfflineKey } from '../../core/format/offlineKeys';
 import { useSessionStore } from '../stores/sessionStore';
 
 const KEY_PREFIX = 'offline:';
@@ -11,7 +12,10 @@ function getStorageKey(key: string): string {
 }
 
 export async function loadOfflineCopy<Data>(key: string): Promise<Data | null> {
-  return JSON.parse((await AsyncStorage.getItem(getStorageKey(key))) ?? 'null') as Data | null;
+  const json =
+    (await AsyncStorage.getItem(getStorageKey(key))) ??
+    (await AsyncStorage.getItem(getStorageKey(toVersion1OfflineKey(key))));
+  return JSON.parse(json ?? 'null') as Data | null;
 }
 
 export async function saveOfflineCopy(key: string, data: unknown): Promise<void> {

@@ -3,7 +3,12 @@ import { fetchCheckedFile } from './fileService';
 import { fetchRecords } from './recordService';
 import { getServerTime } from './serverClock';
 import { type ChainVerdict, verifyAuditChain } from '../../core/audit/verifyChain';
-import { queryAuditEvents, queryRounds, querySignatures } from '../../core/queries/documentRecords';
+import {
+  queryAuditEvents,
+  queryRounds,
+  queryRoundSignatures,
+  querySignatures,
+} from '../../core/queries/documentRecords';
 import type { AuditEvent, AuditHead } from '../../core/schemas/auditEvent';
 import type { DocumentState } from '../../core/schemas/document';
 import type { FileInfo } from '../../core/schemas/file';
@@ -27,7 +32,8 @@ export interface VerificationReport {
   currentRound: RoundReport;
   /** Those that were signed in, the latest first. */
   earlierRounds: RoundReport[];
-  history: HistoryReport;
+  /** Null for a guest, who cannot read the history. */
+  history: HistoryReport | null;
 }
 
 interface VerificationRequest {
@@ -42,31 +48,43 @@ interface VerificationRequest {
  * The reads are ordered so that a concurrent signature raises no false alarm: each signature's
  * event is among `events`, and each event up to an already known head has its signature.
  */
-async function fetchEvidence(documentId: string) {
+async function fetchMemberEvidence({ id: documentId, round, auditHead: head }: DocumentState) {
   const signatures = await fetchRecords(querySignatures({ documentId }));
-  const [events, { keys }] = await Promise.all([
+  const [events, { keys }, storedRounds] = await Promise.all([
     fetchRecords(queryAuditEvents({ documentId })),
     callServer('getSignerKeys', { documentId }),
+    round > 1 ? fetchRecords(queryRounds({ documentId })) : [],
   ]);
-  return { signatures, events, keys };
+  const eventsUpToHead = events.filter(({ sequence }) => sequence <= head.sequence);
+  const history = verifyHistory(events, head);
+  return { signatures, events, eventsUpToHead, keys, storedRounds, history };
+}
+
+/** A guest has no chain head, so only the route can show them that a signature is missing. */
+async function fetchGuestEvidence({ id: documentId, round }: DocumentState) {
+  const signatures = await fetchRecords(queryRoundSignatures({ documentId, round }));
+  const [{ events }, { keys }] = await Promise.all([
+    callServer('getSignedEvents', { documentId }),
+    callServer('getSignerKeys', { documentId }),
+  ]);
+  return { signatures, events, eventsUpToHead: [], keys, storedRounds: [], history: null };
 }
 
 /** Fetches a document's files and records, and rechecks all of them on this device. */
 export async function verifyDocument(request: VerificationRequest): Promise<VerificationReport> {
   const { state, sentFile, readerId, signal, onProgress } = request;
-  const { id: documentId, auditHead: head } = state;
+  const documentId = state.id;
   const currentDefinition = { round: state.round, file: sentFile, steps: state.steps };
 
   async function fetchFileHash({ round, file: { sha256 } }: RoundDefinition): Promise<string> {
     return (await fetchCheckedFile({ documentId, round, sha256 }, { signal, onProgress })).sha256;
   }
 
-  const [{ signatures, events, keys }, currentSha256, storedRounds] = await Promise.all([
-    fetchEvidence(documentId),
+  const [records, currentSha256] = await Promise.all([
+    state.guestIds.includes(readerId) ? fetchGuestEvidence(state) : fetchMemberEvidence(state),
     fetchFileHash(currentDefinition),
-    state.round > 1 ? fetchRecords(queryRounds({ documentId })) : [],
   ]);
-  const eventsUpToHead = events.filter(({ sequence }) => sequence <= head.sequence);
+  const { signatures, events, eventsUpToHead, keys, storedRounds, history } = records;
 
   async function verifyRound(definition: RoundDefinition, fileSha256: string | null) {
     const evidence = { fileSha256: fileSha256 ?? definition.file.sha256, keys, events };
@@ -95,7 +113,7 @@ export async function verifyDocument(request: VerificationRequest): Promise<Veri
     checkedAt: getServerTime(),
     currentRound,
     earlierRounds,
-    history: verifyHistory(events, head),
+    history,
   };
 }
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { LinkRecipient } from '../../core/links';
 import type { Language } from '../../core/schemas/fields';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -13,6 +14,8 @@ interface Preferences {
   workspaceId: string | null;
   /** A document whose link was opened before sign-in was complete. */
   pendingDocumentId: string | null;
+  /** Set if that link was mailed to a guest or an invited person. */
+  linkRecipient: LinkRecipient | null;
 }
 
 export const usePreferencesStore = create<Preferences>()(
@@ -22,6 +25,7 @@ export const usePreferencesStore = create<Preferences>()(
       language: null,
       workspaceId: null,
       pendingDocumentId: null,
+      linkRecipient: null,
     }),
     {
       name: 'preferences',
@@ -35,4 +39,8 @@ export const usePreferencesStore = create<Preferences>()(
 
 export function selectWorkspace(workspaceId: string | null): void {
   usePreferencesStore.setState({ workspaceId });
+}
+
+export function clearPendingDocument(): void {
+  usePreferencesStore.setState({ pendingDocumentId: null, linkRecipient: null });
 }

@@ -1,6 +1,13 @@
 import type { TFunction } from 'i18next';
 
+import type { PersonLabel } from '../../core/schemas/user';
+
 const MAX_LISTED_NAME_COUNT = 2;
+
+/** A name as every screen shows it: a guest's is marked. */
+export function formatName(t: TFunction, { fullName, isGuest }: PersonLabel): string {
+  return isGuest ? t('guests.name', { name: fullName }) : fullName;
+}
 
 /** Lists the first names in full, and counts the rest. */
 export function formatNames(t: TFunction, names: string[]): string {

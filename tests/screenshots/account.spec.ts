@@ -52,7 +52,7 @@ test('members', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('tab', { name: 'Invited' }).click();
-  await page.getByRole('button', { name: 'Invite a colleague' }).click();
+  await page.getByRole('button', { name: 'Invite someone' }).click();
   await captureWithText(page, 'members-invite', 'Send invitation');
 
   await reloadWithoutBackend(page);

@@ -12,6 +12,7 @@ import {
 } from '../../dev/client/UserClient';
 
 export interface DraftOptions extends Partial<DocumentDetails> {
+  isConfidential?: boolean;
   bytes?: Uint8Array;
   fileName?: string;
   /** Defaults to the team's owner. */

@@ -1,6 +1,7 @@
-import { createEvidence } from './evidence/createEvidence';
+import { createEvidence, createGuestEvidence } from './evidence/createEvidence';
 import { loadSigningRecords } from './evidence/signingRecords';
 import type { ParsedCallInput } from '../../../core/contracts';
+import { markGuestCopyExported } from '../../../core/engine/guestView';
 import { recordIntegrityFailure } from '../../../core/engine/integrity';
 import { assertAllowed } from '../../../core/engine/permissions';
 import { createTransition, type Transition } from '../../../core/engine/transition';
@@ -18,7 +19,7 @@ import { runUnitOfWork } from '../store/runUnitOfWork';
 type ExportContext = CallContext<'getExportUrl'>;
 
 async function loadExportableDocument(context: ExportContext) {
-  const state = await loadDocument(context, context.input.documentId);
+  const state = await loadDocument(context, context.input.documentId, { allowGuest: true });
   assertAllowed(state, context.caller.id, 'export');
   assertThat(state.sentFile, 'file_missing');
   return { state, file: state.sentFile };
@@ -29,7 +30,9 @@ function commitTransition(
   context: ExportContext,
   decide: (state: DocumentState) => Transition,
 ): Promise<void> {
-  return runUnitOfWork(context, ({ store }) => changeDocument({ ...context, store }, decide));
+  return runUnitOfWork(context, ({ store }) =>
+    changeDocument({ ...context, store }, decide, { allowGuest: true }),
+  );
 }
 
 async function readIntactFile(context: ExportContext, file: FileInfo): Promise<Buffer> {
@@ -52,9 +55,12 @@ export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
     ]);
 
     const exportedAt = context.clock.now();
+    const evidence = state.guestIds.includes(context.caller.id)
+      ? createGuestEvidence(state, records, exportedAt)
+      : createEvidence({ ...state, file }, records, exportedAt);
     const { download, sealedFile } = await runPdfTask(context, 'export', input.format, {
       original,
-      evidence: createEvidence({ ...state, file }, records, exportedAt),
+      evidence,
       credentials: context.getSealCredentials(),
       locale: { language: context.caller.language, timeZone: input.timeZone },
     });
@@ -67,7 +73,7 @@ export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
       exportedAt,
     };
     await commitTransition(context, (latestState) =>
-      createTransition(latestState, {
+      createTransition(markGuestCopyExported(latestState, context.caller.id), {
         events: [{ action: 'exported', detail: input.format }],
         records: [{ collection: 'exportedFiles', record }],
       }),

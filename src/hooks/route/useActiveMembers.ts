@@ -4,19 +4,13 @@ import type { Membership } from '../../../core/schemas/workspace';
 import type { Loadable } from '../../types/loadable';
 import { useMembers } from '../useMembers';
 
-/** The workspace's active members by user id. A route's user who is absent here has left. */
+/** The workspace's members, guests and invited people by user id. A route's user who is absent here has left. */
 export type ActiveMembers = ReadonlyMap<string, Membership>;
 
 export function useActiveMembers(): Loadable<ActiveMembers> {
   const { data: members, error, refetch } = useMembers();
   const data = useMemo(
-    () =>
-      members &&
-      new Map(
-        members
-          .filter(({ status }) => status === 'active')
-          .map((member) => [member.userId, member]),
-      ),
+    () => members && new Map(members.map((member) => [member.userId, member])),
     [members],
   );
   return { data, error, refetch };

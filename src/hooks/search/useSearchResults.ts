@@ -5,6 +5,7 @@ import type { DocumentRow } from '../../../core/schemas/document';
 import type { SearchCriteria } from '../../../core/schemas/searchEntry';
 import { callServer } from '../../services/callService';
 import type { PagedLoadable } from '../../types/loadable';
+import { useIsMigrating } from '../useIsMigrating';
 import { useRefocusEffect } from '../useRefocusEffect';
 
 export interface SearchResults extends PagedLoadable<DocumentRow> {
@@ -17,7 +18,8 @@ export interface SearchResults extends PagedLoadable<DocumentRow> {
 export function useSearchResults(criteria: SearchCriteria): SearchResults {
   const [isRefetching, setIsRefetching] = useState(false);
   const query = useInfiniteQuery({
-    queryKey: ['search', criteria],
+    // The end of a migration repeats the search, which can then find more.
+    queryKey: ['search', criteria, useIsMigrating()],
     queryFn: ({ pageParam }) => callServer('searchDocuments', { ...criteria, cursor: pageParam }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,

@@ -7,8 +7,8 @@ import { useCall } from '../useCall';
 export function useInvitation(onSent: () => void) {
   const { t } = useTranslation();
   return useCall('inviteMember', {
-    onSuccess(_output, { email }) {
-      showToast(t('workspaces.invite.sent', { email }));
+    onSuccess(_output, { email, isGuest }) {
+      showToast(t(isGuest ? 'workspaces.invite.guestAdded' : 'workspaces.invite.sent', { email }));
       onSent();
     },
   });

@@ -35,6 +35,7 @@ export const common = {
   },
   memberPicker: {
     search: 'Search by name or e-mail',
+    noMatch: 'Nobody else in this workspace matches.',
     emptyTitle: 'Nobody to add',
     emptyMessage:
       'Only members of this workspace are listed. An admin can invite more people under Members.',

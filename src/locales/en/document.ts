@@ -55,6 +55,7 @@ export const document = {
     return: 'Return',
     sign: 'Sign',
     decline: 'Decline',
+    requestChanges: 'Ask for changes',
     complete: 'Complete',
     addFile: 'Add the file',
     replaceFile: 'Replace the file',

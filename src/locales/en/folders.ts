@@ -19,6 +19,8 @@ export const folders = {
     confirm: 'Create',
   },
   delete: {
+    hidden:
+      'It holds documents that you cannot see: other people’s drafts, or confidential ones. Their initiators must move them first.',
     action: 'Delete folder',
     title: 'Delete “{{name}}”?',
     message: 'The folder must be empty. It is deleted for everyone in the workspace.',

@@ -55,6 +55,7 @@ export const document = {
     return: 'Вернуть',
     sign: 'Подписать',
     decline: 'Отклонить',
+    requestChanges: 'Нужны правки',
     complete: 'Завершить',
     addFile: 'Добавить файл',
     replaceFile: 'Заменить файл',

@@ -7,6 +7,7 @@ import { errors } from './errors';
 import { exporting } from './exporting';
 import { filing } from './filing';
 import { folders } from './folders';
+import { guests } from './guests';
 import { inbox } from './inbox';
 import { info } from './info';
 import { list } from './list';
@@ -31,6 +32,7 @@ export const ru = {
   exporting,
   filing,
   folders,
+  guests,
   inbox,
   info,
   list,

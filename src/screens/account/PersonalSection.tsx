@@ -6,7 +6,13 @@ import { TwoColumns } from '../../components/TwoColumns';
 import { SPACE } from '../../constants/theme';
 import type { ProfileForm } from '../../hooks/account/useProfileForm';
 
-export function PersonalSection({ form: { control } }: { form: ProfileForm }) {
+export function PersonalSection({
+  form: { control },
+  autoFocus,
+}: {
+  form: ProfileForm;
+  autoFocus?: boolean;
+}) {
   const { t } = useTranslation();
   return (
     <InfoCard
@@ -21,6 +27,7 @@ export function PersonalSection({ form: { control } }: { form: ProfileForm }) {
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
+        autoFocus={autoFocus}
       />
       <TwoColumns
         gap={SPACE.md}

@@ -22,7 +22,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) 
       subtitle={t('account.signedInAs', { email: user.email })}
       maxWidth={LAYOUT.formWidth}
     >
-      <PersonalSection form={form} />
+      <PersonalSection form={form} autoFocus />
       <ActionError action={form.save} />
       <Button
         label={t('account.setup.submit')}

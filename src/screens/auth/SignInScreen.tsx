@@ -14,6 +14,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { usePreferencesStore } from '../../stores/preferencesStore';
 import { findCodeRecipient, useSessionStore } from '../../stores/sessionStore';
 
 const emailFormSchema = accountContracts.requestCode.input.pick({ email: true });
@@ -21,10 +22,11 @@ const emailFormSchema = accountContracts.requestCode.input.pick({ email: true })
 export function SignInScreen() {
   const { t } = useTranslation();
   const [recipient, setRecipient] = useState(findCodeRecipient);
+  const linkRecipient = usePreferencesStore((store) => store.linkRecipient);
   const request = useCodeRequest(setRecipient);
   const form = useForm({
     resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: recipient ?? '' },
+    defaultValues: { email: recipient ?? linkRecipient?.email ?? '' },
   });
   const submission = useFormSubmission(form, request, ({ email }) => request.run(email));
 
@@ -39,7 +41,7 @@ export function SignInScreen() {
         <SignInStep
           icon="mail-outline"
           title={t('auth.email.title')}
-          message={t('auth.email.message')}
+          message={t(linkRecipient ? 'guests.link.signInMessage' : 'auth.email.message')}
         >
           <FormTextField
             {...EMAIL_INPUT_PROPS}
@@ -48,7 +50,7 @@ export function SignInScreen() {
             label={t('auth.email.label')}
             placeholder={t('auth.email.placeholder')}
             autoComplete="email"
-            autoFocus
+            autoFocus={!linkRecipient}
             readOnly={request.isBusy}
             onSubmitEditing={() => submission.run()}
           />

@@ -6,14 +6,13 @@ import { type DetailTab, DetailTabs } from './DetailTabs';
 import { Screen } from '../../components/Screen';
 import { ToastAnchor } from '../../components/ToastAnchor';
 import { LAYOUT, SPACE } from '../../constants/theme';
-import { useCommentCount } from '../../hooks/document/useCommentCount';
 import { useIsWide } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 
 const ALL_TAB_LABELS_MIN_WIDTH = 350;
 
 interface DetailLayoutProps {
-  documentId: string;
+  commentCount: string | null;
   title: string;
   subtitle: string;
   menuButton: ReactNode;
@@ -32,7 +31,7 @@ interface DetailLayoutProps {
  * in a wide window. `pages` keeps its position in the tree, so the viewer never remounts.
  */
 export function DetailLayout({
-  documentId,
+  commentCount,
   title,
   subtitle,
   menuButton,
@@ -46,8 +45,6 @@ export function DetailLayout({
 }: DetailLayoutProps) {
   const styles = useStyles();
   const isWide = useIsWide();
-  // Read here, because the tabs remount at each rotation and after full screen.
-  const commentCount = useCommentCount(documentId);
   const { width, height, fontScale } = useWindowDimensions();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const isLandscape =

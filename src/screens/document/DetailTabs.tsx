@@ -5,11 +5,15 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { LAYOUT, RADIUS, SPACE } from '../../constants/theme';
+import { useMembership } from '../../hooks/useSession';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
-const TABS = [
+const GUEST_TABS = [
   { name: 'pages', icon: 'document-text-outline' },
   { name: 'route', icon: 'git-commit-outline' },
+] as const;
+const TABS = [
+  ...GUEST_TABS,
   { name: 'comments', icon: 'chatbubble-outline' },
   { name: 'history', icon: 'time-outline' },
 ] as const;
@@ -36,6 +40,7 @@ export function DetailTabs({
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const styles = useStyles();
+  const tabs = useMembership().isGuest ? GUEST_TABS : TABS;
 
   return (
     <ScrollView
@@ -46,38 +51,41 @@ export function DetailTabs({
       contentContainerStyle={styles.row}
     >
       <View role="tablist" aria-label={t('document.sections')} style={styles.row}>
-        {TABS.filter(({ name }) => hasPagesTab || name !== 'pages').map(({ name, icon }) => {
-          const isSelected = name === value;
-          const color = isSelected ? colors.primary : colors.textSecondary;
-          const label = t(`document.tabs.${name}`);
-          const isIconOnly = labeledTabs === 'none' || (labeledTabs === 'selected' && !isSelected);
-          const count = name === 'comments' ? commentCount : null;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={count === null ? label : `${label}: ${count}`}
-              aria-selected={isSelected}
-              onPress={() => onChange(name)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              {isIconOnly ? (
-                <Icon name={icon} color={color} />
-              ) : (
-                <AppText variant="label" color={color}>
-                  {label}
-                </AppText>
-              )}
-              {count !== null && (
-                <View style={styles.count}>
-                  <AppText variant="badge" color={tones.primary.text}>
-                    {count}
+        {tabs
+          .filter(({ name }) => hasPagesTab || name !== 'pages')
+          .map(({ name, icon }) => {
+            const isSelected = name === value;
+            const color = isSelected ? colors.primary : colors.textSecondary;
+            const label = t(`document.tabs.${name}`);
+            const isIconOnly =
+              labeledTabs === 'none' || (labeledTabs === 'selected' && !isSelected);
+            const count = name === 'comments' ? commentCount : null;
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-label={count === null ? label : `${label}: ${count}`}
+                aria-selected={isSelected}
+                onPress={() => onChange(name)}
+                style={[styles.tab, isSelected && styles.selectedTab]}
+              >
+                {isIconOnly ? (
+                  <Icon name={icon} color={color} />
+                ) : (
+                  <AppText variant="label" color={color}>
+                    {label}
                   </AppText>
-                </View>
-              )}
-            </Touchable>
-          );
-        })}
+                )}
+                {count !== null && (
+                  <View style={styles.count}>
+                    <AppText variant="badge" color={tones.primary.text}>
+                      {count}
+                    </AppText>
+                  </View>
+                )}
+              </Touchable>
+            );
+          })}
       </View>
     </ScrollView>
   );

@@ -16,12 +16,13 @@ import type { DocumentState } from '../../../core/schemas/document';
 import { IconButton } from '../../components/IconButton';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import type { DocumentViewerHandle } from '../../components/viewer/DocumentViewer';
+import { useCommentCount } from '../../hooks/document/useCommentCount';
 import { useCommentForm } from '../../hooks/document/useCommentForm';
 import type { DraftDeletion } from '../../hooks/document/useDraftDeletion';
 import { useFileIntegrity } from '../../hooks/document/useFileIntegrity';
 import { useViewLogging } from '../../hooks/document/useViewLogging';
 import type { FileSource } from '../../hooks/useCheckedFile';
-import { useMemberScope } from '../../hooks/useSession';
+import { useMemberScope, useMembership } from '../../hooks/useSession';
 
 interface DocumentDetailProps {
   state: DocumentState;
@@ -29,7 +30,22 @@ interface DocumentDetailProps {
   deletion: DraftDeletion;
 }
 
-export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
+export function DocumentDetail(props: DocumentDetailProps) {
+  const { isGuest } = useMembership();
+  return isGuest ? <DetailContent {...props} commentCount={null} /> : <MemberDetail {...props} />;
+}
+
+/** Counts here, because the tabs remount at each rotation. The rules refuse a guest's count. */
+function MemberDetail(props: DocumentDetailProps) {
+  return <DetailContent {...props} commentCount={useCommentCount(props.state.id)} />;
+}
+
+function DetailContent({
+  state,
+  file,
+  deletion,
+  commentCount,
+}: DocumentDetailProps & { commentCount: string | null }) {
   const { t } = useTranslation();
   const viewerRef = useRef<DocumentViewerHandle>(null);
   const { tab, panel, selectTab } = useDetailTabs();
@@ -62,7 +78,7 @@ export function DocumentDetail({ state, file, deletion }: DocumentDetailProps) {
   return (
     <>
       <DetailLayout
-        documentId={state.id}
+        commentCount={commentCount}
         title={state.title}
         subtitle={subtitleParts.filter(Boolean).join(' · ')}
         menuButton={

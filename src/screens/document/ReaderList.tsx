@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { listParticipants } from '../../../core/engine/selectors';
+import { getReaderIds, listParticipants } from '../../../core/engine/selectors';
 import { canRemoveShare } from '../../../core/engine/sharing';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { Person } from '../../../core/schemas/user';
@@ -13,6 +13,7 @@ import { useCall } from '../../hooks/useCall';
 import { useErrorToast } from '../../hooks/useErrorMessage';
 import { useMembers } from '../../hooks/useMembers';
 import { useMemberScope } from '../../hooks/useSession';
+import { formatName } from '../../utils/formatNames';
 
 /** Everyone who may open the document, once each: shared observers first, since only they can be removed. */
 export function ReaderList({ state }: { state: DocumentState }) {
@@ -20,10 +21,11 @@ export function ReaderList({ state }: { state: DocumentState }) {
   const people = [...state.shares, state.initiator, ...listParticipants(state)];
   const peopleById = new Map(people.map((person) => [person.userId, person]));
   // A sent route keeps the people who have left the workspace, but they can no longer open it.
-  const activeIds = new Set(
-    members.data?.filter(({ status }) => status === 'active').map(({ userId }) => userId),
-  );
-  const readers = [...peopleById.values()].filter(({ userId }) => activeIds.has(userId));
+  const readers = [...peopleById.values()].filter(({ userId }) => {
+    const member = members.data?.find((candidate) => candidate.userId === userId);
+    const admittedIds = member?.isGuest ? state.guestIds : getReaderIds(state);
+    return member?.status === 'active' && admittedIds.includes(userId);
+  });
   return (
     <Loaded source={members}>
       {() => (
@@ -53,7 +55,7 @@ function ReaderRow({ state, person }: { state: DocumentState; person: Person }) 
 
   return (
     <ListRow
-      title={fullName}
+      title={formatName(t, person)}
       subtitle={[...new Set(roles)].join(' · ')}
       leading={<Avatar name={fullName} />}
       trailing={

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { canOpenRow } from '../../../core/engine/selectors';
 import { hasErrorCode } from '../../../core/errors';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,7 +22,7 @@ export function UnavailableDocument({ documentId, onAccessGranted }: Unavailable
   const navigation = useAppNavigation();
   const { userId } = useMemberScope();
   const source = useLiveRecord('documents', documentId);
-  const isReader = source.data?.readerIds.includes(userId);
+  const isReader = source.data && canOpenRow(source.data, userId);
   const isHidden = hasErrorCode(source.error, 'not_found');
 
   useDocumentWorkspace(source.data?.workspaceId);

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Appearance } from '../../constants/documentAppearance';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { useMembership } from '../../hooks/useSession';
 
 const FORMAT_APPEARANCE: Record<ExportFormat, Appearance> = {
   'signed-copy': { tone: 'violet', icon: 'ribbon-outline' },
@@ -26,6 +27,7 @@ interface ExportOptionProps {
 
 export function ExportOption({ format, isBusy, isSaved, ...pressProps }: ExportOptionProps) {
   const { t } = useTranslation();
+  const { isGuest } = useMembership();
   const { colors, tones } = useTheme();
   const styles = useStyles();
   const idleStatus = isSaved ? t('exporting.ready') : t(`exporting.formats.${format}.audience`);
@@ -55,7 +57,11 @@ export function ExportOption({ format, isBusy, isSaved, ...pressProps }: ExportO
           />
         )}
       </View>
-      <AppText variant="small">{t(`exporting.formats.${format}.description`)}</AppText>
+      <AppText variant="small">
+        {isGuest && format === 'evidence'
+          ? t('guests.evidenceDescription')
+          : t(`exporting.formats.${format}.description`)}
+      </AppText>
     </Touchable>
   );
 }

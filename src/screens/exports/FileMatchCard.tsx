@@ -14,14 +14,16 @@ import { KIND_ICONS } from '../../constants/documentAppearance';
 import { SPACE } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { formatName } from '../../utils/formatNames';
 
 function SignerRow({ signature }: { signature: FileMatch['signatures'][number] }) {
+  const { t } = useTranslation();
   const { formatZonedDateTime } = useFormat();
   return (
     <View style={styles.row}>
       <Avatar name={signature.fullName} />
       <View style={styles.text}>
-        <AppText variant="strong">{signature.fullName}</AppText>
+        <AppText variant="strong">{formatName(t, signature)}</AppText>
         {signature.position ? (
           <AppText variant="small" isSecondary>
             {signature.position}

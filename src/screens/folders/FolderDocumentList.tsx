@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AddDocumentButton } from '../../components/AddDocumentButton';
 import { DocumentList } from '../../components/DocumentList';
 import { EmptyState } from '../../components/EmptyState';
+import { MigrationNotice } from '../../components/MigrationNotice';
 import { useFolderDocuments } from '../../hooks/folders/useFolderDocuments';
 import { useIncomingFilesFolder } from '../../hooks/useIncomingFiles';
 
@@ -18,18 +19,21 @@ export function FolderDocumentList({ folderId, header }: FolderDocumentListProps
   const documents = useFolderDocuments(folderId);
   useIncomingFilesFolder(folderId);
   return (
-    <DocumentList
-      header={header}
-      source={documents}
-      empty={
-        <EmptyState
-          icon="folder-open-outline"
-          title={t('folders.emptyFolder.title')}
-          message={t('folders.emptyFolder.message')}
-        >
-          <AddDocumentButton folderId={folderId} />
-        </EmptyState>
-      }
-    />
+    <>
+      <MigrationNotice />
+      <DocumentList
+        header={header}
+        source={documents}
+        empty={
+          <EmptyState
+            icon="folder-open-outline"
+            title={t('folders.emptyFolder.title')}
+            message={t('folders.emptyFolder.message')}
+          >
+            <AddDocumentButton folderId={folderId} />
+          </EmptyState>
+        }
+      />
+    </>
   );
 }

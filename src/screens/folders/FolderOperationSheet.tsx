@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { CreateFolderSheet, RenameFolderSheet } from './FolderNameSheets';
+import { HiddenDocumentsNote } from './HiddenDocumentsNote';
+import { hasErrorCode } from '../../../core/errors';
 import type { Folder } from '../../../core/schemas/folder';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useCall } from '../../hooks/useCall';
@@ -44,6 +46,10 @@ export function FolderOperationSheet({
       action={deletion}
       onConfirm={() => deletion.run({ folderId: folder.id })}
       onClose={onClose}
-    />
+    >
+      {hasErrorCode(deletion.error, 'folder_not_empty') && (
+        <HiddenDocumentsNote folderId={folder.id} />
+      )}
+    </ConfirmSheet>
   );
 }

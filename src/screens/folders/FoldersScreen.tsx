@@ -24,6 +24,7 @@ import { useIsWide } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useSession';
 import type { TabParams } from '../../navigation/types';
 import { listChildren } from '../../utils/folderTree';
+import { useIsMigrating } from '../../hooks/useIsMigrating';
 
 export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Folders'>) {
   const { t } = useTranslation();
@@ -32,7 +33,9 @@ export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabPar
   const isWide = useIsWide();
   const requestedId = route.params?.folderId ?? NO_FOLDER_ID;
   const browser = useFolderBrowser(requestedId);
-  const hasRootDocuments = Boolean(useFolderDocuments(null, { pageSize: 1 }).data?.length);
+  const isMigrating = useIsMigrating();
+  const hasRootDocuments =
+    Boolean(useFolderDocuments(null, { pageSize: 1 }).data?.length) || isMigrating;
   const [isCreating, setIsCreating] = useState(false);
   const [menuChoice, setMenuChoice] = useState<{ folder: Folder; operation: FolderOperation }>();
   const [firstFolder] = listChildren(browser.tree, null);

@@ -11,6 +11,7 @@ import { ELEVATION, RADIUS, SPACE } from '../../constants/theme';
 import { useOpenNotice } from '../../hooks/notices/useNoticeActions';
 import { useFormat } from '../../hooks/useFormat';
 import { createStylesHook } from '../../hooks/useTheme';
+import { formatName } from '../../utils/formatNames';
 
 export const NoticeCard = memo(function NoticeCard({
   notice,
@@ -37,7 +38,9 @@ export const NoticeCard = memo(function NoticeCard({
           {isUnread && <View role="img" aria-label={t('notices.unreadMark')} style={styles.dot} />}
         </View>
         <AppText variant="small" isSecondary={!isUnread}>
-          {t(`notices.type.${type}`, { name: notice.actorName })}
+          {t(`notices.type.${type}`, {
+            name: formatName(t, { fullName: notice.actorName, isGuest: notice.isActorGuest }),
+          })}
         </AppText>
         {detail !== null && (
           <View style={styles.quote}>

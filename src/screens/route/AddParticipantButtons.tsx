@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 import type { PlanParticipant } from '../../../core/engine/planEditing';
 import { type RouteRole, routeRoleSchema } from '../../../core/schemas/route';
 import { Button } from '../../components/Button';
-import { MemberPickerSheet } from '../../components/MemberPickerSheet';
 import { SPACE } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 
@@ -35,7 +35,8 @@ export function AddParticipantButtons({ excludedUserIds, onAdd }: AddParticipant
         />
       ))}
       {pickedRole && (
-        <MemberPickerSheet
+        <ParticipantPickerSheet
+          role={pickedRole}
           title={t(`route.addRole.${pickedRole}`)}
           description={t(`route.roleHint.${pickedRole}`)}
           excludedUserIds={excludedUserIds}

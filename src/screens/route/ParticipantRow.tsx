@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 import { ParticipantSheet } from './ParticipantSheet';
 import {
   moveItem,
@@ -14,8 +15,8 @@ import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { MemberPickerSheet } from '../../components/MemberPickerSheet';
 import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import { formatName } from '../../utils/formatNames';
 
 interface ParticipantRowProps {
   participant: PlanParticipant;
@@ -44,7 +45,7 @@ export function ParticipantRow({
   const [sheet, setSheet] = useState<'options' | 'replacement' | null>(null);
   const index = participants.indexOf(participant);
   const member = members.get(participant.userId);
-  const name = member?.fullName ?? t('route.formerMember');
+  const name = member ? formatName(t, member) : t('route.formerMember');
   const details = [t(`common.role.${participant.role}`), member && describeMember(member, members)];
   const closeSheet = () => setSheet(null);
 
@@ -63,7 +64,11 @@ export function ParticipantRow({
         title={name}
         subtitle={details.filter(Boolean).join(' · ')}
         leading={
-          member ? <Avatar name={name} /> : <IconTile icon="person-remove-outline" tone="danger" />
+          member ? (
+            <Avatar name={member.fullName} />
+          ) : (
+            <IconTile icon="person-remove-outline" tone="danger" />
+          )
         }
         trailing={<Icon name="ellipsis-horizontal" />}
         needsConnection
@@ -73,6 +78,7 @@ export function ParticipantRow({
         <ParticipantSheet
           name={name}
           role={participant.role}
+          isGuest={member?.isGuest === true}
           index={index}
           participantCount={participants.length}
           onRoleChange={(role) => updateParticipant({ role })}
@@ -83,7 +89,8 @@ export function ParticipantRow({
         />
       )}
       {sheet === 'replacement' && (
-        <MemberPickerSheet
+        <ParticipantPickerSheet
+          role={participant.role}
           title={t('route.participant.replace')}
           description={t('route.participant.replaceHint', { name })}
           excludedUserIds={getUniqueUserIds(participants)}

@@ -13,6 +13,7 @@ import { useTheme } from '../../hooks/useTheme';
 interface ParticipantSheetProps {
   name: string;
   role: RouteRole;
+  isGuest: boolean;
   index: number;
   participantCount: number;
   onRoleChange: (role: RouteRole) => void;
@@ -25,6 +26,7 @@ interface ParticipantSheetProps {
 export function ParticipantSheet({
   name,
   role,
+  isGuest,
   index,
   participantCount,
   onRoleChange,
@@ -35,11 +37,12 @@ export function ParticipantSheet({
 }: ParticipantSheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const roles = routeRoleSchema.options.filter((option) => !isGuest || option !== 'observer');
 
   return (
     <Sheet title={name} onClose={onClose}>
       <View role="radiogroup" aria-label={t('route.participant.role')} style={styles.roles}>
-        {routeRoleSchema.options.map((option) => (
+        {roles.map((option) => (
           <ListRow
             key={option}
             role="radio"

@@ -9,6 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/theme';
 import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import { formatName } from '../../utils/formatNames';
 
 const NAME_SEPARATORS = { sequential: ' → ', parallel: ' + ' };
 
@@ -28,7 +29,8 @@ export function SavedRouteRow({
   const summary = steps
     .map(({ mode, participants }) =>
       participants
-        .map(({ userId }) => members.get(userId)?.fullName ?? t('route.formerMember'))
+        .map(({ userId }) => members.get(userId))
+        .map((member) => (member ? formatName(t, member) : t('route.formerMember')))
         .join(NAME_SEPARATORS[mode]),
     )
     .join(NAME_SEPARATORS.sequential);

@@ -19,6 +19,7 @@ import { Button } from '../../components/Button';
 import { DocumentList } from '../../components/DocumentList';
 import { EmptyState } from '../../components/EmptyState';
 import { HeroScreen } from '../../components/HeroScreen';
+import { MigrationNotice } from '../../components/MigrationNotice';
 import { SearchField } from '../../components/SearchField';
 import { SPACE } from '../../constants/theme';
 import { useSearchResults } from '../../hooks/search/useSearchResults';
@@ -70,6 +71,7 @@ export function SearchScreen({ route, navigation }: BottomTabScreenProps<TabPara
           </View>
         )}
       </View>
+      <MigrationNotice />
       <DocumentList
         // New criteria start at the top of the list.
         key={JSON.stringify(criteria)}

@@ -6,6 +6,7 @@ import type { Step } from '../../../core/schemas/route';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { SPACE } from '../../constants/theme';
+import { formatName } from '../../utils/formatNames';
 
 interface SigningFactsProps {
   counterparty: string | null;
@@ -20,7 +21,7 @@ export function SigningFacts({ counterparty, senderName, steps }: SigningFactsPr
   const approvers = listParticipants({ steps: steps ?? [] }).filter(
     ({ state }) => state === 'approved',
   );
-  const names = [...new Set(approvers.map(({ fullName }) => fullName))].join(', ');
+  const names = [...new Set(approvers.map((approver) => formatName(t, approver)))].join(', ');
   return (
     <View style={styles.facts}>
       {counterparty !== null && <Fact icon="business-outline" text={counterparty} />}

@@ -41,7 +41,7 @@ export function IntegrityCard({
   return (
     <Card>
       <CheckLine outcome={fileOutcome} text={t(`verify.file.${fileOutcome}`)} />
-      <HistoryCheck history={history} />
+      {history && <HistoryCheck history={history} />}
     </Card>
   );
 }

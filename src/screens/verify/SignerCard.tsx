@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import type { PersonLabel } from '../../../core/schemas/user';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { formatName } from '../../utils/formatNames';
 
 interface SignerCardProps {
-  signer: { fullName: string; position?: string | null; signedAt: number | null };
+  signer: PersonLabel & { position?: string | null; signedAt: number | null };
   isValid: boolean;
   /** The checks behind the result. */
   children: ReactNode;
@@ -27,7 +29,7 @@ export function SignerCard({ signer, isValid, children }: SignerCardProps) {
         <Avatar name={fullName} />
         <View style={styles.details}>
           <View style={styles.nameAndResult}>
-            <AppText variant="strong">{fullName}</AppText>
+            <AppText variant="strong">{formatName(t, signer)}</AppText>
             {isValid ? (
               <Chip tone="success" icon="shield-checkmark" label={t('verify.signature.valid')} />
             ) : (

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { Disclosure } from '../../components/Disclosure';
 import { LabeledHash } from '../../components/LabeledHash';
 import type { VerificationReport } from '../../services/verificationService';
+import { formatName } from '../../utils/formatNames';
 
 /** The hashes and key fingerprints behind the verdict, to compare with a mail or a certificate. */
 export function TechnicalDetails({ report }: { report: VerificationReport }) {
@@ -22,7 +23,9 @@ export function TechnicalDetails({ report }: { report: VerificationReport }) {
     >
       <Card>
         <RoundHashes round={report.currentRound} />
-        <LabeledHash label={t('verify.history.headHash')} hash={report.history.head.hash} />
+        {report.history && (
+          <LabeledHash label={t('verify.history.headHash')} hash={report.history.head.hash} />
+        )}
         {report.earlierRounds.map((round) => (
           <Fragment key={round.round}>
             <Divider />
@@ -45,10 +48,10 @@ function RoundHashes({ round }: { round: RoundReport }) {
       {hasFileChanged(round) && round.fileSha256 !== null && (
         <LabeledHash label={t('verify.file.currentHash')} hash={round.fileSha256} />
       )}
-      {round.verdicts.map(({ signature: { id, fullName, publicKey } }) => (
+      {round.verdicts.map(({ signature: { id, publicKey, ...signer } }) => (
         <LabeledHash
           key={id}
-          label={t('verify.signature.fingerprint', { name: fullName })}
+          label={t('verify.signature.fingerprint', { name: formatName(t, signer) })}
           hash={getKeyFingerprint(publicKey)}
         />
       ))}

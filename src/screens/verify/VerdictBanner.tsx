@@ -28,10 +28,10 @@ function hasRoundFailed(round: RoundReport): boolean {
 }
 
 function getVerdict({ currentRound, earlierRounds, history }: VerificationReport) {
-  if (hasRoundFailed(currentRound) || !history.verdict.isIntact) return 'invalid';
+  if (hasRoundFailed(currentRound) || history?.verdict.isIntact === false) return 'invalid';
   if (earlierRounds.some(hasRoundFailed)) return 'earlierRoundInvalid';
   if (currentRound.verdicts.length === 0) return 'unsigned';
-  return currentRound.unsignedNames.length > 0 ? 'partlySigned' : 'valid';
+  return currentRound.unsignedSigners.length > 0 ? 'partlySigned' : 'valid';
 }
 
 /** The answer in one line. */
@@ -48,15 +48,13 @@ export function VerdictBanner({ report }: { report: VerificationReport }) {
   const problems = [
     hasFileChanged(currentRound) && t('verify.problems.file'),
     invalidCount > 0 && t('verify.problems.signatures', { count: invalidCount }),
-    !history.verdict.isIntact &&
+    history?.verdict.isIntact === false &&
       t('verify.problems.history', { sequence: history.verdict.sequence }),
-    ...earlierRounds
-      .filter(hasRoundFailed)
-      .map((round) =>
-        t(`verify.problems.${hasFileChanged(round) ? 'earlierFile' : 'earlierSignature'}`, {
-          round: round.round,
-        }),
-      ),
+    ...earlierRounds.filter(hasRoundFailed).map((round) =>
+      t(`verify.problems.${hasFileChanged(round) ? 'earlierFile' : 'earlierSignature'}`, {
+        round: round.round,
+      }),
+    ),
     verdict === 'earlierRoundInvalid' && t('verify.currentRoundUnaffected'),
   ].filter(Boolean);
   const title = t(`verify.verdict.${verdict}`);
@@ -71,7 +69,9 @@ export function VerdictBanner({ report }: { report: VerificationReport }) {
         {title}
       </AppText>
       <AppText variant="small" color={color} style={styles.centered}>
-        {problems.length > 0 ? problems.join(' ') : t('verify.unchanged')}
+        {problems.length > 0
+          ? problems.join(' ')
+          : t(history ? 'verify.unchanged' : 'guests.fileUnchanged')}
       </AppText>
       <AppText variant="caption" color={color} style={styles.centered}>
         {t('verify.checkedAt', { time: formatZonedDateTime(checkedAt) })}

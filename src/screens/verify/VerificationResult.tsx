@@ -18,6 +18,7 @@ import { useViewLogging } from '../../hooks/document/useViewLogging';
 import { useIsWide } from '../../hooks/useLayout';
 import { useVerification } from '../../hooks/verify/useVerification';
 import type { VerificationReport } from '../../services/verificationService';
+import { formatName } from '../../utils/formatNames';
 
 function RoundSections({
   report: { currentRound, earlierRounds },
@@ -25,7 +26,7 @@ function RoundSections({
   report: VerificationReport;
 }) {
   const { t } = useTranslation();
-  const { unsignedNames } = currentRound;
+  const unsignedNames = currentRound.unsignedSigners.map((signer) => formatName(t, signer));
   return (
     <>
       <Section title={t('verify.signatures')}>
@@ -66,7 +67,7 @@ export function VerificationResult({
 
   function renderReport(report: VerificationReport) {
     const integritySection = (
-      <Section title={t('verify.integrity')}>
+      <Section title={t(report.history ? 'verify.integrity' : 'guests.fileSection')}>
         <IntegrityCard report={report} />
         <TechnicalDetails report={report} />
         <Button

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DeclineInvitationSheet } from './DeclineInvitationSheet';
-import type { Membership } from '../../../core/schemas/workspace';
+import { getMemberKind, type Membership } from '../../../core/schemas/workspace';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
 import { InfoCard } from '../../components/InfoCard';
@@ -15,10 +15,10 @@ export function InvitationCard({
   onAccepted,
 }: {
   invitation: Membership;
-  onAccepted: () => void;
+  onAccepted?: () => void;
 }) {
   const { t } = useTranslation();
-  const { workspaceId, workspaceName, inviterName, role } = invitation;
+  const { workspaceId, workspaceName, inviterName } = invitation;
   const accept = useCall('answerInvitation', { onSuccess: onAccepted });
   const [isDeclining, setIsDeclining] = useState(false);
 
@@ -27,7 +27,7 @@ export function InvitationCard({
       icon="mail-unread-outline"
       tone="warning"
       title={workspaceName}
-      text={t(`workspaces.invitation.as.${role}`, { inviterName })}
+      text={t(`workspaces.invitation.as.${getMemberKind(invitation)}`, { inviterName })}
     >
       <ActionError action={accept} />
       <View style={styles.buttons}>

@@ -7,12 +7,12 @@ import { useMembership } from '../../hooks/useSession';
 /** The navigator shows Workspace select by itself once the membership is gone. */
 export function LeaveWorkspaceSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { workspaceId, workspaceName } = useMembership();
+  const { workspaceId, workspaceName, isGuest } = useMembership();
   const leave = useCall('leaveWorkspace', { onSuccess: onClose });
   return (
     <ConfirmSheet
       title={t('workspaces.leave.question', { workspaceName })}
-      message={t('workspaces.leave.message')}
+      message={t(isGuest ? 'workspaces.leave.guestMessage' : 'workspaces.leave.message')}
       confirmLabel={t('workspaces.leave.action')}
       isDestructive
       action={leave}

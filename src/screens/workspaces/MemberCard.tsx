@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { MailProblemLabel } from '../../components/MailProblemLabel';
 import { SPACE } from '../../constants/theme';
 import { useSession } from '../../hooks/useSession';
 
@@ -15,8 +16,11 @@ export function MemberCard({ member, onPress }: { member: Membership; onPress: (
   const { t } = useTranslation();
   const isCurrentUser = useSession().user.id === member.userId;
   const isInvited = member.status === 'invited';
+  const invitationText = member.isGuest
+    ? t('workspaces.members.guestNotJoined')
+    : t('workspaces.members.invitedBy', { inviterName: member.inviterName });
   const details = isInvited
-    ? t('workspaces.members.invitedBy', { inviterName: member.inviterName })
+    ? invitationText
     : [member.position, member.email].filter(Boolean).join('\n');
 
   return (
@@ -32,11 +36,13 @@ export function MemberCard({ member, onPress }: { member: Membership; onPress: (
             {member.fullName}
           </AppText>
           {member.role === 'admin' && <Chip tone="primary" label={t('workspaces.roles.admin')} />}
+          {member.isGuest && <Chip tone="warning" label={t('workspaces.roles.guest')} />}
           {isCurrentUser && <Chip label={t('common.you')} />}
         </View>
         <AppText variant="small" isSecondary>
           {details}
         </AppText>
+        <MailProblemLabel member={member} />
       </View>
       <Icon name="ellipsis-horizontal" />
     </Card>

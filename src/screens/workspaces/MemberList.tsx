@@ -14,13 +14,14 @@ import { useIsWide } from '../../hooks/useLayout';
 import { useMembers } from '../../hooks/useMembers';
 import { matchesMemberSearch } from '../../utils/matchesMemberSearch';
 
-const FILTERS = ['all', 'admins', 'invited'] as const;
+const FILTERS = ['colleagues', 'guests', 'admins', 'invited'] as const;
 type MemberFilter = (typeof FILTERS)[number];
 
 const FILTER_PREDICATES: Record<MemberFilter, (member: Membership) => boolean> = {
-  all: () => true,
+  colleagues: ({ isGuest }) => !isGuest,
+  guests: ({ isGuest }) => isGuest,
   admins: ({ role, status }) => role === 'admin' && status === 'active',
-  invited: ({ status }) => status === 'invited',
+  invited: ({ status, isGuest }) => status === 'invited' && !isGuest,
 };
 
 export function MemberList() {
@@ -28,7 +29,7 @@ export function MemberList() {
   const isWide = useIsWide();
   const members = useMembers();
   const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<MemberFilter>('all');
+  const [filter, setFilter] = useState<MemberFilter>('colleagues');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMember = members.data?.find(({ id }) => id === selectedId);
   const matches = members.data

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MemberRemovalSheet } from './MemberRemovalSheet';
+import { getRemovalKind, MemberRemovalSheet } from './MemberRemovalSheet';
 import { RolePicker } from './RolePicker';
 import type { Membership, WorkspaceRole } from '../../../core/schemas/workspace';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { MailProblemLabel } from '../../components/MailProblemLabel';
 import { Sheet } from '../../components/Sheet';
 import { useCall } from '../../hooks/useCall';
 import { useFormat } from '../../hooks/useFormat';
@@ -18,7 +20,7 @@ import { showToast } from '../../stores/toastStore';
 export function MemberSheet({ member, onClose }: { member: Membership; onClose: () => void }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { workspaceId, userId, email, fullName, status } = member;
+  const { workspaceId, userId, email, fullName, status, isGuest } = member;
   const isCurrentUser = useSession().user.id === userId;
   const [selectedRole, setSelectedRole] = useState<WorkspaceRole>();
   const role = selectedRole ?? member.role;
@@ -50,19 +52,30 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose: 
   return (
     <Sheet title={fullName} action={roleChange.isBusy ? roleChange : invitation} onClose={onClose}>
       <AppText isSecondary selectable>
-        {status === 'invited'
+        {status === 'invited' && !isGuest
           ? t('workspaces.members.invitedOn', { date: formatDate(member.createdAt) })
           : email}
       </AppText>
-      <RolePicker value={role} onChange={selectRole} />
-      <ActionError action={roleChange.error ? roleChange : invitation} />
-      <Button
-        label={t('workspaces.members.changeRole')}
-        disabled={role === member.role}
-        isBusy={roleChange.isBusy}
-        onPress={() => roleChange.run({ workspaceId, userId, role })}
-      />
-      {status === 'invited' && (
+      <MailProblemLabel member={member} />
+      {isGuest ? (
+        <Callout
+          tone="neutral"
+          title={t('workspaces.roles.guest')}
+          message={t('workspaces.roleHints.guest')}
+        />
+      ) : (
+        <>
+          <RolePicker kinds={['member', 'admin']} value={role} onChange={selectRole} />
+          <ActionError action={roleChange.error ? roleChange : invitation} />
+          <Button
+            label={t('workspaces.members.changeRole')}
+            disabled={role === member.role}
+            isBusy={roleChange.isBusy}
+            onPress={() => roleChange.run({ workspaceId, userId, role })}
+          />
+        </>
+      )}
+      {status === 'invited' && !isGuest && (
         <Button
           label={t('workspaces.invite.resend')}
           variant="secondary"
@@ -72,7 +85,7 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose: 
       )}
       {!isCurrentUser && (
         <Button
-          label={t(`workspaces.removal.${status}.action`)}
+          label={t(`workspaces.removal.${getRemovalKind(member)}.action`)}
           variant="dangerText"
           onPress={() => setIsRemoving(true)}
         />

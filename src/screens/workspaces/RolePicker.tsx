@@ -1,25 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
-import type { WorkspaceRole } from '../../../core/schemas/workspace';
+import type { MemberKind } from '../../../core/schemas/workspace';
 import { Field } from '../../components/Field';
 import { PillGroup } from '../../components/PillGroup';
 
-export function RolePicker({
+interface RolePickerProps<Kind> {
+  kinds: Kind[];
+  value: Kind;
+  onChange: (kind: Kind) => void;
+}
+
+export function RolePicker<Kind extends MemberKind>({
+  kinds,
   value,
   onChange,
-}: {
-  value: WorkspaceRole;
-  onChange: (role: WorkspaceRole) => void;
-}) {
+}: RolePickerProps<Kind>) {
   const { t } = useTranslation();
+  const getLabel = (kind: MemberKind) => t(`workspaces.roles.${kind}`);
+  const getHint = (kind: MemberKind) => t(`workspaces.roleHints.${kind}`);
   return (
-    <Field label={t('workspaces.role')} hint={t(`workspaces.roleHints.${value}`)}>
+    <Field label={t('workspaces.role')} hint={getHint(value)}>
       <PillGroup
         label={t('workspaces.role')}
-        options={[
-          { value: 'member', label: t('workspaces.roles.member') },
-          { value: 'admin', label: t('workspaces.roles.admin') },
-        ]}
+        options={kinds.map((kind) => ({ value: kind, label: getLabel(kind) }))}
         value={value}
         onChange={onChange}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Membership } from '../../../core/schemas/workspace';
+import { getMemberKind, type Membership } from '../../../core/schemas/workspace';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -20,7 +20,7 @@ export function WorkspaceCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCurrent = useSession().membership?.id === membership.id;
-  const role = t(`workspaces.roles.${membership.role}`);
+  const role = t(`workspaces.roles.${getMemberKind(membership)}`);
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconTile icon="briefcase-outline" size={48} />

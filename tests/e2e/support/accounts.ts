@@ -57,7 +57,7 @@ export async function createWorkspace(page: Page, name: string): Promise<void> {
 
 /** Starts on Members. */
 export async function inviteMember(page: Page, email: string): Promise<void> {
-  await page.getByRole('button', { name: 'Invite a colleague' }).click();
+  await page.getByRole('button', { name: 'Invite someone' }).click();
   await page.getByRole('textbox', { name: 'E-mail', exact: true }).fill(email);
   await page.getByRole('button', { name: 'Send invitation' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -2,16 +2,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ACTIONS } from './actionTable';
+import { ConfidentialSwitch } from './ConfidentialSwitch';
 import type { DocumentActions } from './useDocumentActions';
+import { isAllowed } from '../../../../core/engine/permissions';
+import type { DocumentState } from '../../../../core/schemas/document';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { SPACE } from '../../../constants/theme';
+import { useMemberScope } from '../../../hooks/useSession';
 
-export function ActionMenuSheet({ title, actions }: { title: string; actions: DocumentActions }) {
+export function ActionMenuSheet({
+  state,
+  actions,
+}: {
+  state: DocumentState;
+  actions: DocumentActions;
+}) {
   const { t } = useTranslation();
+  const { userId } = useMemberScope();
   return (
-    <Sheet title={title} onClose={actions.closeSheet}>
+    <Sheet title={state.title} onClose={actions.closeSheet}>
       <View style={styles.rows}>
+        {isAllowed(state, userId, 'setConfidential') && <ConfidentialSwitch state={state} />}
         {actions.menuActions.map((name) => (
           <ListRow
             key={name}

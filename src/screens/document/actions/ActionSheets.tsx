@@ -1,6 +1,7 @@
 import { ActionMenuSheet } from './ActionMenuSheet';
 import { DecisionSheet } from './DecisionSheet';
 import { CompleteSheet, DeleteDraftSheet, RecallSheet } from './InitiatorSheets';
+import { RequestChangesSheet } from './RequestChangesSheet';
 import type { DocumentActions } from './useDocumentActions';
 import type { DocumentState } from '../../../../core/schemas/document';
 import type { DraftDeletion } from '../../../hooks/document/useDraftDeletion';
@@ -20,7 +21,7 @@ export function ActionSheets({ state, actions, deletion }: ActionSheetsProps) {
   const { sheet, closeSheet, completeDecision } = actions;
   switch (sheet?.name) {
     case 'menu':
-      return <ActionMenuSheet title={state.title} actions={actions} />;
+      return <ActionMenuSheet state={state} actions={actions} />;
     case 'approve':
     case 'return':
     case 'decline':
@@ -45,6 +46,8 @@ export function ActionSheets({ state, actions, deletion }: ActionSheetsProps) {
           />
         )
       );
+    case 'requestChanges':
+      return <RequestChangesSheet state={state} onClose={closeSheet} />;
     case 'recall':
       return <RecallSheet state={state} onClose={closeSheet} />;
     case 'complete':

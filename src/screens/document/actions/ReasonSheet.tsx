@@ -16,11 +16,18 @@ const optionalReasonFormSchema = z.object({ comment: optionalCommentSchema });
 interface ReasonSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
   action: Omit<Action, 'run'>;
   isOptional?: boolean;
+  fieldLabel?: string;
   onConfirm: (comment: string) => void;
 }
 
 /** A confirmation that takes a comment. */
-export function ReasonSheet({ isOptional, onConfirm, children, ...props }: ReasonSheetProps) {
+export function ReasonSheet({
+  isOptional,
+  fieldLabel,
+  onConfirm,
+  children,
+  ...props
+}: ReasonSheetProps) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(isOptional ? optionalReasonFormSchema : reasonFormSchema),
@@ -33,7 +40,7 @@ export function ReasonSheet({ isOptional, onConfirm, children, ...props }: Reaso
       <FormTextField
         control={form.control}
         name="comment"
-        label={t(isOptional ? 'document.comments.field' : 'document.reason')}
+        label={fieldLabel ?? t(isOptional ? 'document.comments.field' : 'document.reason')}
         isOptional={isOptional}
         multiline
         style={styles.field}

@@ -10,12 +10,16 @@ export function listBarActions({ state, userId, isFileChanged }: ActionContext):
   if (isFileChanged) {
     if (canPerform('edit')) return ['recheckFile', 'replaceFile'];
     if (canPerform('recall')) return ['recheckFile', 'recall'];
+    if (canPerform('requestChanges')) return ['recheckFile', 'requestChanges'];
     if (canPerform('return')) return ['recheckFile', 'return'];
     // Decline is final and a resend can mend the file, so Decline moves to the menu.
     if (canPerform('decline') && canPerform('comment')) return ['recheckFile', 'comment'];
     return ['verify', 'recheckFile'];
   }
 
+  // A guest's Return and Decline are in the menu.
+  if (canPerform('requestChanges'))
+    return ['requestChanges', canPerform('sign') ? 'sign' : 'approve'];
   if (canPerform('approve')) return ['return', 'approve'];
   if (canPerform('sign')) return ['decline', 'sign'];
   if (canPerform('edit'))

@@ -26,7 +26,7 @@ function whenAllowed(operation: DocumentOperation) {
 
 const DEFINITIONS = {
   approve: { icon: 'checkmark-circle-outline', needsIntactFile: true },
-  return: { icon: 'arrow-undo-outline' },
+  requestChanges: { icon: 'chatbubble-ellipses-outline' },
   sign: { icon: 'finger-print-outline', needsIntactFile: true },
   complete: { icon: 'checkmark-done-outline' },
   addFile: { icon: 'cloud-upload-outline', screen: 'EditDocument' },
@@ -64,11 +64,17 @@ const DEFINITIONS = {
     icon: 'arrow-up-circle-outline',
     isInMenu: ({ state, userId }) => isAllowed(state, userId, 'archive') && state.isArchived,
   },
+  return: {
+    icon: 'arrow-undo-outline',
+    isInMenu: ({ state, userId }) =>
+      isAllowed(state, userId, 'requestChanges') && isAllowed(state, userId, 'return'),
+  },
   decline: {
     icon: 'close-circle-outline',
     isDestructive: true,
     isInMenu: ({ state, userId, isFileChanged }) =>
-      isFileChanged && isAllowed(state, userId, 'decline'),
+      (isFileChanged || isAllowed(state, userId, 'requestChanges')) &&
+      isAllowed(state, userId, 'decline'),
   },
   delete: { icon: 'trash-outline', isDestructive: true, isInMenu: whenAllowed('delete') },
 } satisfies Record<string, ActionDefinition>;

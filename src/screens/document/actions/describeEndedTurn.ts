@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { findPendingParticipant, listParticipants } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
+import { formatName } from '../../../utils/formatNames';
 
 /** The turn that a sheet was opened for. */
 export interface Turn {
@@ -25,7 +26,7 @@ export function describeEndedTurn(
   if (interruption)
     return {
       title: t(`document.interruption.${interruption.cause}`, {
-        name: interruption.person.fullName,
+        name: formatName(t, interruption.person),
       }),
       message: interruption.comment,
     };

@@ -71,7 +71,9 @@ export function useDocumentActions({ state, file, integrity, onComment }: Docume
   const context = { state, userId, isFileChanged: integrity.isChanged };
   const isFileIntact = file !== undefined && !integrity.isChanged;
   const barActions: ActionName[] = listBarActions(context);
-  const offersNextDocument = hasActed && !findPendingParticipant(state, userId);
+  // A guest's next step is their own copy.
+  const offersGuestCopy = state.guestIds.includes(userId) && barActions.includes('export');
+  const offersNextDocument = hasActed && !findPendingParticipant(state, userId) && !offersGuestCopy;
   return {
     // The next document becomes the main button, and the row keeps one other.
     barActions: offersNextDocument ? barActions.slice(-1) : barActions,

@@ -8,6 +8,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { SPACE } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { formatName } from '../../../utils/formatNames';
 
 interface CommentCardProps {
   comment: Comment;
@@ -25,7 +26,7 @@ export function CommentCard({ comment, state, onGoToPage }: CommentCardProps) {
       <View style={styles.header}>
         <Avatar name={fullName} size={36} />
         <View style={styles.author}>
-          <AppText variant="label">{fullName}</AppText>
+          <AppText variant="label">{formatName(t, comment)}</AppText>
           <AppText variant="caption" isSecondary>
             {formatDateTime(createdAt)}
             {isFromEarlierRound && ` · ${t('document.rounds.title', { round })}`}

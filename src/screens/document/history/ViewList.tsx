@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AuditEvent } from '../../../../core/schemas/auditEvent';
@@ -5,16 +6,18 @@ import { AppText } from '../../../components/AppText';
 import { SPACE } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { createStylesHook } from '../../../hooks/useTheme';
+import { formatName } from '../../../utils/formatNames';
 
 /** The name and time of each view in a folded run. */
 export function ViewList({ events }: { events: AuditEvent[] }) {
+  const { t } = useTranslation();
   const { formatZonedDateTime } = useFormat();
   const styles = useStyles();
   return (
     <View role="list" style={styles.list}>
-      {events.map(({ id, userName, at }) => (
+      {events.map(({ id, userName, isGuest, at }) => (
         <View key={id} accessible role="listitem">
-          <AppText variant="small">{userName}</AppText>
+          <AppText variant="small">{formatName(t, { fullName: userName, isGuest })}</AppText>
           <AppText variant="caption" isSecondary>
             {formatZonedDateTime(at)}
           </AppText>

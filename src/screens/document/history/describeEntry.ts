@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { HistoryEntry } from '../../../../core/audit/foldViews';
 import { type AuditAction, SYSTEM_USER_ID } from '../../../../core/schemas/auditEvent';
-import { formatNames } from '../../../utils/formatNames';
+import { formatName, formatNames } from '../../../utils/formatNames';
 
 /** Actions whose detail is a person's own words, shown below the sentence. */
 const QUOTED_ACTIONS: AuditAction[] = [
@@ -21,7 +21,11 @@ const QUOTED_ACTIONS: AuditAction[] = [
 export function getEntrySentence(t: TFunction, { events }: HistoryEntry): string {
   const [event] = events;
   const { action, detail } = event;
-  const userNames = [...new Set(events.map(({ userName }) => userName))];
+  const userNames = [
+    ...new Set(
+      events.map(({ userName, isGuest }) => formatName(t, { fullName: userName, isGuest })),
+    ),
+  ];
   const values = { name: formatNames(t, userNames), detail };
   const isAutomatic = event.userId === SYSTEM_USER_ID;
 

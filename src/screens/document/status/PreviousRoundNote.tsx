@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusNote } from './StatusNote';
 import { type DocumentState, getRoundId } from '../../../../core/schemas/document';
 import { useLiveRecord } from '../../../hooks/useLiveRecord';
+import { formatName } from '../../../utils/formatNames';
 
 /** Tells a reviewer what was asked in the previous round, and whether the file has changed since. */
 export function PreviousRoundNote({
@@ -18,16 +19,15 @@ export function PreviousRoundNote({
 
   const { cause, person, comment } = previousRound.interruption;
   const isSameFile = previousRound.file.sha256 === state.sentFile?.sha256;
-  const outcome = t(`document.interruption.${cause}`, { name: person.fullName });
+  const name = formatName(t, person);
+  const outcome = t(`document.interruption.${cause}`, { name });
   return (
     <StatusNote
       tone="primary"
       title={t(isSameFile ? 'document.rounds.withSameFile' : 'document.rounds.withNewFile', {
         round: state.round,
       })}
-      text={
-        comment === null ? outcome : t('document.rounds.reason', { name: person.fullName, comment })
-      }
+      text={comment === null ? outcome : t('document.rounds.reason', { name, comment })}
       icon="chevron-forward"
       onPress={onPress}
     />

@@ -10,7 +10,7 @@ import { Chip, StatusChip } from '../../../components/Chip';
 import { FilingChip } from '../../../components/FilingChip';
 import { ROLE_ICONS } from '../../../constants/documentAppearance';
 import { SPACE } from '../../../constants/theme';
-import { useMemberScope } from '../../../hooks/useSession';
+import { useMembership } from '../../../hooks/useSession';
 
 /** With less room than this beside the chips, the text wraps below them. */
 const TEXT_MIN_WIDTH = 140;
@@ -18,13 +18,16 @@ const TEXT_MIN_WIDTH = 140;
 export function StatusLine({ state }: { state: DocumentState }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { userId } = useMemberScope();
+  const { userId, isGuest } = useMembership();
   return (
     <View style={styles.line}>
       <StatusChip status={state.status} />
+      {state.isConfidential && (
+        <Chip icon="lock-closed-outline" label={t('guests.confidential.label')} />
+      )}
       {state.isArchived && <Chip icon="archive-outline" label={t('document.status.archived')} />}
       {state.filingStatus && <FilingChip status={state.filingStatus} />}
-      {!getContributorIds(state).includes(userId) && (
+      {!isGuest && !getContributorIds(state).includes(userId) && (
         <Chip icon={ROLE_ICONS.observer} label={t('document.status.readOnly')} />
       )}
       <View style={[styles.text, { flexBasis: TEXT_MIN_WIDTH * fontScale }]}>

@@ -2,14 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FileChangedBanner } from './FileChangedBanner';
+import { MessageNote } from './MessageNote';
 import { PreviousRoundNote } from './PreviousRoundNote';
 import { ReasonNote } from './ReasonNote';
 import { StatusLine } from './StatusLine';
-import { getVisibleFile, isAwaitingAction } from '../../../../core/engine/selectors';
+import {
+  findPendingParticipant,
+  getVisibleFile,
+  isAwaitingAction,
+} from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import { Callout } from '../../../components/Callout';
 import { SPACE } from '../../../constants/theme';
-import { useMemberScope } from '../../../hooks/useSession';
+import { useMembership } from '../../../hooks/useSession';
 
 /** What a reader must know before the first page: the status, and whatever has gone wrong. */
 export function StatusSummary({
@@ -22,22 +27,26 @@ export function StatusSummary({
   onOpenRounds: () => void;
 }) {
   const { t } = useTranslation();
-  const { interruption } = state;
-  const fileId = getVisibleFile(state, useMemberScope().userId)?.fileId;
+  const { userId, isGuest } = useMembership();
+  const { interruption, message } = state;
+  const fileId = getVisibleFile(state, userId)?.fileId;
   const isUnsentReplacement = state.sentFile !== null && fileId !== state.sentFile.fileId;
 
   return (
     <View role="region" aria-label={t('document.status.label')} style={styles.summary}>
       {isFileChanged && <FileChangedBanner state={state} />}
       <StatusLine state={state} />
-      {interruption && (
+      {interruption && !isGuest && (
         <ReasonNote
           status={state.status}
           reason={interruption.comment ?? t('document.status.needsNewRoute')}
         />
       )}
       {isUnsentReplacement && <Callout message={t('document.status.unsentReplacement')} />}
-      {state.round > 1 && isAwaitingAction(state) && (
+      {message !== null && findPendingParticipant(state, userId) && (
+        <MessageNote senderName={state.initiator.fullName} message={message} />
+      )}
+      {state.round > 1 && isAwaitingAction(state) && !isGuest && (
         <PreviousRoundNote state={state} onPress={onOpenRounds} />
       )}
     </View>

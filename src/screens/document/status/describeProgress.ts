@@ -6,23 +6,25 @@ import {
   listPendingParticipants,
 } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
-import { formatNames } from '../../../utils/formatNames';
+import { formatName, formatNames } from '../../../utils/formatNames';
 
 /** Who has the document now, or who ended its route. */
 export function describeProgress(t: TFunction, state: DocumentState, userId: string): string {
   const { status, interruption, pendingSince } = state;
   if (status === 'draft') return t('document.status.draft');
   if (interruption)
-    return t(`document.interruption.${interruption.cause}`, { name: interruption.person.fullName });
+    return t(`document.interruption.${interruption.cause}`, {
+      name: formatName(t, interruption.person),
+    });
   if (pendingSince === null) {
     const signers = listParticipants(state).filter(({ role }) => role === 'signer');
-    const signerNames = [...new Set(signers.map(({ fullName }) => fullName))];
+    const signerNames = [...new Set(signers.map((signer) => formatName(t, signer)))];
     return t('document.status.signedBy', { names: formatNames(t, signerNames) });
   }
 
   const role = findPendingParticipant(state, userId)?.role;
   if (role === 'signer') return t('document.status.needsMySignature');
   if (role === 'coordinator') return t('document.status.needsMyApproval');
-  const names = listPendingParticipants(state).map(({ fullName }) => fullName);
+  const names = listPendingParticipants(state).map((person) => formatName(t, person));
   return t('document.status.heldBy', { names: formatNames(t, names) });
 }

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { isAwaitingAction } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import type { Participant } from '../../../../core/schemas/route';
+import { getMembershipId } from '../../../../core/schemas/workspace';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { MailProblemLabel } from '../../../components/MailProblemLabel';
 import { type Appearance, STATUS_APPEARANCE } from '../../../constants/documentAppearance';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLiveRecord } from '../../../hooks/useLiveRecord';
+import { useMembership } from '../../../hooks/useSession';
 
 const STATE_APPEARANCE: Record<Exclude<Participant['state'], 'waiting'>, Appearance> = {
   pending: STATUS_APPEARANCE.under_review,
@@ -25,6 +29,7 @@ export function ParticipantStatus({
 }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
+  const { isGuest, workspaceId } = useMembership();
   if (participant.role === 'observer') return null;
   if (participant.state === 'waiting')
     return (
@@ -46,6 +51,22 @@ export function ParticipantStatus({
           {t('document.timeline.since', { time: formatDateTime(state.pendingSince) })}
         </AppText>
       )}
+      {participant.changesRequestedAt !== undefined && participant.state === 'pending' && (
+        <AppText variant="caption">
+          {t('guests.requestChanges.timeline', {
+            time: formatDateTime(participant.changesRequestedAt),
+          })}
+        </AppText>
+      )}
+      {participant.isGuest && participant.state === 'pending' && !isGuest && (
+        <GuestMailProblem membershipId={getMembershipId(workspaceId, participant.userId)} />
+      )}
     </>
   );
+}
+
+/** Only mail tells a guest of their turn, so the route shows when it has not gone out. */
+function GuestMailProblem({ membershipId }: { membershipId: string }) {
+  const { data: guest } = useLiveRecord('memberships', membershipId);
+  return guest && <MailProblemLabel member={guest} />;
 }

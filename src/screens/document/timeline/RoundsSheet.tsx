@@ -16,6 +16,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useLiveList } from '../../../hooks/useLiveList';
 import { useMemberScope } from '../../../hooks/useSession';
 import { createStylesHook } from '../../../hooks/useTheme';
+import { formatName } from '../../../utils/formatNames';
 
 /** The rounds before the current one, newest first: how each ended, and its file. */
 export function RoundsSheet({ state, onClose }: { state: DocumentState; onClose: () => void }) {
@@ -50,7 +51,7 @@ export function RoundsSheet({ state, onClose }: { state: DocumentState; onClose:
         <Callout
           {...STATUS_APPEARANCE.returned}
           title={t(`document.interruption.${interruption.cause}`, {
-            name: interruption.person.fullName,
+            name: formatName(t, interruption.person),
           })}
           message={interruption.comment}
         />

@@ -7,6 +7,7 @@ import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { ScreenBody } from '../../../components/ScreenBody';
+import { useMembership } from '../../../hooks/useSession';
 import { FilingSummary } from '../../filing/FilingSummary';
 
 export function RoutePanel({
@@ -17,6 +18,7 @@ export function RoutePanel({
   onOpenRounds: () => void;
 }) {
   const { t } = useTranslation();
+  const { isGuest } = useMembership();
   return (
     <ScreenBody isScrollable>
       {state.status === 'draft' ? (
@@ -25,7 +27,7 @@ export function RoutePanel({
         <RouteTimeline state={state} />
       )}
       <FilingSummary state={state} />
-      {state.round > 1 && (
+      {state.round > 1 && !isGuest && (
         <Card isList>
           <ListRow
             icon="layers-outline"

@@ -8,6 +8,7 @@ import { isOutstanding } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import type { Participant, Step } from '../../../../core/schemas/route';
 import { AppText } from '../../../components/AppText';
+import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import type { Tone } from '../../../constants/theme';
 
@@ -31,6 +32,9 @@ export function RouteTimeline({ state }: { state: DocumentState }) {
             {t('document.timeline.sent')}
           </AppText>
           <TimelinePerson person={state.initiator} role="initiator" actedAt={state.sentAt} />
+          {state.message !== null && (
+            <Callout tone="neutral" icon="chatbubble-outline" message={state.message} />
+          )}
         </TimelineItem>
         {steps.map((step, stepIndex) => (
           <TimelineItem

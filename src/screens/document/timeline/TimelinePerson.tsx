@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { SPACE } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { formatName } from '../../../utils/formatNames';
 
 interface TimelinePersonProps {
   person: Person;
@@ -24,7 +25,7 @@ export function TimelinePerson({ person, role, actedAt, children }: TimelinePers
     <View style={styles.person}>
       <Avatar name={person.fullName} size={36} />
       <View style={styles.text}>
-        <AppText variant="strong">{person.fullName}</AppText>
+        <AppText variant="strong">{formatName(t, person)}</AppText>
         <AppText variant="small" isSecondary>
           {[t(`common.role.${role}`), person.position].filter(Boolean).join(' · ')}
         </AppText>
