@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ActiveMembers } from './useActiveMembers';
+import type { MembersById } from './useMembersById';
 import type { Plan } from '../../../core/engine/planEditing';
 import { findRouteErrors, type RouteError } from '../../../core/engine/routeValidation';
 import { useNow } from '../useNow';
 
 /** A plan's errors as a form shows them. An incomplete plan has none until `validate` is called. */
-export function usePlanValidation(plan: Plan, members: ActiveMembers) {
+export function usePlanValidation(plan: Plan, members: MembersById) {
   const { t } = useTranslation();
   const now = useNow();
   const [hasFailed, setHasFailed] = useState(false);

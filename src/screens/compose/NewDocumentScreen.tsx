@@ -4,7 +4,7 @@ import { NewDocumentForm } from './NewDocumentForm';
 import { StackRouteForm } from './StackRouteForm';
 import type { Plan } from '../../../core/engine/planEditing';
 import { useNewDocument } from '../../hooks/compose/useNewDocument';
-import { useActiveMembers } from '../../hooks/route/useActiveMembers';
+import { useMembersById } from '../../hooks/route/useMembersById';
 import type { ScreenProps } from '../../navigation/types';
 import { DocumentRouteEditor } from '../route/RouteEditorScreen';
 
@@ -13,7 +13,7 @@ export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocumen
   const newDocument = useNewDocument(route.params?.folderId ?? null);
   const { draftId, upload, discardDraft, stack } = newDocument;
   // Loaded while the form is filled in, so the route editor does not wait for them.
-  const members = useActiveMembers();
+  const members = useMembersById();
   const [builtPlan, setBuiltPlan] = useState<Plan | null>(null);
 
   useEffect(() => navigation.setParams({ draftId: draftId ?? undefined }), [navigation, draftId]);

@@ -10,7 +10,7 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import { Progress } from '../../components/Progress';
 import { TransferProgress } from '../../components/TransferProgress';
 import type { Stack } from '../../hooks/compose/useStack';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 import type { Loadable } from '../../types/loadable';
 import { RouteForm } from '../route/RouteForm';
 
@@ -20,7 +20,7 @@ export function StackRouteForm({
   members,
 }: {
   stack: Stack;
-  members: Loadable<ActiveMembers>;
+  members: Loadable<MembersById>;
 }) {
   const { t } = useTranslation();
   const [plan, setPlan] = useState<Plan>({ steps: [], deadline: null });

@@ -8,7 +8,7 @@ import type { Plan } from '../../../core/engine/planEditing';
 import type { DocumentState } from '../../../core/schemas/document';
 import { IconButton } from '../../components/IconButton';
 import { LeaveGuard } from '../../components/LeaveGuard';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 import { useDeferredLeave } from '../../hooks/route/useDeferredLeave';
 import { useDocumentSending } from '../../hooks/route/useDocumentSending';
 import { useStoredPlan } from '../../hooks/route/useStoredPlan';
@@ -28,7 +28,7 @@ interface NewDraft {
 
 export interface DocumentRouteFormProps {
   state: DocumentState;
-  members: Loadable<ActiveMembers>;
+  members: Loadable<MembersById>;
   newDraft?: NewDraft;
 }
 

@@ -15,19 +15,19 @@ import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 import { formatName } from '../../utils/formatNames';
 
 interface ParticipantRowProps {
   participant: PlanParticipant;
   /** Everyone in the step, `participant` included. */
   participants: PlanParticipant[];
-  members: ActiveMembers;
+  members: MembersById;
   onChange: (participants: PlanParticipant[]) => void;
 }
 
 /** The position, or the e-mail address where another member has the same name. */
-function describeMember(member: Membership, members: ActiveMembers): string | null {
+function describeMember(member: Membership, members: MembersById): string | null {
   const hasNamesake = [...members.values()].some(
     ({ userId, fullName }) => fullName === member.fullName && userId !== member.userId,
   );

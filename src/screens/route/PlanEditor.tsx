@@ -25,7 +25,7 @@ import type { SavedRoute } from '../../../core/schemas/savedRoute';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { SPACE } from '../../constants/theme';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 import { useSuggestedRoutes } from '../../hooks/route/useSavedRoutes';
 import { useUndoableChange } from '../../hooks/route/useUndoableChange';
 import { useIsWide } from '../../hooks/useLayout';
@@ -36,7 +36,7 @@ interface PlanEditorProps {
   onChange: (plan: Plan) => void;
   /** Decides which saved routes are offered first. */
   kind: DocumentKind;
-  members: ActiveMembers;
+  members: MembersById;
   errors: RouteError[];
   /** Cards that follow the deadline. */
   children?: ReactNode;

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentRouteForm, type DocumentRouteFormProps } from './DocumentRouteForm';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
-import { useActiveMembers } from '../../hooks/route/useActiveMembers';
+import { useMembersById } from '../../hooks/route/useMembersById';
 import type { ScreenProps } from '../../navigation/types';
 import { DocumentGate } from '../document/DocumentGate';
 
 export function RouteEditorScreen({ route }: ScreenProps<'RouteEditor'>) {
-  return <DocumentRouteEditor documentId={route.params.documentId} members={useActiveMembers()} />;
+  return <DocumentRouteEditor documentId={route.params.documentId} members={useMembersById()} />;
 }
 
 export function DocumentRouteEditor({

@@ -14,7 +14,7 @@ import { FooterButton } from '../../components/FooterButton';
 import { FormTextField } from '../../components/FormTextField';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 import { usePlanValidation } from '../../hooks/route/usePlanValidation';
 import type { Action } from '../../hooks/useAction';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -28,7 +28,7 @@ interface RouteFormProps extends LeaveGuardOptions {
   subtitle: string;
   headerActions?: ReactNode;
   kind: DocumentKind;
-  members: Loadable<ActiveMembers>;
+  members: Loadable<MembersById>;
   plan: Plan;
   /** Stands above Send. */
   status: ReactNode;

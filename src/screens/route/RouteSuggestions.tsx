@@ -4,14 +4,14 @@ import { SavedRouteRow } from './SavedRouteRow';
 import type { SavedRoute } from '../../../core/schemas/savedRoute';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 
 const SUGGESTION_COUNT = 3;
 
 interface RouteSuggestionsProps {
   /** The likeliest first. */
   routes: SavedRoute[];
-  members: ActiveMembers;
+  members: MembersById;
   onApply: (route: SavedRoute) => void;
 }
 

@@ -8,12 +8,12 @@ import { listPlanParticipants } from '../../../core/engine/planEditing';
 import type { SavedRoute } from '../../../core/schemas/savedRoute';
 import { Button } from '../../components/Button';
 import { SPACE } from '../../constants/theme';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 import type { PagedLoadable } from '../../types/loadable';
 
 interface SavedRouteButtonsProps extends Pick<SavedRoute, 'kind' | 'steps'> {
   source: PagedLoadable<SavedRoute>;
-  members: ActiveMembers;
+  members: MembersById;
   onApply: (route: SavedRoute) => void;
 }
 

@@ -8,14 +8,14 @@ import { Chip } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { SPACE } from '../../constants/theme';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 import { formatName } from '../../utils/formatNames';
 
 const NAME_SEPARATORS = { sequential: ' → ', parallel: ' + ' };
 
 interface SavedRouteRowProps {
   route: SavedRoute;
-  members: ActiveMembers;
+  members: MembersById;
   onPress: () => void;
 }
 

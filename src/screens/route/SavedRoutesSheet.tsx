@@ -10,13 +10,13 @@ import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Sheet } from '../../components/Sheet';
 import { SPACE } from '../../constants/theme';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 import { useRouteDeletion } from '../../hooks/route/useSavedRoutes';
 import type { PagedLoadable } from '../../types/loadable';
 
 interface SavedRoutesSheetProps {
   source: PagedLoadable<SavedRoute>;
-  members: ActiveMembers;
+  members: MembersById;
   onApply: (route: SavedRoute) => void;
   onClose: () => void;
 }

@@ -13,13 +13,13 @@ import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { SegmentedButtons } from '../../components/SegmentedButtons';
 import { LAYOUT, SPACE } from '../../constants/theme';
-import type { ActiveMembers } from '../../hooks/route/useActiveMembers';
+import type { MembersById } from '../../hooks/route/useMembersById';
 
 interface StepCardProps {
   step: PlanStep;
   stepIndex: number;
   stepCount: number;
-  members: ActiveMembers;
+  members: MembersById;
   errors: RouteError[];
   onChange: (step: PlanStep) => void;
   onMove: (targetIndex: number) => void;
