@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, languageSchema, sha256Schema, timestampSchema } from './fields';
+import { reservationSchema } from './request';
 import { userSchema } from './user';
 
 /** The SHA-256 of a normalized e-mail address. */
@@ -16,6 +17,8 @@ const signInCodeSchema = z.object({
   attemptCount: z.int().nonnegative(),
   language: languageSchema,
   expiresAt: timestampSchema,
+  /** What a sign-in with this code gives back to the source that requested it. */
+  reservations: z.array(reservationSchema).optional(),
 });
 export type SignInCode = z.infer<typeof signInCodeSchema>;
 

@@ -11,80 +11,92 @@ import {
   SOURCE_UNUSED_CODE_LIMIT,
 } from './signInLimits';
 import { renderSignInMail } from './signInMail';
-import { AppError } from '../../../core/errors';
+import { AppError, hasErrorCode } from '../../../core/errors';
+import type { Language } from '../../../core/schemas/fields';
+import type { Reservation } from '../../../core/schemas/request';
 import { getSignInLink, SIGN_IN } from '../../../core/signIn';
 import { logFailure } from '../logging/logFailure';
 import { RecipientRefusedError } from '../mail/recipientRefusal';
-import type { CallHandler, CallSource, StoreContext } from '../server/context';
+import type { CallHandler, StoreContext } from '../server/context';
 import type { Mail, ServerParts } from '../server/parts';
-import { consumeRateLimit, countUses, type RateLimit, refundQuota } from '../server/rateLimit';
+import { consumeRateLimit, countUses, type LimitUse, refundQuota } from '../server/rateLimit';
+import { releaseUses, reserveUses } from '../server/reserveUses';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
-type LimitUse = [limit: RateLimit, subjectId: string];
+export const requestCode: CallHandler<'requestCode'> = async (callContext) => {
+  const { input, sourceId } = callContext;
+  const email = await resolveEmail(callContext, input.email);
+  const pairId = `${sourceId}_${getAccountId(email)}`;
+  const addressUses: LimitUse[] = [
+    [HOURLY_CODE_LIMIT, pairId],
+    [RESEND_LIMIT, pairId],
+    [MAILBOX_CODE_LIMIT, getAccountId(email)],
+  ];
+  const [user, recentCodeCount] = await Promise.all([
+    findUser(callContext, email),
+    countUses(callContext, HOURLY_CODE_LIMIT, pairId),
+  ]);
+  const sourceUses: LimitUse[] = [[SOURCE_UNUSED_CODE_LIMIT, sourceId]];
+  if (recentCodeCount === 0) sourceUses.push([SOURCE_ADDRESS_LIMIT, sourceId]);
+  const reservations = await reserveUses(callContext, sourceUses);
+  const unusedCodeReservations = reservations.slice(0, 1);
 
-interface LimitUses {
-  address: LimitUse[];
-  source: LimitUse[];
-}
+  try {
+    const mail = await runUnitOfWork(callContext, async (context) => {
+      for (const use of addressUses) await consumeRateLimit(context, ...use);
+      return stageCode(
+        context,
+        email,
+        user?.language ?? input.language ?? 'en',
+        unusedCodeReservations,
+      );
+    });
+    await sendSignInMail(callContext, mail, addressUses);
+  } catch (error) {
+    // A refused address counts against the source, or it could try invented ones without end.
+    if (!hasErrorCode(error, 'email_refused')) await releaseUses(callContext, reservations);
+    throw error;
+  }
+};
 
-export const requestCode: CallHandler<'requestCode'> = async (context) => {
-  const { store, clock, settings, input } = context;
-  const email = await resolveEmail(context, input.email);
-  const id = getAccountId(email);
-  const [user, uses] = await Promise.all([findUser(context, email), listLimitUses(context, id)]);
-  for (const use of [...uses.address, ...uses.source]) await consumeRateLimit(context, ...use);
-
-  const language = user?.language ?? input.language ?? 'en';
+/** Replaces the address's code and link, and returns the mail that holds the new ones. */
+function stageCode(
+  context: StoreContext,
+  email: string,
+  language: Language,
+  reservations: Reservation[],
+): Mail {
+  const { store, clock, settings } = context;
   const code = String(randomInt(10 ** SIGN_IN.codeLength)).padStart(SIGN_IN.codeLength, '0');
   const linkToken = randomBytes(32).toString('base64url');
   const storedCode = {
-    id,
+    id: getAccountId(email),
     codeHash: hashSecret(context, email, code),
     linkTokenHash: hashSecret(context, email, linkToken),
     attemptCount: 0,
     language,
     expiresAt: clock.now() + SIGN_IN.codeLifetimeMs,
+    reservations,
   };
   store.save('signInCodes', storedCode, { deleteAt: storedCode.expiresAt });
-
-  // The outbox is not used: it would store the code in plain text, and hide a failure from the user.
   const linkUrl = getSignInLink(settings.appUrl, email, linkToken);
-  store.runAfterCommit(() =>
-    sendSignInMail(context, renderSignInMail({ email, language, code, linkUrl }), uses),
-  );
-};
-
-async function listLimitUses(
-  context: StoreContext & CallSource,
-  accountId: string,
-): Promise<LimitUses> {
-  const { sourceId } = context;
-  const pairId = `${sourceId}_${accountId}`;
-  const source: LimitUse[] = [[SOURCE_UNUSED_CODE_LIMIT, sourceId]];
-  const isNewAddress = (await countUses(context, HOURLY_CODE_LIMIT, pairId)) === 0;
-  if (isNewAddress) source.push([SOURCE_ADDRESS_LIMIT, sourceId]);
-  return {
-    address: [
-      [HOURLY_CODE_LIMIT, pairId],
-      [RESEND_LIMIT, pairId],
-      [MAILBOX_CODE_LIMIT, accountId],
-    ],
-    source,
-  };
+  return renderSignInMail({ email, language, code, linkUrl });
 }
 
-/** Unsent mail does not count against its address. A refusal counts against the source, or it could try without end. */
-async function sendSignInMail(parts: ServerParts, mail: Mail, uses: LimitUses): Promise<void> {
+/** The outbox is not used: it would store the code in plain text, and hide a failure from the user. */
+async function sendSignInMail(
+  parts: ServerParts,
+  mail: Mail,
+  addressUses: LimitUse[],
+): Promise<void> {
   try {
     await parts.mailer.send(mail);
   } catch (error) {
     logFailure('Sign-in mail failed', { error });
-    const isRefused = error instanceof RecipientRefusedError;
     await runUnitOfWork(parts, async (context) => {
-      for (const use of isRefused ? uses.address : [...uses.address, ...uses.source])
-        await refundQuota(context, ...use);
+      for (const use of addressUses) await refundQuota(context, ...use);
     });
-    throw isRefused
+    throw error instanceof RecipientRefusedError
       ? new AppError('email_refused', 'The SMTP server refused the address in `email`')
       : new AppError('mail_unavailable', 'The SMTP server did not accept the sign-in mail');
   }

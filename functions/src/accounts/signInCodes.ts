@@ -1,11 +1,10 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import { createSignInToken, getAccountId, getOrCreateUser } from './accounts';
-import { SOURCE_UNUSED_CODE_LIMIT } from './signInLimits';
 import type { SignInCode } from '../../../core/schemas/account';
-import type { CallSource, StoreContext } from '../server/context';
+import type { StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
-import { refundQuota } from '../server/rateLimit';
+import { releaseUses } from '../server/reserveUses';
 
 /** Keyed, because a plain hash of six digits can be reversed by trying each value. */
 export function hashSecret({ settings }: ServerParts, email: string, secret: string): string {
@@ -27,14 +26,13 @@ export async function findUnexpiredCode(
 
 /** Consumes a verified code together with its link, and creates the user at the first sign-in. */
 export async function completeSignIn(
-  context: StoreContext & CallSource,
+  context: StoreContext,
   email: string,
   storedCode: SignInCode,
 ): Promise<{ token: string }> {
   context.store.delete('signInCodes', storedCode.id);
   context.store.delete('signInFailures', storedCode.id);
   const user = await getOrCreateUser(context, email, storedCode.language);
-  const token = await createSignInToken(context, user);
-  await refundQuota(context, SOURCE_UNUSED_CODE_LIMIT, context.sourceId);
-  return { token };
+  await releaseUses(context, storedCode.reservations ?? []);
+  return { token: await createSignInToken(context, user) };
 }

@@ -37,7 +37,7 @@ export const SOURCE_ADDRESS_LIMIT: RateLimit = {
   errorCode: 'code_source_limit',
 };
 
-/** Per source. Each sign-in takes one use back, so this counts mail that nobody asked for. */
+/** Per source. A sign-in takes its code's use back, so this counts mail that nobody asked for. */
 export const SOURCE_UNUSED_CODE_LIMIT: RateLimit = {
   name: 'sourceUnusedCodes',
   maxCount: 500,

@@ -5,7 +5,7 @@ import { getShardId, SERVICE_WRONG_CODE_LIMIT, SOURCE_WRONG_CODE_LIMIT } from '.
 import { AppError, assertThat, type ErrorCode } from '../../../core/errors';
 import { SIGN_IN } from '../../../core/signIn';
 import type { CallHandler, StoreContext } from '../server/context';
-import { consumeRateLimit, refundQuota } from '../server/rateLimit';
+import { releaseUses, reserveUses } from '../server/reserveUses';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
 interface AttemptCounts {
@@ -19,9 +19,17 @@ interface AttemptCounts {
 export const verifyCode: CallHandler<'verifyCode'> = async (callContext) => {
   const { input, sourceId } = callContext;
   const email = await resolveEmail(callContext, input.email);
+  const reservations = await reserveUses(callContext, [
+    [SOURCE_WRONG_CODE_LIMIT, sourceId],
+    [SERVICE_WRONG_CODE_LIMIT, getShardId(getAccountId(email))],
+  ]);
   const attempt = await runUnitOfWork(callContext, (context) =>
-    recordAttempt(context, email, sourceId),
-  );
+    recordAttempt(context, email),
+  ).catch(async (error: unknown) => {
+    // No code has been compared.
+    await releaseUses(callContext, reservations);
+    throw error;
+  });
 
   return runUnitOfWork(callContext, async (context) => {
     const storedCode = await findUnexpiredCode(context, email);
@@ -29,12 +37,8 @@ export const verifyCode: CallHandler<'verifyCode'> = async (callContext) => {
     const isCorrect = areHashesEqual(storedCode.codeHash, hashSecret(context, email, input.code));
     assertThat(isCorrect, findExceededLimit(attempt) ?? 'code_wrong');
 
-    const result = await completeSignIn({ ...context, sourceId }, email, storedCode);
-    await Promise.all([
-      refundQuota(context, SOURCE_WRONG_CODE_LIMIT, sourceId),
-      refundQuota(context, SERVICE_WRONG_CODE_LIMIT, getShardId(storedCode.id)),
-    ]);
-    return result;
+    await releaseUses(context, reservations);
+    return completeSignIn(context, email, storedCode);
   });
 };
 
@@ -43,11 +47,7 @@ function findExceededLimit({ attemptCount, failureCount }: AttemptCounts): Error
   return attemptCount >= SIGN_IN.attemptsPerCode ? 'code_attempts_exceeded' : null;
 }
 
-async function recordAttempt(
-  context: StoreContext,
-  email: string,
-  sourceId: string,
-): Promise<AttemptCounts> {
+async function recordAttempt(context: StoreContext, email: string): Promise<AttemptCounts> {
   const { store } = context;
   const id = getAccountId(email);
   const [storedCode, failures] = await Promise.all([
@@ -61,9 +61,6 @@ async function recordAttempt(
   };
   const errorCode = findExceededLimit(previous);
   if (errorCode) throw new AppError(errorCode);
-
-  await consumeRateLimit(context, SOURCE_WRONG_CODE_LIMIT, sourceId);
-  await consumeRateLimit(context, SERVICE_WRONG_CODE_LIMIT, getShardId(id));
 
   const attemptCount = previous.attemptCount + 1;
   const failureCount = previous.failureCount + 1;

@@ -1,5 +1,5 @@
 import type { StoreContext } from './context';
-import { assertThat, type ErrorCode } from '../../../core/errors';
+import { AppError, type ErrorCode } from '../../../core/errors';
 
 /** At most `maxCount` uses by one subject in any period of `windowMs`. */
 export interface Quota {
@@ -12,8 +12,18 @@ export interface RateLimit extends Quota {
   errorCode: ErrorCode;
 }
 
+export type LimitUse = [limit: RateLimit, subjectId: string];
+
+export function getRateLimitId({ name }: Quota, subjectId: string): string {
+  return `${name}_${subjectId}`;
+}
+
+export function createLimitError({ errorCode, name, maxCount, windowMs }: RateLimit): AppError {
+  return new AppError(errorCode, `Rate limit ${name} allows ${maxCount} uses in ${windowMs} ms`);
+}
+
 async function loadRecentUses({ store, clock }: StoreContext, quota: Quota, subjectId: string) {
-  const id = `${quota.name}_${subjectId}`;
+  const id = getRateLimitId(quota, subjectId);
   const record = await store.get('rateLimits', id);
   const windowStart = clock.now() - quota.windowMs;
   return { id, usedAt: record?.usedAt.filter((time) => time > windowStart) ?? [] };
@@ -47,11 +57,7 @@ export async function consumeRateLimit(
   limit: RateLimit,
   subjectId: string,
 ): Promise<void> {
-  assertThat(
-    await tryConsumeQuota(context, limit, subjectId),
-    limit.errorCode,
-    `Rate limit ${limit.name} allows ${limit.maxCount} uses in ${limit.windowMs} ms`,
-  );
+  if (!(await tryConsumeQuota(context, limit, subjectId))) throw createLimitError(limit);
 }
 
 /** Takes back the latest use. */
