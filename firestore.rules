@@ -66,11 +66,12 @@ service cloud.firestore {
 
     match /users/{userId} {
       function isValidProfile(user) {
-        return changesOnly(['fullName', 'position', 'phone', 'language', 'emailNoticesEnabled'])
+        return changesOnly(['fullName', 'position', 'phone', 'language', 'timeZone', 'emailNoticesEnabled'])
           && (user.fullName == resource.data.fullName || isLine(user.fullName, 120))
           && (user.position == null || isLine(user.position, 120))
           && (user.phone == null || user.phone.matches('[+]?[0-9 ().-]{5,24}'))
           && user.language in ['en', 'ru']
+          && user.get('timeZone', 'UTC').matches('[A-Za-z0-9_/:+-]{1,64}')
           && user.emailNoticesEnabled is bool;
       }
 

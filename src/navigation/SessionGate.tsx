@@ -1,6 +1,7 @@
 import { RootNavigator } from './RootNavigator';
 import { useLanguageSync } from '../hooks/account/useLanguageSync';
 import { useOwnSignInLink } from '../hooks/auth/useOwnSignInLink';
+import { useTimeZoneSync } from '../hooks/account/useTimeZoneSync';
 import { useSignedInUserId } from '../hooks/auth/useSignedInUserId';
 import { useDeviceRegistration } from '../hooks/useDeviceRegistration';
 import { usePushAnnouncements } from '../hooks/usePushAnnouncements';
@@ -30,6 +31,7 @@ function SignedInNavigator({ userId }: { userId: string }) {
 /** A component of its own, so that the state of these hooks does not render the navigator again. */
 function SessionEffects() {
   useLanguageSync();
+  useTimeZoneSync();
   useOwnSignInLink();
   usePushAnnouncements();
   return null;

@@ -34,6 +34,7 @@ function tryOwnerUpdate(recordName: string, changes: object): Promise<boolean> {
 it.each([
   ['user', { fullName: 'Пётр Dvořák 陈', position: 'Юрист', phone: '+79991234567' }],
   ['user', { language: 'ru', emailNoticesEnabled: false }],
+  ['user', { timeZone: 'America/Port-au-Prince' }],
   ['company', { taxId: '500100732259' }],
   ['company', { address: '1 Quay Street\nBristol' }],
   ['notice', { readAt: 1 }],
@@ -52,6 +53,8 @@ it.each([
   ['user', { fullName: 7 }],
   ['user', { phone: 'none' }],
   ['user', { language: 'xx' }],
+  ['user', { timeZone: 3 }],
+  ['user', { timeZone: 'x'.repeat(65) }],
   ['user', { emailNoticesEnabled: 'yes' }],
   ['bank', { accountNumber: '123' }],
   ['bank', { bankCode: 144525225 }],

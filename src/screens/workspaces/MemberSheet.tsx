@@ -52,7 +52,7 @@ export function MemberSheet({ member, onClose }: { member: Membership; onClose: 
   return (
     <Sheet title={fullName} action={roleChange.isBusy ? roleChange : invitation} onClose={onClose}>
       <AppText isSecondary selectable>
-        {status === 'invited' && !isGuest
+        {status === 'invited' && !isGuest && !member.mailProblem
           ? t('workspaces.members.invitedOn', { date: formatDate(member.createdAt) })
           : email}
       </AppText>

@@ -27,6 +27,7 @@ jest.mock('../../../src/services/networkService', () => ({ subscribeToNetwork: j
 jest.mock('../../../src/services/recordService', () => ({
   fetchRecords: jest.fn(),
   subscribeToRecord: jest.fn(),
+  updateRecord: jest.fn(),
 }));
 
 export const APP_URL = 'https://sign.example.com';
