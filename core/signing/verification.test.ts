@@ -103,7 +103,7 @@ describe('the report of a round', () => {
 
   it('names the signers who have not signed', () => {
     expect(createReport([signature])).toMatchObject({
-      unsignedNames: ['Name of ben'],
+      unsignedSigners: [{ fullName: 'Name of ben' }],
       missingSignatures: [],
     });
   });

@@ -20,9 +20,10 @@ export async function buildDemoWorkspace(
 ): Promise<void> {
   setClock(WORKSPACE_AGE_HOURS);
   const clients = await signInDemoUsers(server, emailPrefix);
-  const { accountant: admin, ...colleagues } = clients;
+  const { accountant: admin, guest, ...colleagues } = clients;
   const { workspaceId } = await admin.call('createWorkspace', { name: 'Harbourline' });
   for (const colleague of Object.values(colleagues)) await admin.addMember(workspaceId, colleague);
+  await admin.addGuest(workspaceId, guest);
 
   const folderIds = new Map<string, string>();
   for (const { name, parent } of DEMO_FOLDERS) {
@@ -32,9 +33,16 @@ export async function buildDemoWorkspace(
   }
 
   for (const document of [...CONTRACT_DOCUMENTS, ...FINANCE_DOCUMENTS]) {
-    const { title, kind, counterparty, folder, events } = document;
+    const { title, kind, counterparty, isConfidential, folder, events } = document;
     setClock(events[0].hoursAgo);
-    const details = { workspaceId, title, kind, counterparty, folderId: folderIds.get(folder) };
+    const details = {
+      workspaceId,
+      title,
+      kind,
+      counterparty,
+      isConfidential,
+      folderId: folderIds.get(folder),
+    };
     const { documentId } = await clients[events[0].by].call('createDraft', details);
     for (const event of events) {
       setClock(event.hoursAgo);
@@ -65,7 +73,11 @@ async function playEvent(
     case 'upload':
       return client.uploadFile(documentId, await event.createPdf(), `${document.title}.pdf`);
     case 'send':
-      return client.call('sendDocument', { documentId, ...createPlan(clients, document) });
+      return client.call('sendDocument', {
+        documentId,
+        message: document.message,
+        ...createPlan(clients, document),
+      });
     case 'comment':
       return client.call('addComment', { documentId, text: event.text, page: event.page });
     case 'share':

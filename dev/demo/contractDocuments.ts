@@ -6,6 +6,7 @@ import {
   createFreightAgreement,
   LEASE,
   MAINTENANCE_AGREEMENT,
+  SUPPLY_AGREEMENT,
 } from './pdf/contractTexts';
 
 export const CONTRACT_DOCUMENTS: DemoDocument[] = [
@@ -117,6 +118,7 @@ export const CONTRACT_DOCUMENTS: DemoDocument[] = [
     counterparty: COMPANIES.consultant.name,
     folder: 'Contracts',
     route: [{ lawyer: 'coordinator', accountant: 'observer' }, { managingDirector: 'signer' }],
+    isConfidential: true,
     deadlineInDays: 2,
     events: [
       {
@@ -127,6 +129,31 @@ export const CONTRACT_DOCUMENTS: DemoDocument[] = [
       },
       { hoursAgo: 4.2, by: 'managingDirector', action: 'send' },
       { hoursAgo: 4.1, by: 'managingDirector', action: 'share', with: 'financeDirector' },
+    ],
+  },
+  {
+    title: 'Packaging supply agreement',
+    kind: 'contract',
+    counterparty: COMPANIES.packager.name,
+    folder: 'Contracts',
+    route: [{ lawyer: 'coordinator' }, { managingDirector: 'signer' }, { guest: 'signer' }],
+    message: 'These are the terms that we agreed on the phone. Please sign this week.',
+    deadlineInDays: 5,
+    events: [
+      {
+        hoursAgo: 30.2,
+        by: 'accountant',
+        action: 'upload',
+        createPdf: () => createContractPdf(SUPPLY_AGREEMENT),
+      },
+      { hoursAgo: 30.1, by: 'accountant', action: 'send' },
+      {
+        hoursAgo: 27.5,
+        by: 'lawyer',
+        action: 'approve',
+        comment: 'Their pallets cost 4% more than the other offer, but delivery is included.',
+      },
+      { hoursAgo: 5.2, by: 'managingDirector', action: 'sign' },
     ],
   },
 ];

@@ -29,6 +29,8 @@ export interface DemoDocument {
   folder: (typeof DEMO_FOLDERS)[number]['name'];
   /** One object per step. A step with several people is parallel. */
   route: Partial<Record<DemoUserKey, RouteRole>>[];
+  message?: string;
+  isConfidential?: boolean;
   /** Days from today; negative for a deadline that has passed. */
   deadlineInDays?: number;
   /** Oldest first. The first event's author is the initiator. */

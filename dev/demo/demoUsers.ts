@@ -1,6 +1,6 @@
 import type { DevProfile } from '../server/createDevFunctions';
 
-/** The fictional colleagues of the demo workspace. */
+/** The fictional colleagues of the demo workspace, and a supplier who is its guest. */
 export const DEMO_USERS = {
   accountant: {
     email: 'maya@harbourline.test',
@@ -17,5 +17,10 @@ export const DEMO_USERS = {
     email: 'daniel@harbourline.test',
     fullName: 'Daniel Moreau',
     position: 'Managing director',
+  },
+  guest: {
+    email: 'tessa@kestrel.test',
+    fullName: 'Tessa Okafor',
+    position: 'Director, Kestrel Packaging',
   },
 } satisfies Record<string, DevProfile>;

@@ -42,7 +42,7 @@ test('a colleague’s draft is not listed in a folder, and still blocks its dele
 
   await chooseFolderOperation(page, 'Clients', 'Delete folder');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect(page.getByRole('dialog')).toContainText('this one is not empty');
+  await expect(page.getByRole('dialog')).toContainText('documents that you cannot see');
 });
 
 test('a moved document leaves "Unfiled" and is listed in its new folder', async ({ openApp }) => {

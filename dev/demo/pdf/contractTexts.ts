@@ -74,6 +74,30 @@ export const CONFIDENTIALITY_AGREEMENT: Contract = {
   },
 };
 
+export const SUPPLY_AGREEMENT: Contract = {
+  title: 'Packaging supply agreement',
+  reference: 'KP/S/0581',
+  counterparty: COMPANIES.packager,
+  clauses: {
+    Supply:
+      'Kestrel delivers the goods in the schedule to Pier 4 within five working days of each order, and keeps one month of Harbourline’s usual needs in stock.',
+    Prices:
+      'The prices in the schedule include delivery and are fixed for twelve months. Harbourline pays within thirty days of each monthly invoice.',
+    Quality:
+      'Pallets are heat-treated and stamped for export. Kestrel replaces faulty goods at its own cost within three working days of being told.',
+    Term: 'This agreement runs for one year from the start date. Either party may end it sooner by giving sixty days’ written notice.',
+  },
+  schedule: {
+    heading: 'goods and prices',
+    header: ['Goods', 'Unit', 'Monthly', 'Price'],
+    rows: [
+      ['Export pallet', 'each', '400', '€11.40'],
+      ['Stretch film', 'roll', '120', '€8.90'],
+      ['Corner board', 'pack of 50', '30', '€21.00'],
+    ],
+  },
+};
+
 export function createFreightAgreement({ paymentDays }: { paymentDays: number }): Contract {
   return {
     title: 'Freight services agreement',

@@ -73,10 +73,15 @@ export const info = {
         answer:
           'An admin opens Account, then Members, and invites them by e-mail. They sign in with that address and accept the invitation.',
       },
+      guests: {
+        question: 'How does another company sign?',
+        answer:
+          'An admin types their address when adding a signer or coordinator, which makes them a guest. At their turn they get a link that opens in any browser. They see that document, its route and your message, but no comments, history or other documents.',
+      },
       access: {
         question: 'Who can see my documents?',
         answer:
-          'A draft is yours alone. Once it is sent, members of the workspace see its title, counterparty, status and who is on it. Only you, the people on its route and those it is shared with can open it. Admins have no extra access.',
+          'A draft is yours alone. Once it is sent, members of the workspace see its title, counterparty, status and who is on it, unless you turn on Confidential in its menu. Only you, the people on its route and those it is shared with can open it. Admins have no extra access.',
       },
       offline: {
         question: 'Can I work offline?',
@@ -120,7 +125,7 @@ export const info = {
       },
       documents: {
         title: 'Documents and history',
-        text: 'The server stores your files, routes and comments. Each action on a document, and each time you open it, is recorded with your name and the time. Everyone who may open that document can read this history. Once it is signed, they can also export it with your name and position, and pass it on.',
+        text: 'The server stores your files, routes and comments. Each action on a document, and each time you open it, is recorded with your name and the time. Everyone who may open that document, except a guest, can read this history. A guest sees the names, positions and decisions of the people on its route. Once the document is signed, each of them can export what they see, with your name and position, and pass it on.',
       },
       signatures: {
         title: 'Signatures and devices',

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { ACCOUNT_FORMS } from './accountForms';
 import { DOCUMENT_FORMS } from './documentForms';
 import { DRAFT_FORMS } from './draftForms';
+import { GUEST_FORMS } from './guestForms';
 import type { HazardForm } from './hazardForm';
 import { WORKSPACE_FORMS } from './workspaceForms';
 import { holdRequests } from '../support/connection';
@@ -10,7 +11,13 @@ import { expect, test } from '../support/fixtures';
 import { doubleTap } from '../support/gestures';
 
 // Every form and sheet that changes data has a row in one of these tables.
-const FORMS = { ...ACCOUNT_FORMS, ...DOCUMENT_FORMS, ...DRAFT_FORMS, ...WORKSPACE_FORMS };
+const FORMS = {
+  ...ACCOUNT_FORMS,
+  ...DOCUMENT_FORMS,
+  ...DRAFT_FORMS,
+  ...GUEST_FORMS,
+  ...WORKSPACE_FORMS,
+};
 
 async function createDriver(page: Page, form: HazardForm) {
   const { openers = [], field, confirm } = form;
