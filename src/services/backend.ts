@@ -8,8 +8,12 @@ import {
   setLogLevel,
 } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
+import pTimeout from 'p-timeout';
 
 import { configureReachability } from './reachability';
+import { SECOND_MS } from '../../core/durations';
+
+const ID_TOKEN_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface BackendSettings {
   projectId: string;
@@ -52,4 +56,11 @@ export function initializeBackend(
 export function getBackend(): Backend {
   if (!backend) throw new Error('initializeBackend has not been called');
   return backend;
+}
+
+/** Call this before a request: the SDK's timeouts leave out a token refresh, which can hang for a minute. */
+export async function waitForIdToken(): Promise<void> {
+  const { auth } = getBackend();
+  const idToken = auth.authStateReady().then(() => auth.currentUser?.getIdToken());
+  await pTimeout(idToken, { milliseconds: ID_TOKEN_TIMEOUT_MS });
 }

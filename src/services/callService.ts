@@ -1,7 +1,6 @@
 import { type FunctionsError, httpsCallableFromURL } from 'firebase/functions';
-import pTimeout from 'p-timeout';
 
-import { getBackend } from './backend';
+import { getBackend, waitForIdToken } from './backend';
 import { createConnectionError } from './networkService';
 import type { CallInput, CallKind, CallName, CallOutput } from '../../core/contracts';
 import { getCallPath } from '../../core/contracts/callPaths';
@@ -24,18 +23,14 @@ export async function callServer<Name extends CallName>(
   name: Name,
   request: CallRequest<Name>,
 ): Promise<CallOutput<Name>> {
-  const { auth, functions, settings } = getBackend();
+  const { functions, settings } = getBackend();
   const callable = httpsCallableFromURL<unknown, CallOutput<Name>>(
     functions,
     `${settings.functionsUrl}/${getCallPath(name)}`,
     { timeout: CALL_TIMEOUT_MS },
   );
   try {
-    // The SDK's timeout leaves out the refresh of an expired token, which can hang for a minute.
-    await pTimeout(
-      auth.authStateReady().then(() => auth.currentUser?.getIdToken()),
-      { milliseconds: CALL_TIMEOUT_MS },
-    );
+    await waitForIdToken();
     return (await callable(request)).data;
   } catch (error) {
     throw toServerError((error as FunctionsError).details);

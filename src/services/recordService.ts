@@ -16,17 +16,14 @@ import {
   type Transaction,
   where,
 } from 'firebase/firestore';
-import pTimeout from 'p-timeout';
 
-import { getBackend } from './backend';
+import { getBackend, waitForIdToken } from './backend';
 import { createConnectionError } from './networkService';
 import type { CollectionName, RecordOf } from '../../core/collections';
-import { SECOND_MS } from '../../core/durations';
 import { AppError } from '../../core/errors';
 import { upgradeRecord } from '../../core/format/upgradeRecord';
 import type { QuerySpec } from '../../core/queries/querySpec';
 
-const TOKEN_TIMEOUT_MS = 10 * SECOND_MS;
 const CONNECTION_ERROR_CODES: FirestoreError['code'][] = ['unavailable', 'deadline-exceeded'];
 
 export interface Observer<Data> {
@@ -104,10 +101,8 @@ export type RecordWrite =
  */
 export async function commitWrites(writes: RecordWrite[]): Promise<void> {
   if (writes.length === 0) return;
-  const { auth, db } = getBackend();
-  // The transaction would wait for a token refresh, which can take a minute to fail.
-  const tokenRefresh = auth.authStateReady().then(() => auth.currentUser?.getIdToken());
-  await pTimeout(tokenRefresh, { milliseconds: TOKEN_TIMEOUT_MS }).catch(() => {
+  const { db } = getBackend();
+  await waitForIdToken().catch(() => {
     throw createConnectionError();
   });
 

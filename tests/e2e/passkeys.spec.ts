@@ -44,26 +44,36 @@ test('a first signature takes two taps and no passphrase, under the consent noti
   expect((await team.readState(documentId)).status).toBe('signed');
 });
 
-test('a key under a passkey unlocks only when the device verifies its owner', async ({
-  openApp,
-}) => {
-  const { team, documentId, page, authenticator, sendDocument } =
-    await openWithAuthenticator(openApp);
-  const sheet = getSignSheet(page);
-  await confirmWithoutTyping(page);
-  await expect(sheet).toBeHidden();
-  const secondDocumentId = await sendDocument();
-  await page.goto(`/documents/${secondDocumentId}`);
+test.describe('a key under a passkey', () => {
+  /** Creates the key with a first signature, and loads a second document. */
+  async function openSecondDocument(openApp: (options: OpenOptions) => Promise<Page>) {
+    const context = await openWithAuthenticator(openApp);
+    await confirmWithoutTyping(context.page);
+    await expect(getSignSheet(context.page)).toBeHidden();
+    const secondDocumentId = await context.sendDocument();
+    await context.page.goto(`/documents/${secondDocumentId}`);
+    return { ...context, secondDocumentId };
+  }
 
-  await authenticator.setUserVerified(false);
-  await confirmWithoutTyping(page);
-  await expect(sheet.getByText('could not confirm that it is you')).toBeVisible();
-  await authenticator.setUserVerified(true);
-  await sheet.getByRole('button', { name: 'Sign document' }).click();
+  test('is unlocked for the next signature', async ({ openApp }) => {
+    const { team, documentId, secondDocumentId, page } = await openSecondDocument(openApp);
 
-  await expect(sheet).toBeHidden();
-  const [{ publicKey }] = await team.listRecords('signatures', documentId);
-  expect(await team.listRecords('signatures', secondDocumentId)).toMatchObject([{ publicKey }]);
+    await confirmWithoutTyping(page);
+
+    await expect(getSignSheet(page)).toBeHidden();
+    const [{ publicKey }] = await team.listRecords('signatures', documentId);
+    expect(await team.listRecords('signatures', secondDocumentId)).toMatchObject([{ publicKey }]);
+  });
+
+  test('stays locked when the device does not verify its owner', async ({ openApp }) => {
+    const { team, secondDocumentId, page, authenticator } = await openSecondDocument(openApp);
+    await authenticator.setUserVerified(false);
+
+    await confirmWithoutTyping(page);
+
+    await expect(page.getByRole('alert')).toContainText('could not confirm that it is you');
+    expect(await team.listRecords('signatures', secondDocumentId)).toEqual([]);
+  });
 });
 
 test('Retry after a failed key registration creates no second passkey', async ({ openApp }) => {

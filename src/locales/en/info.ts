@@ -41,7 +41,7 @@ export const info = {
       sign: {
         question: 'What happens when I sign?',
         answer:
-          'Your device checks that the file is unchanged, then signs its hash with a key that only this device holds. A phone unlocks the key with biometrics or its passcode. A browser asks for the passphrase that you chose.',
+          'Your device checks that the file is unchanged, then signs its hash with a key that only this device holds. You unlock the key with your face, fingerprint or passcode. A browser that cannot do this asks for the passphrase that you chose.',
       },
       batch: {
         question: 'Can I sign many documents at once?',
@@ -51,7 +51,7 @@ export const info = {
       lostDevice: {
         question: 'What if I lose my phone or passphrase?',
         answer:
-          'Open Account, then My devices, and revoke that key. For a lost phone, also choose “Sign out everywhere” under Security and data. You get a new key the next time you sign, and your earlier signatures stay valid.',
+          'Open Account, then My devices, and revoke that key. That also signs the device out. If it has no key, choose “Sign out everywhere” under Security and data. You get a new key the next time you sign, and your earlier signatures stay valid.',
       },
       proof: {
         question: 'How do I prove a signature to others?',
