@@ -1,11 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { DAY_MS } from '../../core/durations';
-import { expectStatus, getButton } from './support/documents';
+import { expectStatus } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { createReview } from './support/review';
 import { signOpenDocument } from './support/signing';
 import { getPageScroller, waitForDrawnPage } from './support/viewer';
+import { DAY_MS } from '../../core/durations';
 
 const LONG_REASON = 'Clause 4 still has the old price and the old delivery terms. '.repeat(6);
 

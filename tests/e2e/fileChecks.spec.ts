@@ -1,12 +1,12 @@
 import type { Page, Request } from '@playwright/test';
 
-import { alterStoredFile } from '../../dev/client/alterStoredFile';
 import { getButton, getStatusSummary } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { getDocumentCard } from './support/inbox';
 import { createReview } from './support/review';
 import { openSignSheet } from './support/signing';
 import { waitForDrawnPage } from './support/viewer';
+import { alterStoredFile } from '../../dev/client/alterStoredFile';
 
 const DOWNLOAD_URL = /\/files\/[\w-]+\/[\w-]+$/;
 

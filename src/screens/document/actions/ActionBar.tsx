@@ -7,7 +7,7 @@ import { NextDocumentButton } from './NextDocumentButton';
 import type { DocumentActions } from './useDocumentActions';
 import { SPACE } from '../../../constants/theme';
 
-/** One row of buttons. It wraps only where the text is enlarged. */
+/** One row of buttons. It wraps only where two labels do not fit, as with enlarged text. */
 export function ActionBar({
   documentId,
   actions,

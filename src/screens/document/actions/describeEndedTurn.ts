@@ -36,10 +36,9 @@ export function describeEndedTurn(
     (participant) =>
       participant.userId === userId && participant.role === role && participant.actedAt !== null,
   );
-  return {
-    title: hasActed
-      ? t(`document.endedTurn.done.${role}`)
-      : t('document.endedTurn.completed', { name: initiator.fullName }),
-    message: t('document.endedTurn.nothingLeft'),
-  };
+  const message = t('document.endedTurn.nothingLeft');
+  if (hasActed) return { title: t(`document.endedTurn.done.${role}`), message };
+  if (state.status === 'completed')
+    return { title: t('document.endedTurn.completed', { name: initiator.fullName }), message };
+  return { title: t('errors.not_your_turn'), message: null };
 }
