@@ -43,7 +43,7 @@ test.describe('New document', () => {
     const { page } = await openNewDocument(openApp);
     const upload = await buildRouteDuringUpload(page);
     await getButton(page, 'Send').click();
-    await expect(getButton(page, 'Send')).toHaveAttribute('aria-busy', 'true');
+    await expect(getButton(page, 'Add step')).toBeDisabled();
     upload.release();
     await expectStatus(page, 'Under review');
   });
