@@ -1,5 +1,5 @@
 import { parse as parseContentDisposition } from 'content-disposition';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { LIMITS } from '../../core/limits';
 import { fetchFileUrl } from '../../dev/client/postCallable';
@@ -46,6 +46,7 @@ describe('an upload', () => {
     repeatEveryCommit();
 
     await putReplacement(url);
+    vi.restoreAllMocks();
     await deleteOrphanedFiles(server.parts);
 
     expect(await owner.downloadFile(documentId)).toEqual(replacement);
