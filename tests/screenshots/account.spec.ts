@@ -16,6 +16,16 @@ test('account and security', async ({ openApp }) => {
   await captureWithText(page, 'security-deletion', 'Delete for good');
 });
 
+test('storage', async ({ openApp }) => {
+  const user = await createUser('Dana Ek');
+  const { workspaceId } = await user.call('createWorkspace', { name: 'Ek & Partners' });
+  await user.server.db
+    .doc(`storageUsage/workspace_${workspaceId}`)
+    .set({ usedBytes: 19 * 1024 ** 3 });
+  const page = await openApp({ user, workspaceId, path: '/account' });
+  await captureWithText(page, 'account-storage', '19 GB of 20 GB used');
+});
+
 test('profile', async ({ openApp }) => {
   const user = await createUser('Dana Ek');
   const { workspaceId } = await user.call('createWorkspace', { name: 'Ek & Partners' });

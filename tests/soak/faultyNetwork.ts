@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
@@ -7,9 +8,12 @@ import pRetry from 'p-retry';
 import type { CallInput, CallName, CallOutput } from '../../core/contracts';
 import { CallFailure } from '../../dev/client/postCallable';
 import type { UserClient } from '../../dev/client/UserClient';
+import { createCpuBomb, createParserBomb, HOSTILE_PDFS } from '../support/hostilePdfs';
 
 const CALLS_PER_DROPPED_REPLY = 7;
 const UPLOADS_PER_BREAK = 5;
+const UPLOADS_PER_COSTLY_PDF = 50;
+const COSTLY_PDFS = [...Object.values(HOSTILE_PDFS), createParserBomb, createCpuBomb];
 
 const RETRYABLE_CODES: (string | undefined)[] = [
   'server_busy',
@@ -37,7 +41,7 @@ async function breakUpload(url: string, bytes: Uint8Array): Promise<void> {
 
 /** Sends calls and uploads as the app does, until they are acknowledged, over a network that fails. */
 export function createFaultyNetwork() {
-  const faultCounts = { droppedReplies: 0, brokenUploads: 0 };
+  const faultCounts = { droppedReplies: 0, brokenUploads: 0, costlyPdfs: 0 };
   let serverErrorCount = 0;
   let callCount = 0;
   let uploadCount = 0;
@@ -82,6 +86,11 @@ export function createFaultyNetwork() {
       }));
       await breakUpload(url, bytes);
       faultCounts.brokenUploads++;
+    }
+    if (uploadCount % UPLOADS_PER_COSTLY_PDF === 1) {
+      const costlyPdf = COSTLY_PDFS[faultCounts.costlyPdfs++ % COSTLY_PDFS.length]();
+      const upload = retryUntilAcknowledged(() => user.uploadFile(documentId, costlyPdf));
+      await assert.rejects(upload, { code: 'pdf_damaged' });
     }
     await retryUntilAcknowledged(() => user.uploadFile(documentId, bytes));
   }
