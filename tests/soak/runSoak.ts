@@ -61,6 +61,7 @@ runCommand(async (registerCleanup) => {
     'processes killed': faultCounts.killedProcesses,
     'replies dropped': faultCounts.droppedReplies,
     'uploads broken': faultCounts.brokenUploads,
+    'costly PDFs refused': faultCounts.costlyPdfs,
     'SMTP outage replies': faultCounts.outageReplies,
     'refusals of the sender': faultCounts.senderRefusals,
     'mails repeated under one Message-ID': repeatedMailCount,

@@ -13,6 +13,7 @@ import {
 import { CPU_LIMIT_SIGNAL, MEMORY_LIMIT_SIGNAL } from './watchdog';
 import { MINUTE_MS } from '../../../core/durations';
 import { AppError } from '../../../core/errors';
+import { logFailure } from '../logging/logFailure';
 import type { PdfProcessEntry, ServerParts } from '../server/parts';
 
 /** Includes the wait for earlier tasks. A costly file meets the CPU limit first, so only load reaches this. */
@@ -77,6 +78,7 @@ function startProcess({ modulePath, execArgv = [] }: PdfProcessEntry): ChildProc
     env: { NODE_ENV: process.env.NODE_ENV },
     serialization: 'advanced',
   });
+  child.on('error', (error) => logFailure('The PDF process failed', { error }));
   child.unref();
   child.channel?.unref();
   return child;
