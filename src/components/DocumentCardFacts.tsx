@@ -10,7 +10,7 @@ import type { DocumentRow } from '../../core/schemas/document';
 import { FILING_APPEARANCE, KIND_ICONS } from '../constants/documentAppearance';
 import { SPACE, type Tone } from '../constants/theme';
 import { useFormat } from '../hooks/useFormat';
-import { useMemberScope } from '../hooks/useSession';
+import { useMemberScope, useMembership } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import { formatName } from '../utils/formatNames';
 
@@ -133,6 +133,7 @@ export function DeadlineLabel({ row, now }: RowProps) {
 /** The state that follows the route: a filing's status, or the archive. */
 export function OutcomeLabel({ row: { filingStatus, isArchived } }: Pick<RowProps, 'row'>) {
   const { t } = useTranslation();
+  if (useMembership().isGuest) return null;
   if (isArchived) return <IconLabel icon="archive-outline" text={t('inbox.card.archived')} />;
   if (filingStatus === null) return null;
   const text = t(`common.filingStatus.${filingStatus}`);

@@ -84,6 +84,7 @@ export const COLLECTION_ACCESS: Record<string, CollectionRow> = {
   'memberships (an active one)': allowReads(MEMBERS, ({ workspaceId }) => ({
     workspaceId,
     status: 'active',
+    role: 'admin',
   })),
   documentStates: { filter: ({ reviewId }) => ({ id: reviewId }), get: READERS },
   guestViews: { filter: ({ reviewId }) => ({ id: reviewId }), get: REVIEW_GUESTS },

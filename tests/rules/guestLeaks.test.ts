@@ -42,7 +42,6 @@ async function runMarkedContract(team: RecordedTeam) {
   await outsider.act(otherId, 'decline', MARKER);
   await owner.call('updateDocument', { documentId, title: 'Supply contract' });
   const { sha256 } = await owner.uploadFile(documentId, await createPdf(), `${MARKER}.pdf`);
-  await owner.call('shareDocument', { documentId, userId: outsider.userId });
 
   async function sendToGuest() {
     const steps = [createSequentialStep(['coordinator', coordinator], ['signer', guest])];
@@ -53,6 +52,7 @@ async function runMarkedContract(team: RecordedTeam) {
     await team.deliverAfter();
   }
   await sendToGuest();
+  await owner.call('shareDocument', { documentId, userId: outsider.userId });
   await owner.call('recallDocument', { documentId, comment: MARKER });
   await team.deliverAfter();
   await sendToGuest();

@@ -175,6 +175,16 @@ describe('a removal', () => {
   });
 });
 
+it("a guest keeps their document after the last admin's account is deleted", async () => {
+  const ownTeam = await createTeam([], server);
+  const guest = await createGuest(ownTeam);
+  const documentId = await createSignedDocument(ownTeam, [guest]);
+
+  await ownTeam.owner.call('deleteAccount', {});
+
+  expect(String(await guest.downloadFile(documentId))).toMatch(/^%PDF/);
+});
+
 describe('mail', () => {
   async function routeGuestAfterOwner() {
     const recorded = await createRecordedTeam([]);

@@ -25,7 +25,10 @@ export const deleteAccount: CallHandler<'deleteAccount'> = async (context) => {
   deferCleanup(context, () => finishAccountDeletion(context, caller.id));
 };
 
-/** The last admin may go only from a workspace with no other member. Its invitations go too. */
+/**
+ * The last admin may go only from a workspace with no other member. Its invitations go too, and its
+ * guests keep their documents.
+ */
 async function stageWorkspaceExit(context: CallerContext, workspaceId: string): Promise<void> {
   const { caller, store } = context;
   await incrementWorkspaceRevision(context, workspaceId);
@@ -38,8 +41,8 @@ async function stageWorkspaceExit(context: CallerContext, workspaceId: string): 
       LIMITS.workspaceMembers,
     );
     for (const member of members.filter(({ userId }) => userId !== caller.id)) {
-      assertThat(member.status === 'invited', 'last_admin');
-      store.delete('memberships', member.id);
+      if (member.status === 'invited') stageMemberRemoval(context, member);
+      else assertThat(member.isGuest, 'last_admin');
     }
   }
   stageMemberRemoval(context, membership);

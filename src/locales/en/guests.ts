@@ -37,6 +37,8 @@ export const guests = {
     done: 'Your request is sent',
     timeline: 'Asked for changes on {{time}}',
   },
+  notFound:
+    'Its sender may have withdrawn it. If it is sent to you again, you will get a new e-mail.',
   messageFrom: 'Message from {{name}}',
   confidential: {
     label: 'Confidential',

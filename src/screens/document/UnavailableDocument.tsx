@@ -9,7 +9,7 @@ import { Loaded } from '../../components/Loaded';
 import { useDocumentWorkspace } from '../../hooks/document/useDocumentWorkspace';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
-import { useMemberScope } from '../../hooks/useSession';
+import { useMembership } from '../../hooks/useSession';
 
 interface UnavailableDocumentProps {
   documentId: string;
@@ -20,7 +20,7 @@ interface UnavailableDocumentProps {
 export function UnavailableDocument({ documentId, onAccessGranted }: UnavailableDocumentProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { userId } = useMemberScope();
+  const { userId, isGuest } = useMembership();
   const source = useLiveRecord('documents', documentId);
   const isReader = source.data && canOpenRow(source.data, userId);
   const isHidden = hasErrorCode(source.error, 'not_found');
@@ -40,7 +40,7 @@ export function UnavailableDocument({ documentId, onAccessGranted }: Unavailable
           message={
             row
               ? t('document.noAccess.message', { name: row.initiatorName, title: row.title })
-              : t('document.notFound.message')
+              : t(isGuest ? 'guests.notFound' : 'document.notFound.message')
           }
         >
           <Button
