@@ -1,7 +1,7 @@
 import { RootNavigator } from './RootNavigator';
 import { useLanguageSync } from '../hooks/account/useLanguageSync';
-import { useOwnSignInLink } from '../hooks/auth/useOwnSignInLink';
 import { useTimeZoneSync } from '../hooks/account/useTimeZoneSync';
+import { useOwnSignInLink } from '../hooks/auth/useOwnSignInLink';
 import { useSignedInUserId } from '../hooks/auth/useSignedInUserId';
 import { useDeviceRegistration } from '../hooks/useDeviceRegistration';
 import { usePushAnnouncements } from '../hooks/usePushAnnouncements';

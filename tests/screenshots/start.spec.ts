@@ -43,7 +43,7 @@ test('welcome and sign-in', async ({ openApp }) => {
 
   await reloadWithoutBackend(page);
   await hideTestLogins(page);
-  await captureWithText(page, 'sign-in-offline', 'Send code');
+  await captureWithText(page, 'sign-in-offline', 'Check your e-mail');
 });
 
 test('sign-in link', async ({ openApp }) => {

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 
+import type { KeyVault } from '../keyVault';
 import { createKeyPrompt } from './keys/createKeyPrompt';
 import { describeBrowser } from './keys/describeBrowser';
 import { getKeyItemName, readEncryptedKey } from './keys/keyStorage';
-import type { KeyVault } from '../keyVault';
 
 export const browserKeyVault: KeyVault = {
   getDeviceName: () => describeBrowser(navigator.userAgent) || t('signing.devices.browser'),
