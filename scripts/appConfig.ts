@@ -2,20 +2,26 @@ import type { ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 
 import { BRAND } from '../core/brand';
+import { LIMITS } from '../core/limits';
 import { version } from '../package.json';
 import { PRIVACY_MANIFEST } from './privacyManifest';
 
 const APP_ID = 'com.quillane.app';
+const PDF_MIME_TYPE = 'application/pdf';
 const faceIDPermission =
-  'Quillane uses Face ID to confirm that it is you before it signs a document.';
+  'Quillane uses Face ID to confirm that it is you before it signs a document or unlocks.';
 const cameraPermission = 'Quillane uses the camera to scan paper documents.';
 const photosPermission = 'Quillane adds the photos that you choose to a scan.';
 
-/** Libraries and the project template request these, and the app uses none of them. */
+/**
+ * Libraries and the project template request these, and the app uses none of them.
+ * DETECT_SCREEN_CAPTURE must stay: expo-screen-capture registers a callback that needs it at launch.
+ */
 const UNUSED_ANDROID_PERMISSIONS = [
   'ACCESS_WIFI_STATE',
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'WAKE_LOCK',
@@ -71,7 +77,19 @@ export function createAppConfig({ platforms, assetsPath, settings }: AppConfigOp
       associatedDomains: linkHosts.map((host) => `applinks:${host}`),
       // The app uses cryptography only for TLS and digital signatures, which are exempt.
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        CFBundleDocumentTypes: [
+          {
+            CFBundleTypeName: 'PDF',
+            CFBundleTypeRole: 'Viewer',
+            LSHandlerRank: 'Alternate',
+            LSItemContentTypes: ['com.adobe.pdf'],
+          },
+        ],
+        // The app gets a copy, which it can read without a security scope.
+        LSSupportsOpeningDocumentsInPlace: false,
+      },
       privacyManifests: PRIVACY_MANIFEST,
     },
     android: {
@@ -85,16 +103,41 @@ export function createAppConfig({ platforms, assetsPath, settings }: AppConfigOp
         monochromeImage: `${assetsPath}/icon-foreground.png`,
       },
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
-      intentFilters: linkHosts.map((host) => ({
-        action: 'VIEW',
-        autoVerify: true,
-        category: ['BROWSABLE', 'DEFAULT'],
-        data: [{ scheme: 'https', host }],
-      })),
+      intentFilters: [
+        ...linkHosts.map((host) => ({
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: [{ scheme: 'https', host }],
+        })),
+        {
+          action: 'VIEW',
+          category: ['DEFAULT'],
+          data: [{ scheme: 'content', mimeType: PDF_MIME_TYPE }],
+        },
+      ],
     },
     web: { output: 'single', favicon: `${assetsPath}/favicon.png`, themeColor: BRAND.primary },
     locales: { ru: `${assetsPath}/permissions.ru.json` },
     plugins: [
+      // An app that is built with the iOS 27 SDK and has no scene manifest crashes at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        'expo-sharing',
+        {
+          ios: {
+            enabled: true,
+            extensionBundleIdentifier: `${APP_ID}.share`,
+            appGroupId: `group.${APP_ID}`,
+            activationRule: { supportsFileWithMaxCount: LIMITS.batchDocuments },
+          },
+          android: {
+            enabled: true,
+            singleShareMimeTypes: [PDF_MIME_TYPE],
+            multipleShareMimeTypes: [PDF_MIME_TYPE],
+          },
+        },
+      ],
       [
         'expo-splash-screen',
         {

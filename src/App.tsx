@@ -1,4 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -27,7 +28,8 @@ const queryClient = new QueryClient({
 
 export function App({ parts }: { parts: AppParts }) {
   const isReady = useAppStartup();
-  const { Overlay, crashReporter } = parts;
+  const { Overlay, crashReporter, device } = parts;
+  useEffect(() => device.attachToWindow?.(), [device]);
   if (!isReady) return null;
 
   return (

@@ -40,10 +40,10 @@ function computeGradients(planes: Plane[], { width, height }: Size) {
 }
 
 /** Finds the boundaries between surfaces, thinned to one pixel by non-maximum suppression. */
-export function findEdges({ surfaceLuma, warmth, whiteLevel }: Scene): EdgeMap {
+export function findEdges({ surfaceLuma, redBlueDifference, whiteLevel }: Scene): EdgeMap {
   const luma = blurPlane(surfaceLuma);
   const { width, height, values } = luma;
-  const { gradientsX, gradientsY, energies } = computeGradients([luma, warmth], luma);
+  const { gradientsX, gradientsY, energies } = computeGradients([luma, redBlueDifference], luma);
   const minEnergy = (MIN_CONTRAST * whiteLevel) ** 2;
   const pixels = new Map<number, EdgePixel>();
 

@@ -16,7 +16,7 @@ const MAX_STROKE_LUMA = 0.88;
 const MIN_STROKE_PIXELS = 8;
 /** Paper in a shadow keeps at least this fraction of its luma. */
 const MIN_SHADOW_LUMA = 0.45;
-const MAX_WARMTH_DIFFERENCE = 0.12;
+const MAX_RED_BLUE_DEVIATION = 0.12;
 /** A margin is sampled this many pixels inside each side, at these fractions of its length. */
 const MARGIN_OFFSET = 3;
 const MARGIN_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
@@ -32,16 +32,16 @@ const MAX_CUT_OFF_CELLS = 4;
 interface Surface {
   luma: number;
   /** Relative to the luma, so that a shadow leaves it unchanged. */
-  warmth: number;
+  redBlueDifference: number;
 }
 
 /** A small square of the photo with dark strokes on a light, even surface. */
 export type PrintCell = Point & Surface;
 
-function getSurface({ surfaceLuma, warmth }: Scene, point: Point): Surface {
-  const index = getPixelIndex(warmth, point);
+function getSurface({ surfaceLuma, redBlueDifference }: Scene, point: Point): Surface {
+  const index = getPixelIndex(redBlueDifference, point);
   const luma = surfaceLuma.values[index] ?? 0;
-  return { luma, warmth: (warmth.values[index] ?? 0) / Math.max(1, luma) };
+  return { luma, redBlueDifference: (redBlueDifference.values[index] ?? 0) / Math.max(1, luma) };
 }
 
 /** The surface behind the print inside `corners`, or at the centre of a blank page. */
@@ -49,8 +49,11 @@ function measurePaper(corners: Quad, scene: Scene, print: PrintCell[]) {
   const cells = print.filter((cell) => containsPoint(corners, cell));
   const surfaces = [getSurface(scene, getCentroid(corners)), ...cells];
   const lumas = surfaces.map(({ luma }) => luma);
-  const warmths = surfaces.map(({ warmth }) => warmth);
-  const paper = { luma: estimateQuantile(lumas, 0.5), warmth: estimateQuantile(warmths, 0.5) };
+  const redBlueDifferences = surfaces.map(({ redBlueDifference }) => redBlueDifference);
+  const paper = {
+    luma: estimateQuantile(lumas, 0.5),
+    redBlueDifference: estimateQuantile(redBlueDifferences, 0.5),
+  };
   return { paper, cellCount: cells.length };
 }
 
@@ -58,9 +61,10 @@ function isEven(luma: number, otherLuma: number): boolean {
   return luma > MIN_EVENNESS * otherLuma && otherLuma > MIN_EVENNESS * luma;
 }
 
-function matchesPaper({ luma, warmth }: Surface, paper: Surface): boolean {
+function matchesPaper({ luma, redBlueDifference }: Surface, paper: Surface): boolean {
   return (
-    luma > MIN_SHADOW_LUMA * paper.luma && Math.abs(warmth - paper.warmth) < MAX_WARMTH_DIFFERENCE
+    luma > MIN_SHADOW_LUMA * paper.luma &&
+    Math.abs(redBlueDifference - paper.redBlueDifference) < MAX_RED_BLUE_DEVIATION
   );
 }
 

@@ -10,7 +10,7 @@ function planPage(edits: Partial<PageEdits>, size: Size = { width: 3000, height:
   const sample = { width: 1, height: 1, data: new Uint8Array(4) };
   return createRenderPlan(
     { ...size, sample },
-    { corners: WHOLE_PHOTO, quarterTurns: 0, look: 'original', ...edits },
+    { corners: WHOLE_PHOTO, quarterTurns: 0, filter: 'original', ...edits },
   );
 }
 

@@ -15,8 +15,8 @@ import { estimateLighting } from './lighting';
 import { getPageLayout, type PageLayout } from './paper';
 import type { RgbaImage } from './planes';
 
-export const LOOKS = ['color', 'document', 'original'] as const;
-export type Look = (typeof LOOKS)[number];
+export const SCAN_FILTERS = ['color', 'document', 'original'] as const;
+export type ScanFilter = (typeof SCAN_FILTERS)[number];
 
 /** The two points are fractions of the paper's brightness that become black and white. */
 const TONES = {
@@ -50,7 +50,7 @@ export interface PageEdits {
   corners: Quad;
   /** Clockwise, from 0 to 3. */
   quarterTurns: number;
-  look: Look;
+  filter: ScanFilter;
 }
 
 function createGrayPixel(brightness: number): RgbaImage {
@@ -97,11 +97,11 @@ export function createRenderPlan(
     Math.max(...listSides(pixelCorners).map(([start, end]) => getDistance(start, end))),
   );
   const layers =
-    edits.look === 'original'
+    edits.filter === 'original'
       ? []
       : createLayers(
           estimateLighting(photo.sample, corners, limitSize(size, LIGHTING_SIDE)),
-          TONES[edits.look],
+          TONES[edits.filter],
         );
   return { size, pageToPhoto: createHomography(size, pixelCorners), layers, layout };
 }

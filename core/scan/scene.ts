@@ -10,7 +10,7 @@ import {
 
 /** Channel weights in sixteenths, so that faint edges survive integer arithmetic. */
 const LUMA_WEIGHTS: Rgb = [5, 8, 3];
-const WARMTH_WEIGHTS: Rgb = [16, 0, -16];
+const RED_BLUE_WEIGHTS: Rgb = [16, 0, -16];
 const MIN_WHITE_LEVEL = 60 * 16;
 
 /** A photo, split into the channels in which paper differs from what it lies on. */
@@ -19,7 +19,7 @@ export interface Scene {
   /** `luma` without text and rules, whose edges would outnumber the page's own. */
   surfaceLuma: Plane;
   /** Red minus blue. It separates white paper from pale wood of the same brightness. */
-  warmth: Plane;
+  redBlueDifference: Plane;
   /** The luma of the brightest surfaces. Thresholds are fractions of it, so exposure does not matter. */
   whiteLevel: number;
 }
@@ -30,7 +30,7 @@ export function analyzeScene(image: RgbaImage): Scene {
   return {
     luma,
     surfaceLuma,
-    warmth: blurPlane(extractPlane(image, WARMTH_WEIGHTS)),
+    redBlueDifference: blurPlane(extractPlane(image, RED_BLUE_WEIGHTS)),
     whiteLevel: Math.max(MIN_WHITE_LEVEL, estimateQuantile(surfaceLuma.values, 0.95)),
   };
 }

@@ -73,7 +73,7 @@ export function Menu({ label, items, note }: MenuProps) {
         <AppText variant="caption" isSecondary style={styles.note}>
           {note}
         </AppText>
-      ) : null}{' '}
+      ) : null}
     </PaperMenu>
   );
 }

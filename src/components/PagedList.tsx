@@ -9,6 +9,7 @@ import { Callout } from './Callout';
 import { Loaded } from './Loaded';
 import { SECOND_MS } from '../../core/durations';
 import { SPACE } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { HeaderScrollContext } from '../hooks/useCollapsingHeader';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useBottomPadding, useIsWide } from '../hooks/useLayout';
@@ -56,6 +57,7 @@ export function PagedList<Item extends { id: string }>({
   const handleScroll = use(HeaderScrollContext);
   const items = source.error ? [] : (source.data ?? []);
   const isStale = useDebouncedValue(source.isStale, STALE_WARNING_DELAY_MS) && source.isStale;
+  useAnnouncement(isStale && !isOffline ? t('list.stale') : null);
 
   const nextPageStatus =
     isOffline || isStale ? (
@@ -86,7 +88,11 @@ export function PagedList<Item extends { id: string }>({
             {items.length > 0 && columnHeader}
           </View>
         }
-        ListEmptyComponent={<View style={styles.cell}><Loaded source={source}>{() => empty}</Loaded></View>}
+        ListEmptyComponent={
+          <View style={styles.cell}>
+            <Loaded source={source}>{() => empty}</Loaded>
+          </View>
+        }
         ListFooterComponent={
           source.hasMore && !source.error ? (
             <View style={styles.footer}>{nextPageStatus}</View>

@@ -19,6 +19,8 @@ function scrubEvent(event: Event): void {
   event.request = {};
   event.breadcrumbs = [];
   event.setUser();
+  // Bugsnag's own id for the device would link its reports to each other, even after a reinstall.
+  delete event.device.id;
 
   // Plugins attach the thrown value as metadata, and only the serialized event lists the sections.
   const { metaData = {} } = JSON.parse(JSON.stringify(event)) as { metaData?: object };

@@ -36,12 +36,14 @@ export interface FileAccess {
   /** Resolves to no files if the user cancels. */
   pickPdfs(options: { isMultiple: boolean }): Promise<LocalFile[]>;
   createPdf(name: string, bytes: Bytes): LocalFile;
-  /** Opens the share sheet on a phone, and starts a download in a browser. */
-  saveFile(file: SavableFile): Promise<void>;
-  /** Present where `saveFile` leaves a copy on the device. */
+  /** Hands the file to the user. Resolves to false if they cancel, or if the system does not report the outcome. */
+  saveFile(file: SavableFile): Promise<boolean>;
+  /** Present where the app keeps copies of files on the device. */
   deleteTemporaryFiles?(): void;
   /** Present where files can arrive without the picker. Returns the function that unsubscribes. */
   subscribeToIncomingFiles?: (onFiles: (files: IncomingFiles) => void) => () => void;
+  /** Present where incoming files wait until the app subscribes to them. Reports that some are waiting. */
+  subscribeToQueuedFiles?: (onQueued: () => void) => () => void;
   /** Present where files can be dropped on the window. */
   DropOverlay?: ComponentType<DropOverlayProps>;
 }

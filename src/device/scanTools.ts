@@ -1,3 +1,4 @@
+import type { CameraView } from 'expo-camera';
 import type { View } from 'react-native';
 
 import type { Bytes } from './fileAccess';
@@ -7,6 +8,7 @@ import type { RenderPlan } from '../../core/scan/renderPlan';
 
 /** A larger photo is scaled down: a page needs no more, and older GPUs take no larger texture. */
 export const MAX_PHOTO_SIDE = 4096;
+export const PHOTO_QUALITY = 0.92;
 export const PREVIEW_SIDE = 1400;
 export const PREVIEW_QUALITY = 0.8;
 
@@ -32,7 +34,9 @@ export interface CameraTraits {
 
 /** The scanner's pixel work and camera quirks. No call leaves a full-size photo decoded. */
 export interface ScanTools {
-  /** Applies the EXIF orientation. On success, the caller no longer owns `sourceUri`. */
+  /** `quarterTurns` is the clockwise rotation that makes the photo match the viewfinder. */
+  takePhoto(camera: CameraView): Promise<{ uri: string; quarterTurns: number }>;
+  /** Applies the EXIF orientation. If the result has another `uri`, the caller deletes `sourceUri`. */
   importPhoto(sourceUri: string, sampleSide: number): Promise<ScanPhoto>;
   renderPage(photo: ScanPhoto, plan: RenderPlan): Promise<PageImage>;
   readImage(uri: string): Promise<Bytes>;

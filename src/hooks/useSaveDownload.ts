@@ -2,15 +2,15 @@ import { useDevice } from './useAppParts';
 import type { SavableFile, TransferOptions } from '../device/fileAccess';
 import { downloadBytes, PDF_REPLY_TIMEOUT_MS } from '../services/transferService';
 
-/** Returns the function that downloads a signed URL and offers the result to the user as a file. */
+/** Returns the function that downloads a signed URL and passes the result to `files.saveFile`. */
 export function useSaveDownload(): (
   url: string,
   file: Omit<SavableFile, 'bytes'>,
   transfer: TransferOptions,
-) => Promise<void> {
+) => Promise<boolean> {
   const { files } = useDevice();
   return async (url, file, transfer) => {
     const bytes = await downloadBytes(url, { ...transfer, replyTimeoutMs: PDF_REPLY_TIMEOUT_MS });
-    await files.saveFile({ ...file, bytes });
+    return files.saveFile({ ...file, bytes });
   };
 }

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IncomingFiles } from '../device/fileAccess';
@@ -10,6 +10,8 @@ import {
   FileHandoverContext,
   type FileReceiver,
 } from '../hooks/useIncomingFiles';
+import { SessionContext } from '../hooks/useSession';
+import { showToast } from '../stores/toastStore';
 
 function createFileHandover(navigation: ReturnType<typeof useAppNavigation>) {
   let receiver: FileReceiver | undefined;
@@ -54,12 +56,20 @@ export function IncomingFilesProvider({
 }: IncomingFilesProviderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { subscribeToIncomingFiles, DropOverlay } = useDevice().files;
+  const { subscribeToIncomingFiles, subscribeToQueuedFiles, DropOverlay } = useDevice().files;
+  const isSignedIn = use(SessionContext) !== null;
   const [{ handover, deliverFiles }] = useState(() => createFileHandover(navigation));
 
   useEffect(() => {
     if (isEnabled) return subscribeToIncomingFiles?.(deliverFiles);
   }, [isEnabled, subscribeToIncomingFiles, deliverFiles]);
+
+  const waitingMessage = t(
+    isSignedIn ? 'phone.incoming.awaitsWorkspace' : 'phone.incoming.awaitsSignIn',
+  );
+  useEffect(() => {
+    if (!isEnabled) return subscribeToQueuedFiles?.(() => showToast(waitingMessage));
+  }, [isEnabled, subscribeToQueuedFiles, waitingMessage]);
 
   const dropText =
     focusedScreen === 'CheckFile'

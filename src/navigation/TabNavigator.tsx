@@ -12,6 +12,7 @@ import { FoldersScreen } from '../screens/folders/FoldersScreen';
 import { GuestInboxScreen } from '../screens/inbox/GuestInboxScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
+import { InterruptedScanSheet } from '../screens/scanner/InterruptedScanSheet';
 import { SearchScreen } from '../screens/search/SearchScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -37,6 +38,7 @@ export function TabNavigator() {
         )}
         <Tab.Screen name="Account" component={AccountScreen} />
       </Tab.Navigator>
+      {!isGuest && <InterruptedScanSheet />}
     </IsTabScreenContext>
   );
 }

@@ -16,6 +16,16 @@ export type TabParams = {
 
 type DocumentParams = { documentId: string };
 
+/** With `documentId` the scan replaces that document's file; otherwise it becomes a new draft. */
+export interface ScanTarget {
+  documentId?: string;
+  folderId?: string;
+  title?: string;
+  kind?: DocumentKind;
+  counterparty?: string;
+  isConfidential?: boolean;
+}
+
 export type RootParams = {
   Welcome: undefined;
   SignIn: undefined;
@@ -28,17 +38,8 @@ export type RootParams = {
   /** `draftId` is set while the screen shows that draft's route. */
   NewDocument: { folderId?: string; draftId?: string } | undefined;
   EditDocument: DocumentParams;
-  /** With `documentId` the scan replaces that document's file; otherwise it becomes a new draft. */
-  Scanner:
-    | {
-        documentId?: string;
-        folderId?: string;
-        title?: string;
-        kind?: DocumentKind;
-        counterparty?: string;
-        isConfidential?: boolean;
-      }
-    | undefined;
+  /** `scanId` continues a stored scan. */
+  Scanner: (ScanTarget & { scanId?: string }) | undefined;
   RouteEditor: DocumentParams;
   /** `fileId` and `sha256` come from a list's row, and stay out of the URL. */
   Document: DocumentParams & { fileId?: string; sha256?: string };

@@ -1,14 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { getBackend } from './backend';
 import { AppError } from '../../core/errors';
 import { useNetworkStore } from '../stores/networkStore';
 
+/** Cycling the network skips Firestore's reconnect back-off, so listeners resume at once. */
+async function reconnectFirestore(): Promise<void> {
+  const { db } = getBackend();
+  await disableNetwork(db);
+  await enableNetwork(db);
+}
+
 /** Keeps `useNetworkStore` current. "Online" means that our own server answers. */
 export function subscribeToNetwork(): () => void {
-  const { db } = getBackend();
   const unsubscribeFromNetInfo = NetInfo.addEventListener(
     ({ isConnected, isInternetReachable }) => {
       // Null means that the check is still running.
@@ -16,13 +22,19 @@ export function subscribeToNetwork(): () => void {
         useNetworkStore.setState({ isOffline: true });
     },
   );
-  // Cycling the network skips Firestore's reconnect back-off, so listeners resume at once.
   const unsubscribeFromStore = useNetworkStore.subscribe(({ isOffline }, previous) => {
-    if (previous.isOffline && !isOffline) void disableNetwork(db).then(() => enableNetwork(db));
+    if (previous.isOffline && !isOffline) void reconnectFirestore();
   });
-  // iOS sends no network events to a suspended app.
+
+  let wasInBackground = false;
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void NetInfo.refresh();
+    if (state === 'background') wasInBackground = true;
+    if (state !== 'active') return;
+    // iOS sends no network events to a suspended app.
+    void NetInfo.refresh();
+    // A phone cuts a background app's connections, and Firestore detects the return only through `document`.
+    if (wasInBackground && Platform.OS !== 'web') void reconnectFirestore();
+    wasInBackground = false;
   });
 
   return () => {

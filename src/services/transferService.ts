@@ -1,5 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { fetch } from 'expo/fetch';
+import { AppState } from 'react-native';
 
 import { toServerError } from './callService';
 import { createConnectionError } from './networkService';
@@ -26,10 +27,13 @@ async function runTransfer<Result>(
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let currentTimeoutMs = STALL_TIMEOUT_MS;
 
   function restartTimeout(timeoutMs: number): void {
+    currentTimeoutMs = timeoutMs;
     clearTimeout(timer);
-    timer = setTimeout(abortTransfer, timeoutMs);
+    // iOS goes on with an upload while JavaScript is suspended, and an overdue timer would abort it at the return.
+    if (AppState.currentState !== 'background') timer = setTimeout(abortTransfer, timeoutMs);
   }
 
   function reportProgress(fraction: number): void {
@@ -39,6 +43,9 @@ async function runTransfer<Result>(
   }
 
   signal?.addEventListener('abort', abortTransfer);
+  const appStateSubscription = AppState.addEventListener('change', () =>
+    restartTimeout(currentTimeoutMs),
+  );
   reportProgress(0);
   try {
     const running = { signal: controller.signal, onProgress: reportProgress, restartTimeout };
@@ -50,6 +57,7 @@ async function runTransfer<Result>(
     throw error instanceof AppError ? error : createConnectionError();
   } finally {
     clearTimeout(timer);
+    appStateSubscription.remove();
     signal?.removeEventListener('abort', abortTransfer);
   }
 }

@@ -11,6 +11,8 @@ interface Preferences {
   theme: ThemePreference;
   /** Null follows the device's language. */
   language: Language | null;
+  /** On a phone, asks for biometrics or the passcode before the app shows anything. */
+  isAppLockEnabled: boolean;
   workspaceId: string | null;
   /** A document whose link was opened before sign-in was complete. */
   pendingDocumentId: string | null;
@@ -23,6 +25,7 @@ export const usePreferencesStore = create<Preferences>()(
     (): Preferences => ({
       theme: 'system',
       language: null,
+      isAppLockEnabled: false,
       workspaceId: null,
       pendingDocumentId: null,
       linkRecipient: null,

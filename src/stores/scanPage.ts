@@ -1,11 +1,14 @@
 import { type Quad, WHOLE_PHOTO } from '../../core/scan/geometry';
 import type { PageLayout } from '../../core/scan/paper';
 import type { PageEdits } from '../../core/scan/renderPlan';
+import type { DeviceError } from '../device/DeviceError';
 import type { PageImage, ScanPhoto } from '../device/scanTools';
 
 export interface ScanPage {
   id: number;
   status: 'processing' | 'ready' | 'failed';
+  /** The cause of a failure, where the device can name it. */
+  error?: DeviceError;
   /** The full-size photo: first the camera's or the picker's file, then its imported copy. */
   sourceUri: string;
   /** `detectedCorners` is null if page finding was unsure. */
@@ -15,6 +18,9 @@ export interface ScanPage {
   /** The latest rendering, which lags behind `edits` while the page is processing. */
   image: (PageImage & { layout: PageLayout }) | null;
 }
+
+/** All that is needed to process a page again. */
+export type PageSource = Pick<ScanPage, 'sourceUri' | 'edits'>;
 
 export function getCorners({ edits, photo }: Pick<ScanPage, 'edits' | 'photo'>): Quad {
   return edits.corners ?? photo?.detectedCorners ?? WHOLE_PHOTO;

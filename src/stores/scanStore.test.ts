@@ -103,7 +103,7 @@ it('leaves no file behind, including those of a page in progress', async () => {
   const { addPhotos, files, getState, getPageId } = createScan();
   addPhotos('edited');
   await getState().finishProcessing();
-  getState().editPage(getPageId(0), { look: 'document' });
+  getState().editPage(getPageId(0), { filter: 'document' });
   await getState().finishProcessing();
   addPhotos('in-progress', 'queued');
   await Promise.resolve();

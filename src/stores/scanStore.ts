@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
 
-import { getCorners, listImageUris, type ScanPage } from './scanPage';
+import { getCorners, listImageUris, type PageSource, type ScanPage } from './scanPage';
 import { LIMITS } from '../../core/limits';
 import { findPage, SAMPLE_SIDE } from '../../core/scan/findPage';
 import { createRenderPlan, type PageEdits } from '../../core/scan/renderPlan';
+import { DeviceError } from '../device/DeviceError';
 import type { ScanTools } from '../device/scanTools';
 import { yieldToEvents } from '../utils/yieldToEvents';
 
@@ -12,8 +13,8 @@ export interface Scan {
   /** The page that is open in the editor. It is processed ahead of the others. */
   selectedIndex: number;
   /** Returns false if the page limit left some of the photos out. */
-  addPhotos(uris: string[]): boolean;
-  replacePhoto(pageId: number, uri: string): void;
+  addPhotos(uris: string[], quarterTurns?: number): boolean;
+  replacePhoto(pageId: number, uri: string, quarterTurns?: number): void;
   editPage(pageId: number, edits: Partial<PageEdits>): void;
   movePage(pageId: number, targetIndex: number): void;
   deletePage(pageId: number): void;
@@ -27,6 +28,7 @@ export interface Scan {
 export function createScanStore(
   tools: Pick<ScanTools, 'importPhoto' | 'renderPage' | 'deleteImage'>,
   reportError: (error: unknown) => void,
+  initialSources: PageSource[] = [],
 ) {
   let queue = Promise.resolve();
   let nextPageId = 1;
@@ -51,6 +53,7 @@ export function createScanStore(
     async function processPage(page: ScanPage): Promise<ScanPage> {
       let { photo, image } = page;
       let status: ScanPage['status'] = 'ready';
+      let error: DeviceError | undefined;
       try {
         photo ??= await importPhoto(page.sourceUri);
         await yieldToEvents();
@@ -59,12 +62,13 @@ export function createScanStore(
           corners: getCorners({ ...page, photo }),
         });
         image = { ...(await tools.renderPage(photo, plan)), layout: plan.layout };
-      } catch (error) {
+      } catch (cause) {
         status = 'failed';
+        if (cause instanceof DeviceError) error = cause;
         // A file that cannot be imported is bad input. A failure after that is a fault.
-        if (photo) reportError(error);
+        if (photo) reportError(cause);
       }
-      return { ...page, sourceUri: photo?.uri ?? page.sourceUri, photo, image, status };
+      return { ...page, sourceUri: photo?.uri ?? page.sourceUri, photo, image, status, error };
     }
 
     async function processNextPage(): Promise<void> {
@@ -88,34 +92,32 @@ export function createScanStore(
       queue = queue.then(task).catch(reportError);
     }
 
-    function createPage(
-      sourceUri: string,
-      look = get().pages.at(-1)?.edits.look ?? 'color',
-    ): ScanPage {
+    function createPage(source: PageSource): ScanPage {
       enqueueTask(processNextPage);
-      return {
-        id: nextPageId++,
-        status: 'processing',
-        sourceUri,
-        photo: null,
-        edits: { quarterTurns: 0, look },
-        image: null,
-      };
+      return { ...source, id: nextPageId++, status: 'processing', photo: null, image: null };
     }
 
     return {
-      pages: [],
+      pages: initialSources.map(createPage),
       selectedIndex: 0,
-      addPhotos(uris) {
-        const freeCount = LIMITS.scanPages - get().pages.length;
-        set({ pages: [...get().pages, ...uris.slice(0, freeCount).map((uri) => createPage(uri))] });
+      addPhotos(uris, quarterTurns = 0) {
+        const { pages } = get();
+        const freeCount = LIMITS.scanPages - pages.length;
+        const edits = { quarterTurns, filter: pages.at(-1)?.edits.filter ?? 'color' };
+        const newPages = uris
+          .slice(0, freeCount)
+          .map((sourceUri) => createPage({ sourceUri, edits }));
+        set({ pages: [...pages, ...newPages] });
         for (const uri of uris.slice(freeCount)) tools.deleteImage(uri);
         return uris.length <= freeCount;
       },
-      replacePhoto(pageId, uri) {
+      replacePhoto(pageId, uri, quarterTurns = 0) {
         const page = getPage(pageId);
         if (!page) return tools.deleteImage(uri);
-        replacePage(pageId, createPage(uri, page.edits.look));
+        replacePage(
+          pageId,
+          createPage({ sourceUri: uri, edits: { quarterTurns, filter: page.edits.filter } }),
+        );
         enqueueTask(() => deleteImages(page));
       },
       editPage(pageId, edits) {

@@ -14,7 +14,7 @@ import { prepareCommit } from '../../core/engine/commit';
 import { verifyDocumentSignature } from '../../core/signing/documentSignature';
 import { App } from '../../src/App';
 import { createDevice } from '../../src/device/phone';
-import { writeTemporaryFile } from '../../src/device/phone/fileAccess';
+import { writeTemporaryFile } from '../../src/device/phone/temporaryFiles';
 import { signOutUser } from '../../src/services/authService';
 import { callServer } from '../../src/services/callService';
 import { cacheFile, getCachedFile } from '../../src/services/fileCache';

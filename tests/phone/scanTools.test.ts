@@ -10,7 +10,7 @@ import sharp from 'sharp';
 
 import { findPage, SAMPLE_SIDE } from '../../core/scan/findPage';
 import { type Size, WHOLE_PHOTO } from '../../core/scan/geometry';
-import { createRenderPlan, type Look } from '../../core/scan/renderPlan';
+import { createRenderPlan, type ScanFilter } from '../../core/scan/renderPlan';
 import { phoneScanTools } from '../../src/device/phone/scanTools';
 import { createMarkedPhoto, locateMark, measureInks } from '../support/pageImages';
 
@@ -79,13 +79,13 @@ function drawShadowedPhoto(): Promise<Buffer> {
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
 
-async function scanPhoto(jpeg: Uint8Array, look: Look): Promise<Buffer> {
+async function scanPhoto(jpeg: Uint8Array, filter: ScanFilter): Promise<Buffer> {
   mockFiles.set(SOURCE_URI, jpeg);
   const photo = await phoneScanTools.importPhoto(SOURCE_URI, SAMPLE_SIDE);
   const plan = createRenderPlan(photo, {
     corners: findPage(photo.sample) ?? WHOLE_PHOTO,
     quarterTurns: 0,
-    look,
+    filter,
   });
   const { uri } = await phoneScanTools.renderPage(photo, plan);
   return Buffer.from(await phoneScanTools.readImage(uri));
@@ -98,7 +98,7 @@ it('turns a shadowed photo into a white page that keeps blue ink and a red stamp
   expect(inks.redPixelCount).toBeGreaterThan(100);
 });
 
-it('removes all color in the document look', async () => {
+it('removes all color in the document filter', async () => {
   const inks = await measureInks(await scanPhoto(await drawShadowedPhoto(), 'document'));
   expect(inks).toMatchObject({ bluePixelCount: 0, redPixelCount: 0 });
 });

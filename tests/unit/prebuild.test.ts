@@ -16,7 +16,14 @@ let projectDirectory: string;
 beforeAll(async () => {
   await mkdir(resolveFromRoot('.cache'), { recursive: true });
   projectDirectory = await mkdtemp(resolveFromRoot('.cache', 'prebuild-'));
-  for (const name of ['package.json', 'app.config.ts', 'assets', 'scripts', 'core/brand.ts']) {
+  for (const name of [
+    'package.json',
+    'app.config.ts',
+    'assets',
+    'scripts',
+    'core/brand.ts',
+    'core/limits.ts',
+  ]) {
     await cp(resolveFromRoot(name), path.join(projectDirectory, name), { recursive: true });
   }
   await symlink(

@@ -44,6 +44,7 @@ export const browserFileAccess: FileAccess = {
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
+    return true;
   },
 
   subscribeToIncomingFiles(onFiles) {

@@ -1,12 +1,26 @@
 import { drawPage, encodeJpeg, readPixels, withCanvas } from './scanCanvas';
 import { encodePage } from '../../../core/scan/encodePage';
 import { limitSize } from '../../../core/scan/geometry';
+import { DeviceError } from '../DeviceError';
 import type { Bytes } from '../fileAccess';
-import { MAX_PHOTO_SIDE, PREVIEW_QUALITY, PREVIEW_SIDE, type ScanTools } from '../scanTools';
+import {
+  MAX_PHOTO_SIDE,
+  PHOTO_QUALITY,
+  PREVIEW_QUALITY,
+  PREVIEW_SIDE,
+  type ScanTools,
+} from '../scanTools';
+
+/** Bytes 4 to 12 of a HEIC file: the name of its first box, and its brand (ISO/IEC 23008-12). */
+const HEIC_SIGNATURE_PATTERN = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)$/;
 
 /** Decodes off the main thread, upright by the EXIF orientation. */
 async function decodePhoto(uri: string): Promise<ImageBitmap> {
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  const file = await (await fetch(uri)).blob();
+  const bitmap = await createImageBitmap(file).catch(async (cause: unknown) => {
+    const isHeic = HEIC_SIGNATURE_PATTERN.test(await file.slice(4, 12).text());
+    throw isHeic ? new DeviceError('scanner.unreadable.heic', { cause }) : cause;
+  });
   const { width, height } = limitSize(bitmap, MAX_PHOTO_SIDE);
   if (width === bitmap.width && height === bitmap.height) return bitmap;
   return createImageBitmap(bitmap, {
@@ -25,6 +39,12 @@ function waitForEvent(video: HTMLVideoElement, type: 'playing' | 'timeupdate'): 
 }
 
 export const browserScanTools: ScanTools = {
+  async takePhoto(camera) {
+    // Without `imageType`, a browser captures PNG.
+    const { uri } = await camera.takePictureAsync({ quality: PHOTO_QUALITY, imageType: 'jpg' });
+    return { uri, quarterTurns: 0 };
+  },
+
   async importPhoto(uri, sampleSide) {
     const bitmap = await decodePhoto(uri);
     try {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
@@ -25,18 +25,32 @@ function NativePdfPages({
   ref,
 }: LocalPdfPagesProps) {
   const pdfRef = useRef<PdfRef>(null);
-  // A changed `page` prop reloads the native view, so later jumps go through `setPage`.
-  const [mountPageNumber] = useState(initialPageNumber);
-  useImperativeHandle(ref, () => ({
-    goToPage: (pageNumber) => pdfRef.current?.setPage(pageNumber),
-  }));
+  // The `page` prop is unusable: iOS applies the first props again at each layout (RNPDFPdfView.mm).
+  // `setPage` needs a loaded file, so the page waits here until then.
+  const pendingPageNumberRef = useRef<number | null>(initialPageNumber);
+
+  function goToPage(pageNumber: number): void {
+    if (pendingPageNumberRef.current === null) pdfRef.current?.setPage(pageNumber);
+    else pendingPageNumberRef.current = pageNumber;
+  }
+  useImperativeHandle(ref, () => ({ goToPage }));
+
+  function handleLoad(): void {
+    const pageNumber = pendingPageNumberRef.current;
+    pendingPageNumberRef.current = null;
+    if (pageNumber !== null && pageNumber > 1) goToPage(pageNumber);
+    onReady();
+  }
+
+  function handlePageChange(pageNumber: number): void {
+    if (pendingPageNumberRef.current === null) onPageChange(pageNumber);
+  }
 
   return (
     <Pdf
       ref={pdfRef}
       source={{ uri, cache: false }}
       trustAllCerts={false}
-      page={mountPageNumber}
       fitPolicy={FIT_WIDTH_POLICY}
       minScale={MIN_ZOOM}
       maxScale={MAX_ZOOM}
@@ -45,8 +59,8 @@ function NativePdfPages({
       // The values of a filled form are annotations.
       enableAnnotationRendering
       renderActivityIndicator={() => <View />}
-      onLoadComplete={() => onReady()}
-      onPageChanged={(pageNumber) => onPageChange(pageNumber)}
+      onLoadComplete={handleLoad}
+      onPageChanged={handlePageChange}
       onPressLink={onLinkPress}
       onError={onError}
       style={styles.pages}

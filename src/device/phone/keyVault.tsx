@@ -1,11 +1,5 @@
 import { modelName } from 'expo-device';
 import {
-  authenticateAsync,
-  getEnrolledLevelAsync,
-  type LocalAuthenticationError,
-  SecurityLevel,
-} from 'expo-local-authentication';
-import {
   deleteItemAsync,
   getItemAsync,
   setItemAsync,
@@ -14,6 +8,7 @@ import {
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { phoneScreenLock } from './screenLock';
 import { publicKeySchema } from '../../../core/schemas/signature';
 import { decodeBase64, derivePublicKey, encodeBase64 } from '../../../core/signing/ed25519';
 import { AppText } from '../../components/AppText';
@@ -23,11 +18,6 @@ import type { KeyVault } from '../keyVault';
 
 // `requireAuthentication` would exclude phones that have a passcode and no biometrics.
 const STORE_OPTIONS = { keychainAccessible: WHEN_PASSCODE_SET_THIS_DEVICE_ONLY };
-const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
-  'user_cancel',
-  'system_cancel',
-  'app_cancel',
-];
 
 // Both keys are 32 bytes in base64. One item holds the pair, so a write cannot leave half of it.
 const keyPairSchema = z.object({ publicKey: publicKeySchema, secretKey: publicKeySchema });
@@ -47,19 +37,9 @@ async function readKeyPair(userId: string) {
 
 /** Asks for biometrics or the passcode. Resolves to false if the prompt is cancelled. */
 async function authenticateOwner(): Promise<boolean> {
-  // `isEnrolledAsync` reports biometrics only; the level also counts a passcode.
-  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) {
+  if (!(await phoneScreenLock.isConfigured()))
     throw new DeviceError('signing.errors.screenLockMissing');
-  }
-  const result = await authenticateAsync({
-    promptMessage: t('signing.key.prompt'),
-    cancelLabel: t('common.cancel'),
-  });
-  if (result.success) return true;
-  if (CANCELLATION_ERRORS.includes(result.error)) return false;
-  throw new DeviceError(
-    result.error === 'lockout' ? 'signing.errors.lockedOut' : 'signing.errors.ownerUnconfirmed',
-  );
+  return phoneScreenLock.authenticateOwner(t('signing.key.prompt'));
 }
 
 async function unlockKey(userId: string): Promise<Bytes | null> {

@@ -1,8 +1,8 @@
 import { PdfView } from 'react-native-pdf-light';
 
 import type { PdfRenderer } from '../pdfRenderer';
-import { writeTemporaryFile } from './fileAccess';
 import { PdfPages } from './PdfPages';
+import { deleteIfExists, writeTemporaryFile } from './temporaryFiles';
 
 export const phonePdfRenderer: PdfRenderer = {
   hasZoomControl: false,
@@ -20,9 +20,7 @@ export const phonePdfRenderer: PdfRenderer = {
           style={{ width, height }}
         />
       ),
-      close() {
-        if (file.parentDirectory.exists) file.parentDirectory.delete();
-      },
+      close: () => deleteIfExists(file.parentDirectory),
     };
   },
 };

@@ -46,13 +46,15 @@ export async function withImageFile<Result>(
   );
 }
 
-/** Runs `draw` on a white GPU surface. The caller disposes of the image. */
+/**
+ * Runs `draw` on a white raster surface. A GPU surface would stay blank, with no error, whenever an
+ * iOS app is in the background. The caller disposes of the image.
+ */
 function renderImage({ width, height }: Size, draw: (canvas: SkCanvas) => void): SkImage {
-  return withSkiaObject(Skia.Surface.MakeOffscreen(width, height), (surface) => {
+  return withSkiaObject(Skia.Surface.Make(width, height), (surface) => {
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color(FIXED_COLORS.paper));
     draw(canvas);
-    surface.flush();
     return surface.makeImageSnapshot();
   });
 }

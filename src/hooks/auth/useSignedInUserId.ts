@@ -14,7 +14,7 @@ import { useDevice } from '../useAppParts';
  */
 export function useSignedInUserId(): string | null | undefined {
   const queryClient = useQueryClient();
-  const { files } = useDevice();
+  const { files, scanStorage } = useDevice();
   const userId = useSessionStore((store) => store.userId);
   const [hasAuthAnswered, setHasAuthAnswered] = useState(false);
 
@@ -24,6 +24,7 @@ export function useSignedInUserId(): string | null | undefined {
     clearFileCache();
     void clearOfflineCache();
     files.deleteTemporaryFiles?.();
+    scanStorage?.deleteAllScans();
   }
 
   const handleUserId = useEffectEvent((nextUserId: string | null) => {

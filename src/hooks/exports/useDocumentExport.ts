@@ -27,8 +27,8 @@ export function useDocumentExport({ id: documentId, title }: DocumentState) {
     const { url } = await callServer('getExportUrl', { documentId, format, timeZone });
     const { extension, mimeType } = FILE_TYPES[format];
     const name = toSafeFileName(t(`exporting.formats.${format}.fileName`, { title }), extension);
-    await saveDownload(url, { name, mimeType }, transfer);
-    setSavedFormats((formats) => [...formats, format]);
+    const isSaved = await saveDownload(url, { name, mimeType }, transfer);
+    if (isSaved) setSavedFormats((formats) => [...formats, format]);
   });
 
   return { ...action, busyFormat: action.isBusy ? latestFormat : null, savedFormats };

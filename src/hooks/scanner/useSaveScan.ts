@@ -6,15 +6,13 @@ import { mergePages } from '../../../core/scan/mergePages';
 import { type DraftDetails, draftDetailsSchema } from '../../../core/schemas/draftDetails';
 import { DeviceError } from '../../device/DeviceError';
 import type { Bytes, TransferOptions } from '../../device/fileAccess';
-import type { RootParams } from '../../navigation/types';
+import type { ScanTarget } from '../../navigation/types';
 import { replaceFile } from '../../services/draftService';
 import type { Scan } from '../../stores/scanStore';
 import { useDraftUploader } from '../compose/useDraftUploader';
 import { useAction } from '../useAction';
 import { useDevice } from '../useAppParts';
 import { useFormat } from '../useFormat';
-
-type ScanTarget = NonNullable<RootParams['Scanner']>;
 
 /** New document validates what it passes on. A link can hold anything, so an invalid detail gets its default. */
 function parseDetails(target: ScanTarget, defaultTitle: string): Omit<DraftDetails, 'folderId'> {

@@ -12,6 +12,7 @@ import { inbox } from './inbox';
 import { info } from './info';
 import { list } from './list';
 import { notices } from './notices';
+import { phone } from './phone';
 import { route } from './route';
 import { scanner } from './scanner';
 import { search } from './search';
@@ -37,6 +38,7 @@ export const en = {
   info,
   list,
   notices,
+  phone,
   route,
   scanner,
   search,

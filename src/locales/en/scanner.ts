@@ -30,13 +30,13 @@ export const scanner = {
     moveEarlier: 'Move page earlier',
     moveLater: 'Move page later',
   },
-  look: {
-    label: 'Look',
+  filter: {
+    label: 'Filter',
     color: 'Colour',
     document: 'Document',
     original: 'Original',
-    applyToAll: 'Use this look for all pages',
-    applied: 'All pages now have this look.',
+    applyToAll: 'Use this filter for all pages',
+    applied: 'All pages now have this filter.',
   },
   crop: {
     title: 'Crop',
@@ -65,6 +65,12 @@ export const scanner = {
     message_one: 'The scanned page has not been saved.',
     message_other: 'The {{count}} scanned pages have not been saved.',
   },
+  interrupted: {
+    title: 'You have an unfinished scan',
+    continue: 'Continue the scan',
+    discard: 'Discard the scan',
+    later: 'Later',
+  },
   denied: {
     title: 'Camera access is off',
     message:
@@ -83,12 +89,14 @@ export const scanner = {
     title: 'This photo could not be read',
     message:
       'It is damaged, or in a format that this device cannot open. Retake the page or delete it.',
+    heic: 'It is a HEIC photo, which this browser cannot open. Export it as JPEG and add it again, or use Safari or the phone app.',
   },
   errors: {
     pageLimit:
       'A scan holds at most {{limits.scanPages}} pages. Save this one, then scan the rest.',
     capture: 'The camera did not take the photo. Try again.',
-    library: 'These files could not be added. Choose photos, such as JPEG or PNG.',
+    library:
+      'These files could not be added. Choose photos, such as JPEG or PNG. Export a HEIC photo as JPEG first.',
     unreadablePage: 'The scan was not saved, because one of its pages could not be read.',
   },
 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppLockSetting } from './AppLockSetting';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutEverywhereSheet } from './SignOutEverywhereSheet';
 import { ActionError } from '../../components/ActionError';
@@ -9,15 +10,18 @@ import { CardRow } from '../../components/CardRow';
 import { InfoCard } from '../../components/InfoCard';
 import { Screen } from '../../components/Screen';
 import { usePersonalDataExport } from '../../hooks/account/usePersonalDataExport';
+import { useDevice } from '../../hooks/useAppParts';
 
 export function SecurityScreen() {
   const { t } = useTranslation();
+  const { screenLock } = useDevice();
   const [openSheet, setOpenSheet] = useState<'signOutEverywhere' | 'deleteAccount' | null>(null);
   const dataExport = usePersonalDataExport();
   const closeSheet = () => setOpenSheet(null);
 
   return (
     <Screen title={t('account.security.title')} width="content">
+      {screenLock && <AppLockSetting screenLock={screenLock} />}
       <CardRow>
         <InfoCard
           icon="download-outline"

@@ -6,11 +6,12 @@ import type { ExportFormat } from '../../../core/schemas/exportedFile';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { LiveText } from '../../components/LiveText';
 import { Touchable } from '../../components/Touchable';
 import type { Appearance } from '../../constants/documentAppearance';
 import { RADIUS, SPACE } from '../../constants/theme';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { useMembership } from '../../hooks/useSession';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 const FORMAT_APPEARANCE: Record<ExportFormat, Appearance> = {
   'signed-copy': { tone: 'violet', icon: 'ribbon-outline' },
@@ -43,9 +44,9 @@ export function ExportOption({ format, isBusy, isSaved, ...pressProps }: ExportO
         <IconTile {...FORMAT_APPEARANCE[format]} size={44} />
         <View style={styles.titles}>
           <AppText variant="strong">{t(`exporting.formats.${format}.title`)}</AppText>
-          <AppText variant="small" isSecondary aria-live="polite">
+          <LiveText variant="small" isSecondary>
             {isBusy ? t('exporting.preparing') : idleStatus}
-          </AppText>
+          </LiveText>
         </View>
         {isBusy ? (
           <ActivityIndicator aria-hidden color={colors.primary} />

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import type { Appearance } from '../../constants/documentAppearance';
 import { RADIUS, SPACE } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 
 type Verdict = FileMatch['verdict'] | 'unknown';
@@ -23,12 +24,14 @@ export function MatchVerdict({ verdict }: { verdict: Verdict }) {
   const { t } = useTranslation();
   const { tone, icon } = VERDICT_APPEARANCE[verdict];
   const { text, fill } = useTheme().tones[tone];
+  const title = t(`exporting.check.verdicts.${verdict}.title`);
+  useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
       <View style={styles.heading}>
         <Icon name={icon} size={26} color={text} />
         <AppText role="heading" variant="section" color={text}>
-          {t(`exporting.check.verdicts.${verdict}.title`)}
+          {title}
         </AppText>
       </View>
       <AppText variant="small" color={text}>

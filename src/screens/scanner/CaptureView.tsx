@@ -47,11 +47,11 @@ export function CaptureView({
     showToast(t('scanner.errors.pageLimit'));
   }
 
-  function addPhotos(uris: string[]): void {
+  function addPhotos(uris: string[], quarterTurns?: number): void {
     if (retakenPage && uris[0]) {
-      scan.replacePhoto(retakenPage.id, uris[0]);
+      scan.replacePhoto(retakenPage.id, uris[0], quarterTurns);
       onReview();
-    } else if (!scan.addPhotos(uris)) {
+    } else if (!scan.addPhotos(uris, quarterTurns)) {
       showLimit();
     }
   }

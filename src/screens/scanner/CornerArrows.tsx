@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Point } from '../../../core/scan/geometry';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { LiveText } from '../../components/LiveText';
 import { FIXED_COLORS, SPACE } from '../../constants/theme';
 
 /** A fraction of the photo's size. */
@@ -28,11 +29,11 @@ export function CornerArrows({
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <View accessible aria-live="polite" style={styles.position}>
+      <View accessible style={styles.position}>
         <AppText variant="label" color={FIXED_COLORS.onDark}>
           {label}
         </AppText>
-        <AppText
+        <LiveText
           variant="caption"
           color={FIXED_COLORS.onDarkSecondary}
           numberOfLines={1}
@@ -42,7 +43,7 @@ export function CornerArrows({
             x: Math.round(100 * corner.x),
             y: Math.round(100 * corner.y),
           })}
-        </AppText>
+        </LiveText>
       </View>
       <View style={styles.arrows}>
         {ARROWS.map(({ direction, icon, x, y }) => (

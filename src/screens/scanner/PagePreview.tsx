@@ -17,7 +17,7 @@ export function PagePreview({ page, pageNumber }: { page: ScanPage; pageNumber: 
         icon="image-outline"
         tone="danger"
         title={t('scanner.unreadable.title')}
-        message={t('scanner.unreadable.message')}
+        message={t(page.error?.messageKey ?? 'scanner.unreadable.message')}
       />
     );
   }

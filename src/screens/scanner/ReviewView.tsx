@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LookPicker } from './LookPicker';
+import { FilterPicker } from './FilterPicker';
 import { PagePreview } from './PagePreview';
 import { PageStrip } from './PageStrip';
 import { PageToolbar } from './PageToolbar';
@@ -51,7 +51,7 @@ export function ReviewView({ scan, page, save, onCrop, onRetake, onBack }: Revie
       controls={
         <>
           <SaveFailure save={save} />
-          {page.status !== 'failed' && <LookPicker scan={scan} page={page} />}
+          {page.status !== 'failed' && <FilterPicker scan={scan} page={page} />}
           <PageToolbar scan={scan} page={page} onCrop={onCrop} onRetake={onRetake} />
           <PageStrip
             pages={scan.pages}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { LiveText } from '../../components/LiveText';
 import { DARK_THEME, FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import { useTopInset } from '../../hooks/useLayout';
 
@@ -58,25 +58,24 @@ export function ScannerLayout({
             onPress={onBack}
           />
           <View style={styles.filled}>
-            <AppText
+            <LiveText
               role="heading"
-              aria-live="polite"
+
               variant="section"
               color={FIXED_COLORS.onDark}
               numberOfLines={1}
               maxFontSizeMultiplier={1.4}
             >
               {title}
-            </AppText>
+            </LiveText>
             {subtitle !== undefined && (
-              <AppText
-                aria-live="polite"
+              <LiveText
                 variant="caption"
                 color={FIXED_COLORS.onDarkSecondary}
                 maxFontSizeMultiplier={1.4}
               >
                 {subtitle}
-              </AppText>
+              </LiveText>
             )}
           </View>
           {actions}

@@ -18,7 +18,7 @@ type Mode = 'capture' | 'review' | 'retake' | 'crop';
 
 export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const { t } = useTranslation();
-  const scan = useScan();
+  const { scan, endScan } = useScan(route.params ?? {});
   const access = useCameraAccess();
   const save = useSaveScan(scan, route.params ?? {}, openDocument);
   const [mode, setMode] = useState<Mode>('capture');
@@ -27,6 +27,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const showReview = () => setMode('review');
 
   function openDocument(documentId: string): void {
+    endScan();
     // The user may have left during the upload.
     if (!navigation.isFocused()) return;
     const { key, routes } = navigation.getState();
@@ -52,6 +53,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
     // A failure is shown beside the pages.
     showReview();
     save.run();
+  }
+
+  function discardScan(): void {
+    endScan();
+    save.discardDraft();
   }
 
   function renderMode() {
@@ -107,7 +113,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
         title={t('scanner.discard.title')}
         message={t('scanner.discard.message', { count: scan.pages.length })}
         onBack={save.isBusy ? undefined : backHandlers[mode]}
-        onDiscard={save.discardDraft}
+        onDiscard={discardScan}
       />
     </>
   );

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { TransferProgress } from '../../components/TransferProgress';
 import { SPACE } from '../../constants/theme';
 import { useRegisterExport } from '../../hooks/search/useRegisterExport';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SearchResults } from '../../hooks/search/useSearchResults';
 import { countLoadedRows, formatRowCount } from '../../utils/rowCounts';
 
@@ -20,10 +21,14 @@ interface ResultsHeaderProps {
 export function ResultsHeader({ criteria, hasCriteria, results }: ResultsHeaderProps) {
   const { t } = useTranslation();
   const registerExport = useRegisterExport();
-  if (!results.data?.length) return null;
+  const hasResults = Boolean(results.data?.length);
+  const outcome = hasResults
+    ? t('search.found', { resultCount: formatRowCount(countLoadedRows(results)) })
+    : t('search.noResults.title');
+  useAnnouncement(hasCriteria && results.data && !results.isSearching ? outcome : null);
+  if (!hasResults) return null;
 
-  const resultCount = formatRowCount(countLoadedRows(results));
-  const summary = hasCriteria ? t('search.found', { resultCount }) : t('search.sortOrder');
+  const summary = hasCriteria ? outcome : t('search.sortOrder');
   return (
     <View style={styles.header}>
       <View style={styles.row}>

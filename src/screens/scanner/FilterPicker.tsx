@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LOOKS } from '../../../core/scan/renderPlan';
+import { SCAN_FILTERS } from '../../../core/scan/renderPlan';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
@@ -10,27 +10,27 @@ import type { ScanPage } from '../../stores/scanPage';
 import type { Scan } from '../../stores/scanStore';
 import { showToast } from '../../stores/toastStore';
 
-export function LookPicker({ scan, page }: { scan: Scan; page: ScanPage }) {
+export function FilterPicker({ scan, page }: { scan: Scan; page: ScanPage }) {
   const { t } = useTranslation();
-  const selectedLook = page.edits.look;
-  const differingPages = scan.pages.filter(({ edits }) => edits.look !== selectedLook);
+  const selectedFilter = page.edits.filter;
+  const differingPages = scan.pages.filter(({ edits }) => edits.filter !== selectedFilter);
 
   function applyToAllPages(): void {
-    for (const { id } of differingPages) scan.editPage(id, { look: selectedLook });
-    showToast(t('scanner.look.applied'));
+    for (const { id } of differingPages) scan.editPage(id, { filter: selectedFilter });
+    showToast(t('scanner.filter.applied'));
   }
 
   return (
     <View style={styles.row}>
-      <View role="radiogroup" aria-label={t('scanner.look.label')} style={styles.segments}>
-        {LOOKS.map((look) => {
-          const isSelected = look === selectedLook;
+      <View role="radiogroup" aria-label={t('scanner.filter.label')} style={styles.segments}>
+        {SCAN_FILTERS.map((filter) => {
+          const isSelected = filter === selectedFilter;
           return (
             <Touchable
-              key={look}
+              key={filter}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => scan.editPage(page.id, { look })}
+              onPress={() => scan.editPage(page.id, { filter })}
               style={[styles.segment, isSelected && styles.selectedSegment]}
             >
               <AppText
@@ -39,7 +39,7 @@ export function LookPicker({ scan, page }: { scan: Scan; page: ScanPage }) {
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
-                {t(`scanner.look.${look}`)}
+                {t(`scanner.filter.${filter}`)}
               </AppText>
             </Touchable>
           );
@@ -48,7 +48,7 @@ export function LookPicker({ scan, page }: { scan: Scan; page: ScanPage }) {
       {scan.pages.length > 1 && (
         <IconButton
           icon="layers-outline"
-          label={t('scanner.look.applyToAll')}
+          label={t('scanner.filter.applyToAll')}
           variant="onDark"
           disabled={differingPages.length === 0}
           onPress={applyToAllPages}
