@@ -24,9 +24,9 @@ async function createBusySession() {
   return { user: team.owner, workspaceId: team.workspaceId };
 }
 
-/** The rows under review whose top and bottom edges are both in the window and under no other control. */
+/** The rows whose top and bottom edges are both in the window and under no other control. */
 function countWholeRows(page: Page): Promise<number> {
-  return page.getByRole('button', { name: 'Under review' }).evaluateAll(
+  return page.getByRole('button', { name: /Contract.*(Under review|Returned)/ }).evaluateAll(
     (rows) =>
       rows.filter((row) => {
         const { left, width, top, bottom } = row.getBoundingClientRect();

@@ -32,6 +32,9 @@ test('a new row is drawn after the Inbox has filled and emptied behind other scr
   await owner.uploadFile(documentId, await createPdf({ text: 'Corrected' }));
   await owner.call('sendDocument', { documentId, steps, deadline });
   await owner.act(documentId, 'approve');
+  // Heights of 0 are what corrupts the list's estimate. Whether it then goes blank depends on rounding.
+  const coveredRow = page.getByText('Yours to approve');
+  await expect.poll(() => coveredRow.evaluate((row) => row.clientHeight)).toBeGreaterThan(0);
   await approveOpenDocument(page);
   await getButton(page, 'Back').click();
 

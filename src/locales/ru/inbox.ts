@@ -60,11 +60,11 @@ export const inbox = {
   },
   card: {
     heldByMe: {
-      coordinator: 'Вам на согласование · ожидание: {{duration}}',
-      signer: 'Вам на подпись · ожидание: {{duration}}',
+      coordinator: 'Вам на согласование · уже {{duration}}',
+      signer: 'Вам на подпись · уже {{duration}}',
     },
-    heldByOne: 'Рассматривает {{name}} · ожидание: {{duration}}',
-    heldByMany: 'Рассматривают {{name}} и ещё {{otherCount}} · ожидание: {{duration}}',
+    heldByOne: 'Рассматривает {{name}} · уже {{duration}}',
+    heldByMany: 'Рассматривают {{name}} и ещё {{otherCount}} · уже {{duration}}',
     interruption: {
       returned: 'Возвращён {{time}}: {{name}}',
       recalled: 'Отозван {{time}}: {{name}}',
