@@ -27,6 +27,7 @@ jest.mock('firebase/firestore', () => ({
   snapshotEqual: (first, second) => JSON.stringify(first.data()) === JSON.stringify(second.data()),
   query: (spec) => spec,
 }));
+jest.mock('../../src/components/AddButton', () => ({ AddButton: () => null }));
 jest.mock('../../src/components/DocumentCardFacts', () => {
   const facts = jest.requireActual('../../src/components/DocumentCardFacts');
   return { ...facts, ProgressLabel: jest.fn(facts.ProgressLabel) };
