@@ -90,7 +90,7 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
 
   await pool.stop();
   mailSink.status.isDown = false;
-  await runRecovery(parts);
+  await runRecovery(parts, recordPush);
 
   const mails = mailSink.mails.filter(
     (mail, _, all) => mail === all.find(({ messageId }) => messageId === mail.messageId),
@@ -115,8 +115,18 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
 }
 
 /** Runs the schedule after every lease, hold and delay has ended. The second run sends what the first raises. */
-async function runRecovery(parts: ServerParts): Promise<void> {
-  const laterParts = { ...parts, clock: { now: () => parts.clock.now() + 2 * HOUR_MS } };
+async function runRecovery(
+  parts: ServerParts,
+  recordPush: (push: SentPush) => Promise<void>,
+): Promise<void> {
+  const now = () => parts.clock.now() + 2 * HOUR_MS;
+  const laterParts: ServerParts = {
+    ...parts,
+    clock: { now },
+    pushGateway: {
+      send: (userId, title, body) => recordPush({ userId, title, body, sentAt: now() }),
+    },
+  };
   await runScheduledJobs(laterParts);
   await runScheduledJobs(laterParts);
 }
