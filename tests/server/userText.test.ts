@@ -22,6 +22,14 @@ beforeAll(async () => {
     title: HOSTILE_TEXT,
     fileName: HOSTILE_TEXT,
   });
+  // A request that has been met is not mailed.
+  await vi.waitUntil(
+    async () =>
+      (await listMail(signer.profile.email)).some(({ subject }) =>
+        subject.startsWith('Signature needed'),
+      ),
+    { timeout: 30_000 },
+  );
   await signer.act(documentId, 'sign');
   const publicKey = derivePublicKey(new Uint8Array(32));
   await signer.call('registerKey', { publicKey, deviceName: HOSTILE_TEXT });
