@@ -100,7 +100,14 @@ test('a file that is dropped on Check a file is checked, and starts no document'
     transfer.items.add(new File(['%PDF-'], 'dropped.pdf'));
     return transfer;
   });
-  await page.getByText('Is this what was signed?').dispatchEvent('drop', { dataTransfer });
+  // A browser repeats `dragover` for as long as a file is held over the window.
+  await expect
+    .poll(async () => {
+      await page.dispatchEvent('body', 'dragover', { dataTransfer });
+      return page.getByText('Drop the file to check it').isVisible();
+    })
+    .toBe(true);
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
   await expect(page.getByRole('heading', { name: 'No match' })).toBeVisible();
   await expect(page).toHaveURL(/\/check/);
 });
