@@ -11,6 +11,11 @@ export function getDocumentLink(appUrl: string, documentId: string): string {
   return `${appUrl}/documents/${documentId}`;
 }
 
+/** The page on which anyone checks a signed copy, with no account. */
+export function getCopyCheckLink(appUrl: string): string {
+  return `${appUrl}/check-copy`;
+}
+
 /** It grants no access. A browser does not send the fragment, so the address stays out of access logs. */
 export function getRecipientLink(
   appUrl: string,

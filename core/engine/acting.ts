@@ -8,7 +8,7 @@ import { listPendingParticipants } from './selectors';
 import { chainTransitions, type Command, createTransition, type Transition } from './transition';
 import type { DocumentState } from '../schemas/document';
 import type { RouteAction } from '../schemas/route';
-import type { DeviceSignature, SigningKey } from '../schemas/signature';
+import type { DeviceSignature, Signature, SigningKey } from '../schemas/signature';
 import {
   getSignatureId,
   MAX_CLOCK_SKEW_MS,
@@ -24,6 +24,8 @@ export interface ActionInput {
   signature: DeviceSignature | null;
   /** The actor's registered key for `signature.publicKey`, if there is one. */
   signingKey: SigningKey | null;
+  /** What a signature records of the actor's profile besides the name and position. */
+  signerDetails?: Pick<Signature, 'email' | 'drawing'>;
 }
 
 const OUTCOMES = {
@@ -88,6 +90,7 @@ function createSignatureRecord(
 
   const record = {
     ...command.actor,
+    ...input.signerDetails,
     ...signature,
     id: getSignatureId(state.id, signature),
     documentId: state.id,

@@ -94,6 +94,8 @@ const documentStateSchema = documentBaseSchema.extend({
   steps: z.array(stepSchema),
   /** What the initiator wrote to all participants at Send. */
   message: z.string().nullable(),
+  /** The workspace's name at Send. Absent before it, and if version 1.0.0 sent the round. */
+  workspaceName: z.string().optional(),
   /** The guests who have exported the signed document. */
   guestIdsWithCopy: z.array(idSchema),
   shares: z.array(personSchema.extend({ sharedBy: idSchema })),
@@ -125,6 +127,7 @@ export const guestViewSchema = documentStateSchema.pick({
   steps: true,
   interruption: true,
   message: true,
+  workspaceName: true,
   guestIds: true,
 });
 export type GuestView = z.infer<typeof guestViewSchema>;

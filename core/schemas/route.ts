@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
+import { placementSchema } from './signatureMark';
 import { personSchema } from './user';
 
 export const stepModeSchema = z.enum(['sequential', 'parallel']);
@@ -12,7 +13,9 @@ export type RouteRole = z.infer<typeof routeRoleSchema>;
 export const routePlanSchema = z.array(
   z.object({
     mode: stepModeSchema,
-    participants: z.array(z.object({ userId: idSchema, role: routeRoleSchema })),
+    participants: z.array(
+      z.object({ userId: idSchema, role: routeRoleSchema, placement: placementSchema.optional() }),
+    ),
   }),
 );
 export type RoutePlan = z.infer<typeof routePlanSchema>;
@@ -21,6 +24,7 @@ const participantSchema = personSchema.extend({
   role: routeRoleSchema,
   state: z.enum(['waiting', 'pending', 'approved', 'signed', 'returned', 'declined']),
   actedAt: timestampSchema.nullable(),
+  placement: placementSchema.optional(),
   /** When this guest last asked for changes. */
   changesRequestedAt: timestampSchema.optional(),
 });

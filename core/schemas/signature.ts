@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema, nameSchema, sha256Schema, timestampSchema } from './fields';
+import { emailSchema, idSchema, nameSchema, sha256Schema, timestampSchema } from './fields';
+import { drawingSchema } from './signatureMark';
 import { personSchema } from './user';
 
 // Canonical base64 of 32 and 64 bytes. The decoder itself accepts malformed input silently.
@@ -21,6 +22,9 @@ export const signatureSchema = personSchema.extend({
   documentId: idSchema,
   round: z.int().positive(),
   sha256: sha256Schema,
+  /** The signer's confirmed address at the time. Version 1.0.0 did not record it. */
+  email: emailSchema.optional(),
+  drawing: drawingSchema.optional(),
 });
 export type Signature = z.infer<typeof signatureSchema>;
 

@@ -13,6 +13,7 @@ import {
   timestampSchema,
   titleSchema,
 } from './fields';
+import { drawingSchema } from './signatureMark';
 
 /** The trunk prefix in "+44 (0)20", which is not dialled after a country code. Italy's zero is dialled. */
 const TRUNK_PREFIX_PATTERN = /^((?:\+|00)(?!39)\d{1,3})\(0\)/;
@@ -35,6 +36,7 @@ export const userSchema = personalDetailsSchema.extend({
   fullName: optionalNameSchema,
   /** The newest signing key in base64; empty before the first signature. */
   publicKey: z.string(),
+  drawing: drawingSchema.optional(),
   language: languageSchema,
   /** The IANA zone of the device last used, for times in mail. Absent until a device reports one. */
   timeZone: z.string().optional(),

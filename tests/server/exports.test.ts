@@ -240,9 +240,9 @@ describe('the evidence pack of a document that was returned, renamed and signed 
     expect(files['README.txt'].toString()).not.toMatch(/injected|Dvořák|Olivia/);
   });
 
-  it('holds no bank details, e-mail addresses or device names', () => {
+  it('holds no bank details, device names, or address of anyone but a signer', () => {
     const text = `${certificateText} ${files['evidence.json']}`;
-    for (const privateValue of [ACCOUNT_NUMBER, signer.profile.email, 'Office computer'])
+    for (const privateValue of [ACCOUNT_NUMBER, coordinator.profile.email, 'Office computer'])
       expect(text).not.toContain(privateValue);
   });
 });

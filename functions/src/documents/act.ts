@@ -19,8 +19,10 @@ export const act: CallHandler<'act'> = async (context) => {
   ]);
   const isEndorsement = input.action === 'approve' || input.action === 'sign';
   const checkedState = isEndorsement ? await requireIntactFile(context, state) : state;
+  const { email, drawing } = caller;
+  const signerDetails = { email, ...(drawing && { drawing }) };
   stageTransition(joinBatch(context, input.batchId), state, (command) =>
-    applyAction(checkedState, command, { ...input, signingKey }),
+    applyAction(checkedState, command, { ...input, signingKey, signerDetails }),
   );
   // The signed message names no signer or step, so any reader could submit a copy of a signature.
   assertThat(!storedSignature, 'signature_invalid');

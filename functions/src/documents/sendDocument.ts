@@ -7,7 +7,7 @@ import { chainTransitions } from '../../../core/engine/transition';
 import { LIMITS } from '../../../core/limits';
 import { joinBatch } from '../outbox/batches';
 import type { CallHandler } from '../server/context';
-import { loadUnchangedMemberships } from '../workspaces/memberships';
+import { loadUnchangedMemberships, requireMembership } from '../workspaces/memberships';
 
 export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
   const { documentId, steps, deadline, message, basePlanHashes } = context.input;
@@ -20,10 +20,11 @@ export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
     LIMITS.routeParticipants,
   );
   const members = await loadUnchangedMemberships(context, workspaceId, userIds);
+  const { workspaceName } = await requireMembership(context, workspaceId);
 
   stageTransition(joinBatch(context, context.input.batchId), state, (command) =>
     chainTransitions(editPlan(state, command, { steps, deadline }), (planned) =>
-      startRound(planned, command, members, message),
+      startRound({ ...planned, workspaceName }, command, members, message),
     ),
   );
 

@@ -10,6 +10,8 @@ import { listParticipants } from '../../../../core/engine/selectors';
 import { assertThat } from '../../../../core/errors';
 import type { AuditEvent } from '../../../../core/schemas/auditEvent';
 import type { DocumentState } from '../../../../core/schemas/document';
+import type { Signature } from '../../../../core/schemas/signature';
+import type { Person } from '../../../../core/schemas/user';
 import { getKeyFingerprint } from '../../../../core/signing/ed25519';
 
 const ROLES_BY_ACTION = { sent: 'initiator', approved: 'coordinator', signed: 'signer' } as const;
@@ -35,7 +37,7 @@ export function createEvidence(
     version: 1,
     exportedAt,
     document: state,
-    participants: [...listActors(verified), ...listObservers(state)],
+    participants: [...listActors(state, verified), ...listObservers(state)],
     signatures,
     keys,
     audit: records,
@@ -60,7 +62,10 @@ function findLoggedTitle(events: AuditEvent[]): string | null | undefined {
 }
 
 /** Those who acted, in the order and with the names and positions that the audit chain records. */
-function listActors({ events, signatures }: VerifiedRound): EvidenceParticipant[] {
+function listActors(
+  state: DocumentState,
+  { events, signatures }: VerifiedRound,
+): EvidenceParticipant[] {
   return events.flatMap(({ action, userId, userName, userPosition, isGuest, at, detail }) => {
     if (action !== 'sent' && action !== 'approved' && action !== 'signed') return [];
     const signature =
@@ -74,8 +79,17 @@ function listActors({ events, signatures }: VerifiedRound): EvidenceParticipant[
       action,
       at: signature?.signedAt ?? at,
       signatureNumber: signature ? signatures.indexOf(signature) + 1 : null,
+      email: signature?.email,
+      placement: signature && findPlacement(state, signatures, signature),
     };
   });
+}
+
+/** One person can sign in several steps: their nth signature belongs to their nth turn as a signer. */
+function findPlacement(state: DocumentState, signatures: Signature[], signature: Signature) {
+  const isSamePerson = ({ userId }: Person) => userId === signature.userId;
+  const turns = listParticipants(state).filter(({ role }) => role === 'signer');
+  return turns.filter(isSamePerson)[signatures.filter(isSamePerson).indexOf(signature)]?.placement;
 }
 
 function listObservers(state: DocumentState): EvidenceParticipant[] {

@@ -5,6 +5,7 @@ import { idSchema, sha256Schema, timestampSchema } from '../../../../core/schema
 import { fileInfoSchema } from '../../../../core/schemas/file';
 import { routeRoleSchema } from '../../../../core/schemas/route';
 import { keyValiditySchema, signatureSchema } from '../../../../core/schemas/signature';
+import { placementSchema } from '../../../../core/schemas/signatureMark';
 import { personSchema } from '../../../../core/schemas/user';
 
 const evidenceParticipantSchema = personSchema.extend({
@@ -14,6 +15,9 @@ const evidenceParticipantSchema = personSchema.extend({
   at: timestampSchema.nullable(),
   /** 1-based index into `signatures`. */
   signatureNumber: z.int().positive().nullable(),
+  /** Only a signer has these two. */
+  email: signatureSchema.shape.email,
+  placement: placementSchema.optional(),
 });
 export type EvidenceParticipant = z.infer<typeof evidenceParticipantSchema>;
 
@@ -25,6 +29,7 @@ export const evidenceSchema = z.object({
   document: z.object({
     id: idSchema,
     title: z.string(),
+    workspaceName: z.string().optional(),
     round: z.int().positive(),
     file: fileInfoSchema.omit({ fileId: true }),
   }),
