@@ -60,6 +60,7 @@ export const ERROR_STATUSES = {
   filing_date_in_future: 'invalid-argument',
   filing_date_too_early: 'invalid-argument',
   receipt_changed: 'failed-precondition',
+  check_source_limit: 'resource-exhausted',
   evidence_invalid: 'failed-precondition',
   migration_in_progress: 'unavailable',
   register_too_large: 'resource-exhausted',
@@ -71,6 +72,9 @@ export const ERROR_STATUSES = {
   route_too_many_steps: 'invalid-argument',
   route_too_many_participants: 'invalid-argument',
   route_out_of_date: 'failed-precondition',
+  placement_off_page: 'invalid-argument',
+  placement_not_signer: 'invalid-argument',
+  placement_file_replaced: 'failed-precondition',
   deadline_in_past: 'invalid-argument',
 
   file_missing: 'failed-precondition',

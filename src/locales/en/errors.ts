@@ -61,6 +61,8 @@ export const errors = {
     'The filing date cannot be before the day on which the document was added.',
   filing_date_in_future: 'The filing date cannot be in the future.',
   receipt_changed: 'The stored receipt no longer matches the one that was uploaded.',
+  check_source_limit:
+    'Too many files have been checked from your network in the last hour. Try again later, or from another network.',
   evidence_invalid:
     'The signatures or the history of this document fail their check, so it cannot be exported. Open Verify for details.',
   migration_in_progress: 'Older documents are still being updated. Try again in a few minutes.',
@@ -74,6 +76,10 @@ export const errors = {
   route_too_many_participants:
     'A route can have at most {{limits.routeParticipants}} participants.',
   route_out_of_date: 'The route was changed on another device. Check it before you send.',
+  placement_off_page: 'A signature box lies outside the document’s pages. Place it again.',
+  placement_not_signer: 'Only a signer can have a signature box.',
+  placement_file_replaced:
+    'The file was replaced, so its signature boxes are gone. Place them on the new file.',
   deadline_in_past: 'The deadline has already passed. Choose a later one.',
   file_missing: 'This document has no file yet.',
   file_too_large: 'This file is over the 25 MB limit. Compress it or split it in parts.',

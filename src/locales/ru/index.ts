@@ -11,6 +11,7 @@ import { guests } from './guests';
 import { inbox } from './inbox';
 import { info } from './info';
 import { list } from './list';
+import { marks } from './marks';
 import { notices } from './notices';
 import { phone } from './phone';
 import { route } from './route';
@@ -37,6 +38,7 @@ export const ru = {
   inbox,
   info,
   list,
+  marks,
   notices,
   phone,
   route,
