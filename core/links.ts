@@ -16,6 +16,10 @@ export function getCopyCheckLink(appUrl: string): string {
   return `${appUrl}/check-copy`;
 }
 
+export function getMembersLink(appUrl: string): string {
+  return `${appUrl}/members`;
+}
+
 /** It grants no access. A browser does not send the fragment, so the address stays out of access logs. */
 export function getRecipientLink(
   appUrl: string,

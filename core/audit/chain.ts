@@ -5,8 +5,12 @@ export const EMPTY_AUDIT_HEAD: AuditHead = { sequence: 0, hash: '0'.repeat(64) }
 
 type AuditEventContent = Omit<AuditEvent, 'id' | 'sequence' | 'hash' | 'previousHash'>;
 
-/** The field order is part of the stored format. The JSON of this array is canonical under RFC 8785. */
+/**
+ * The field order is part of the stored format, and the last three fields exist only with
+ * `onBehalfOf`. The JSON of this array is canonical under RFC 8785.
+ */
 export function hashAuditEvent(event: Omit<AuditEvent, 'id' | 'hash'>): string {
+  const { onBehalfOf } = event;
   return hashText(
     JSON.stringify([
       event.documentId,
@@ -20,6 +24,7 @@ export function hashAuditEvent(event: Omit<AuditEvent, 'id' | 'hash'>): string {
       event.round,
       event.sha256,
       event.detail,
+      ...(onBehalfOf ? [onBehalfOf.userId, onBehalfOf.fullName, onBehalfOf.position] : []),
     ]),
   );
 }

@@ -4,7 +4,7 @@ import { advanceRoute } from './advancing';
 import { interruptRound, updateParticipants } from './closing';
 import { createCommentRecords } from './commenting';
 import { assertAllowed } from './permissions';
-import { listPendingParticipants } from './selectors';
+import { findPendingParticipant, listPendingParticipants } from './selectors';
 import { chainTransitions, type Command, createTransition, type Transition } from './transition';
 import type { DocumentState } from '../schemas/document';
 import type { RouteAction } from '../schemas/route';
@@ -37,10 +37,12 @@ const OUTCOMES = {
 
 export function applyAction(
   state: DocumentState,
-  command: Command,
+  { actor: caller, at }: Command,
   input: ActionInput,
 ): Transition {
-  const { actor, at } = command;
+  const onBehalfOf = findPendingParticipant(state, caller.userId)?.onBehalfOf;
+  const actor = { ...caller, ...(onBehalfOf && { onBehalfOf }) };
+  const command = { actor, at };
   const { action, comment } = input;
   assertThat(
     input.round === state.round && input.sha256 === state.sentFile?.sha256,
@@ -58,7 +60,11 @@ export function applyAction(
     {
       // A `signed` event carries the signature value, which binds the signature into the audit chain.
       events: [
-        { action: outcome, detail: action === 'sign' ? input.signature?.signature : comment },
+        {
+          action: outcome,
+          actor,
+          detail: action === 'sign' ? input.signature?.signature : comment,
+        },
       ],
       records: [...signatureRecords, ...createCommentRecords(state, command, comment)],
     },

@@ -6,6 +6,7 @@ import {
   type Command,
   createTransition,
   excludeActor,
+  type NoticeDraft,
   SYSTEM_ACTOR,
   type Transition,
 } from './transition';
@@ -56,30 +57,26 @@ function activateNextTurn(state: DocumentState, command: Command): Transition {
   if (activated.length === 0) return createTransition(state);
 
   const activatedGuestIds = getUniqueUserIds(activated.filter(({ isGuest }) => isGuest));
-  const request = { actor: state.initiator, detail: state.message };
   return createTransition(
     {
       ...updateParticipants(state, activated, { state: 'pending' }),
       currentStep: stepIndex + 1,
       pendingSince: command.at,
       guestIds: [...new Set([...state.guestIds, ...activatedGuestIds])],
+      nextReminderAt: state.deadline === null ? null : state.nextReminderAt,
       nudgedAt: null,
     },
-    {
-      notices: [
-        {
-          type: 'approval_required',
-          userIds: getUserIdsWithRole(activated, 'coordinator'),
-          ...request,
-        },
-        {
-          type: 'signature_required',
-          userIds: getUserIdsWithRole(activated, 'signer'),
-          ...request,
-        },
-      ],
-    },
+    { notices: createTurnNotices(state, activated) },
   );
+}
+
+/** Asks each of `holders` to act, in the sender's name. */
+export function createTurnNotices(state: DocumentState, holders: Participant[]): NoticeDraft[] {
+  const request = { actor: state.sender, detail: state.message };
+  return [
+    { type: 'approval_required', userIds: getUserIdsWithRole(holders, 'coordinator'), ...request },
+    { type: 'signature_required', userIds: getUserIdsWithRole(holders, 'signer'), ...request },
+  ];
 }
 
 function getUserIdsWithRole(participants: Participant[], role: RouteRole): string[] {

@@ -1,17 +1,18 @@
 import { createCommentRecords } from './commenting';
 import { assertAllowed } from './permissions';
 import {
+  getPrincipal,
   getReaderIds,
   getUniqueUserIds,
+  includeDelegators,
   isAwaitingAction,
-  listOutstandingParticipants,
+  listOwnTurns,
   listParticipants,
   listPendingParticipants,
 } from './selectors';
 import { chainTransitions, type Command, createTransition, type Transition } from './transition';
 import type { DocumentState, Interruption } from '../schemas/document';
 import type { Participant } from '../schemas/route';
-import { pickPerson } from '../schemas/user';
 
 /** `targets` are compared by identity, because one user can be a participant of several steps. */
 export function updateParticipants(
@@ -64,7 +65,7 @@ export function notifyGuestsOfCopy(state: DocumentState): Transition {
 export function interruptRound(state: DocumentState, interruption: Interruption): Transition {
   const { cause, person, comment, at } = interruption;
   const reached = listParticipants(state).filter((participant) => participant.state !== 'waiting');
-  const userIds = getUniqueUserIds([state.initiator, ...reached]).filter(
+  const userIds = getUniqueUserIds([state.initiator, ...includeDelegators(reached)]).filter(
     (userId) => userId !== person.userId,
   );
   const status = cause === 'declined' ? 'declined' : 'returned';
@@ -84,18 +85,16 @@ export function recallRound(state: DocumentState, command: Command, comment: str
   );
 }
 
-/** Returns the document if it still needs `userId`. The event's detail is the removed member's name. */
+/** Returns the document if a turn of `userId` is outstanding. The event's detail is the removed member's name. */
 export function returnForRemovedMember(
   state: DocumentState,
   command: Command,
   userId: string,
 ): Transition {
-  const participant = listOutstandingParticipants(state).find(
-    (candidate) => candidate.userId === userId,
-  );
-  if (!participant) return createTransition(state);
+  const [turn] = listOwnTurns(state, userId);
+  if (!turn) return createTransition(state);
 
-  const person = pickPerson(participant);
+  const person = getPrincipal(turn);
   const returned = createTransition(state, {
     events: [{ action: 'returned', detail: person.fullName }],
   });

@@ -1,11 +1,16 @@
 import { appendAuditEvent } from '../audit/chain';
 import type { CollectionRecord } from '../collections';
 import { toGuestNotice } from './guestView';
-import { getReaderIds, getVisibleFile, listParticipants } from './selectors';
+import {
+  findPendingParticipant,
+  getReaderIds,
+  getVisibleFile,
+  listParticipants,
+} from './selectors';
 import { type Command, getNextRecordId, type Transition } from './transition';
 import type { AuditEvent } from '../schemas/auditEvent';
 import type { DocumentState } from '../schemas/document';
-import type { Notice } from '../schemas/notice';
+import { ACTION_NOTICE_TYPES, type Notice } from '../schemas/notice';
 
 export interface Commit {
   state: DocumentState;
@@ -27,6 +32,7 @@ export function prepareCommit(transition: Transition, command: Command): Commit 
       userName: actor.fullName,
       userPosition: actor.position,
       ...(actor.isGuest && { isGuest: true }),
+      ...(actor.onBehalfOf && { onBehalfOf: actor.onBehalfOf }),
       action,
       detail,
       at: command.at,
@@ -37,10 +43,13 @@ export function prepareCommit(transition: Transition, command: Command): Commit 
     auditHead = { sequence: event.sequence, hash: event.hash };
   }
 
+  const notices = createNotices(transition, command).map((notice) =>
+    addRecipientDelegator(state, notice),
+  );
   return {
     state: { ...state, auditHead, revision: state.revision + 1 },
     events,
-    notices: redactGuestNotices(state, createNotices(transition, command)),
+    notices: redactGuestNotices(state, notices),
     records: transition.records,
   };
 }
@@ -55,13 +64,22 @@ function createNotices({ state, notices }: Transition, command: Command): Notice
       documentTitle: state.title,
       type,
       actorName: actor.fullName,
+      actorId: actor.userId,
       ...(actor.isGuest && { isActorGuest: true }),
+      ...(actor.onBehalfOf && { actorOnBehalfOf: actor.onBehalfOf }),
       detail,
       deadline: state.deadline,
       createdAt: command.at,
       readAt: null,
     })),
   );
+}
+
+function addRecipientDelegator(state: DocumentState, notice: Notice): Notice {
+  const delegator = findPendingParticipant(state, notice.userId)?.onBehalfOf;
+  return delegator && ACTION_NOTICE_TYPES.includes(notice.type)
+    ? { ...notice, recipientOnBehalfOf: delegator }
+    : notice;
 }
 
 /** Every notice passes through here, so no engine function has to know what guests may learn. */

@@ -19,19 +19,24 @@ const GUEST_NOTICE_TYPES: Partial<Record<NoticeType, NoticeType>> = {
   member_removed: 'recalled',
 };
 
-/** Parsing drops every field that the schema does not list. The uploaded file's name is internal too. */
+/** Parsing drops every field that the schema does not list. The file's name and a successor are internal too. */
 export function toGuestView(state: DocumentState): GuestView {
   const fileName = toSafeFileName(state.title, 'pdf');
   const sentFile = state.sentFile && { ...state.sentFile, fileName };
-  return guestViewSchema.parse({ ...state, sentFile, interruption: redactInterruption(state) });
+  return guestViewSchema.parse({
+    ...state,
+    initiator: state.sender,
+    sentFile,
+    interruption: redactInterruption(state),
+  });
 }
 
 /** A guest learns that the round has ended, and never why. */
-function redactInterruption({ interruption, initiator }: DocumentState): Interruption | null {
+function redactInterruption({ interruption, sender }: DocumentState): Interruption | null {
   if (!interruption) return null;
   const { cause, person, at } = interruption;
   return cause === 'member_removed'
-    ? { cause: 'recalled', person: initiator, comment: null, at }
+    ? { cause: 'recalled', person: sender, comment: null, at }
     : { cause, person, comment: null, at };
 }
 
@@ -48,10 +53,12 @@ export function expandGuestView(view: GuestView): DocumentState {
 export function toGuestNotice(state: DocumentState, notice: Notice): Notice | null {
   const type = GUEST_NOTICE_TYPES[notice.type];
   if (!type || !state.guestIds.includes(notice.userId)) return null;
+  const { actorOnBehalfOf: _, ...fields } = notice;
   return {
-    ...notice,
+    ...fields,
     type,
-    actorName: state.initiator.fullName,
+    actorName: state.sender.fullName,
+    actorId: state.sender.userId,
     isActorGuest: false,
     detail: ACTION_NOTICE_TYPES.includes(type) ? state.message : null,
     isForGuest: true,

@@ -1,20 +1,22 @@
 import { returnForRemovedMember, updateParticipants } from './closing';
+import { endDelegations } from './delegation';
 import { listParticipants } from './selectors';
 import { endShare } from './sharing';
 import { chainTransitions, type Command, createTransition, type Transition } from './transition';
 import type { DocumentState } from '../schemas/document';
 import type { Membership } from '../schemas/workspace';
 
-/** Ends a removed person's share or guest access for good, and returns the document if it needs them. */
+/** Ends a removed person's share, guest access or delegated turn for good, and returns the document if it needs them. */
 export function detachRemovedMember(
   state: DocumentState,
   command: Command,
   userId: string,
 ): Transition {
   const guestIds = state.guestIds.filter((guestId) => guestId !== userId);
-  return chainTransitions(endShare({ ...state, guestIds }, userId), (next) =>
-    returnForRemovedMember(next, command, userId),
+  const detached = chainTransitions(endShare({ ...state, guestIds }, userId), (next) =>
+    endDelegations(next, (delegate) => delegate.userId === userId),
   );
+  return chainTransitions(detached, (next) => returnForRemovedMember(next, command, userId));
 }
 
 /** Replaces the e-mail address that stood for an invited participant's name. */

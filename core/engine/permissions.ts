@@ -1,10 +1,13 @@
 import { AppError, type ErrorCode } from '../errors';
 import {
+  findDelegate,
   findPendingParticipant,
   getContributorIds,
   getPendingIds,
   getReaderIds,
   isAwaitingAction,
+  listOwnTurns,
+  listParticipants,
 } from './selectors';
 import type { DocumentState } from '../schemas/document';
 import type { RouteRole } from '../schemas/route';
@@ -37,6 +40,24 @@ const CONTRIBUTOR: Requirement = {
 const PENDING: Requirement = {
   isMet: (state, userId) => findPendingParticipant(state, userId) !== undefined,
   errorCode: 'not_your_turn',
+};
+const NOT_DELEGATE: Requirement = {
+  isMet: (state, userId) =>
+    INITIATOR.isMet(state, userId) ||
+    !listParticipants(state).some((turn) => turn.onBehalfOf && turn.userId === userId),
+  errorCode: 'delegate_restricted',
+};
+const OUTSTANDING_TURN: Requirement = {
+  isMet: (state, userId) => listOwnTurns(state, userId).length > 0,
+  errorCode: 'not_your_turn',
+};
+const DELEGATED_TURN: Requirement = {
+  isMet: (state, userId) => findDelegate(state, userId) !== undefined,
+  errorCode: 'turn_not_delegated',
+};
+const NOT_CONFIDENTIAL: Requirement = {
+  isMet: (state) => !state.isConfidential,
+  errorCode: 'delegation_confidential',
 };
 const FILE_INTACT: Requirement = {
   isMet: (state) => state.file?.fileId !== state.corruptFileId,
@@ -93,12 +114,16 @@ const REQUIREMENTS = {
   sign: [PENDING, requirePendingRole('signer'), FILE_INTACT],
   decline: [PENDING, requirePendingRole('signer')],
   requestChanges: [GUEST, PENDING],
+  delegate: [CONTRIBUTOR, NOT_DELEGATE, OUTSTANDING_TURN, NOT_CONFIDENTIAL],
+  revokeDelegation: [DELEGATED_TURN],
+  changeDeadline: [INITIATOR, AWAITING_ACTION],
   complete: [INITIATOR, requireStatus(['signed'], 'document_not_signed'), FILE_INTACT],
   recall: [INITIATOR, requireStatus(['under_review'], 'document_not_under_review')],
   nudge: [INITIATOR, AWAITING_ACTION, OTHER_USER_PENDING],
   archive: [INITIATOR, requireStatus(['returned'], 'document_not_returned')],
   comment: [CONTRIBUTOR, COMMENTS_OPEN],
-  share: [CONTRIBUTOR, INITIATOR_IF_CONFIDENTIAL, SENT],
+  share: [CONTRIBUTOR, NOT_DELEGATE, INITIATOR_IF_CONFIDENTIAL, SENT],
+  declineAccess: [INITIATOR],
   export: [READER_OR_GUEST, ROUTE_FINISHED, FILE_INTACT],
   recordFiling: [CONTRIBUTOR, requireFilingStatus(['awaiting', 'rejected'])],
   recordFilingOutcome: [CONTRIBUTOR, requireFilingStatus(['filed'])],

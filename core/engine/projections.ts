@@ -1,8 +1,10 @@
 import type { CollectionRecord } from '../collections';
 import { toGuestView } from './guestView';
+import { getReminderTime } from './reminders';
 import {
   getReaderIds,
   getUniqueUserIds,
+  includeDelegators,
   isVisibleToMembers,
   listOutstandingParticipants,
   listPendingParticipants,
@@ -24,6 +26,9 @@ export function projectState(state: DocumentState): CollectionRecord[] {
 export function toDocumentRow(state: DocumentState): DocumentRow {
   const { interruption } = state;
   const pending = listPendingParticipants(state);
+  const delegations = pending.flatMap(({ userId, onBehalfOf }) =>
+    onBehalfOf ? [[userId, onBehalfOf] as const] : [],
+  );
   const readerIds = getReaderIds(state);
   // Guests read the row, and must not learn who has left the workspace.
   const isInterruptionInternal =
@@ -47,7 +52,7 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     createdAt: state.createdAt,
     updatedAt: state.updatedAt,
     initiatorId: state.initiator.userId,
-    initiatorName: state.initiator.fullName,
+    initiatorName: state.sender.fullName,
     fileId: state.file?.fileId ?? null,
     sha256: state.file?.sha256 ?? null,
     sentSha256: state.sentFile?.sha256 ?? null,
@@ -59,18 +64,20 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     pendingIds: getUniqueUserIds(pending),
     pendingSignerIds: getUniqueUserIds(pending.filter(({ role }) => role === 'signer')),
     pendingNames: pending.map(({ fullName }) => fullName),
+    ...(delegations.length > 0 && { pendingDelegators: Object.fromEntries(delegations) }),
     ...(interruption &&
       !isInterruptionInternal && {
         interruptedBy: {
           cause: interruption.cause,
           fullName: interruption.person.fullName,
           ...(interruption.person.isGuest && { isGuest: true }),
+          ...(interruption.person.onBehalfOf && { onBehalfOf: interruption.person.onBehalfOf }),
           at: interruption.at,
         },
       }),
-    outstandingIds: getUniqueUserIds(listOutstandingParticipants(state)),
+    outstandingIds: getUniqueUserIds(includeDelegators(listOutstandingParticipants(state))),
     urgencyKey: getUrgencyKey(state),
-    dueAt: state.completesAt ?? state.nextReminderAt,
+    dueAt: state.completesAt ?? getReminderTime(state),
   };
 }
 

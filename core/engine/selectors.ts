@@ -1,7 +1,7 @@
 import type { DocumentRow, DocumentState } from '../schemas/document';
 import type { FileInfo } from '../schemas/file';
 import type { Participant, Step } from '../schemas/route';
-import type { PersonLabel } from '../schemas/user';
+import { type Actor, type Person, type PersonLabel, pickPerson } from '../schemas/user';
 
 export function getUniqueUserIds(people: { userId: string }[]): string[] {
   return [...new Set(people.map((person) => person.userId))];
@@ -39,19 +39,40 @@ export function listOutstandingParticipants(state: DocumentState): Participant[]
   return isAwaitingAction(state) ? listParticipants(state).filter(isOutstanding) : [];
 }
 
+/** The person whom the route names for this turn, whoever holds it. */
+export function getPrincipal(actor: Actor): Person {
+  return actor.onBehalfOf ?? pickPerson(actor);
+}
+
+/** `actors`, each followed by their delegator if they have one. */
+export function includeDelegators(actors: Actor[]): Person[] {
+  return actors.flatMap((actor) => (actor.onBehalfOf ? [actor, actor.onBehalfOf] : [actor]));
+}
+
+/** The outstanding turns for which the route names `userId`, delegated or not. */
+export function listOwnTurns(state: DocumentState, userId: string): Participant[] {
+  return listOutstandingParticipants(state).filter((turn) => getPrincipal(turn).userId === userId);
+}
+
+/** The delegate who holds the outstanding turns of `userId`. */
+export function findDelegate(state: DocumentState, userId: string): Participant | undefined {
+  return listOwnTurns(state, userId).find(({ onBehalfOf }) => onBehalfOf);
+}
+
 function listMemberParticipants(state: DocumentState): Participant[] {
   return listParticipants(state).filter(({ isGuest }) => !isGuest);
 }
 
 /** Users who may read all of the document, for as long as they are active members and not guests. */
 export function getReaderIds(state: DocumentState): string[] {
-  return getUniqueUserIds([state.initiator, ...listMemberParticipants(state), ...state.shares]);
+  const participants = includeDelegators(listMemberParticipants(state));
+  return getUniqueUserIds([state.initiator, ...participants, ...state.shares]);
 }
 
-/** The initiator, coordinators and signers: the readers who are more than observers. */
+/** The initiator, coordinators, signers and delegates: the readers who are more than observers. */
 export function getContributorIds(state: DocumentState): string[] {
   const reviewers = listMemberParticipants(state).filter(({ role }) => role !== 'observer');
-  return getUniqueUserIds([state.initiator, ...reviewers]);
+  return getUniqueUserIds([state.initiator, ...includeDelegators(reviewers)]);
 }
 
 /** Whether members who may not open the document still see its row. */
@@ -72,10 +93,14 @@ export function canOpenRow({ readerIds, guestIds }: DocumentRow, userId: string)
 export function listPendingPeople({
   pendingIds,
   pendingNames,
+  pendingDelegators,
   guestIds,
 }: DocumentRow): PersonLabel[] {
-  const guestFlags = pendingIds.map((userId) => guestIds.includes(userId));
-  return pendingNames.map((fullName, index) => ({ fullName, isGuest: guestFlags[index] }));
+  const marks = pendingIds.map((userId) => ({
+    isGuest: guestIds.includes(userId),
+    onBehalfOf: pendingDelegators?.[userId],
+  }));
+  return pendingNames.map((fullName, index) => ({ fullName, ...marks[index] }));
 }
 
 export function isOverdue(

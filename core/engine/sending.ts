@@ -1,6 +1,8 @@
 import type { CollectionRecord } from '../collections';
 import { AppError, assertThat } from '../errors';
+import { applyAbsences } from './absences';
 import { advanceRoute } from './advancing';
+import type { Colleague } from './delegation';
 import { assertAllowed } from './permissions';
 import { getNextReminderTime } from './reminders';
 import { findRouteErrors } from './routeValidation';
@@ -16,11 +18,11 @@ import { type DocumentState, getRoundId } from '../schemas/document';
 import type { RoutePlan, Step } from '../schemas/route';
 import { type Person, pickPerson } from '../schemas/user';
 
-/** Sends `state.plan` as a new round. `members` holds the route's users who have a membership. */
+/** Sends `state.plan` as a new round. `members` holds the memberships of the route's users and their deputies. */
 export function startRound(
   state: DocumentState,
   command: Command,
-  members: Person[],
+  members: Colleague[],
   message: string | null = null,
 ): Transition {
   assertAllowed(state, command.actor.userId, 'edit');
@@ -35,9 +37,11 @@ export function startRound(
     status: 'under_review',
     round: state.round + 1,
     initiator: command.actor,
+    sender: command.actor,
     steps: createSteps(state.plan.steps, membersById),
     message,
     guestIds: [],
+    absences: [],
     sentFile: state.file,
     deadline: state.plan.deadline,
     nextReminderAt: getNextReminderTime(state.plan.deadline, command.at),
@@ -57,7 +61,8 @@ export function startRound(
     ],
     records: archiveRound(state),
   });
-  return chainTransitions(sent, (next) => advanceRoute(next, command));
+  const started = chainTransitions(sent, (next) => advanceRoute(next, command));
+  return applyAbsences(started, command, members, members);
 }
 
 function createSteps(plan: RoutePlan, membersById: ReadonlyMap<string, Person>): Step[] {

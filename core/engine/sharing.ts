@@ -1,8 +1,9 @@
 import { assertThat } from '../errors';
 import { LIMITS } from '../limits';
+import { endDelegations } from './delegation';
 import { assertAllowed } from './permissions';
 import { getReaderIds } from './selectors';
-import { type Command, createTransition, type Transition } from './transition';
+import { chainTransitions, type Command, createTransition, type Transition } from './transition';
 import type { DocumentState } from '../schemas/document';
 import type { Person } from '../schemas/user';
 
@@ -17,8 +18,9 @@ export function addShare(
   assertThat(!getReaderIds(state).includes(userId), 'already_has_access');
   assertThat(state.shares.length < LIMITS.sharedObservers, 'observer_limit');
   const share = { userId, fullName, position, sharedBy: command.actor.userId };
+  const accessRequests = state.accessRequests.filter((request) => request.userId !== userId);
   return createTransition(
-    { ...state, shares: [...state.shares, share], updatedAt: command.at },
+    { ...state, shares: [...state.shares, share], accessRequests, updatedAt: command.at },
     {
       events: [{ action: 'shared', detail: fullName }],
       notices: [{ type: 'shared', userIds: [userId] }],
@@ -58,8 +60,9 @@ export function changeConfidentiality(
 ): Transition {
   assertAllowed(state, command.actor.userId, 'setConfidential');
   if (isConfidential === state.isConfidential) return createTransition(state);
-  return createTransition(
+  const changed = createTransition(
     { ...state, isConfidential },
     { events: [{ action: isConfidential ? 'confidential_on' : 'confidential_off' }] },
   );
+  return chainTransitions(changed, (next) => endDelegations(next, () => isConfidential));
 }

@@ -2,11 +2,11 @@ import type { CollectionRecord } from '../collections';
 import { type AuditAction, SYSTEM_USER_ID } from '../schemas/auditEvent';
 import type { DocumentState } from '../schemas/document';
 import type { NoticeType } from '../schemas/notice';
-import type { Person } from '../schemas/user';
+import type { Actor, Person } from '../schemas/user';
 
 /** Who acts, and when. The engine has no clock of its own. */
 export interface Command {
-  actor: Person;
+  actor: Actor;
   at: number;
 }
 
@@ -18,15 +18,15 @@ export interface EventDraft {
   /** Defaults to the hash of the file that is visible to the actor. */
   sha256?: string;
   /** Defaults to the command's actor. */
-  actor?: Person;
+  actor?: Actor;
 }
 
-interface NoticeDraft {
+export interface NoticeDraft {
   type: NoticeType;
   userIds: string[];
   detail?: string | null;
   /** Defaults to the command's actor. */
-  actor?: Person;
+  actor?: Actor;
 }
 
 /** The result of an engine function. The server stores all of it in one commit. */

@@ -12,7 +12,10 @@ const FIELD_DEFAULTS: FieldDefaults = {
     guestIds: [],
     sharedWithIds: [],
   }),
-  documentStates: () => ({
+  documentStates: ({ initiator }) => ({
+    sender: initiator,
+    accessRequests: [],
+    absences: [],
     isConfidential: false,
     guestIds: [],
     guestIdsWithCopy: [],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, sha256Schema, timestampSchema } from './fields';
+import { personSchema } from './user';
 
 const auditActionSchema = z.enum([
   'created',
@@ -14,6 +15,10 @@ const auditActionSchema = z.enum([
   'declined',
   'recalled',
   'nudged',
+  'deadline_changed',
+  'delegated',
+  'delegation_ended',
+  'transferred',
   'commented',
   'changes_requested',
   'viewed',
@@ -22,6 +27,8 @@ const auditActionSchema = z.enum([
   'exported',
   'shared',
   'unshared',
+  'access_requested',
+  'access_declined',
   'confidential_on',
   'confidential_off',
   'completed',
@@ -48,6 +55,8 @@ export const auditEventSchema = auditHeadSchema.extend({
   userPosition: z.string().nullable(),
   /** Set if the actor is a guest. It only labels the name, and is not hashed. */
   isGuest: z.boolean().optional(),
+  /** The person whose turn the actor took, or whose turn the server passed on or gave back. */
+  onBehalfOf: personSchema.optional(),
   action: auditActionSchema,
   at: timestampSchema,
   detail: z.string().nullable(),

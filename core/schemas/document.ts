@@ -13,7 +13,7 @@ import {
 } from './fields';
 import { fileInfoSchema } from './file';
 import { routePlanSchema, stepSchema } from './route';
-import { personSchema } from './user';
+import { actorSchema, personSchema } from './user';
 
 /** Version of the stored records. A new one makes the schedule rewrite every document's projections. */
 export const FORMAT_VERSION = 2;
@@ -51,7 +51,7 @@ export type DocumentDetails = z.infer<typeof documentDetailsSchema>;
 /** Why a round ended before its last step. For `member_removed`, `person` is the one who left. */
 const interruptionSchema = z.object({
   cause: z.enum(['returned', 'declined', 'recalled', 'member_removed']),
-  person: personSchema,
+  person: actorSchema,
   comment: z.string().nullable(),
   at: timestampSchema,
 });
@@ -83,7 +83,10 @@ const documentStateSchema = documentBaseSchema.extend({
   formatVersion: z.int().min(1).max(FORMAT_VERSION),
   /** Number of commits so far. Child records derive their ids from it. */
   revision: z.int().nonnegative(),
+  /** The owner: whoever created the document, or their successor after a transfer. */
   initiator: personSchema,
+  /** Who sent the current round. A transfer does not change it. */
+  sender: personSchema,
   file: fileInfoSchema.nullable(),
   /** The current round's file. Differs from `file` between a replacement and the next Send. */
   sentFile: fileInfoSchema.nullable(),
@@ -99,9 +102,16 @@ const documentStateSchema = documentBaseSchema.extend({
   /** The guests who have exported the signed document. */
   guestIdsWithCopy: z.array(idSchema),
   shares: z.array(personSchema.extend({ sharedBy: idSchema })),
+  /** The members who have asked for a share, and have no answer yet. */
+  accessRequests: z.array(personSchema.extend({ requestedAt: timestampSchema })),
+  /** The absences that this round has handled. `isDelegated`: the deputy holds the turn because of it. */
+  absences: z.array(
+    z.object({ userId: idSchema, startedAt: timestampSchema, isDelegated: z.boolean() }),
+  ),
   interruption: interruptionSchema.nullable(),
   sentAt: timestampSchema.nullable(),
   completesAt: timestampSchema.nullable(),
+  /** Without a deadline, null until a turn's first reminder. Read it with `getReminderTime`. */
   nextReminderAt: timestampSchema.nullable(),
   nudgedAt: timestampSchema.nullable(),
   auditHead: auditHeadSchema,
@@ -134,7 +144,9 @@ export type GuestView = z.infer<typeof guestViewSchema>;
 
 /** What lists show and rules check, projected from the state. Its guests read it, so it holds no internal text. */
 export const documentRowSchema = documentBaseSchema.extend({
+  /** The owner. */
   initiatorId: idSchema,
+  /** The sender's name, also after a transfer: guests do not learn a successor's. */
   initiatorName: z.string(),
   fileId: idSchema.nullable(),
   sha256: sha256Schema.nullable(),
@@ -150,12 +162,14 @@ export const documentRowSchema = documentBaseSchema.extend({
   pendingIds: z.array(idSchema),
   pendingSignerIds: z.array(idSchema),
   pendingNames: z.array(z.string()),
+  /** By a pending delegate's user id, the person whose turn it is. Absent without a pending delegate. */
+  pendingDelegators: z.record(idSchema, personSchema).optional(),
   /** Present while the last round stands interrupted. The comment stays with those who may open it. */
   interruptedBy: interruptionSchema
     .pick({ cause: true, at: true })
-    .extend(personSchema.pick({ fullName: true, isGuest: true }).shape)
+    .extend(actorSchema.pick({ fullName: true, isGuest: true, onBehalfOf: true }).shape)
     .optional(),
-  /** Users whose action the route still needs, now or in a later step. */
+  /** Users whose action the route still needs, now or in a later step, and their delegators. */
   outstandingIds: z.array(idSchema),
   /** Ascending order puts the most urgent document first. */
   urgencyKey: z.number(),
@@ -181,7 +195,7 @@ export function getRoundId(documentId: string, round: number): string {
   return `${documentId}_${round}`;
 }
 
-const commentSchema = personSchema.extend({
+const commentSchema = actorSchema.extend({
   id: idSchema,
   documentId: idSchema,
   round: z.int().nonnegative(),

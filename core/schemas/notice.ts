@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
+import { personSchema } from './user';
 
 const noticeTypeSchema = z.enum([
   'approval_required',
@@ -19,6 +20,14 @@ const noticeTypeSchema = z.enum([
   'deadline_soon',
   'deadline_reached',
   'overdue',
+  'still_waiting',
+  'deadline_changed',
+  'delegation_ended',
+  'deputy_unavailable',
+  'ownership_received',
+  'transferred',
+  'successor_needed',
+  'access_requested',
   'integrity_failed',
   'filing_rejected',
   'mail_delayed',
@@ -33,18 +42,26 @@ export const ACTION_NOTICE_TYPES: readonly NoticeType[] = [
   'deadline_soon',
   'deadline_reached',
   'overdue',
+  'still_waiting',
+  'deadline_changed',
 ];
 
 export const noticeSchema = z.object({
   id: idSchema,
   userId: idSchema,
   workspaceId: idSchema,
-  documentId: idSchema,
+  /** Null for `successor_needed`, which opens Members and has the former member's name as its title. */
+  documentId: idSchema.nullable(),
   documentTitle: z.string(),
   type: noticeTypeSchema,
-  /** Who caused the notice; empty for the schedule. For `member_removed` and `mail_delayed`, whom it is about. */
+  /** Who caused the notice; empty for the schedule. For a notice about a person, that person. */
   actorName: z.string(),
+  /** Absent in format 1. */
+  actorId: idSchema.optional(),
   isActorGuest: z.boolean().optional(),
+  actorOnBehalfOf: personSchema.optional(),
+  /** Set if the recipient is asked to act as this person's delegate. */
+  recipientOnBehalfOf: personSchema.optional(),
   /** Set on a notice that was redacted for a guest. A guest gets no other. */
   isForGuest: z.boolean().optional(),
   /** The reason or comment text, if any. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
 import { placementSchema } from './signatureMark';
-import { personSchema } from './user';
+import { actorSchema } from './user';
 
 export const stepModeSchema = z.enum(['sequential', 'parallel']);
 
@@ -20,7 +20,7 @@ export const routePlanSchema = z.array(
 );
 export type RoutePlan = z.infer<typeof routePlanSchema>;
 
-const participantSchema = personSchema.extend({
+const participantSchema = actorSchema.extend({
   role: routeRoleSchema,
   state: z.enum(['waiting', 'pending', 'approved', 'signed', 'returned', 'declined']),
   actedAt: timestampSchema.nullable(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { emailSchema, idSchema, nameSchema, sha256Schema, timestampSchema } from './fields';
 import { drawingSchema } from './signatureMark';
-import { personSchema } from './user';
+import { actorSchema } from './user';
 
 // Canonical base64 of 32 and 64 bytes. The decoder itself accepts malformed input silently.
 export const publicKeySchema = z.string().regex(/^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/);
@@ -16,7 +16,7 @@ export const deviceSignatureSchema = z.object({
 });
 export type DeviceSignature = z.infer<typeof deviceSignatureSchema>;
 
-export const signatureSchema = personSchema.extend({
+export const signatureSchema = actorSchema.extend({
   ...deviceSignatureSchema.shape,
   id: idSchema,
   documentId: idSchema,

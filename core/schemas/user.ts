@@ -97,8 +97,15 @@ export const personSchema = z.object({
   isGuest: z.boolean().optional(),
 });
 export type Person = z.infer<typeof personSchema>;
-/** What is needed to show a name, which is marked if it is a guest's. */
-export type PersonLabel = Pick<Person, 'fullName' | 'isGuest'>;
+
+/** Someone who holds a turn or acts on it. A delegate has `onBehalfOf`, the person whose turn it is. */
+export const actorSchema = personSchema.extend({ onBehalfOf: personSchema.optional() });
+export type Actor = z.infer<typeof actorSchema>;
+
+/** What is needed to show a name, which is marked if it is a guest's or a delegate's. */
+export type PersonLabel = Pick<Person, 'fullName' | 'isGuest'> & {
+  onBehalfOf?: Pick<Person, 'fullName'>;
+};
 
 export function toPerson(user: User): Person {
   return { userId: user.id, fullName: user.fullName || user.email, position: user.position };

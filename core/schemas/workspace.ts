@@ -15,6 +15,14 @@ const workspaceSchema = z.object({
   createdAt: timestampSchema,
 });
 
+const absenceSchema = z.object({
+  deputyId: idSchema,
+  /** Identifies the absence: a new deputy starts a new one, and a new `until` does not. */
+  startedAt: timestampSchema,
+  until: timestampSchema,
+});
+export type Absence = z.infer<typeof absenceSchema>;
+
 const membershipSchema = personSchema.extend({
   id: idSchema,
   workspaceId: idSchema,
@@ -27,6 +35,8 @@ const membershipSchema = personSchema.extend({
   inviterName: z.string().nullable(),
   /** Why the latest mail to this person did not go out: its address was refused, or it waits for a limit. */
   mailProblem: z.enum(['refused', 'delayed']).nullish(),
+  /** Can outlast its `until`. Read it with `findCurrentAbsence`. */
+  absence: absenceSchema.nullish(),
   createdAt: timestampSchema,
 });
 export type Membership = z.infer<typeof membershipSchema>;

@@ -43,20 +43,22 @@ export function createRoundReport(
 
   const missingByEvent = listEventsWithoutSignature(events, signatures)
     .filter((event) => event.round === round && !alteredSignerIds.includes(event.userId))
-    .map(({ userId, userName, isGuest, at }) => ({
+    .map(({ userId, userName, isGuest, onBehalfOf, at }) => ({
       userId,
       fullName: userName,
       isGuest,
+      onBehalfOf,
       signedAt: at,
     }));
   const reportedIds = [...signatures, ...missingByEvent].map(({ userId }) => userId);
   const unreportedSigners = signers.filter(({ userId }) => !reportedIds.includes(userId));
   const missingByRoute = unreportedSigners
     .filter(({ state }) => state === 'signed')
-    .map(({ userId, fullName, isGuest, actedAt }) => ({
+    .map(({ userId, fullName, isGuest, onBehalfOf, actedAt }) => ({
       userId,
       fullName,
       isGuest,
+      onBehalfOf,
       signedAt: actedAt,
     }));
 

@@ -21,7 +21,7 @@ export interface SignatureChecks {
   isAuthentic: boolean;
   /** The key was registered to the signer, and not revoked, when the server took the signature. */
   wasKeyActive: boolean;
-  /** A `signed` event holds this signature value, under the same signer, name and position. */
+  /** A `signed` event holds this signature value, under the same signer, name, position and delegator. */
   isInAuditLog: boolean;
 }
 
@@ -71,7 +71,10 @@ function isEventOfSignature(event: UnchainedEvent, signature: Signature): boolea
     event.round === signature.round &&
     event.userId === signature.userId &&
     event.userName === signature.fullName &&
-    event.userPosition === signature.position
+    event.userPosition === signature.position &&
+    event.onBehalfOf?.userId === signature.onBehalfOf?.userId &&
+    event.onBehalfOf?.fullName === signature.onBehalfOf?.fullName &&
+    event.onBehalfOf?.position === signature.onBehalfOf?.position
   );
 }
 

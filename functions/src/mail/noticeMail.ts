@@ -1,10 +1,10 @@
 import { GUEST_NOTICE_STRINGS } from './guestNoticeStrings';
 import { NOTICE_STRINGS } from './noticeStrings';
 import { type MailBlock, renderMail } from './renderMail';
-import { getDocumentLink, getRecipientLink } from '../../../core/links';
+import { getDocumentLink, getMembersLink, getRecipientLink } from '../../../core/links';
 import type { PushMessage } from '../../../core/pushGateway';
 import type { Language } from '../../../core/schemas/fields';
-import { ACTION_NOTICE_TYPES } from '../../../core/schemas/notice';
+import { ACTION_NOTICE_TYPES, type Notice } from '../../../core/schemas/notice';
 import type { MessageOfKind } from '../../../core/schemas/outbox';
 import type { User } from '../../../core/schemas/user';
 import type { Membership } from '../../../core/schemas/workspace';
@@ -49,9 +49,14 @@ export function renderNoticeMail(
 
   if (messages.length === 1) {
     const [message] = messages;
-    const url = getReaderLink(appUrl, reader, message.notice.documentId);
+    const { documentId } = message.notice;
+    const url = getReaderLink(appUrl, reader, documentId);
     blocks.push({ type: 'heading', text: body }, ...describeNotice(t, reader, message));
-    blocks.push({ type: 'link', text: t('openDocument'), url });
+    blocks.push({
+      type: 'link',
+      text: t(documentId === null ? 'openMembers' : 'openDocument'),
+      url,
+    });
   } else {
     blocks.push({ type: 'heading', text: subject }, ...listDocuments(t, appUrl, reader, messages));
     blocks.push({ type: 'link', text: t('openApp'), url: appUrl });
@@ -66,7 +71,8 @@ export function renderNoticeMail(
   return renderMail({ to: email, language, subject, blocks });
 }
 
-function getReaderLink(appUrl: string, reader: MailReader, documentId: string): string {
+function getReaderLink(appUrl: string, reader: MailReader, documentId: string | null): string {
+  if (documentId === null) return getMembersLink(appUrl);
   return reader.isGuest || reader.status === 'invited'
     ? getRecipientLink(appUrl, documentId, reader)
     : getDocumentLink(appUrl, documentId);
@@ -93,19 +99,30 @@ function listDocuments(
   return blocks;
 }
 
+function formatActorName(t: Translate<typeof NOTICE_STRINGS.en>, notice: Notice): string {
+  const { actorName: name, actorOnBehalfOf } = notice;
+  if (actorOnBehalfOf) return t('delegateName', { name, delegator: actorOnBehalfOf.fullName });
+  return notice.isActorGuest ? t('guestName', { name }) : name;
+}
+
 function describeNotice(
   t: Translate<typeof NOTICE_STRINGS.en>,
   reader: MailReader,
   { notice, sha256, auditHead }: NoticeMessage,
 ): MailBlock[] {
-  const { type, actorName, detail, deadline } = notice;
-  const name = notice.isActorGuest ? t('guestName', { name: actorName }) : actorName;
+  const { type, detail, deadline, recipientOnBehalfOf } = notice;
+  const name = formatActorName(t, notice);
   const blocks: MailBlock[] = [
     {
       type: 'paragraph',
       text: t(`sentence.${type}`, { name, workspaceName: reader.workspaceName }),
     },
   ];
+  if (recipientOnBehalfOf)
+    blocks.push({
+      type: 'paragraph',
+      text: t('actingFor', { name: recipientOnBehalfOf.fullName }),
+    });
   if (detail) blocks.push({ type: 'quote', text: detail });
   if (deadline !== null && ACTION_NOTICE_TYPES.includes(type))
     blocks.push({

@@ -15,6 +15,14 @@ const en = {
   'label.deadline_soon': 'Due within a day',
   'label.deadline_reached': 'Deadline reached',
   'label.overdue': 'Overdue',
+  'label.still_waiting': 'Still waiting for you',
+  'label.deadline_changed': 'Deadline changed',
+  'label.delegation_ended': 'No longer your turn',
+  'label.deputy_unavailable': 'Waiting for someone who is away',
+  'label.ownership_received': 'Now yours',
+  'label.transferred': 'New owner',
+  'label.successor_needed': 'Successor needed',
+  'label.access_requested': 'Access requested',
   'label.integrity_failed': 'File changed',
   'label.filing_rejected': 'Filing rejected',
   'label.mail_delayed': 'E-mail delayed',
@@ -37,6 +45,17 @@ const en = {
   'sentence.deadline_soon': 'This document is waiting for you and is due within a day.',
   'sentence.deadline_reached': 'This document has reached its deadline and still needs action.',
   'sentence.overdue': 'This document is past its deadline and still needs action.',
+  'sentence.still_waiting': 'This document is still waiting for you.',
+  'sentence.deadline_changed': 'The deadline of this document has changed.',
+  'sentence.delegation_ended':
+    'You no longer act for {{name}} on this document. Nothing is needed from you.',
+  'sentence.deputy_unavailable':
+    '{{name}} is away, and their deputy cannot take this document, so it will wait for them. You can change its deadline, or recall it and choose someone else.',
+  'sentence.ownership_received': 'You now own this document, in place of {{name}}.',
+  'sentence.transferred': '{{name}} now owns this document.',
+  'sentence.successor_needed':
+    '{{name}} is no longer in {{workspaceName}}, and their documents have no owner. Choose who takes them over.',
+  'sentence.access_requested': '{{name}} asks you to share this document with them.',
   'sentence.integrity_failed':
     'The stored file is no longer the one that was uploaded, so nobody can approve, sign, complete or export this document. Ask whoever runs the service to restore it, or send the original again.',
   'sentence.filing_rejected': '{{name}} recorded that the authority rejected this filing.',
@@ -44,6 +63,8 @@ const en = {
     '{{name}} has not accepted the invitation yet, and has had all the e-mails that one day allows. This one goes out within a day, or sooner if they accept.',
   subject: '{{title}}: {{body}}',
   guestName: '{{name}} (guest)',
+  delegateName: '{{name}} for {{delegator}}',
+  actingFor: 'You act for {{name}}.',
   documents_one: '{{count}} document',
   documents_other: '{{count}} documents',
   unlisted: 'And {{count}} more, which you will find in Quillane under Notifications.',
@@ -53,6 +74,7 @@ const en = {
   keepHashes:
     'Keep this e-mail. With these hashes you can show later, without Quillane, that neither the file nor its history has changed.',
   openDocument: 'Open the document',
+  openMembers: 'Open Members',
   openApp: 'Open Quillane',
   footer: 'Sent to {{name}}. You can turn these e-mails off in Quillane, under Account.',
 };
@@ -75,6 +97,14 @@ const ru = {
   'label.deadline_soon': 'До срока меньше суток',
   'label.deadline_reached': 'Срок наступил',
   'label.overdue': 'Просрочено',
+  'label.still_waiting': 'Всё ещё ждёт вас',
+  'label.deadline_changed': 'Срок изменён',
+  'label.delegation_ended': 'Ваше решение больше не нужно',
+  'label.deputy_unavailable': 'Ждёт отсутствующего',
+  'label.ownership_received': 'Передано вам',
+  'label.transferred': 'Новый владелец',
+  'label.successor_needed': 'Нужен преемник',
+  'label.access_requested': 'Запрос доступа',
   'label.integrity_failed': 'Файл изменён',
   'label.filing_rejected': 'Госорган не принял документ',
   'label.mail_delayed': 'Письмо задерживается',
@@ -97,6 +127,17 @@ const ru = {
   'sentence.deadline_soon': 'Документ ждёт вашего решения, а до срока осталось меньше суток.',
   'sentence.deadline_reached': 'Срок наступил, а документ всё ещё ждёт решения.',
   'sentence.overdue': 'Срок прошёл, а документ всё ещё ждёт решения.',
+  'sentence.still_waiting': 'Документ всё ещё ждёт вашего решения.',
+  'sentence.deadline_changed': 'Срок по документу изменён.',
+  'sentence.delegation_ended':
+    'Вы больше не замещаете коллегу ({{name}}) по этому документу. От вас ничего не требуется.',
+  'sentence.deputy_unavailable':
+    '{{name}} отсутствует, а заместитель не может взять этот документ, поэтому он будет ждать. Можно изменить срок или отозвать документ и выбрать другого человека.',
+  'sentence.ownership_received': 'Теперь вы владелец документа. Прежний владелец: {{name}}.',
+  'sentence.transferred': 'Новый владелец документа: {{name}}.',
+  'sentence.successor_needed':
+    '{{name}} больше не состоит в пространстве «{{workspaceName}}», и документы остались без владельца. Выберите, кому их передать.',
+  'sentence.access_requested': '{{name}} просит открыть доступ к документу.',
   'sentence.integrity_failed':
     'Сохранённый файл отличается от загруженного, поэтому документ нельзя согласовать, подписать, завершить или выгрузить. Попросите оператора сервиса восстановить файл или отправьте оригинал заново.',
   'sentence.filing_rejected': '{{name}} отмечает, что госорган не принял документ.',
@@ -104,6 +145,8 @@ const ru = {
     'Дневной лимит писем для {{name}} исчерпан, пока приглашение не принято. Письмо уйдёт в течение суток, а если приглашение примут, то раньше.',
   subject: '{{title}}: {{body}}',
   guestName: '{{name}} (гость)',
+  delegateName: '{{name}} (за: {{delegator}})',
+  actingFor: 'Вы замещаете коллегу: {{name}}.',
   documents_one: '{{count}} документ',
   documents_few: '{{count}} документа',
   documents_many: '{{count}} документов',
@@ -115,6 +158,7 @@ const ru = {
   keepHashes:
     'Сохраните это письмо. По этим хешам можно и без Quillane подтвердить, что ни файл, ни его история не менялись.',
   openDocument: 'Открыть документ',
+  openMembers: 'Открыть участников',
   openApp: 'Открыть Quillane',
   footer: 'Получатель: {{name}}. Такие письма можно отключить в Quillane, в разделе «Аккаунт».',
 };

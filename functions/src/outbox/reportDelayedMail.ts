@@ -14,7 +14,7 @@ export function reportDelayedMail(
   invitee: Membership,
   messages: NoticeMessages,
 ): Promise<void> {
-  const documentIds = new Set(messages.map(({ notice }) => notice.documentId));
+  const documentIds = new Set(messages.flatMap(({ notice }) => notice.documentId ?? []));
   return runAsBatch(parts, `delayedMail_${invitee.id}`, async (batchParts) => {
     for (const documentId of documentIds)
       await runUnitOfWork(batchParts, (context) => stageDelayNotice(context, documentId, invitee));

@@ -17,7 +17,7 @@ async function loadDigest(
   { workspaceId, userId }: MemberScope,
   queued: MessageOfKind<'notice'>[],
 ) {
-  const documentIds = [...new Set(queued.map(({ notice }) => notice.documentId))];
+  const documentIds = [...new Set(queued.flatMap(({ notice }) => notice.documentId ?? []))];
   const [user, membership, states] = await Promise.all([
     store.get('users', userId),
     store.get('memberships', getMembershipId(workspaceId, userId)),

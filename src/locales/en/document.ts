@@ -164,6 +164,9 @@ export const document = {
     returnedAutomatically:
       'The document was returned because {{detail}} left the workspace or did not join it',
     unsharedAutomatically: '{{detail}} left the workspace and is no longer an observer',
+    delegatedAutomatically: '{{name}} is away, so their turn passed to {{detail}}',
+    delegationEndedAutomatically: 'The turn went back from {{detail}} to {{name}}',
+    deadlineRemoved: '{{name}} removed the deadline',
     movedOut: '{{name}} took the document out of its folder',
     exportedEvidence: '{{name}} exported the evidence pack',
     actions: {
@@ -178,6 +181,12 @@ export const document = {
       declined: '{{name}} declined to sign',
       recalled: '{{name}} recalled the document',
       nudged: '{{name}} sent a reminder',
+      deadline_changed: '{{name}} changed the deadline to {{detail}}',
+      delegated: '{{name}} passed their turn to {{detail}}',
+      delegation_ended: '{{name}} took their turn back from {{detail}}',
+      transferred: '{{name}} made {{detail}} the owner',
+      access_requested: '{{name}} asked for access',
+      access_declined: '{{name}} declined the access request of {{detail}}',
       commented: '{{name}} commented',
       changes_requested: '{{name}} asked for changes',
       confidential_on: '{{name}} made the document confidential',

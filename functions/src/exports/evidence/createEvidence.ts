@@ -66,7 +66,8 @@ function listActors(
   state: DocumentState,
   { events, signatures }: VerifiedRound,
 ): EvidenceParticipant[] {
-  return events.flatMap(({ action, userId, userName, userPosition, isGuest, at, detail }) => {
+  return events.flatMap((event) => {
+    const { action, userId, userName, userPosition, isGuest, onBehalfOf, at, detail } = event;
     if (action !== 'sent' && action !== 'approved' && action !== 'signed') return [];
     const signature =
       action === 'signed' ? signatures.find((stored) => stored.signature === detail) : undefined;
@@ -75,6 +76,7 @@ function listActors(
       fullName: userName,
       position: userPosition,
       isGuest,
+      onBehalfOf,
       role: ROLES_BY_ACTION[action],
       action,
       at: signature?.signedAt ?? at,

@@ -6,9 +6,9 @@ import { fileInfoSchema } from '../../../../core/schemas/file';
 import { routeRoleSchema } from '../../../../core/schemas/route';
 import { keyValiditySchema, signatureSchema } from '../../../../core/schemas/signature';
 import { placementSchema } from '../../../../core/schemas/signatureMark';
-import { personSchema } from '../../../../core/schemas/user';
+import { actorSchema } from '../../../../core/schemas/user';
 
-const evidenceParticipantSchema = personSchema.extend({
+const evidenceParticipantSchema = actorSchema.extend({
   role: z.enum(['initiator', ...routeRoleSchema.options]),
   /** Null for an observer, as is `at`. */
   action: z.enum(['sent', 'approved', 'signed']).nullable(),

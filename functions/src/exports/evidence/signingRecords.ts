@@ -82,9 +82,12 @@ function isApprovalOrSignature(outcome: string): boolean {
 function doesRouteMatchEvents(participants: Participant[], events: AuditEvent[]): boolean {
   const routeActions = participants
     .filter(({ state }) => isApprovalOrSignature(state))
-    .map(({ userId, state, actedAt }) => `${userId} ${state} ${actedAt}`);
+    .map(
+      ({ userId, onBehalfOf, state, actedAt }) =>
+        `${userId} ${onBehalfOf?.userId} ${state} ${actedAt}`,
+    );
   const loggedActions = events
     .filter(({ action }) => isApprovalOrSignature(action))
-    .map(({ userId, action, at }) => `${userId} ${action} ${at}`);
+    .map(({ userId, onBehalfOf, action, at }) => `${userId} ${onBehalfOf?.userId} ${action} ${at}`);
   return isDeepStrictEqual(routeActions.sort(), loggedActions.sort());
 }
