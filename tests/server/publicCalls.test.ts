@@ -63,22 +63,22 @@ function createSignature(documentId: string, sha256: string) {
   };
 }
 
-// The emulator starts a process for each of the 15 functions.
+// The emulator starts a process for each function.
 it(
-  'the standalone calls take a document from sign-in to both exports',
+  'the public calls take a document from sign-in to both exports',
   { timeout: 240_000 },
   async () => {
     const owner = await signInClient();
     const colleague = await signInClient();
     expect(await owner.readRecord(`users/${owner.userId}`)).toMatchObject({ email: owner.email });
 
-    const { workspaceId } = await owner.mutate('createWorkspace', { name: 'Acme' });
-    await owner.mutate('inviteMember', { workspaceId, email: colleague.email, role: 'member' });
-    await colleague.mutate('answerInvitation', { workspaceId, accept: true });
+    const { workspaceId } = await owner.mutate('api/createWorkspace', { name: 'Acme' });
+    await owner.mutate('api/inviteMember', { workspaceId, email: colleague.email, role: 'member' });
+    await colleague.mutate('api/answerInvitation', { workspaceId, accept: true });
 
     const original = await createPdf({ pageCount: 2, paddingBytes: 20_000 });
     const sha256 = createHash('sha256').update(original).digest('hex');
-    const { documentId } = await owner.mutate('createDraft', {
+    const { documentId } = await owner.mutate('api/createDraft', {
       workspaceId,
       title: 'Lease',
       kind: 'contract',
@@ -92,7 +92,7 @@ it(
 
     const steps = [createSequentialStep(['coordinator', owner], ['signer', colleague])];
     await owner.mutate('sendDocument', { documentId, steps });
-    await owner.mutate('recallDocument', { documentId, comment: 'Sent too early' });
+    await owner.mutate('api/recallDocument', { documentId, comment: 'Sent too early' });
     await owner.mutate('sendDocument', { documentId, steps });
     const { round } = await colleague.readRecord(`documents/${documentId}`);
     expect(round).toBe(2);
@@ -101,7 +101,10 @@ it(
     await colleague.mutate('logView', { documentId });
     expect(await fetchBytes(await colleague.call('getFileUrl', { documentId }))).toEqual(original);
     const signature = createSignature(documentId, sha256);
-    await colleague.mutate('registerKey', { publicKey: signature.publicKey, deviceName: 'Phone' });
+    await colleague.mutate('api/registerKey', {
+      publicKey: signature.publicKey,
+      deviceName: 'Phone',
+    });
     await colleague.mutate('act', { documentId, round, sha256, action: 'sign', signature });
     const signatures = await getDocs(
       query(collection(owner.db, 'signatures'), where('documentId', '==', documentId)),
@@ -109,11 +112,11 @@ it(
     expect(signatures.docs.map((snapshot) => snapshot.data())).toMatchObject([signature]);
 
     const fetchExport = async (format: string) =>
-      fetchBytes(await owner.call('getExportUrl', { documentId, format }));
+      fetchBytes(await owner.call('api/getExportUrl', { documentId, format }));
     expect((await fetchExport('signed-copy')).subarray(0, original.length)).toEqual(original);
     expect(Buffer.from(unzipSync(await fetchExport('evidence'))['original.pdf'])).toEqual(original);
 
-    await owner.mutate('removeMember', { workspaceId, userId: colleague.userId });
+    await owner.mutate('api/removeMember', { workspaceId, userId: colleague.userId });
     await expect(colleague.readRecord(`documents/${documentId}`)).rejects.toMatchObject({
       code: 'permission-denied',
     });

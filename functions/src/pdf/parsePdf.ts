@@ -1,4 +1,4 @@
-import { getDocument, type PDFDocumentProxy } from 'unpdf/pdfjs';
+import type { PDFDocumentProxy } from 'unpdf/pdfjs';
 
 import { AppError } from '../../../core/errors';
 
@@ -9,6 +9,8 @@ export async function parsePdf<Result>(
   bytes: Buffer,
   readPdf: (pdf: ParsedPdf) => Promise<Result>,
 ): Promise<Result> {
+  // The server's bundle is CommonJS, and cannot `require` this ES module.
+  const { getDocument } = await import('unpdf/pdfjs');
   // pdf.js detaches the buffer of `data`, so it gets a copy.
   const loadingTask = getDocument({
     data: new Uint8Array(bytes),
