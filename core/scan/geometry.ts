@@ -19,6 +19,11 @@ export const WHOLE_PHOTO: Quad = [
   { x: 0, y: 1 },
 ];
 
+/** Compares by value, because a restored scan's corners come from JSON. */
+export function isWholePhoto(corners: Quad): boolean {
+  return WHOLE_PHOTO.every(({ x, y }, index) => corners[index]?.x === x && corners[index].y === y);
+}
+
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }

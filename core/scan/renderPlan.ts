@@ -1,6 +1,7 @@
 import {
   getCentroid,
   getDistance,
+  isWholePhoto,
   limitSize,
   listSides,
   mapQuad,
@@ -8,7 +9,6 @@ import {
   rotateQuad,
   scaleQuad,
   type Size,
-  WHOLE_PHOTO,
 } from './geometry';
 import { createHomography, type Homography } from './homography';
 import { estimateLighting } from './lighting';
@@ -73,7 +73,7 @@ function createLayers(
 }
 
 function trimCorners(corners: Quad): Quad {
-  if (corners === WHOLE_PHOTO) return corners;
+  if (isWholePhoto(corners)) return corners;
   const center = getCentroid(corners);
   return mapQuad(corners, ({ x, y }) => ({
     x: center.x + (x - center.x) * TRIM_SCALE,

@@ -99,6 +99,20 @@ it('processes the pages after one that cannot be read', async () => {
   expect(pages.map(({ status }) => status)).toEqual(['failed', 'ready']);
 });
 
+it("deletes the camera's file only once the page refers to its imported copy", async () => {
+  const { addPhotos, createFile, files, getState, tools } = createScan();
+  const photo = await tools.importPhoto(createFile('imported'));
+  tools.importPhoto.mockResolvedValue(photo);
+  let hadSourceDuringRender = false;
+  tools.renderPage.mockImplementation(async () => {
+    hadSourceDuringRender = files.has('shot');
+    return { uri: createFile(), thumbnailUri: createFile() };
+  });
+  addPhotos('shot');
+  await getState().finishProcessing();
+  expect([hadSourceDuringRender, files.has('shot')]).toEqual([true, false]);
+});
+
 it('leaves no file behind, including those of a page in progress', async () => {
   const { addPhotos, files, getState, getPageId } = createScan();
   addPhotos('edited');

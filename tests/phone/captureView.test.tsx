@@ -17,11 +17,16 @@ jest.mock('expo-camera', () => ({
   PermissionStatus: { DENIED: 'denied' },
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: class extends jest.requireActual('react').Component {
-    takePictureAsync = async () => ({ uri: 'file:///cache/shot.jpg' });
+    takePictureAsync = async () => ({ uri: 'file:///cache/shot.jpg', exif: { Orientation: 1 } });
     render = () => null;
   },
 }));
+jest.mock('expo-image', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-screen-orientation', () => ({
+  Orientation: { PORTRAIT_UP: 1 },
+  getOrientationAsync: async () => 1,
+}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -95,7 +100,7 @@ it('takes a photo only once the camera is ready', async () => {
   expect(getShutter()).toBeDisabled();
   await act(async () => getCameraProps().onCameraReady());
   fireEvent.press(getShutter());
-  await waitFor(() => expect(scan.addPhotos).toHaveBeenCalledWith(['file:///cache/shot.jpg']));
+  await waitFor(() => expect(scan.addPhotos).toHaveBeenCalledWith(['file:///cache/shot.jpg'], 1));
 });
 
 it('switches the torch on', async () => {

@@ -10,7 +10,9 @@ jest.mock('@react-native-community/netinfo', () =>
 // Bugsnag's redelivery loop would otherwise keep the process alive.
 jest.useFakeTimers();
 
-it('a crash report from a phone holds no document or personal data', async () => {
+let report: string;
+
+beforeAll(async () => {
   const reportPromise = new Promise<string>((resolve) => {
     globalThis.fetch = async (_url, { body }) => {
       resolve(body);
@@ -29,7 +31,16 @@ it('a crash report from a phone holds no document or personal data', async () =>
     new TypeError(Object.values(SENSITIVE_VALUES).join('\n'), { cause: SENSITIVE_VALUES }),
   );
 
-  const report = await reportPromise;
+  report = await reportPromise;
+});
+
+it('a crash report from a phone holds no document or personal data', () => {
   expect(report).toContain('"errorClass":"TypeError"');
   expect(findSensitiveValues(report)).toEqual([]);
+});
+
+it('a crash report holds no id of the device', () => {
+  // @bugsnag/plugin-expo-device adds a stored id to each event, as the device's and as the user's.
+  const [{ device, user }] = JSON.parse(report).events;
+  expect([device.id, user.id]).toEqual([undefined, undefined]);
 });

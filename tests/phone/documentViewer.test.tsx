@@ -2,6 +2,7 @@ import '../../src/locales/i18n';
 
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import { useIsFocused } from '@react-navigation/native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { createRef, type ReactNode } from 'react';
@@ -17,16 +18,7 @@ import { captureFocus } from '../../src/device/phone/captureFocus';
 import { phonePdfRenderer } from '../../src/device/phone/pdfRenderer';
 import { AppPartsContext } from '../../src/hooks/useAppParts';
 
-const mockSetPage = jest.fn();
-
-jest.mock('react-native-pdf', () => {
-  const { useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-  return function Pdf({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ setPage: mockSetPage }));
-    return <View testID="pdf" {...props} />;
-  };
-});
+jest.mock('react-native-pdf', () => jest.requireActual('./support/NativePdf').NativePdf);
 jest.mock('react-native-pdf-light', () => {
   const { View } = jest.requireActual('react-native');
   return { PdfView: (props) => <View testID="thumbnail" {...props} /> };
@@ -44,6 +36,7 @@ jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
 const FILE = { bytes: new Uint8Array([1, 2, 3]), sha256: 'a'.repeat(64), isIntact: true };
 const PARTS = { device: { pdfRenderer: phonePdfRenderer, captureFocus } };
 const viewerRef = createRef<DocumentViewerHandle>();
+const queryClient = new QueryClient();
 const refetch = jest.fn();
 
 beforeEach(() => {
@@ -55,7 +48,9 @@ beforeEach(() => {
 function Providers({ children }: { children: ReactNode }) {
   return (
     <AppPartsContext value={PARTS}>
-      <ScreenHost>{children}</ScreenHost>
+      <QueryClientProvider client={queryClient}>
+        <ScreenHost>{children}</ScreenHost>
+      </QueryClientProvider>
     </AppPartsContext>
   );
 }
@@ -77,6 +72,12 @@ function renderViewer(source = {}): void {
 function openViewer() {
   renderViewer();
   return screen.findByTestId('pdf');
+}
+
+async function loadPdf() {
+  const pdf = await screen.findByTestId('pdf');
+  fireEvent(pdf, 'load');
+  return pdf;
 }
 
 function enterPageNumber(text: string): void {
@@ -108,25 +109,36 @@ it('draws a replaced file from a new path', async () => {
   expect(new File(firstUri).exists).toBe(false);
 });
 
-it('shows the page that was scrolled to, without feeding it back as a prop', async () => {
-  const pdf = await openViewer();
-  fireEvent(pdf, 'pageChanged', 5, 12);
+it('shows the number of the page that was scrolled to', async () => {
+  renderViewer();
+  fireEvent(await loadPdf(), 'scrollToPage', 5);
   expect(screen.getByText('5 of 12')).toBeOnTheScreen();
-  expect(pdf.props.page).toBe(1);
+});
+
+it('stays on the page that was scrolled to when its layout changes', async () => {
+  renderViewer({ data: undefined });
+  act(() => viewerRef.current?.goToPage(7));
+  screen.rerender(createViewer());
+  const pdf = await loadPdf();
+  fireEvent(pdf, 'scrollToPage', 9);
+  fireEvent(pdf, 'layout');
+  expect(pdf.props.visiblePage).toBe(9);
 });
 
 it('jumps to a typed page', async () => {
-  await openViewer();
+  renderViewer();
+  const pdf = await loadPdf();
   enterPageNumber('9');
   await screen.findByText('9 of 12');
-  expect(mockSetPage).toHaveBeenCalledWith(9);
+  expect(pdf.props.visiblePage).toBe(9);
 });
 
 it('refuses a page that the file does not have', async () => {
-  await openViewer();
+  renderViewer();
+  const pdf = await loadPdf();
   enterPageNumber('13');
   expect(await screen.findByText('Enter a number from 1 to 12.')).toBeOnTheScreen();
-  expect(mockSetPage).not.toHaveBeenCalled();
+  expect(pdf.props.visiblePage).toBe(1);
 });
 
 it('shows the progress of the download', () => {
@@ -140,18 +152,19 @@ it('opens at a page that was requested during the download', async () => {
   renderViewer({ data: undefined });
   act(() => viewerRef.current?.goToPage(7));
   screen.rerender(createViewer());
-  expect((await screen.findByTestId('pdf')).props.page).toBe(7);
+  expect((await loadPdf()).props.visiblePage).toBe(7);
 });
 
 it('unmounts the native view beneath another screen, and returns to the same page', async () => {
-  fireEvent(await openViewer(), 'pageChanged', 5, 12);
+  renderViewer();
+  fireEvent(await loadPdf(), 'scrollToPage', 5);
   jest.mocked(useIsFocused).mockReturnValue(false);
   screen.rerender(createViewer());
   expect(screen.queryByTestId('pdf')).toBeNull();
 
   jest.mocked(useIsFocused).mockReturnValue(true);
   screen.rerender(createViewer());
-  expect(screen.getByTestId('pdf').props.page).toBe(5);
+  expect((await loadPdf()).props.visiblePage).toBe(5);
 });
 
 it('draws thumbnails by zero-based index, once the document is on screen', async () => {
@@ -159,7 +172,7 @@ it('draws thumbnails by zero-based index, once the document is on screen', async
   fireEvent.press(screen.getByLabelText('Show page thumbnails'));
   expect(screen.queryByTestId('thumbnail')).toBeNull();
 
-  fireEvent(pdf, 'loadComplete', 12);
+  fireEvent(pdf, 'load');
   const [thumbnail] = await screen.findAllByTestId('thumbnail');
   expect(thumbnail.props).toMatchObject({ page: 0, source: pdf.props.source.uri });
 });

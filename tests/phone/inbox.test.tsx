@@ -11,6 +11,7 @@ import { createDraftState } from '../../core/engine/drafting';
 import { toDocumentRow } from '../../core/engine/projections';
 import type { DocumentRow } from '../../core/schemas/document';
 import { ProgressLabel } from '../../src/components/DocumentCardFacts';
+import { ThemedRoot } from '../../src/components/ThemedRoot';
 import { SessionContext } from '../../src/hooks/useSession';
 import { InboxScreen } from '../../src/screens/inbox/InboxScreen';
 
@@ -94,7 +95,9 @@ beforeEach(async () => {
         <QueryClientProvider
           client={new QueryClient({ defaultOptions: { queries: { gcTime: 0 } } })}
         >
-          <InboxScreen route={{}} />
+          <ThemedRoot>
+            <InboxScreen route={{}} />
+          </ThemedRoot>
         </QueryClientProvider>
       </SafeAreaInsetsContext>
     </SessionContext>,

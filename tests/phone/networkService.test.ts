@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { enableNetwork } from 'firebase/firestore';
 import { NativeModules } from 'react-native';
 
+import { emitAppState } from './support/systemEvents';
 import { subscribeToNetwork } from '../../src/services/networkService';
 import { configureReachability } from '../../src/services/reachability';
 import { useNetworkStore } from '../../src/stores/networkStore';
@@ -70,4 +71,18 @@ it('reconnects Firestore when our server answers again', async () => {
   simulateNetwork();
   await recheckNetwork();
   expect(enableNetwork).toHaveBeenCalledTimes(1);
+});
+
+it('reconnects Firestore when the app returns from the background', async () => {
+  emitAppState('background');
+  emitAppState('active');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(enableNetwork).toHaveBeenCalledTimes(1);
+});
+
+it("keeps Firestore's connection through a Face ID prompt", async () => {
+  emitAppState('inactive');
+  emitAppState('active');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(enableNetwork).not.toHaveBeenCalled();
 });

@@ -5,6 +5,7 @@
 import '@shopify/react-native-skia/jestSetup.js';
 
 import { beforeEach, expect, it, jest } from '@jest/globals';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import sharp from 'sharp';
 
@@ -12,9 +13,11 @@ import { findPage, SAMPLE_SIDE } from '../../core/scan/findPage';
 import { type Size, WHOLE_PHOTO } from '../../core/scan/geometry';
 import { createRenderPlan, type ScanFilter } from '../../core/scan/renderPlan';
 import { phoneScanTools } from '../../src/device/phone/scanTools';
+import { MAX_PHOTO_SIDE } from '../../src/device/scanTools';
 import { createMarkedPhoto, locateMark, measureInks } from '../support/pageImages';
 
 const SOURCE_URI = 'file:///cache/Camera/shot.jpg';
+const decoderCache = new Set<string>();
 const mockFiles = new Map<string, Uint8Array>();
 
 function mockWriteFile(name: string, bytes: Uint8Array) {
@@ -31,14 +34,32 @@ jest.mock('expo-file-system', () => ({
     delete: () => mockFiles.delete(uri),
   })),
 }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'tag' }));
+jest.mock('expo-image', () => ({
+  Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('../../src/device/phone/fileAccess', () => ({ writeTemporaryFile: mockWriteFile }));
+jest.mock('../../src/device/phone/temporaryFiles', () => ({
+  ...jest.requireActual('../../src/device/phone/temporaryFiles'),
+  writeTemporaryFile: mockWriteFile,
+}));
 
-function createManipulatorContext(uri: string) {
-  const pipeline = sharp(mockFiles.get(uri)).autoOrient();
+/** As in expo-image's ImageLoader.swift: upright, within the given size, and cached on disk. */
+async function loadImage(uri: string, { maxWidth, maxHeight } = {}) {
+  decoderCache.add(uri);
+  const bytes = await sharp(mockFiles.get(uri))
+    .autoOrient()
+    .resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: true })
+    .png()
+    .toBuffer();
+  return { bytes, release: jest.fn() };
+}
+
+function createManipulatorContext({ bytes }: { bytes: Buffer }) {
+  const pipeline = sharp(bytes);
   const context = {
     release: jest.fn(),
     resize(size: Size) {
@@ -63,7 +84,17 @@ function createManipulatorContext(uri: string) {
 beforeEach(() => {
   mockFiles.clear();
   jest.mocked(ImageManipulator.manipulate).mockImplementation(createManipulatorContext);
-  const { Data } = jest.requireMock('@shopify/react-native-skia').Skia;
+  jest.mocked(Image.loadAsync).mockImplementation(loadImage);
+  jest.mocked(Image.clearDiskCache).mockImplementation(async () => decoderCache.clear());
+  const { Data, Surface } = jest.requireMock('@shopify/react-native-skia').Skia;
+  // Every test runs as on a locked iPhone, where a GPU surface drops what is drawn on it (Shopify/react-native-skia#3695).
+  jest
+    .spyOn(Surface, 'MakeOffscreen')
+    .mockImplementation((width, height) =>
+      Object.assign(Surface.Make(width, height), {
+        getCanvas: () => Surface.Make(1, 1).getCanvas(),
+      }),
+    );
   jest.spyOn(Data, 'fromURI').mockImplementation(async (uri) => Data.fromBytes(mockFiles.get(uri)));
 });
 
@@ -108,9 +139,18 @@ it('gives an upright page for a photo with EXIF orientation 6', async () => {
   expect(await locateMark(page)).toBe('portrait, top right');
 });
 
-it("deletes the camera's file once it is imported", async () => {
+it('never decodes all the pixels of an oversized photo', async () => {
+  const size = { width: 16_320, height: 400 };
+  const photo = sharp({ create: { ...size, channels: 3, background: 'white' } });
+  mockFiles.set(SOURCE_URI, await photo.jpeg().toBuffer());
+  await phoneScanTools.importPhoto(SOURCE_URI, SAMPLE_SIDE);
+  const [decoded] = jest.mocked(ImageManipulator.manipulate).mock.lastCall;
+  expect((await sharp(decoded.bytes).metadata()).width).toBeLessThanOrEqual(MAX_PHOTO_SIDE);
+});
+
+it("leaves no copy of a photo in the decoder's cache", async () => {
   await scanPhoto(await createMarkedPhoto(), 'original');
-  expect(mockFiles.has(SOURCE_URI)).toBe(false);
+  expect(decoderCache.size).toBe(0);
 });
 
 it("never deletes a photo outside the app's cache", () => {

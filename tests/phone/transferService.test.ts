@@ -2,6 +2,7 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { fetch } from 'expo/fetch';
 
 import { createNativeResponse } from './support/nativeResponse';
+import { emitAppState } from './support/systemEvents';
 import { downloadBytes, uploadFile } from '../../src/services/transferService';
 import { CancelledError } from '../../src/utils/CancelledError';
 
@@ -70,6 +71,22 @@ describe('an upload', () => {
 
   it('that sends nothing for 20 seconds is a connection failure', async () => {
     const { outcome } = startUpload();
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(await outcome).toMatchObject(CONNECTION_ERROR);
+  });
+
+  it('does not time out while the app is suspended and hears of no progress', async () => {
+    const { signal } = startUpload();
+    emitAppState('background');
+    await jest.advanceTimersByTimeAsync(120_000);
+    emitAppState('active');
+    expect(signal.aborted).toBe(false);
+  });
+
+  it('can time out again after the app has returned', async () => {
+    const { outcome } = startUpload();
+    emitAppState('background');
+    emitAppState('active');
     await jest.advanceTimersByTimeAsync(20_000);
     expect(await outcome).toMatchObject(CONNECTION_ERROR);
   });

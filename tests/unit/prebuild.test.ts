@@ -73,6 +73,46 @@ describe('the iOS project', () => {
     });
   });
 
+  it('adopts the scene life cycle, without which it crashes at launch', async () => {
+    const { UISceneConfigurations } = (await readPlist('Info.plist')).UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    expect(await readProjectFile('ios/Quillane/AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider',
+    );
+  });
+
+  it('opens copies of PDFs from other apps', async () => {
+    expect(await readPlist('Info.plist')).toMatchObject({
+      CFBundleDocumentTypes: [{ LSItemContentTypes: ['com.adobe.pdf'] }],
+      LSSupportsOpeningDocumentsInPlace: false,
+    });
+  });
+
+  it('has a share extension that takes a stack of files', async () => {
+    const { NSExtension } = plist.parse(
+      await readProjectFile('ios/expo-sharing-extension/Info.plist'),
+    );
+    expect(NSExtension.NSExtensionAttributes.NSExtensionActivationRule).toMatchObject({
+      NSExtensionActivationSupportsFileWithMaxCount: 50,
+    });
+  });
+
+  it('links the module that makes form fields read-only', async () => {
+    const { stdout } = await execa(
+      'expo-modules-autolinking',
+      ['resolve', '--platform', 'apple', '--json'],
+      { cwd: resolveFromRoot(), preferLocal: true },
+    );
+    expect(JSON.parse(stdout).modules).toContainEqual(
+      expect.objectContaining({
+        pods: [expect.objectContaining({ podName: 'ReadOnlyPdfForms' })],
+        appDelegateSubscribers: ['ReadOnlyPdfFormsSubscriber'],
+      }),
+    );
+  }, 60_000);
+
   it('asks for nothing else', async () => {
     const usageKeys = Object.keys(await readPlist('Info.plist')).filter((key) =>
       key.endsWith('UsageDescription'),
@@ -121,6 +161,15 @@ describe('the Android project', () => {
     expect(manifest).toContain('android:scheme="quillane"');
   });
 
+  it.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('takes PDFs by the %s intent', async (action) => {
+    const filters = (await readProjectFile(MANIFEST_PATH)).match(
+      /<intent-filter[^]*?<\/intent-filter>/g,
+    );
+    expect(
+      filters.filter((filter) => filter.includes('android:mimeType="application/pdf"')),
+    ).toContainEqual(expect.stringContaining(`"android.intent.action.${action}"`));
+  });
+
   it("keeps only the permissions in use, once the libraries' manifests are merged", async () => {
     const libraryPaths = Object.keys(dependencies)
       .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
@@ -132,6 +181,7 @@ describe('the Android project', () => {
     expect([...requested].filter((name) => !removed.includes(name)).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
       'CAMERA',
+      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',

@@ -9,7 +9,7 @@ import { Magnifier } from './Magnifier';
 import { ScannerLayout } from './ScannerLayout';
 import { ZoomableBox } from './ZoomableBox';
 import { clampToPhoto, moveCorner } from '../../../core/scan/cropping';
-import { type Point, type Quad, WHOLE_PHOTO } from '../../../core/scan/geometry';
+import { isWholePhoto, type Point, type Quad, WHOLE_PHOTO } from '../../../core/scan/geometry';
 import { Button } from '../../components/Button';
 import { SPACE } from '../../constants/theme';
 import type { ScanPage } from '../../stores/scanPage';
@@ -34,7 +34,7 @@ export function CropView({ photo, initialCorners, onApply, onClose }: CropViewPr
   // A detected corner can lie outside the photo, where its handle could not be reached.
   const getHandle = (index: CornerIndex) => clampToPhoto(corners[index]);
   const alternative =
-    corners === WHOLE_PHOTO && photo.detectedCorners ? photo.detectedCorners : WHOLE_PHOTO;
+    isWholePhoto(corners) && photo.detectedCorners ? photo.detectedCorners : WHOLE_PHOTO;
 
   function moveHandle(index: CornerIndex, target: Point): void {
     setCorners((current) => moveCorner(current, index, target));
