@@ -65,11 +65,18 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      // An SVG path of straight lines within 600 by 300, which `drawingSchema` also accepts.
+      function isDrawing(value) {
+        let point = '([0-5]?[0-9]{1,2}|600) ([0-2]?[0-9]{1,2}|300)';
+        return value is string && value.size() <= 8000 && value.matches('M' + point + '([ML]' + point + ')+');
+      }
+
       function isValidProfile(user) {
-        return changesOnly(['fullName', 'position', 'phone', 'language', 'timeZone', 'emailNoticesEnabled'])
+        return changesOnly(['fullName', 'position', 'phone', 'drawing', 'language', 'timeZone', 'emailNoticesEnabled'])
           && (user.fullName == resource.data.fullName || isLine(user.fullName, 120))
           && (user.position == null || isLine(user.position, 120))
           && (user.phone == null || user.phone.matches('[+]?[0-9 ().-]{5,24}'))
+          && (!('drawing' in user) || isDrawing(user.drawing))
           && user.language in ['en', 'ru']
           && user.get('timeZone', 'UTC').matches('[A-Za-z0-9_/:+-]{1,64}')
           && user.emailNoticesEnabled is bool;

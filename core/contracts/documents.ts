@@ -49,7 +49,12 @@ export const documentContracts = {
   }),
   saveRoutePlan: defineContract(
     'mutation',
-    { documentId: idSchema, ...planFields },
+    {
+      documentId: idSchema,
+      ...planFields,
+      /** The file on which the placements were made. Any other stored file refuses the call. */
+      fileId: allowAbsent(idSchema),
+    },
     z.object({
       /** A revision of the state that holds the saved plan. */
       revision: z.int().nonnegative(),

@@ -1,6 +1,7 @@
 import { EMPTY_AUDIT_HEAD } from '../audit/chain';
 import { AppError } from '../errors';
 import { assertAllowed } from './permissions';
+import { assertPlacementsValid, removePlacements } from './placements';
 import { findRouteLimitErrors } from './routeValidation';
 import { type Command, createTransition, type Transition } from './transition';
 import { type DocumentDetails, type DocumentState, FORMAT_VERSION } from '../schemas/document';
@@ -71,7 +72,8 @@ export function editDetails(
 
 export function attachFile(state: DocumentState, command: Command, file: FileInfo): Transition {
   assertAllowed(state, command.actor.userId, 'edit');
-  return createTransition(applyUnsentEdit(state, command, { file }), {
+  const plan = { ...state.plan, steps: removePlacements(state.plan.steps) };
+  return createTransition(applyUnsentEdit(state, command, { file, plan }), {
     events: [{ action: 'file_uploaded', detail: file.fileName }],
   });
 }
@@ -85,6 +87,7 @@ export function editPlan(
   assertAllowed(state, command.actor.userId, 'edit');
   const [limitError] = findRouteLimitErrors(plan.steps);
   if (limitError) throw new AppError(limitError.code);
+  assertPlacementsValid(plan.steps, state.file);
   return createTransition({ ...state, plan });
 }
 

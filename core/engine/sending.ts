@@ -68,10 +68,10 @@ export function startRound(
 function createSteps(plan: RoutePlan, membersById: ReadonlyMap<string, Person>): Step[] {
   return plan.map(({ mode, participants }) => ({
     mode,
-    participants: participants.map(({ userId, role }) => {
+    participants: participants.map(({ userId, ...assignment }) => {
       const member = membersById.get(userId);
       assertThat(member, 'not_a_member');
-      return { ...pickPerson(member), role, state: 'waiting', actedAt: null };
+      return { ...pickPerson(member), ...assignment, state: 'waiting', actedAt: null };
     }),
   }));
 }

@@ -9,13 +9,19 @@ export const stepModeSchema = z.enum(['sequential', 'parallel']);
 export const routeRoleSchema = z.enum(['coordinator', 'signer', 'observer']);
 export type RouteRole = z.infer<typeof routeRoleSchema>;
 
+/** An undefined `placement` arrives as null, and is stored as absent. */
+const planParticipantSchema = z
+  .object({ userId: idSchema, role: routeRoleSchema, placement: placementSchema.nullish() })
+  .transform(({ placement, ...participant }) => ({
+    ...participant,
+    ...(placement && { placement }),
+  }));
+
 /** A route as the initiator edits it. `findRouteErrors` decides whether it can be sent. */
 export const routePlanSchema = z.array(
   z.object({
     mode: stepModeSchema,
-    participants: z.array(
-      z.object({ userId: idSchema, role: routeRoleSchema, placement: placementSchema.optional() }),
-    ),
+    participants: z.array(planParticipantSchema),
   }),
 );
 export type RoutePlan = z.infer<typeof routePlanSchema>;

@@ -13,7 +13,7 @@ export const placementSchema = z.object({
 export type Placement = z.infer<typeof placementSchema>;
 
 /** The coordinate space of a drawing, and the width of its strokes in that space. */
-export const DRAWING = { width: 600, height: 200, strokeWidth: 5, maxLength: 8000 } as const;
+export const DRAWING = { width: 600, height: 300, strokeWidth: 5, maxLength: 8000 } as const;
 
 function listDrawingPoints(drawing: string) {
   const matches = [...drawing.matchAll(/(\d+)[ ,](\d+)/g)];

@@ -56,6 +56,10 @@ export const FIXED_COLORS = {
   scrim: 'rgba(8, 12, 24, 0.6)',
   cameraBackground: '#000000',
   paper: '#FFFFFF',
+  onPaperSecondary: BRAND.textSecondary,
+  ink: BRAND.navy,
+  inkFill: 'rgba(0, 40, 115, 0.12)',
+  accentFill: 'rgba(245, 158, 11, 0.2)',
 } as const;
 
 export type Tone = 'primary' | 'neutral' | 'info' | 'violet' | 'success' | 'warning' | 'danger';

@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
 import type { Bytes } from './fileAccess';
+import type { Size } from '../../core/scan/geometry';
 
 /** At zoom 1 a page fits the viewer's width. */
 export const MIN_ZOOM = 1;
@@ -38,6 +39,8 @@ export interface OpenedPdf {
   /** All pages in one scrolling, zoomable column that fills its parent. */
   Pages: ComponentType<PdfPagesProps>;
   Thumbnail: ComponentType<PdfThumbnailProps>;
+  /** In points, of the page as `Thumbnail` draws it: its crop box, rotated. */
+  getPageSize(pageNumber: number): Promise<Size>;
   /** Releases every copy of the file that the renderer made. */
   close(): void;
 }

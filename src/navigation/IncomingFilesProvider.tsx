@@ -43,14 +43,14 @@ function createFileHandover(navigation: ReturnType<typeof useAppNavigation>) {
 }
 
 interface IncomingFilesProviderProps {
-  isEnabled: boolean;
+  canCreateDocuments: boolean;
   focusedScreen: string | undefined;
   children: ReactNode;
 }
 
 /** Hands the device's incoming files to the focused screen if it takes them, and otherwise to New document. */
 export function IncomingFilesProvider({
-  isEnabled,
+  canCreateDocuments,
   focusedScreen,
   children,
 }: IncomingFilesProviderProps) {
@@ -59,6 +59,8 @@ export function IncomingFilesProvider({
   const { subscribeToIncomingFiles, subscribeToQueuedFiles, DropOverlay } = useDevice().files;
   const isSignedIn = use(SessionContext) !== null;
   const [{ handover, deliverFiles }] = useState(() => createFileHandover(navigation));
+  const isCheckScreen = focusedScreen === 'CheckFile' || focusedScreen === 'CheckCopy';
+  const isEnabled = canCreateDocuments || isCheckScreen;
 
   useEffect(() => {
     if (isEnabled) return subscribeToIncomingFiles?.(deliverFiles);
@@ -71,10 +73,9 @@ export function IncomingFilesProvider({
     if (!isEnabled) return subscribeToQueuedFiles?.(() => showToast(waitingMessage));
   }, [isEnabled, subscribeToQueuedFiles, waitingMessage]);
 
-  const dropText =
-    focusedScreen === 'CheckFile'
-      ? { title: t('exporting.check.title'), message: t('exporting.check.drop') }
-      : { title: t('compose.drop.title'), message: t('compose.drop.message') };
+  const dropText = isCheckScreen
+    ? { title: t('exporting.check.title'), message: t('exporting.check.drop') }
+    : { title: t('compose.drop.title'), message: t('compose.drop.message') };
   return (
     <FileHandoverContext value={handover}>
       {children}

@@ -25,7 +25,7 @@ export function WorkspaceLayout({
     <SafeAreaView edges={['left', 'right']} style={styles.row}>
       {membership && isWide && <SideRail activeTab={activeTab} />}
       <IncomingFilesProvider
-        isEnabled={membership?.isGuest === false}
+        canCreateDocuments={membership?.isGuest === false}
         focusedScreen={state.routes.at(-1)?.name}
       >
         <View role="main" style={styles.content}>

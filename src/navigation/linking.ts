@@ -37,6 +37,7 @@ const config: LinkingOptions<RootParams>['config'] = {
     Document: 'documents/:documentId',
     EditDocument: 'documents/:documentId/edit',
     RouteEditor: 'documents/:documentId/route',
+    Placement: 'documents/:documentId/signatures',
     File: {
       path: 'documents/:documentId/file',
       parse: { round: Number, page: (text) => Number.parseInt(text, 10) || 1 },
@@ -45,6 +46,7 @@ const config: LinkingOptions<RootParams>['config'] = {
     Share: 'documents/:documentId/share',
     Filing: 'documents/:documentId/filing',
     CheckFile: 'check',
+    CheckCopy: 'check-copy',
     Profile: 'profile',
     Members: 'members',
     Devices: 'devices',

@@ -12,12 +12,13 @@ import { EditDocumentScreen } from '../screens/compose/EditDocumentScreen';
 import { NewDocumentScreen } from '../screens/compose/NewDocumentScreen';
 import { DocumentScreen } from '../screens/document/DocumentScreen';
 import { ShareScreen } from '../screens/document/ShareScreen';
-import { CheckFileScreen } from '../screens/exports/CheckFileScreen';
+import { CheckCopyScreen, CheckFileScreen } from '../screens/exports/CheckFileScreen';
 import { FilingScreen } from '../screens/filing/FilingScreen';
 import { FolderScreen } from '../screens/folders/FolderScreen';
 import { AboutScreen } from '../screens/info/AboutScreen';
 import { HelpScreen } from '../screens/info/HelpScreen';
 import { PrivacyScreen } from '../screens/info/PrivacyScreen';
+import { PlacementScreen } from '../screens/marks/PlacementScreen';
 import { RouteEditorScreen } from '../screens/route/RouteEditorScreen';
 import { LazyScannerScreen } from '../screens/scanner/LazyScannerScreen';
 import { DevicesScreen } from '../screens/signing/DevicesScreen';
@@ -32,6 +33,7 @@ type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
 const COMMON_SCREENS: Screens = {
   SignInLink: SignInLinkScreen,
+  CheckCopy: CheckCopyScreen,
   Help: HelpScreen,
   About: AboutScreen,
   Privacy: PrivacyScreen,
@@ -75,6 +77,7 @@ const MEMBER_SCREENS: Screens = {
   EditDocument: EditDocumentScreen,
   Scanner: LazyScannerScreen,
   RouteEditor: RouteEditorScreen,
+  Placement: PlacementScreen,
   Share: ShareScreen,
   Filing: FilingScreen,
   Members: MembersScreen,

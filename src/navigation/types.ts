@@ -41,6 +41,7 @@ export type RootParams = {
   /** `scanId` continues a stored scan. */
   Scanner: (ScanTarget & { scanId?: string }) | undefined;
   RouteEditor: DocumentParams;
+  Placement: DocumentParams;
   /** `fileId` and `sha256` come from a list's row, and stay out of the URL. */
   Document: DocumentParams & { fileId?: string; sha256?: string };
   File: DocumentParams & { round?: number; page?: number };
@@ -48,6 +49,7 @@ export type RootParams = {
   Share: DocumentParams;
   Filing: DocumentParams;
   CheckFile: undefined;
+  CheckCopy: undefined;
   Profile: undefined;
   Members: undefined;
   Devices: undefined;

@@ -1,4 +1,6 @@
-import { commitWrites, type RecordWrite } from './recordService';
+import { deleteField } from 'firebase/firestore';
+
+import { commitWrites, type RecordWrite, updateRecord } from './recordService';
 import { getServerTime } from './serverClock';
 import { getPrivateSectionPath, PRIVATE_SECTIONS, type Profile } from '../../core/schemas/user';
 
@@ -22,4 +24,9 @@ export function saveProfileEdits(userId: string, edits: ProfileEdits): Promise<v
       });
   }
   return commitWrites(writes);
+}
+
+/** An empty `drawing` removes the stored one. */
+export function saveDrawing(userId: string, drawing: string): Promise<void> {
+  return updateRecord(`users/${userId}`, { drawing: drawing || deleteField() });
 }

@@ -50,7 +50,7 @@ test('the initiator has one row of buttons, and 60% of the height for the page, 
 
   await coordinator.act(documentId, 'approve');
   await signer.act(documentId, 'sign');
-  await expectLayoutTargets(page, 'signed', ['Verify', 'Complete']);
+  await expectLayoutTargets(page, 'signed', ['Signed copy', 'Complete']);
 
   await team.owner.call('completeDocument', { documentId });
   await expectLayoutTargets(page, 'completed', ['Signed copy', 'Track the filing']);

@@ -72,8 +72,7 @@ test('a new guest signs in five taps from the mail, and a second mail leads to t
 
   await page.goto('about:blank');
   await page.goto(await waitForMailedLink(email, 'Your signed copy'));
-  await getButton(page, 'Signed copy').click();
-  const { bytes } = await saveExport(page.getByRole('dialog'), 'Signed copy');
+  const { bytes } = await saveExport(getButton(page, 'Signed copy'));
   expect((await readPdf(bytes)).text).toContain('Greta Guest');
 });
 

@@ -261,6 +261,7 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
   getSignedEvents: [[...READERS, ...SIGNED_GUESTS], forDocument('signedId')],
   getSignerKeys: [[...READERS, ...SIGNED_GUESTS], forDocument('signedId')],
   getExportUrl: [[...READERS, ...SIGNED_GUESTS], forDocument('signedId', { format: 'evidence' })],
+  checkSignedCopy: [EVERYONE, ({ approval }) => ({ sha256: approval.sha256 })],
   checkFile: [SIGNED_IN, ({ approval }) => ({ sha256: approval.sha256 })],
 
   recordFiling: [

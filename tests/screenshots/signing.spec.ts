@@ -81,6 +81,7 @@ test('Export, Check a file and Verify', async ({ openApp }) => {
 
   await page.goto(path);
   await openExportSheet(page);
+  await page.getByText('Exported', { exact: true }).waitFor();
   await captureScreen(page, 'export', () => waitForDrawnPage(page));
 
   await getButton(page, 'Close').click();

@@ -1,5 +1,6 @@
 import { loadDocument, stageTransition } from './changeDocument';
 import { editPlan } from '../../../core/engine/drafting';
+import { removePlacements } from '../../../core/engine/placements';
 import { assertPlanIsCurrent } from '../../../core/engine/planEditing';
 import { getUniqueUserIds } from '../../../core/engine/selectors';
 import { startRound } from '../../../core/engine/sending';
@@ -35,7 +36,7 @@ export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
     userId,
     workspaceId,
     kind,
-    steps,
+    steps: removePlacements(steps),
     name: null,
     usedAt: context.clock.now(),
   });

@@ -5,7 +5,7 @@ import {
   type VerifiedRound,
   verifyRound,
 } from './evidence/signingRecords';
-import type { FileMatch } from '../../../core/contracts/exports';
+import { checkedSignatureSchema, type FileMatch } from '../../../core/contracts/exports';
 import { hasErrorCode } from '../../../core/errors';
 import { queryDocumentsByHash, queryRoundsByHash } from '../../../core/queries/exports';
 import type { DocumentState } from '../../../core/schemas/document';
@@ -88,15 +88,7 @@ function describeMatch(readable: ReadableRound, records: SigningRecords): FileMa
     round: sentRound.round,
     fileKind,
     verdict: getVerdict(readable, verified),
-    signatures: (verified?.signatures ?? []).map(
-      ({ id, fullName, position, isGuest = false, signedAt }) => ({
-        id,
-        fullName,
-        position,
-        isGuest,
-        signedAt,
-      }),
-    ),
+    signatures: checkedSignatureSchema.array().parse(verified?.signatures ?? []),
   };
 }
 

@@ -1,5 +1,6 @@
-import { PdfView } from 'react-native-pdf-light';
+import { PdfUtil, PdfView } from 'react-native-pdf-light';
 
+import type { Size } from '../../../core/scan/geometry';
 import type { PdfRenderer } from '../pdfRenderer';
 import { PdfPages } from './PdfPages';
 import { deleteIfExists, writeTemporaryFile } from './temporaryFiles';
@@ -10,6 +11,7 @@ export const phonePdfRenderer: PdfRenderer = {
   async openPdf({ bytes, sha256 }) {
     // Both native views cache by path, so the name must change with the content.
     const file = writeTemporaryFile(`${sha256}.pdf`, bytes);
+    let pageSizes: Size[] | undefined;
     return {
       Pages: (props) => <PdfPages {...props} uri={file.uri} />,
       Thumbnail: ({ pageNumber, width, height }) => (
@@ -20,6 +22,12 @@ export const phonePdfRenderer: PdfRenderer = {
           style={{ width, height }}
         />
       ),
+      async getPageSize(pageNumber) {
+        pageSizes ??= await PdfUtil.getPageSizes(file.uri);
+        const size = pageSizes[pageNumber - 1];
+        if (!size) throw new RangeError(`\`pageNumber\` ${pageNumber} exceeds ${pageSizes.length}`);
+        return size;
+      },
       close: () => deleteIfExists(file.parentDirectory),
     };
   },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { removePlacements } from '../../../core/engine/placements';
 import { listSuggestedRoutes } from '../../../core/engine/routeSuggestions';
 import { querySavedRoutes } from '../../../core/queries/savedRoutes';
 import type { DocumentKind } from '../../../core/schemas/document';
@@ -22,7 +23,8 @@ export function useRouteSaving(onSuccess: () => void) {
   const scope = useMemberScope();
   // The rules require an id that starts with the owner's user id.
   function saveRoute({ id = `${scope.userId}_${randomUUID()}`, ...fields }: RouteInput) {
-    const route: SavedRoute = { id, ...scope, ...fields, usedAt: Date.now() };
+    const steps = removePlacements(fields.steps);
+    const route: SavedRoute = { id, ...scope, ...fields, steps, usedAt: Date.now() };
     return saveRecord(`savedRoutes/${id}`, route);
   }
   return useAction(saveRoute, { onSuccess });

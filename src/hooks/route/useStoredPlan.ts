@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
 import { MINUTE_MS } from '../../../core/durations';
+import { removePlacements } from '../../../core/engine/placements';
 import { canReplacePlan, hashPlan, type Plan } from '../../../core/engine/planEditing';
 import type { DocumentState } from '../../../core/schemas/document';
 import { callServer } from '../../services/callService';
@@ -11,6 +12,8 @@ interface PlanEdit {
   plan: Plan;
   /** The stored plan that editing began from, and each edit since, whose save may have committed. */
   basePlanHashes: string[];
+  /** The document's file at the time of the edit. */
+  fileId?: string;
 }
 
 export interface StoredPlan extends PlanEdit {
@@ -20,6 +23,11 @@ export interface StoredPlan extends PlanEdit {
   /** An unsaved edit that another device's change has overtaken. `plan` is then that device's. */
   conflictingPlan: Plan | null;
   discardEdit: () => void;
+}
+
+/** The edited plan, without the placements of a file that has been replaced since. */
+function fitEditToFile({ plan, fileId }: PlanEdit, { file }: DocumentState): Plan {
+  return fileId === file?.fileId ? plan : { ...plan, steps: removePlacements(plan.steps) };
 }
 
 /** A document's live plan. An edit is shown optimistically, and saved unless the stored plan is newer. */
@@ -55,7 +63,7 @@ export function useStoredPlan(state: DocumentState): StoredPlan {
 
   function setPlan(plan: Plan): void {
     const basePlanHashes = [...new Set([...shown.basePlanHashes, hashPlan(shown.plan)])];
-    const nextEdit = { plan, basePlanHashes };
+    const nextEdit = { plan, basePlanHashes, fileId: state.file?.fileId };
     latestEditRef.current = nextEdit;
     setLastEdit(nextEdit);
     save.mutate(nextEdit);
@@ -66,7 +74,7 @@ export function useStoredPlan(state: DocumentState): StoredPlan {
     setPlan,
     isSaving: edit !== null && !reply && !error,
     saveError: edit && !hasConflict ? error : null,
-    conflictingPlan: hasConflict ? edit.plan : null,
+    conflictingPlan: hasConflict ? fitEditToFile(edit, state) : null,
     discardEdit: () => setLastEdit(null),
   };
 }

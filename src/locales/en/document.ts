@@ -66,6 +66,7 @@ export const document = {
     share: 'Share',
     verify: 'Verify',
     export: 'Signed copy',
+    exportEvidence: 'Evidence pack',
     filing: 'Track the filing',
     saveOriginal: 'Save the original',
     edit: 'Edit',

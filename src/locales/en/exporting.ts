@@ -23,19 +23,25 @@ export const exporting = {
     'The stored file no longer matches the one that was signed, so it cannot be exported. This is recorded in the history.',
   check: {
     title: 'Check a file',
+    copyTitle: 'Check a signed copy',
     introTitle: 'Is this what was signed?',
-    introMessage:
-      'Choose a PDF that you were sent, an original or a signed copy, to see who signed it and when.',
+    introMessages: {
+      documents:
+        'Choose a PDF that you were sent, an original or a signed copy, to see who signed it and when.',
+      copies:
+        'Choose a signed copy or a certificate from Quillane to see who signed what, and when.',
+    },
     features: {
       exact: {
         title: 'Exact to the byte',
         message: 'The smallest edit makes it a different file.',
       },
       local: { title: 'Never uploaded', message: 'Only the file’s hash leaves this device.' },
-      private: {
-        title: 'Only your documents',
-        message: 'It is compared with those that you may open.',
+      documents: {
+        title: 'Originals stay private',
+        message: 'An original is compared only with documents that you may open.',
       },
+      copies: { title: 'No account needed', message: 'Anyone who holds the file can check it.' },
     },
     pick: 'Choose a PDF',
     drop: 'Drop the file to check it',
@@ -68,10 +74,39 @@ export const exporting = {
         title: 'No match',
         message:
           'None of the documents that you may open was sent or signed with exactly this file.',
+        advice:
+          'Nor is it a signed copy that Quillane issued. Even saving or printing a PDF again changes it. Ask the sender for the file as Quillane gave it, or to share the document with you.',
+      },
+      unknown_copy: {
+        title: 'Not a copy that we issued',
+        message:
+          'This file has been changed since it was exported, or it is not a signed copy from Quillane.',
+        advice:
+          'Even saving or printing a PDF again changes it, and an original without its certificate cannot be checked here. Ask the sender for the signed copy as Quillane gave it.',
+      },
+      invalid_copy: {
+        title: 'Cannot be confirmed',
+        message:
+          'Quillane issued this file, but the stored signatures or history now fail their check.',
+        advice: 'Keep the file as it is. Ask the sender to open the document and choose Verify.',
+      },
+      zip: {
+        title: 'This is a ZIP file, not a PDF',
+        message: 'An archive or an office document cannot be checked.',
+        advice: 'If it is an evidence pack, unpack it and choose certificate.pdf.',
+      },
+      not_pdf: {
+        title: 'This is not a PDF',
+        message: 'A photo or any other kind of file cannot be checked.',
+        advice: 'Ask the sender for the PDF as Quillane gave it.',
       },
     },
-    unknownAdvice:
-      'Even saving or printing a PDF again changes it. Ask the sender for the file as Quillane gave it, or to share the document with you.',
+    signedPages_one: '{{count}} signed page',
+    signedPages_other: '{{count}} signed pages',
+    workspace: 'Sent from the workspace',
+    issuedAt: 'This file was issued',
+    identityNote:
+      'Quillane confirmed each signer’s e-mail address. Names, positions and the workspace’s name are as people entered them.',
     fileKinds: {
       original: 'Original',
       'signed-copy': 'Signed copy',

@@ -5,6 +5,7 @@ export const marks = {
     progress: '{{placedCount}} of {{signerCount}} placed',
     signers: 'Signers',
     signerInStep: '{{name}}, step {{stepNumber}}',
+    placedSigner: '{{name}}, box on page {{page}}',
     hint: 'Tap the page where {{name}} signs.',
     position: 'Page {{page}}: {{x}}% from the left, {{y}}% from the top, {{width}}% wide',
     pageLabel: 'Page {{pageNumber}} with its signature boxes',

@@ -66,6 +66,7 @@ export const document = {
     share: 'Поделиться',
     verify: 'Проверить',
     export: 'Подписанная копия',
+    exportEvidence: 'Пакет доказательств',
     filing: 'Подача в госорган',
     saveOriginal: 'Сохранить оригинал',
     edit: 'Изменить',

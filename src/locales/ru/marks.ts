@@ -5,6 +5,7 @@ export const marks = {
     progress: 'Указано: {{placedCount}} из {{signerCount}}',
     signers: 'Подписанты',
     signerInStep: '{{name}}, шаг {{stepNumber}}',
+    placedSigner: '{{name}}, поле на странице {{page}}',
     hint: 'Коснитесь места, где подписывает {{name}}.',
     position: 'Стр. {{page}}: {{x}}% слева, {{y}}% сверху, ширина {{width}}%',
     pageLabel: 'Страница {{pageNumber}} с полями для подписей',

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { DrawingRow } from '../marks/DrawingRow';
 
 const LINKS = [
   { screen: 'Profile', name: 'profile', icon: 'person-outline' },
@@ -27,6 +28,7 @@ export function AccountLinks() {
             onPress={() => navigation.navigate(screen)}
           />
         ))}
+        <DrawingRow />
       </Card>
     </Section>
   );

@@ -11,6 +11,11 @@ import { usePreferencesStore } from '../../stores/preferencesStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { INFO_PAGES } from '../info/infoPages';
 
+const LINKS = [
+  ...INFO_PAGES,
+  { screen: 'CheckCopy', titleKey: 'exporting.check.copyTitle' },
+] as const;
+
 export function WelcomeLinks() {
   const { t, i18n } = useTranslation();
   const navigation = useAppNavigation();
@@ -23,7 +28,7 @@ export function WelcomeLinks() {
 
   return (
     <View style={styles.links}>
-      {INFO_PAGES.map(({ screen, titleKey }) => (
+      {LINKS.map(({ screen, titleKey }) => (
         <Touchable key={screen} onPress={() => navigation.navigate(screen)} style={styles.link}>
           <AppText variant="label" color={FIXED_COLORS.onDarkSecondary}>
             {t(titleKey)}

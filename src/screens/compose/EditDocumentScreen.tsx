@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { DetailsFields } from './DetailsFields';
 import { FileField } from './FileField';
 import { UploadStatus } from './UploadStatus';
+import { countPlacements } from '../../../core/engine/placements';
 import type { DocumentState } from '../../../core/schemas/document';
+import { Callout } from '../../components/Callout';
 import { FooterButton } from '../../components/FooterButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -57,6 +59,9 @@ function DocumentEditor({ state }: { state: DocumentState }) {
         selection={selection}
         onScan={() => navigation.navigate('Scanner', { documentId: state.id })}
       />
+      {countPlacements(state.plan.steps) > 0 && (
+        <Callout tone="warning" message={t('marks.placement.replacementWarning')} />
+      )}
     </Section>
   );
   return (

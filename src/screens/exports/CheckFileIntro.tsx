@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import type { CheckScope } from '../../hooks/exports/useFileCheck';
 import { useIsWide } from '../../hooks/useLayout';
 
-const FEATURES = [
-  { key: 'exact', icon: 'finger-print-outline' },
-  { key: 'local', icon: 'phone-portrait-outline' },
-  { key: 'private', icon: 'lock-closed-outline' },
-] as const;
+const FEATURE_ICONS = {
+  exact: 'finger-print-outline',
+  local: 'phone-portrait-outline',
+  documents: 'lock-closed-outline',
+  copies: 'globe-outline',
+} as const;
 
-export function CheckFileIntro() {
+export function CheckFileIntro({ scope }: { scope: CheckScope }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   return (
@@ -20,13 +22,13 @@ export function CheckFileIntro() {
       <EmptyState
         icon="shield-checkmark-outline"
         title={t('exporting.check.introTitle')}
-        message={t('exporting.check.introMessage')}
+        message={t(`exporting.check.introMessages.${scope}`)}
       />
       <Card isList style={isWide && styles.row}>
-        {FEATURES.map(({ key, icon }) => (
+        {(['exact', 'local', scope] as const).map((key) => (
           <View key={key} style={isWide && styles.column}>
             <ListRow
-              icon={icon}
+              icon={FEATURE_ICONS[key]}
               title={t(`exporting.check.features.${key}.title`)}
               subtitle={t(`exporting.check.features.${key}.message`)}
             />

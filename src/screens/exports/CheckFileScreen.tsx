@@ -10,15 +10,24 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { TwoColumns } from '../../components/TwoColumns';
 import { SPACE } from '../../constants/theme';
-import { useFileCheck } from '../../hooks/exports/useFileCheck';
+import { type CheckScope, useFileCheck } from '../../hooks/exports/useFileCheck';
 
 export function CheckFileScreen() {
+  return <FileCheck scope="documents" />;
+}
+
+/** The page to which a certificate's address and QR code lead. */
+export function CheckCopyScreen() {
+  return <FileCheck scope="copies" />;
+}
+
+function FileCheck({ scope }: { scope: CheckScope }) {
   const { t } = useTranslation();
-  const { file, result, selection, lookUp, pickFile } = useFileCheck();
+  const { file, result, selection, lookUp, pickFile } = useFileCheck(scope);
 
   return (
     <Screen
-      title={t('exporting.check.title')}
+      title={t(scope === 'copies' ? 'exporting.check.copyTitle' : 'exporting.check.title')}
       width="content"
       footer={
         <FooterButton
@@ -38,12 +47,12 @@ export function CheckFileScreen() {
             <View aria-live="polite" style={styles.results}>
               {lookUp.isBusy && <Skeleton />}
               <ActionError action={lookUp} />
-              {result && <CheckResults result={result} />}
+              {result && <CheckResults scope={scope} file={file} result={result} />}
             </View>
           }
         />
       ) : (
-        <CheckFileIntro />
+        <CheckFileIntro scope={scope} />
       )}
     </Screen>
   );

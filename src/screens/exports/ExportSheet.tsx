@@ -1,9 +1,10 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportOption } from './ExportOption';
 import { hasErrorCode } from '../../../core/errors';
 import type { DocumentState } from '../../../core/schemas/document';
-import { exportFormatSchema } from '../../../core/schemas/exportedFile';
+import { type ExportFormat, exportFormatSchema } from '../../../core/schemas/exportedFile';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
@@ -11,10 +12,19 @@ import { Sheet } from '../../components/Sheet';
 import { TransferProgress } from '../../components/TransferProgress';
 import { useDocumentExport } from '../../hooks/exports/useDocumentExport';
 
-export function ExportSheet({ state, onClose }: { state: DocumentState; onClose: () => void }) {
+interface ExportSheetProps {
+  state: DocumentState;
+  /** Exported as soon as the sheet opens. */
+  initialFormat: ExportFormat;
+  onClose: () => void;
+}
+
+export function ExportSheet({ state, initialFormat, onClose }: ExportSheetProps) {
   const { t } = useTranslation();
   const exportAction = useDocumentExport(state);
   const { busyFormat, savedFormats, error } = exportAction;
+  const startExport = useEffectEvent(() => exportAction.run(initialFormat));
+  useEffect(() => startExport(), []);
 
   return (
     <Sheet

@@ -9,7 +9,8 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 
-type Verdict = FileMatch['verdict'] | 'unknown';
+type Verdict =
+  FileMatch['verdict'] | 'unknown' | 'unknown_copy' | 'invalid_copy' | 'zip' | 'not_pdf';
 
 const VERDICT_APPEARANCE: Record<Verdict, Appearance> = {
   signed: { tone: 'success', icon: 'shield-checkmark' },
@@ -18,6 +19,10 @@ const VERDICT_APPEARANCE: Record<Verdict, Appearance> = {
   earlier_round: { tone: 'warning', icon: 'albums' },
   invalid: { tone: 'danger', icon: 'alert-circle' },
   unknown: { tone: 'warning', icon: 'help-circle' },
+  unknown_copy: { tone: 'danger', icon: 'close-circle' },
+  invalid_copy: { tone: 'danger', icon: 'alert-circle' },
+  zip: { tone: 'warning', icon: 'archive' },
+  not_pdf: { tone: 'warning', icon: 'document' },
 };
 
 export function MatchVerdict({ verdict }: { verdict: Verdict }) {

@@ -16,6 +16,7 @@ import type { AwaitableAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Loadable } from '../../types/loadable';
 import { UploadStatus } from '../compose/UploadStatus';
+import { PlacementRow } from '../marks/PlacementRow';
 
 /** A draft that New document has just created. */
 interface NewDraft {
@@ -88,6 +89,9 @@ export function DocumentRouteForm({ state, members, newDraft }: DocumentRouteFor
         onPlanChange={changePlan}
         onSend={(message) => send.run({ documentId, ...plan, basePlanHashes, message })}
       >
+        {file && (
+          <PlacementRow documentId={documentId} steps={plan.steps} disabled={hasUnsavedEdit} />
+        )}
         {file && <DraftCard state={state} />}
       </RouteForm>
       {isUploadUnfinished && !send.isBusy && (

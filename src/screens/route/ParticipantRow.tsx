@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 import { ParticipantSheet } from './ParticipantSheet';
+import { setPlacement } from '../../../core/engine/placements';
 import {
   moveItem,
   type PlanParticipant,
@@ -55,7 +56,8 @@ export function ParticipantRow({
   }
 
   function updateParticipant(changes: Partial<PlanParticipant>): void {
-    applyChange(replaceItem(participants, index, { ...participant, ...changes }));
+    const changed = setPlacement({ ...participant, ...changes }, participant.placement);
+    applyChange(replaceItem(participants, index, changed));
   }
 
   return (

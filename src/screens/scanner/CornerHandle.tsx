@@ -7,7 +7,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { ZoomContext } from './ZoomableBox';
+import type { ZoomContext } from '../../components/zoom/ZoomableBox';
 import type { Point, Size } from '../../../core/scan/geometry';
 import { Touchable } from '../../components/Touchable';
 import { FIXED_COLORS, RADIUS } from '../../constants/theme';

@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { StageNotice } from './StageNotice';
-import { ZoomableBox } from './ZoomableBox';
+import { ZoomableBox } from '../../components/zoom/ZoomableBox';
 import { Callout } from '../../components/Callout';
 import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import { needsCropping, type ScanPage } from '../../stores/scanPage';

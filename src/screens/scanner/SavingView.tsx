@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { FittedBox } from './FittedBox';
+import { FittedBox } from '../../components/zoom/FittedBox';
 import { ScannerLayout } from './ScannerLayout';
 import { Card } from '../../components/Card';
 import { TransferProgress } from '../../components/TransferProgress';

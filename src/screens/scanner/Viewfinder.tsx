@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 
-import { FittedBox } from './FittedBox';
+import { FittedBox } from '../../components/zoom/FittedBox';
 import { useIsLandscape } from './ScannerLayout';
 import type { Size } from '../../../core/scan/geometry';
 import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';

@@ -17,6 +17,7 @@ import { useSession } from '../../hooks/useSession';
 import type { CheckedFile } from '../../services/fileService';
 import { describeEndedTurn } from '../document/actions/describeEndedTurn';
 import { FileChangedBanner } from '../document/status/FileChangedBanner';
+import { SignaturePreview } from '../marks/SignaturePreview';
 
 interface SignSheetProps {
   /** The state and the file that were on screen when the sheet opened. These are what is signed. */
@@ -92,6 +93,7 @@ export function SignSheet({ state, file, currentState, onSigned, onClose }: Sign
         state={state}
         isHashConfirmed={fileCheck.isDeviceCopyIntact && fileCheck.isStoredCopyIntact}
       />
+      <SignaturePreview state={state} file={file} />
       <AppText variant="small" isSecondary>
         {t('signing.sheet.meaning', { name: user.fullName })}
       </AppText>

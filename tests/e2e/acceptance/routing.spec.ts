@@ -4,6 +4,7 @@ import { createTeam } from '../../support/team';
 import {
   approveOpenDocument,
   buildRoute,
+  chooseMenuAction,
   expectStatus,
   getButton,
   openTab,
@@ -152,7 +153,7 @@ test('Verify shows every signature of a signed document as valid', async ({ open
   for (const signer of members) await signer.act(documentId, 'sign');
   const page = await openApp({ user: owner, workspaceId, path: `/documents/${documentId}` });
 
-  await getButton(page, 'Verify').click();
+  await chooseMenuAction(page, 'Verify');
 
   await expect(page.getByText('All signatures are valid')).toBeVisible();
   for (const { profile } of members)

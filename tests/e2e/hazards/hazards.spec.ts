@@ -5,6 +5,7 @@ import { DOCUMENT_FORMS } from './documentForms';
 import { DRAFT_FORMS } from './draftForms';
 import { GUEST_FORMS } from './guestForms';
 import type { HazardForm } from './hazardForm';
+import { MARK_FORMS } from './markForms';
 import { WORKSPACE_FORMS } from './workspaceForms';
 import { holdRequests } from '../support/connection';
 import { expect, test } from '../support/fixtures';
@@ -16,6 +17,7 @@ const FORMS = {
   ...DOCUMENT_FORMS,
   ...DRAFT_FORMS,
   ...GUEST_FORMS,
+  ...MARK_FORMS,
   ...WORKSPACE_FORMS,
 };
 

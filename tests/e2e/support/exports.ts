@@ -4,16 +4,16 @@ import type { Locator, Page } from '@playwright/test';
 
 import { chooseMenuAction } from './documents';
 
-/** From the screen of a signed document. */
+/** From the screen of a signed document. The export of the signed copy starts with it. */
 export async function openExportSheet(page: Page): Promise<Locator> {
   await chooseMenuAction(page, 'Signed copy');
   return page.getByRole('dialog', { name: 'Export' });
 }
 
-export async function saveExport(sheet: Locator, option: 'Signed copy' | 'Evidence pack') {
+export async function saveExport(button: Locator) {
   const [download] = await Promise.all([
-    sheet.page().waitForEvent('download', { timeout: 60_000 }),
-    sheet.getByRole('button', { name: option }).click(),
+    button.page().waitForEvent('download', { timeout: 60_000 }),
+    button.click(),
   ]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

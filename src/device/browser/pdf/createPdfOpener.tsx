@@ -39,6 +39,10 @@ export function createPdfOpener(port: Worker, assetsUrl: string): PdfRenderer['o
       return {
         Pages: (props) => <PdfPages {...props} {...source} />,
         Thumbnail: (props) => <PdfThumbnail {...props} queue={thumbnailQueue} />,
+        async getPageSize(pageNumber) {
+          const { width, height } = (await pdf.getPage(pageNumber)).getViewport({ scale: 1 });
+          return { width, height };
+        },
         close,
       };
     } catch (error) {

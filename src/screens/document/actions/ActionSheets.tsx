@@ -57,7 +57,9 @@ export function ActionSheets({ state, actions, deletion }: ActionSheetsProps) {
     case 'move':
       return <MoveDocumentSheet state={state} onClose={closeSheet} />;
     case 'export':
-      return <ExportSheet state={state} onClose={closeSheet} />;
+      return <ExportSheet state={state} initialFormat="signed-copy" onClose={closeSheet} />;
+    case 'exportEvidence':
+      return <ExportSheet state={state} initialFormat="evidence" onClose={closeSheet} />;
     case 'rounds':
       return <RoundsSheet state={state} onClose={closeSheet} />;
     default:

@@ -50,7 +50,7 @@ describe('listBarActions', () => {
     driver.act('cora', 'approve');
     driver.act('sam', 'sign');
     expect(listBarActions(createContext(driver.state, INITIATOR_ID))).toEqual([
-      'verify',
+      'export',
       'complete',
     ]);
     expect(listBarActions(createContext(driver.state, 'sam'))).toEqual(['verify', 'export']);

@@ -25,7 +25,7 @@ export function listBarActions({ state, userId, isFileChanged }: ActionContext):
   if (canPerform('edit'))
     return state.file ? ['edit', state.status === 'draft' ? 'send' : 'resend'] : ['addFile'];
   if (canPerform('recall')) return ['recall', 'nudge'];
-  if (canPerform('complete')) return ['verify', 'complete'];
+  if (canPerform('complete')) return ['export', 'complete'];
   if (canPerform('recordFiling') || canPerform('recordFilingOutcome')) return ['export', 'filing'];
   if (canPerform('export')) return ['verify', 'export'];
   return state.status === 'signed' ? ['verify'] : [];

@@ -42,6 +42,7 @@ const DEFINITIONS = {
     isInMenu: ({ state }) => state.round > 0,
   },
   export: { icon: 'ribbon-outline', isInMenu: whenAllowed('export') },
+  exportEvidence: { icon: 'briefcase-outline', isInMenu: whenAllowed('export') },
   filing: {
     icon: 'business-outline',
     screen: 'Filing',

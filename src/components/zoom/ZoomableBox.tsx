@@ -8,12 +8,15 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { FittedBox } from './FittedBox';
-import type { Point, Size } from '../../../core/scan/geometry';
+import { fitSize, type Point, type Size } from '../../../core/scan/geometry';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+/** A single tap is reported only after this time. */
+const DOUBLE_TAP_DELAY_MS = 250;
 
 /** The content is scaled about the viewport's centre, then moved by `x` and `y`. */
 interface Zoom extends Point {
@@ -29,6 +32,8 @@ export interface ZoomContext {
 interface ZoomableBoxProps {
   shape: Size;
   margin: number;
+  /** A single tap on the box, in fractions of its size. */
+  onTap?: (point: Point) => void;
   children: (size: Size, context: ZoomContext) => ReactNode;
 }
 
@@ -50,7 +55,7 @@ function zoomAbout(zoom: Zoom, targetScale: number, focus: Point, center: Point)
 }
 
 /** A `FittedBox` that zooms by pinch or double tap, and pans while zoomed. */
-export function ZoomableBox({ shape, margin, children }: ZoomableBoxProps) {
+export function ZoomableBox({ shape, margin, onTap, children }: ZoomableBoxProps) {
   const zoom = useSharedValue({ x: 0, y: 0, scale: 1 });
   const center = useSharedValue<Point>({ x: 0, y: 0 });
 
@@ -67,11 +72,30 @@ export function ZoomableBox({ shape, margin, children }: ZoomableBoxProps) {
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_DELAY_MS)
     .maxDistance(20)
     .onStart((tap) => {
       const targetScale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
       zoom.set(withTiming({ ...zoomAbout(zoom.get(), targetScale, tap, center.get()) }));
     });
+
+  function reportTap(tap: Point): void {
+    const { x, y, scale } = zoom.get();
+    const middle = center.get();
+    const size = fitSize(shape, {
+      width: 2 * (middle.x - margin),
+      height: 2 * (middle.y - margin),
+    });
+    const offsetX = (tap.x - middle.x - x) / (size.width * scale);
+    const offsetY = (tap.y - middle.y - y) / (size.height * scale);
+    if (Math.max(Math.abs(offsetX), Math.abs(offsetY)) <= 0.5)
+      onTap?.({ x: 0.5 + offsetX, y: 0.5 + offsetY });
+  }
+  const singleTap = Gesture.Tap()
+    .enabled(onTap !== undefined)
+    .maxDistance(10)
+    .onStart(({ x, y }) => scheduleOnRN(reportTap, { x, y }));
+  const taps = Gesture.Exclusive(doubleTap, singleTap);
 
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y, scale } = zoom.get();
@@ -79,7 +103,7 @@ export function ZoomableBox({ shape, margin, children }: ZoomableBoxProps) {
   });
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, taps)}>
       <View
         collapsable={false}
         style={styles.viewport}
