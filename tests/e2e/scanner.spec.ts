@@ -52,6 +52,16 @@ test('a photo with EXIF orientation 6 gives an upright page', async ({ openApp }
   );
 });
 
+test('a HEIC photo that the browser cannot decode is named, with the way out', async ({
+  openApp,
+}) => {
+  const page = await openApp(getOptions(await createTeam()));
+  await addPhotos(page, [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')]);
+  await getButton(page, 'Page 1 could not be read').click();
+
+  await expect(page.getByText(/HEIC photo.*Export it as JPEG/)).toBeVisible();
+});
+
 test('the PDF follows the rotation, order, deletion and retake of pages', async ({ openApp }) => {
   const team = await createTeam();
   const page = await openApp(getOptions(team));

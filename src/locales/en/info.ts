@@ -133,7 +133,7 @@ export const info = {
       },
       device: {
         title: 'On this device',
-        text: 'The app keeps your sign-in, settings and signing key, and a copy of your personal details and lists for offline reading. Signing out erases that copy. The camera and the photos that you pick are used only for a scan, which is processed on the device.',
+        text: 'The app keeps your sign-in, settings and signing key, and a copy of your personal details and lists for offline reading. Signing out erases that copy. The camera and the photos that you pick are used only for a scan, which is processed on the device. A phone keeps an unfinished scan until you save it, discard it or sign out.',
       },
       crashes: {
         title: 'Crash reports',
