@@ -33,6 +33,21 @@ it('takes the newer of two sign-in links', async () => {
   await screen.findByText(/second@example\.com/);
 });
 
+it("verifies the signed-in user's own sign-in link without leaving the screen", async () => {
+  const { email } = recordedStore.users.find(({ id }) => id === OWNER_ID);
+  launchApp('account');
+  await screen.findByText('Sign out');
+  const [, handleLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  jest.mocked(callServer).mockReturnValueOnce(new Promise(() => undefined));
+
+  act(() => handleLink({ url: `${APP_URL}/sign-in/link#email=${email}&token=abc` }));
+
+  await waitFor(() =>
+    expect(callServer).toHaveBeenCalledWith('verifySignInLink', { email, linkToken: 'abc' }),
+  );
+  expect(screen.queryByText('One more tap')).toBeNull();
+});
+
 it('opens a link that arrives while the app runs', async () => {
   await launchApp('account');
   await screen.findByText('Sign out');
