@@ -74,7 +74,9 @@ function MemberOptions({
         rowGap={0}
         empty={
           renderExtra ? (
-            <AppText isSecondary>{t('common.memberPicker.noMatch')}</AppText>
+            <AppText variant="small" isSecondary>
+              {t('common.memberPicker.noMatch')}
+            </AppText>
           ) : (
             <EmptyState
               icon="people-outline"

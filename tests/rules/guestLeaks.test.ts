@@ -48,11 +48,11 @@ async function runMarkedContract(team: RecordedTeam) {
     await owner.call('sendDocument', { documentId, steps, message: MESSAGE });
     await coordinator.act(documentId, 'approve', MARKER);
     await owner.call('addComment', { documentId, text: MARKER });
-    await outsider.call('logView', { documentId });
     await team.deliverAfter();
   }
   await sendToGuest();
   await owner.call('shareDocument', { documentId, userId: outsider.userId });
+  await outsider.call('logView', { documentId });
   await owner.call('recallDocument', { documentId, comment: MARKER });
   await team.deliverAfter();
   await sendToGuest();

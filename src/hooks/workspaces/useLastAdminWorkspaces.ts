@@ -7,7 +7,9 @@ import { fetchRecords } from '../../services/recordService';
 
 async function needsAnotherAdmin({ workspaceId, userId }: Membership): Promise<boolean> {
   const members = await fetchRecords(queryWorkspaceMemberships({ workspaceId }));
-  const others = members.filter((member) => member.status === 'active' && member.userId !== userId);
+  const others = members.filter(
+    (member) => member.status === 'active' && !member.isGuest && member.userId !== userId,
+  );
   return others.length > 0 && others.every(({ role }) => role !== 'admin');
 }
 

@@ -26,7 +26,7 @@ interface DetailTabsProps {
   value: DetailTab;
   onChange: (tab: DetailTab) => void;
   hasPagesTab: boolean;
-  /** Which tabs show their label. The others show an icon. */
+  /** Which tabs show their label. The others show an icon. A guest's two labels fit where `selected` does. */
   labeledTabs: 'all' | 'selected' | 'none';
 }
 
@@ -40,7 +40,8 @@ export function DetailTabs({
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const styles = useStyles();
-  const tabs = useMembership().isGuest ? GUEST_TABS : TABS;
+  const { isGuest } = useMembership();
+  const tabs = isGuest ? GUEST_TABS : TABS;
 
   return (
     <ScrollView
@@ -58,7 +59,7 @@ export function DetailTabs({
             const color = isSelected ? colors.primary : colors.textSecondary;
             const label = t(`document.tabs.${name}`);
             const isIconOnly =
-              labeledTabs === 'none' || (labeledTabs === 'selected' && !isSelected);
+              labeledTabs === 'none' || (labeledTabs === 'selected' && !isSelected && !isGuest);
             const count = name === 'comments' ? commentCount : null;
             return (
               <Touchable

@@ -52,7 +52,7 @@ export function MemberList() {
         options={FILTERS.map((value) => ({
           value,
           label: t(`workspaces.members.filters.${value}`),
-          count: members.data?.filter(FILTER_PREDICATES[value]).length,
+          count: members.data?.filter(FILTER_PREDICATES[value]).length || undefined,
         }))}
         value={filter}
         onChange={setFilter}
