@@ -72,6 +72,7 @@ export const ERROR_STATUSES = {
   receipt_changed: 'failed-precondition',
   check_source_limit: 'resource-exhausted',
   evidence_invalid: 'failed-precondition',
+  export_too_large: 'failed-precondition',
   migration_in_progress: 'unavailable',
   register_too_large: 'resource-exhausted',
 

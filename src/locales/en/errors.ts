@@ -73,6 +73,8 @@ export const errors = {
   receipt_changed: 'The stored receipt no longer matches the one that was uploaded.',
   check_source_limit:
     'Too many files have been checked from your network in the last hour. Try again later, or from another network.',
+  export_too_large:
+    'The signed copy of this file would be too large to download. Export the evidence pack instead.',
   evidence_invalid:
     'The signatures or the history of this document fail their check, so it cannot be exported. Open Verify for details.',
   migration_in_progress: 'Older documents are still being updated. Try again in a few minutes.',
