@@ -118,6 +118,11 @@ service cloud.firestore {
       allow read: if isMember(resource.data.workspaceId);
     }
 
+    match /formerMembers/{id} {
+      allow read: if isMember(resource.data.workspaceId)
+        && getRecord('memberships', resource.data.workspaceId + '_' + request.auth.uid).role == 'admin';
+    }
+
     match /folders/{id} {
       allow read: if isMember(resource.data.workspaceId);
     }
@@ -190,10 +195,11 @@ service cloud.firestore {
         && request.resource.data.platform in ['ios', 'android', 'web'];
     }
 
-    // Rules cannot iterate over the steps. Send validates them, and only their owner reads them.
+    // Rules cannot iterate over the steps. The app parses those of a team route, and Send validates them.
     match /savedRoutes/{id} {
       function isValidSavedRoute(route) {
-        return hasExactly(['id', 'userId', 'workspaceId', 'name', 'kind', 'steps', 'usedAt'])
+        let fields = ['id', 'userId', 'workspaceId', 'name', 'kind', 'steps', 'usedAt'];
+        return (hasExactly(fields) || (hasExactly(fields.concat(['isShared'])) && route.isShared is bool))
           && isMember(route.workspaceId)
           && isLine(route.name, 120)
           && route.kind in ['contract', 'reconciliation', 'invoice', 'government', 'other']
@@ -202,6 +208,7 @@ service cloud.firestore {
       }
 
       allow read, delete: if isUser(resource.data.userId);
+      allow read: if resource.data.isShared == true && isMember(resource.data.workspaceId);
       allow create, update: if isOwnRecord(id) && isValidSavedRoute(request.resource.data);
     }
   }

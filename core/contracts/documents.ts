@@ -83,6 +83,11 @@ export const documentContracts = {
   completeDocument: defineDocumentMutation({}),
   recallDocument: defineDocumentMutation({ comment: commentTextSchema }),
   nudgeDocument: defineDocumentMutation({}),
+  /** A null `deadline` removes it. */
+  changeDeadline: defineDocumentMutation({ deadline: timestampSchema.nullable() }),
+  /** Passes all of the caller's outstanding turns on the document to `userId`. */
+  delegateTurn: defineDocumentMutation({ userId: idSchema }),
+  revokeDelegation: defineDocumentMutation({}),
   archiveDocument: defineDocumentMutation({ isArchived: z.boolean() }),
   addComment: defineDocumentMutation({
     text: commentTextSchema,
@@ -90,6 +95,8 @@ export const documentContracts = {
   }),
   shareDocument: defineDocumentMutation({ userId: idSchema }),
   unshareDocument: defineDocumentMutation({ userId: idSchema }),
+  requestAccess: defineDocumentMutation({}),
+  declineAccess: defineDocumentMutation({ userId: idSchema }),
   /** `round` names an earlier round whose file was opened. */
   logView: defineDocumentMutation({ round: allowAbsent(z.int().positive()) }),
   logDownload: defineDocumentMutation({}),

@@ -10,3 +10,22 @@ export function querySavedRoutes({ workspaceId, userId }: MemberScope): QuerySpe
     ],
   };
 }
+
+export function queryTeamRoutes({
+  workspaceId,
+}: {
+  workspaceId: string;
+}): QuerySpec<'savedRoutes'> {
+  return {
+    collection: 'savedRoutes',
+    filters: [
+      ['workspaceId', '==', workspaceId],
+      ['isShared', '==', true],
+    ],
+  };
+}
+
+export function queryOwnedTeamRoutes(scope: MemberScope): QuerySpec<'savedRoutes'> {
+  const spec = queryTeamRoutes(scope);
+  return { ...spec, filters: [...spec.filters, ['userId', '==', scope.userId]] };
+}

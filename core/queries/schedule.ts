@@ -13,3 +13,6 @@ export const queryDueAccountDeletions = defineDueQuery('accountDeletions');
 export const queryDueDocuments = defineDueQuery('documents');
 export const queryDueDraftDeletions = defineDueQuery('draftDeletions');
 export const queryDueMemberRemovals = defineDueQuery('memberRemovals');
+export const queryDueAbsenceChanges = defineDueQuery('absenceChanges');
+export const queryDueFormerMembers = defineDueQuery('formerMembers');
+export const queryDueWorkspaceDeletions = defineDueQuery('workspaceDeletions');

@@ -6,7 +6,7 @@ import { routePlanSchema } from './route';
 
 export const savedRouteNameSchema = z.object({ name: nameSchema });
 
-const savedRouteSchema = z.object({
+export const savedRouteSchema = z.object({
   id: idSchema,
   userId: idSchema,
   workspaceId: idSchema,
@@ -14,6 +14,8 @@ const savedRouteSchema = z.object({
   name: nameSchema.nullable(),
   kind: documentKindSchema,
   steps: routePlanSchema,
+  /** A team route: every member of the workspace can read it. */
+  isShared: z.boolean().optional(),
   usedAt: timestampSchema,
 });
 export type SavedRoute = z.infer<typeof savedRouteSchema>;

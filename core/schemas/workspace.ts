@@ -60,8 +60,41 @@ const memberRemovalSchema = z.object({
 });
 export type MemberRemoval = z.infer<typeof memberRemovalSchema>;
 
+const memberScopeFields = { id: idSchema, workspaceId: idSchema, userId: idSchema };
+
+/** An absence whose start or end is still to be applied to documents. The id is the membership's. */
+const absenceChangeSchema = z.object({
+  ...memberScopeFields,
+  /** New with each change, so that a run cannot finish a later change than the one it applied. */
+  changeId: idSchema,
+  dueAt: timestampSchema,
+});
+export type AbsenceChange = z.infer<typeof absenceChangeSchema>;
+
+/** Kept for as long as the person owns a sent document or a team route. The id is the membership's. */
+const formerMemberSchema = personSchema.extend({
+  ...memberScopeFields,
+  /** Set from an admin's order until its last document has moved. */
+  transfer: z.object({ successor: personSchema, admin: personSchema }).nullable(),
+  /** False after a removal, at which an admin has already been asked for a successor. */
+  shouldAskAdmins: z.boolean(),
+  /** When the schedule continues the transfer, or checks what the person owns. Otherwise null. */
+  dueAt: timestampSchema.nullable(),
+});
+export type FormerMember = z.infer<typeof formerMemberSchema>;
+
+/** The owner of a sent document of format version 1, which kept no record of former members. */
+const uncheckedOwnerSchema = personSchema.extend(memberScopeFields);
+
+/** A deleted workspace whose drafts and folders are still to be erased. The id is the workspace's. */
+const workspaceDeletionSchema = z.object({ id: idSchema, dueAt: timestampSchema });
+
 export const workspaceCollections = {
   workspaces: workspaceSchema,
   memberships: membershipSchema,
   memberRemovals: memberRemovalSchema,
+  absenceChanges: absenceChangeSchema,
+  formerMembers: formerMemberSchema,
+  uncheckedOwners: uncheckedOwnerSchema,
+  workspaceDeletions: workspaceDeletionSchema,
 };

@@ -1,4 +1,5 @@
 import { accountHandlers } from './accounts';
+import { delegationHandlers } from './delegation';
 import { documentHandlers } from './documents';
 import { exportHandlers } from './exports';
 import { fileHandlers } from './files';
@@ -12,6 +13,7 @@ import { workspaceHandlers } from './workspaces';
 
 export const callHandlers: CallHandlers = {
   ...accountHandlers,
+  ...delegationHandlers,
   ...documentHandlers,
   ...exportHandlers,
   ...fileHandlers,

@@ -1,4 +1,5 @@
 import { accountJobs } from './accounts';
+import { delegationJobs } from './delegation';
 import { documentJobs } from './documents';
 import { fileJobs } from './files';
 import { outboxJobs } from './outbox';
@@ -8,6 +9,7 @@ import { workspaceJobs } from './workspaces';
 /** Each job queries only what is due, and is safe to run concurrently with itself. */
 const scheduledJobs: ((parts: ServerParts) => Promise<void>)[] = [
   ...accountJobs,
+  ...delegationJobs,
   ...documentJobs,
   ...fileJobs,
   ...outboxJobs,

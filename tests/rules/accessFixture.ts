@@ -20,6 +20,14 @@ export async function createAccessFixture() {
   const { workspaceId: otherWorkspaceId } = await dualMember.call('createWorkspace', {
     name: 'Other',
   });
+  const { workspaceId: emptyWorkspaceId } = await dualMember.call('createWorkspace', {
+    name: 'Empty',
+  });
+  await dualMember.call('inviteMember', {
+    workspaceId: emptyWorkspaceId,
+    email: invited.profile.email,
+    role: 'admin',
+  });
   const { folderId } = await initiator.call('createFolder', { workspaceId, name: 'Contracts' });
 
   // Before, during and after their turn on the document under review.
@@ -60,6 +68,14 @@ export async function createAccessFixture() {
   await participant.act(signedId, 'sign');
   const { documentId: filedId } = await sendDocument('signer');
   await participant.act(filedId, 'sign');
+  const delegatedId = await team.sendDocument([createSequentialStep(['signer', participant])], {
+    initiator,
+  });
+  await participant.call('delegateTurn', { documentId: delegatedId, userId: observer.userId });
+  const orphanedId = await team.sendDocument([createSequentialStep(['signer', participant])], {
+    initiator: removed,
+  });
+  await participant.act(orphanedId, 'decline', 'Not agreed');
 
   const receiptId = await uploadReceipt(initiator, filedId);
   const filingDetails = {
@@ -107,12 +123,14 @@ export async function createAccessFixture() {
   const ids = {
     workspaceId,
     otherWorkspaceId,
+    emptyWorkspaceId,
     folderId,
     draftId,
     returnedId,
     reviewId,
     signedId,
     filedId,
+    delegatedId,
     filingId,
   };
   return { server, claimsByCaller, steps, approval, filingDetails, ...users, ...ids };
@@ -122,8 +140,8 @@ export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;
 
 /** Turns Confidential on or off for every sent document. */
 export async function setAllConfidential(fixture: AccessFixture, isConfidential: boolean) {
-  const { initiator, returnedId, reviewId, signedId, filedId } = fixture;
-  for (const documentId of [returnedId, reviewId, signedId, filedId])
+  const { initiator, returnedId, reviewId, signedId, filedId, delegatedId } = fixture;
+  for (const documentId of [returnedId, reviewId, signedId, filedId, delegatedId])
     await initiator.call('setConfidential', { documentId, isConfidential });
 }
 

@@ -38,6 +38,7 @@ it.each([
   ['company', { taxId: '500100732259' }],
   ['company', { address: '1 Quay Street\nBristol' }],
   ['notice', { readAt: 1 }],
+  ['teamRoute', { isShared: false }],
 ])('the owner of a %s record can store %j', async (recordName, changes) => {
   expect(await tryOwnerUpdate(recordName, changes)).toBe(true);
 });
@@ -69,6 +70,8 @@ it.each([
   ['pushToken', { platform: 7 }],
   ['savedRoute', { workspaceId: 'other' }],
   ['savedRoute', { steps: 'none' }],
+  ['savedRoute', { isShared: 'yes' }],
+  ['teamRoute', { userId: 'other' }],
 ])('the owner of a %s record cannot store %j', async (recordName, changes) => {
   expect(await tryOwnerUpdate(recordName, changes)).toBe(false);
 });

@@ -8,7 +8,7 @@ import { RecipientRefusedError } from '../../functions/src/mail/recipientRefusal
 import { dispatchEntry } from '../../functions/src/outbox/dispatchEntry';
 import { LEASE_MS, MAX_RETRY_DELAY_MS } from '../../functions/src/outbox/drainQueue';
 import { BATCH_HOLD_MS } from '../../functions/src/outbox/enqueueMessages';
-import { MAX_INLINE_DOCUMENTS } from '../../functions/src/workspaces/memberRemoval';
+import { MAX_INLINE_DOCUMENTS } from '../../functions/src/server/deferCleanup';
 import { createRecordedTeam } from '../support/recordedTeam';
 import { createParallelStep, createSequentialStep } from '../support/routes';
 

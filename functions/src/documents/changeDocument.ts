@@ -16,8 +16,8 @@ function canSeeRow(state: DocumentState, { userId, isGuest }: Membership): boole
   return isVisibleToMembers(state) || getReaderIds(state).includes(userId);
 }
 
-/** Loads a document that the caller may open. To anyone who may not even see it, it does not exist. */
-export async function loadDocument(
+/** Loads a document whose row the caller may see. To anyone else, it does not exist. */
+export async function loadVisibleDocument(
   context: CallerContext,
   documentId: string,
   policy: GuestPolicy = {},
@@ -27,6 +27,16 @@ export async function loadDocument(
   const membership = await requireMembership(context, state.workspaceId, { allowGuest: true });
   assertThat(canSeeRow(state, membership), 'not_found');
   assertGuestPolicy(membership, policy);
+  return state;
+}
+
+/** Loads a document that the caller may open. */
+export async function loadDocument(
+  context: CallerContext,
+  documentId: string,
+  policy: GuestPolicy = {},
+): Promise<DocumentState> {
+  const state = await loadVisibleDocument(context, documentId, policy);
   assertAllowed(state, context.caller.id, 'open');
   return state;
 }

@@ -1,8 +1,10 @@
 import { act } from './act';
 import { addComment } from './addComment';
 import { archiveDocument } from './archiveDocument';
+import { changeDeadline } from './changeDeadline';
 import { completeDocument } from './completeDocument';
 import { createDraft } from './createDraft';
+import { declineAccess } from './declineAccess';
 import { deleteDraft, finishDueDraftDeletions } from './deleteDraft';
 import { getMigrationStatus } from './getMigrationStatus';
 import { logDownload } from './logDownload';
@@ -12,6 +14,7 @@ import { moveDocument } from './moveDocument';
 import { nudgeDocument } from './nudgeDocument';
 import { processDueDocuments } from './processDueDocuments';
 import { recallDocument } from './recallDocument';
+import { requestAccess } from './requestAccess';
 import { requestChanges } from './requestChanges';
 import { saveRoutePlan } from './saveRoutePlan';
 import { sendDocument } from './sendDocument';
@@ -24,8 +27,10 @@ export const documentHandlers = {
   act,
   addComment,
   archiveDocument,
+  changeDeadline,
   completeDocument,
   createDraft,
+  declineAccess,
   deleteDraft,
   getMigrationStatus,
   logDownload,
@@ -33,6 +38,7 @@ export const documentHandlers = {
   moveDocument,
   nudgeDocument,
   recallDocument,
+  requestAccess,
   requestChanges,
   saveRoutePlan,
   sendDocument,

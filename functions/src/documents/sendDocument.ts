@@ -6,6 +6,7 @@ import { getUniqueUserIds } from '../../../core/engine/selectors';
 import { startRound } from '../../../core/engine/sending';
 import { chainTransitions } from '../../../core/engine/transition';
 import { LIMITS } from '../../../core/limits';
+import { loadDeputies } from '../delegation/loadDeputies';
 import { joinBatch } from '../outbox/batches';
 import type { CallHandler } from '../server/context';
 import { loadUnchangedMemberships, requireMembership } from '../workspaces/memberships';
@@ -21,11 +22,12 @@ export const sendDocument: CallHandler<'sendDocument'> = async (context) => {
     LIMITS.routeParticipants,
   );
   const members = await loadUnchangedMemberships(context, workspaceId, userIds);
+  const deputies = await loadDeputies(context, workspaceId, members);
   const { workspaceName } = await requireMembership(context, workspaceId);
 
   stageTransition(joinBatch(context, context.input.batchId), state, (command) =>
     chainTransitions(editPlan(state, command, { steps, deadline }), (planned) =>
-      startRound({ ...planned, workspaceName }, command, members, message),
+      startRound({ ...planned, workspaceName }, command, [...members, ...deputies], message),
     ),
   );
 

@@ -5,6 +5,7 @@ import { prepareCommit } from '../../../core/engine/commit';
 import { projectState } from '../../../core/engine/projections';
 import { type Command, createTransition, type Transition } from '../../../core/engine/transition';
 import { type DocumentState, FORMAT_VERSION } from '../../../core/schemas/document';
+import { getMembershipId } from '../../../core/schemas/workspace';
 import { storeNotices } from '../outbox/enqueueMessages';
 import type { StoreContext } from '../server/context';
 
@@ -32,9 +33,19 @@ export function storeState(
   next: DocumentState,
 ): void {
   context.store.save('documentStates', { ...next, formatVersion: FORMAT_VERSION });
-  if (previous?.formatVersion === 1)
-    context.store.save('uncountedDocuments', { id: next.id, workspaceId: next.workspaceId });
+  if (previous?.formatVersion === 1) queueMigrationChecks(context, next);
   storeProjections(context, previous, next);
+}
+
+/** Leaves to the schedule what format version 1 did not record: storage use, and departed owners. */
+function queueMigrationChecks(
+  { store }: StoreContext,
+  { id, workspaceId, status, initiator }: DocumentState,
+): void {
+  store.save('uncountedDocuments', { id, workspaceId });
+  if (status === 'draft') return;
+  const membershipId = getMembershipId(workspaceId, initiator.userId);
+  store.save('uncheckedOwners', { ...initiator, id: membershipId, workspaceId });
 }
 
 /**

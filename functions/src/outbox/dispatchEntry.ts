@@ -80,8 +80,12 @@ function createDeliveries(context: StoreContext, messages: OutboxMessage[]): Del
 /** Messages of one kind with the same subject are sent as one. */
 function getQueueSubject(message: OutboxMessage): string {
   switch (message.kind) {
-    case 'notice':
-      return getMembershipId(message.notice.workspaceId, message.notice.userId);
+    case 'notice': {
+      const { workspaceId, userId, documentId, actorId } = message.notice;
+      const readerId = getMembershipId(workspaceId, userId);
+      // A digest lists documents, so a notice about a former member is sent alone.
+      return documentId === null ? `${readerId}_${actorId}` : readerId;
+    }
     case 'invitation':
       return message.membershipId ?? hashText(message.email + message.workspaceName);
     case 'new_key':

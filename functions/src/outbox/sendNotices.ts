@@ -5,11 +5,20 @@ import { type SendContext, sendMemberMail, type SendOutcome } from './sendMail';
 import { SECOND_MS } from '../../../core/durations';
 import { selectCurrentNotices } from '../../../core/engine/currentNotices';
 import type { MemberScope } from '../../../core/queries/inbox';
+import type { Notice } from '../../../core/schemas/notice';
 import type { MessageOfKind } from '../../../core/schemas/outbox';
 import { getMembershipId } from '../../../core/schemas/workspace';
 import { type NoticeMessages, renderNoticeMail, summarizeNotices } from '../mail/noticeMail';
+import type { UnitOfWork } from '../store/UnitOfWork';
 
 const PUSH_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Whether `notice` asks for a successor who is no longer needed. It has a queue of its own. */
+async function isSuccessionSettled(store: UnitOfWork, notice?: Notice): Promise<boolean> {
+  if (notice?.type !== 'successor_needed' || !notice.actorId) return false;
+  const id = getMembershipId(notice.workspaceId, notice.actorId);
+  return (await store.get('formerMembers', id))?.transfer !== null;
+}
 
 /** Null if the recipient has left the workspace, or if none of their notices is true any more. */
 async function loadDigest(
@@ -23,7 +32,7 @@ async function loadDigest(
     store.get('memberships', getMembershipId(workspaceId, userId)),
     store.getMany('documentStates', documentIds),
   ]);
-  if (!membership) return null;
+  if (!membership || (await isSuccessionSettled(store, queued[0]?.notice))) return null;
   // A former member who is now a guest is still addressed by the documents that they were on.
   const readable = queued.filter(({ notice }) => !membership.isGuest || notice.isForGuest);
   const [first, ...rest] = selectCurrentNotices(readable, states);

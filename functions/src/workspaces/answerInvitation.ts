@@ -18,5 +18,7 @@ export const answerInvitation: CallHandler<'answerInvitation'> = async (context)
   const membership: Membership = { ...invitation, ...toPerson(caller), status: 'active' };
   store.requireUnchanged('users', caller.id);
   store.save('memberships', membership);
+  // A member who returns owns whatever has not been transferred.
+  if (!membership.isGuest) store.delete('formerMembers', id);
   copyNameToRoutes(context, membership);
 };

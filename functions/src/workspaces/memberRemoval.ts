@@ -1,23 +1,27 @@
+import { isColleague } from './memberships';
+import { stageSuccession, type Succession } from './succession';
 import { detachRemovedMember } from '../../../core/engine/memberChanges';
 import { queryDueMemberRemovals } from '../../../core/queries/schedule';
 import { queryAttachedDocuments, queryEditableDocuments } from '../../../core/queries/workspaces';
+import { pickPerson } from '../../../core/schemas/user';
 import type { MemberRemoval, Membership } from '../../../core/schemas/workspace';
 import { changeDocumentAsSystem } from '../documents/changeDocumentAsSystem';
 import { deleteUnsentWork } from '../documents/deleteUnsentWork';
 import { runAsBatch } from '../outbox/batches';
 import type { StoreContext } from '../server/context';
-import { deferCleanup } from '../server/deferCleanup';
+import { deferCleanup, MAX_INLINE_DOCUMENTS } from '../server/deferCleanup';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
-
-/** A call handles this many documents before it returns. It leaves a larger removal to the schedule. */
-export const MAX_INLINE_DOCUMENTS = 10;
 
 /**
  * Access ends with the commit, and the documents are handled after it. A concurrent Send or new
  * draft requires the membership to exist, so it either fails or is visible to the cleanup's queries.
  */
-export function stageMemberRemoval(context: StoreContext, membership: Membership): void {
+export function stageMemberRemoval(
+  context: StoreContext,
+  membership: Membership,
+  succession: Succession = { transfer: null, shouldAskAdmins: true },
+): void {
   const { id, workspaceId, userId } = membership;
   context.store.delete('memberships', id);
   const removal = { id, workspaceId, userId, dueAt: context.clock.now() };
@@ -30,6 +34,8 @@ export function stageMemberRemoval(context: StoreContext, membership: Membership
     if (attachedCount + editableCount <= MAX_INLINE_DOCUMENTS)
       await finishMemberRemoval(context, removal);
   });
+  if (isColleague(membership))
+    stageSuccession(context, { ...pickPerson(membership), id, workspaceId, ...succession });
 }
 
 /** Detaches the member from their documents, and deletes their unsent work. It is idempotent. */

@@ -1,3 +1,4 @@
+import type { RecordOf } from '../../../core/collections';
 import { assertThat } from '../../../core/errors';
 import { queryActiveAdmins } from '../../../core/queries/workspaces';
 import { getMembershipId, type Membership } from '../../../core/schemas/workspace';
@@ -45,6 +46,27 @@ export async function loadUnchangedMemberships(
   return members;
 }
 
+/** An active member who is not a guest. */
+export function isColleague({ status, isGuest }: Membership): boolean {
+  return status === 'active' && !isGuest;
+}
+
+/** Someone whom the caller may give a share, a turn or documents. The commit fails if they change. */
+export async function requireColleague(
+  context: StoreContext,
+  workspaceId: string,
+  userId: string,
+): Promise<Membership> {
+  const [member] = await loadUnchangedMemberships(context, workspaceId, [userId]);
+  assertThat(
+    member?.status === 'active',
+    'not_a_member',
+    `User ${userId} has no active membership of workspace ${workspaceId}`,
+  );
+  assertGuestPolicy(member, { allowGuest: false });
+  return member;
+}
+
 /**
  * Serializes the changes to a workspace's members, because a count has no commit precondition.
  * Call it before reading any membership that the decision depends on.
@@ -52,10 +74,12 @@ export async function loadUnchangedMemberships(
 export async function incrementWorkspaceRevision(
   { store }: StoreContext,
   workspaceId: string,
-): Promise<void> {
+): Promise<RecordOf<'workspaces'>> {
   const workspace = await store.get('workspaces', workspaceId);
   assertThat(workspace, 'not_found');
-  store.save('workspaces', { ...workspace, revision: workspace.revision + 1 });
+  const incremented = { ...workspace, revision: workspace.revision + 1 };
+  store.save('workspaces', incremented);
+  return incremented;
 }
 
 /** Requires `incrementWorkspaceRevision`. */

@@ -1,17 +1,37 @@
 import { requireAdmin } from './memberships';
 import { isGuestAwaitingCopy } from '../../../core/engine/guestView';
-import { queryGuestDocuments } from '../../../core/queries/inbox';
-import type { CallHandler } from '../server/context';
+import { type MemberScope, queryGuestDocuments } from '../../../core/queries/inbox';
+import type { QuerySpec } from '../../../core/queries/querySpec';
+import { queryHeldDocuments, queryOwnedDocuments } from '../../../core/queries/succession';
+import type { CallHandler, StoreContext } from '../server/context';
 import { fetchAllRecords } from '../store/fetchAllRecords';
 
-/** Gives no title and no count, because a document may be confidential. */
+/** Gives no title, and counts no confidential document. */
 export const previewMemberRemoval: CallHandler<'previewMemberRemoval'> = async (context) => {
-  const { input, store } = context;
+  const { input } = context;
   await requireAdmin(context, input.workspaceId);
-  const rows = await fetchAllRecords(context, queryGuestDocuments(input));
-  const states = await store.getMany(
+  const [isAwaitingCopy, heldCount, ownedCount] = await Promise.all([
+    awaitsSignedCopy(context, input),
+    countNonConfidential(context, queryHeldDocuments(input)),
+    countNonConfidential(context, queryOwnedDocuments(input)),
+  ]);
+  return { isAwaitingCopy, heldCount, ownedCount };
+};
+
+async function awaitsSignedCopy(context: StoreContext, guest: MemberScope): Promise<boolean> {
+  const rows = await fetchAllRecords(context, queryGuestDocuments(guest));
+  const states = await context.store.getMany(
     'documentStates',
     rows.map(({ id }) => id),
   );
-  return { isAwaitingCopy: states.some((state) => isGuestAwaitingCopy(state, input.userId)) };
-};
+  return states.some((state) => isGuestAwaitingCopy(state, guest.userId));
+}
+
+/** Subtracts, because a filter on `isConfidential` would drop the rows of format version 1. */
+async function countNonConfidential({ store }: StoreContext, spec: QuerySpec): Promise<number> {
+  const [totalCount, confidentialCount] = await Promise.all([
+    store.count(spec),
+    store.count({ ...spec, filters: [...spec.filters, ['isConfidential', '==', true]] }),
+  ]);
+  return totalCount - confidentialCount;
+}
