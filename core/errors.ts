@@ -97,6 +97,7 @@ export const ERROR_STATUSES = {
   pdf_damaged: 'invalid-argument',
   pdf_dynamic_form: 'invalid-argument',
   pdf_too_many_pages: 'invalid-argument',
+  text_too_large: 'resource-exhausted',
   workspace_storage_limit: 'invalid-argument',
   creator_storage_limit: 'invalid-argument',
 

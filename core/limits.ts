@@ -2,6 +2,10 @@
 export const LIMITS = {
   fileBytes: 25 * 1024 * 1024,
   filePages: 2000,
+  /** In characters. A file with more text is stored and shown, but not searched or compared. */
+  fileTextLength: 8_000_000,
+  pageTextLength: 100_000,
+  changedPassages: 2000,
   workspaceStorageBytes: 20 * 1024 ** 3,
   /** Of all the workspaces that one person created. */
   creatorStorageBytes: 50 * 1024 ** 3,

@@ -48,11 +48,14 @@ const fileChunkSchema = z.object({
   bytes: z.custom<Uint8Array>((value) => value instanceof Uint8Array),
 });
 
-/** A logged view whose other half may still arrive. The id joins the reader's and the file's. */
+/** A reader's latest logged view of a file. The id joins the reader's and the file's. */
 const unpairedViewSchema = z.object({
   id: idSchema,
-  source: z.enum(['logView', 'download']),
+  source: z.enum(['logView', 'download', 'text']),
+  /** Until then, the other half of the open shares the event. */
   expiresAt: timestampSchema,
+  /** Until then, a read of the file's text shares the event. */
+  coversTextUntil: timestampSchema,
 });
 export type ViewSource = z.infer<typeof unpairedViewSchema>['source'];
 

@@ -1,13 +1,16 @@
-import { stageTransition } from './changeDocument';
-import { MINUTE_MS } from '../../../core/durations';
+import { loadDocument, stageTransition } from './changeDocument';
+import { HOUR_MS, MINUTE_MS } from '../../../core/durations';
 import { clearIntegrityFailure } from '../../../core/engine/integrity';
 import { createTransition } from '../../../core/engine/transition';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { FileInfo, ViewSource } from '../../../core/schemas/file';
 import { hashStoredFile } from '../files/hashStoredFile';
 import type { CallerContext } from '../server/context';
+import { runUnitOfWork } from '../store/runUnitOfWork';
 
 const PAIRING_WINDOW_MS = MINUTE_MS;
+/** A document can stay open for a working day before its reader uses Find. */
+const TEXT_WINDOW_MS = 8 * HOUR_MS;
 
 interface View {
   source: ViewSource;
@@ -35,9 +38,22 @@ export async function stageView(
   );
 }
 
+/** For a file route: checks that the caller may still open the document, and commits the view. */
+export function commitView(
+  requestContext: CallerContext,
+  documentId: string,
+  view: View,
+): Promise<void> {
+  return runUnitOfWork(requestContext, async ({ store }) => {
+    const context = { ...requestContext, store };
+    await stageView(context, await loadDocument(context, documentId, { allowGuest: true }), view);
+  });
+}
+
 /**
  * One open reaches the server as a `logView` call and a download, in either order, and a client
- * can omit either. The first logs the event. This returns true, once, for the other.
+ * can omit either. The first logs the event. This returns true, once, for the other, and for each
+ * later read of the file's text.
  */
 async function pairWithLoggedView(
   { store, caller, clock }: CallerContext,
@@ -46,11 +62,19 @@ async function pairWithLoggedView(
 ): Promise<boolean> {
   const id = `${caller.id}_${file?.fileId ?? documentId}`;
   const loggedView = await store.get('unpairedViews', id);
-  if (loggedView && loggedView.source !== source && loggedView.expiresAt > clock.now()) {
-    store.delete('unpairedViews', id);
-    return true;
-  }
-  const expiresAt = clock.now() + PAIRING_WINDOW_MS;
-  store.save('unpairedViews', { id, source, expiresAt }, { deleteAt: expiresAt });
-  return false;
+  const now = clock.now();
+  const isTextRead = source === 'text';
+  if (isTextRead && loggedView && loggedView.coversTextUntil > now) return true;
+
+  const isPaired = Boolean(
+    loggedView && loggedView.source !== source && loggedView.expiresAt > now,
+  );
+  const expiresAt = isPaired || isTextRead ? 0 : now + PAIRING_WINDOW_MS;
+  const coversTextUntil = now + TEXT_WINDOW_MS;
+  store.save(
+    'unpairedViews',
+    { id, source, expiresAt, coversTextUntil },
+    { deleteAt: coversTextUntil },
+  );
+  return isPaired;
 }

@@ -2,15 +2,14 @@ import { createEvidence, createGuestEvidence } from './evidence/createEvidence';
 import { loadSigningRecords } from './evidence/signingRecords';
 import type { ParsedCallInput } from '../../../core/contracts';
 import { markGuestCopyExported } from '../../../core/engine/guestView';
-import { recordIntegrityFailure } from '../../../core/engine/integrity';
 import { assertAllowed } from '../../../core/engine/permissions';
 import { createTransition, type Transition } from '../../../core/engine/transition';
-import { AppError, assertThat } from '../../../core/errors';
+import { assertThat } from '../../../core/errors';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { FileInfo } from '../../../core/schemas/file';
 import { changeDocument, loadDocument } from '../documents/changeDocument';
-import { readFile } from '../files/fileStore';
 import { hashBytes } from '../files/hashBytes';
+import { readIntactFile } from '../files/readIntactFile';
 import { runPdfTask } from '../pdf/runPdfTask';
 import type { CallContext, CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
@@ -35,14 +34,6 @@ function commitTransition(
   );
 }
 
-async function readIntactFile(context: ExportContext, file: FileInfo): Promise<Buffer> {
-  const bytes = await readFile(context, file);
-  const storedSha256 = hashBytes(bytes);
-  if (storedSha256 === file.sha256) return bytes;
-  await commitTransition(context, (state) => recordIntegrityFailure(state, file, storedSha256));
-  throw new AppError('file_changed');
-}
-
 export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
   name: 'export',
   method: 'GET',
@@ -50,7 +41,7 @@ export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
     const context = { ...requestContext, input };
     const { state, file } = await loadExportableDocument(context);
     const [original, records] = await Promise.all([
-      readIntactFile(context, file),
+      readIntactFile(context, state.id, file),
       loadSigningRecords(context, state),
     ]);
 

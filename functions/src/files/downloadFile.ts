@@ -3,24 +3,18 @@ import { hashStoredFile } from './hashStoredFile';
 import { loadVisibleFile } from './visibleFile';
 import { toSafeFileName } from '../../../core/fileNames';
 import type { FileInfo } from '../../../core/schemas/file';
-import { loadDocument } from '../documents/changeDocument';
-import { stageView } from '../documents/stageView';
+import { commitView } from '../documents/stageView';
 import type { CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
-import { runUnitOfWork } from '../store/runUnitOfWork';
 
 export const downloadRoute: FileRoute<{ documentId: string; file: FileInfo }> = {
   name: 'download',
   method: 'GET',
-  async handle(requestContext, { documentId, file }) {
+  async handle(context, { documentId, file }) {
     // No byte is read before the view is in the audit log.
-    await runUnitOfWork(requestContext, async ({ store }) => {
-      const context = { ...requestContext, store };
-      const state = await loadDocument(context, documentId, { allowGuest: true });
-      await stageView(context, state, { source: 'download', file });
-    });
+    await commitView(context, documentId, { source: 'download', file });
     return {
-      bytes: await readFile(requestContext, file),
+      bytes: await readFile(context, file),
       contentType: 'application/pdf',
       fileName: toSafeFileName(file.fileName, 'pdf'),
     };

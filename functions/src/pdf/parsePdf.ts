@@ -1,6 +1,16 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
 import type { PDFDocumentProxy } from 'unpdf/pdfjs';
 
 import { AppError } from '../../../core/errors';
+
+// The working directory is the deployed package or the project root.
+const PDFJS_MANIFEST_PATH = createRequire(path.resolve('package.json')).resolve(
+  'pdfjs-dist/package.json',
+);
+/** unpdf leaves out the predefined character maps, without which text in many CJK fonts is lost. */
+const CHARACTER_MAPS_DIRECTORY = `${path.dirname(PDFJS_MANIFEST_PATH)}/cmaps/`;
 
 export type ParsedPdf = PDFDocumentProxy;
 
@@ -16,6 +26,7 @@ export async function parsePdf<Result>(
     data: new Uint8Array(bytes),
     verbosity: 0,
     isEvalSupported: false,
+    cMapUrl: CHARACTER_MAPS_DIRECTORY,
   });
   try {
     return await readPdf(await loadingTask.promise);

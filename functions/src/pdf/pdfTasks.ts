@@ -12,6 +12,14 @@ export const pdfTasks = {
     load: async () => (await import('./inspectPdf')).inspectPdf,
     limits: { cpuMs: 10 * SECOND_MS, memoryGrowthBytes: 384 * MEBIBYTE },
   },
+  extractText: {
+    load: async () => (await import('../fileText/extraction/extractPages')).extractFileText,
+    limits: { cpuMs: 30 * SECOND_MS, memoryGrowthBytes: 512 * MEBIBYTE },
+  },
+  compareText: {
+    load: async () => (await import('../fileText/comparison/compareFiles')).compareFiles,
+    limits: { cpuMs: 60 * SECOND_MS, memoryGrowthBytes: 768 * MEBIBYTE },
+  },
   export: {
     load: async () => (await import('../exports/buildExport')).buildExport,
     limits: { cpuMs: 60 * SECOND_MS, memoryGrowthBytes: 768 * MEBIBYTE },

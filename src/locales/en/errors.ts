@@ -105,6 +105,8 @@ export const errors = {
   creator_storage_limit:
     'This workspace shares its storage with the others that the same person created, and none is left for the file. Ask whoever runs the service to raise the limit.',
   pdf_damaged: 'This PDF is damaged or incomplete. Download or export it again.',
+  text_too_large:
+    'This file has too much text, or is too complex, to be searched or compared. Read its pages instead.',
   pdf_dynamic_form:
     'This is a dynamic form that phones cannot show. Open it in Adobe Reader and print it to PDF.',
   pdf_too_many_pages: 'A PDF can have at most {{limits.filePages}} pages. Split it in parts.',
