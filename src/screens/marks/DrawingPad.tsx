@@ -54,10 +54,10 @@ export function DrawingPad({ drawing, onAddStroke }: DrawingPadProps) {
     stroke.set(extended);
     scheduleOnRN(setShownStroke, extended);
   };
-  // With no minimum distance it activates before the sheet's drag and its scroll view.
+  // Activation at the first move cancels the sheet's drag. At distance 0 that drag would not yet have begun.
   const drawGesture = Gesture.Pan()
     .enabled(!isLocked)
-    .minDistance(0)
+    .minDistance(1)
     .maxPointers(1)
     .onBegin((event) => {
       const point = formatPoint(event, padWidth.get());
