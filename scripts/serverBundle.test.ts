@@ -26,3 +26,15 @@ it('the bundled PDF process builds a signed copy', async () => {
   const { sealedFile } = await runPdfTask(parts, 'export', 'signed-copy', source);
   expect(Buffer.from(sealedFile.bytes).includes('/ByteRange', original.length)).toBe(true);
 });
+
+it('the bundled PDF process extracts text', async () => {
+  const { pageTexts } = await runPdfTask(parts, 'extractText', original);
+  expect(pageTexts).toEqual(['Test document, page 1']);
+});
+
+it('the bundled PDF process compares text', async () => {
+  const edited = await createPdf({ text: 'Edited document' });
+  expect(await runPdfTask(parts, 'compareText', original, edited)).toMatchObject({
+    changeCount: 1,
+  });
+});

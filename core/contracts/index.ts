@@ -5,6 +5,7 @@ import { batchContracts } from './batch';
 import { documentContracts } from './documents';
 import { exportContracts } from './exports';
 import { fileContracts } from './files';
+import { fileTextContracts } from './fileText';
 import { filingContracts } from './filings';
 import { folderContracts } from './folders';
 import { searchContracts } from './search';
@@ -17,6 +18,7 @@ export const contracts = {
   ...documentContracts,
   ...exportContracts,
   ...fileContracts,
+  ...fileTextContracts,
   ...filingContracts,
   ...folderContracts,
   ...searchContracts,

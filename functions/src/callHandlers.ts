@@ -3,6 +3,7 @@ import { delegationHandlers } from './delegation';
 import { documentHandlers } from './documents';
 import { exportHandlers } from './exports';
 import { fileHandlers } from './files';
+import { fileTextHandlers } from './fileText';
 import { filingHandlers } from './filings';
 import { folderHandlers } from './folders';
 import { outboxHandlers } from './outbox';
@@ -17,6 +18,7 @@ export const callHandlers: CallHandlers = {
   ...documentHandlers,
   ...exportHandlers,
   ...fileHandlers,
+  ...fileTextHandlers,
   ...filingHandlers,
   ...folderHandlers,
   ...outboxHandlers,

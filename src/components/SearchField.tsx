@@ -12,9 +12,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   const clearButton = value !== '' && (
     <IconButton
@@ -29,6 +30,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         label={label}
         placeholder={label}
         isLabelHidden
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

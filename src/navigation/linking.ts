@@ -42,6 +42,7 @@ const config: LinkingOptions<RootParams>['config'] = {
       path: 'documents/:documentId/file',
       parse: { round: Number, page: (text) => Number.parseInt(text, 10) || 1 },
     },
+    Changes: { path: 'documents/:documentId/changes', parse: { round: Number } },
     Verify: 'documents/:documentId/verify',
     Share: 'documents/:documentId/share',
     Filing: 'documents/:documentId/filing',

@@ -8,6 +8,7 @@ import { SecurityScreen } from '../screens/account/SecurityScreen';
 import { SignInLinkScreen } from '../screens/auth/SignInLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { ChangesScreen } from '../screens/changes/ChangesScreen';
 import { EditDocumentScreen } from '../screens/compose/EditDocumentScreen';
 import { NewDocumentScreen } from '../screens/compose/NewDocumentScreen';
 import { DocumentScreen } from '../screens/document/DocumentScreen';
@@ -78,6 +79,7 @@ const MEMBER_SCREENS: Screens = {
   Scanner: LazyScannerScreen,
   RouteEditor: RouteEditorScreen,
   Placement: PlacementScreen,
+  Changes: ChangesScreen,
   Share: ShareScreen,
   Filing: FilingScreen,
   Members: MembersScreen,

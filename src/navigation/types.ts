@@ -45,6 +45,8 @@ export type RootParams = {
   /** `fileId` and `sha256` come from a list's row, and stay out of the URL. */
   Document: DocumentParams & { fileId?: string; sha256?: string };
   File: DocumentParams & { round?: number; page?: number };
+  /** `round` is the earlier round to compare with; by default the one before the current. */
+  Changes: DocumentParams & { round?: number };
   Verify: DocumentParams;
   Share: DocumentParams;
   Filing: DocumentParams;

@@ -27,18 +27,22 @@ export async function hashFileBytes(bytes: Bytes): Promise<string> {
   return bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
 }
 
+/** A file that its initiator has just replaced is not a tampered one. */
+export function assertExpectedFile(recordedSha256: string, expectedSha256: string): void {
+  assertThat(
+    recordedSha256 === expectedSha256,
+    'document_out_of_date',
+    `The recorded hash ${recordedSha256} differs from the expected \`sha256\` ${expectedSha256}`,
+  );
+}
+
 async function requestFileUrl(
   { documentId, round, sha256 }: FileReference,
   options: { checkStoredCopy: boolean },
 ) {
   const reply = await callServer('getFileUrl', { documentId, round, ...options });
   recordServerTime(reply.serverTime);
-  // A file that its initiator has just replaced is not a tampered one.
-  assertThat(
-    reply.sha256 === sha256,
-    'document_out_of_date',
-    `The recorded hash ${reply.sha256} differs from the expected \`sha256\` ${sha256}`,
-  );
+  assertExpectedFile(reply.sha256, sha256);
   return reply;
 }
 

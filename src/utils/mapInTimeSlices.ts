@@ -4,7 +4,7 @@ const TIME_SLICE_MS = 30;
 
 interface TimeSliceOptions {
   signal: AbortSignal;
-  onProgress: (processedCount: number) => void;
+  onProgress?: (processedCount: number) => void;
 }
 
 /** Maps `items` with a CPU-bound `transform`, and yields to the event loop between time slices. */
@@ -17,7 +17,7 @@ export async function mapInTimeSlices<Item, Result>(
   let sliceEndsAt = Date.now() + TIME_SLICE_MS;
   for (const item of items) {
     if (Date.now() >= sliceEndsAt) {
-      onProgress(results.length);
+      onProgress?.(results.length);
       await yieldToEvents();
       if (signal.aborted) throw new Error('mapInTimeSlices was aborted through its signal');
       sliceEndsAt = Date.now() + TIME_SLICE_MS;

@@ -59,6 +59,8 @@ test('leads from what the last round asked to the file of that round', async ({ 
 
   await expect(getDrawnPage(page, 1)).toContainText('First version');
   await page.goBack();
+  await expect(page.getByRole('heading', { name: 'What changed' })).toBeVisible();
+  await page.goBack();
   await expect(getDrawnPage(page, 1)).toContainText('Second version');
 });
 

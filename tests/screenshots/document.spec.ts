@@ -38,7 +38,22 @@ test('a document under review, as its signer sees it', async ({ openApp }) => {
   await captureDocument(page, 'document-decline');
   await getButton(page, 'Cancel').click();
 
+  await getButton(page, 'Find in the document').click();
+  await page.getByRole('textbox', { name: 'Word or phrase' }).fill('days');
+  const firstMatch = page.getByRole('button', { name: /^Page \d.*days/ }).first();
+  await firstMatch.waitFor();
+  await captureDocument(page, 'document-find');
+  await firstMatch.click();
+  await captureDocument(page, 'document-match');
+  await getButton(page, 'Stop finding').click();
+
   await page.getByRole('button', { name: 'the file has changed' }).click();
+  await page.getByText('Only the text is compared').waitFor();
+  await captureScreen(page, 'changes');
+  await page.goBack();
+
+  await openTab(page, 'Route');
+  await page.getByRole('button', { name: 'Earlier rounds' }).click();
   await getButton(page, 'Open the file of round 1').waitFor();
   await captureDocument(page, 'document-rounds');
 
@@ -47,6 +62,7 @@ test('a document under review, as its signer sees it', async ({ openApp }) => {
   await captureDocument(page, 'file');
 
   await page.goBack();
+  await openTab(page, 'Document');
   await chooseMenuAction(page, 'Share');
   await getButton(page, 'Copy link').waitFor();
   await captureScreen(page, 'share');

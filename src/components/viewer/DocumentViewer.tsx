@@ -1,6 +1,7 @@
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { DocumentFinder } from './find/DocumentFinder';
 import { GoToPageSheet } from './GoToPageSheet';
 import { LinkSheet } from './LinkSheet';
 import { PageSkeleton } from './PageSkeleton';
@@ -11,6 +12,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import type { FileSource } from '../../hooks/useCheckedFile';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useOpenedPdf } from '../../hooks/viewer/useOpenedPdf';
+import type { FileReference } from '../../services/fileService';
 import { ErrorState } from '../ErrorState';
 
 /** From this width the thumbnails are beside the page, and not below it. */
@@ -24,6 +26,8 @@ export interface DocumentViewerHandle {
 
 interface DocumentViewerProps {
   file: FileSource;
+  /** Names `file` on the server, which extracts its text. With it, the viewer offers Find. */
+  reference?: FileReference;
   pageCount: number;
   initialPageNumber?: number;
   onPageChange?: (pageNumber: number) => void;
@@ -36,6 +40,7 @@ interface DocumentViewerProps {
 /** Fills its parent, which keeps it clear of the status bar and the home bar. */
 export function DocumentViewer({
   file,
+  reference,
   pageCount,
   initialPageNumber = 1,
   onPageChange,
@@ -51,6 +56,9 @@ export function DocumentViewer({
   const [readyPdf, setReadyPdf] = useState<OpenedPdf>();
   const [thumbnailPreference, setThumbnailPreference] = useState<boolean>();
   const [isChoosingPage, setIsChoosingPage] = useState(false);
+  const [isFindOpen, setIsFindOpen] = useState(false);
+  // A file's text is fetched only once Find has been opened for that file.
+  const [searchedSha256, setSearchedSha256] = useState<string>();
   const [linkAddress, setLinkAddress] = useState<string>();
 
   // A replaced file can have fewer pages than the one that was being read.
@@ -68,6 +76,12 @@ export function DocumentViewer({
     handlePageChange(nextPageNumber);
     pagesRef.current?.goToPage(nextPageNumber);
   }
+
+  function openFind(): void {
+    setSearchedSha256(reference?.sha256);
+    setIsFindOpen(true);
+  }
+
   useImperativeHandle(ref, () => ({ goToPage }));
   useBackButton(fullScreenProps.isFullScreen ? fullScreenProps.onToggleFullScreen : undefined);
 
@@ -111,6 +125,14 @@ export function DocumentViewer({
           />
         )}
       </View>
+      {reference && reference.sha256 === searchedSha256 && (
+        <DocumentFinder
+          reference={reference}
+          isSheetOpen={isFindOpen}
+          onSheetOpenChange={setIsFindOpen}
+          onGoToPage={goToPage}
+        />
+      )}
       <ViewerToolbar
         {...fullScreenProps}
         pageNumber={pageNumber}
@@ -119,6 +141,7 @@ export function DocumentViewer({
         hasThumbnails={hasThumbnails}
         onToggleThumbnails={() => setThumbnailPreference(!hasThumbnails)}
         onChoosePage={() => setIsChoosingPage(true)}
+        onFind={reference && openFind}
         onZoomBy={(factor) => pagesRef.current?.zoomBy?.(factor)}
       />
       {isChoosingPage && (

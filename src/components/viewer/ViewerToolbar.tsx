@@ -19,6 +19,7 @@ interface ViewerToolbarProps {
   onToggleThumbnails: () => void;
   onChoosePage: () => void;
   onZoomBy: (factor: number) => void;
+  onFind?: () => void;
   onToggleFullScreen?: () => void;
 }
 
@@ -32,6 +33,7 @@ export function ViewerToolbar({
   onToggleThumbnails,
   onChoosePage,
   onZoomBy,
+  onFind,
   onToggleFullScreen,
 }: ViewerToolbarProps) {
   const { t } = useTranslation();
@@ -62,6 +64,7 @@ export function ViewerToolbar({
         </View>
       </Touchable>
       <View style={styles.spacer} />
+      {onFind && <IconButton icon="search" label={t('fileText.find.title')} onPress={onFind} />}
       {hasZoomControl && (
         <>
           <IconButton

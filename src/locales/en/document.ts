@@ -68,6 +68,7 @@ export const document = {
     export: 'Signed copy',
     exportEvidence: 'Evidence pack',
     filing: 'Track the filing',
+    changes: 'What changed',
     saveOriginal: 'Save the original',
     edit: 'Edit',
     move: 'Move to folder',

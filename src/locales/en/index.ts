@@ -5,6 +5,7 @@ import { compose } from './compose';
 import { document } from './document';
 import { errors } from './errors';
 import { exporting } from './exporting';
+import { fileText } from './fileText';
 import { filing } from './filing';
 import { folders } from './folders';
 import { guests } from './guests';
@@ -32,6 +33,7 @@ export const en = {
   document,
   errors,
   exporting,
+  fileText,
   filing,
   folders,
   guests,

@@ -68,6 +68,7 @@ export const document = {
     export: 'Подписанная копия',
     exportEvidence: 'Пакет доказательств',
     filing: 'Подача в госорган',
+    changes: 'Что изменилось',
     saveOriginal: 'Сохранить оригинал',
     edit: 'Изменить',
     move: 'Переместить в папку',

@@ -26,5 +26,11 @@ export function PagePane({ state, ...viewerProps }: PagePaneProps) {
         />
       </ScreenBody>
     );
-  return <DocumentViewer {...viewerProps} pageCount={fileInfo.pageCount} />;
+  return (
+    <DocumentViewer
+      {...viewerProps}
+      reference={{ documentId: state.id, sha256: fileInfo.sha256 }}
+      pageCount={fileInfo.pageCount}
+    />
+  );
 }

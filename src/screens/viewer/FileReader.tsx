@@ -24,7 +24,8 @@ export function FileReader({ state, file, round, page }: FileReaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fileId, fileName, sha256, pageCount } = file;
-  const checkedFile = useCheckedFile({ documentId: state.id, fileId, sha256, round });
+  const reference = { documentId: state.id, sha256, round };
+  const checkedFile = useCheckedFile({ ...reference, fileId });
   useViewLogging(state.id, round);
 
   return (
@@ -45,7 +46,12 @@ export function FileReader({ state, file, round, page }: FileReaderProps) {
             />
           </View>
         )}
-        <DocumentViewer file={checkedFile} pageCount={pageCount} initialPageNumber={page} />
+        <DocumentViewer
+          file={checkedFile}
+          reference={reference}
+          pageCount={pageCount}
+          initialPageNumber={page}
+        />
       </SafeAreaView>
     </Screen>
   );

@@ -14,7 +14,7 @@ interface ActionDefinition {
   icon: IconName;
   /** Absent for an action that stands only in the bar. */
   isInMenu?: (context: ActionContext) => boolean;
-  screen?: 'EditDocument' | 'RouteEditor' | 'Share' | 'Verify' | 'Filing';
+  screen?: 'EditDocument' | 'RouteEditor' | 'Share' | 'Verify' | 'Filing' | 'Changes';
   /** Disabled until this device has hashed the file and found it intact. */
   needsIntactFile?: boolean;
   isDestructive?: boolean;
@@ -35,6 +35,11 @@ const DEFINITIONS = {
   resend: { icon: 'paper-plane-outline', screen: 'RouteEditor' },
   comment: { icon: 'chatbubble-outline' },
   recheckFile: { icon: 'refresh' },
+  changes: {
+    icon: 'git-compare-outline',
+    screen: 'Changes',
+    isInMenu: ({ state, userId }) => state.round > 1 && !state.guestIds.includes(userId),
+  },
   share: { icon: 'person-add-outline', screen: 'Share', isInMenu: whenAllowed('share') },
   verify: {
     icon: 'shield-checkmark-outline',

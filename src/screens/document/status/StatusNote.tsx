@@ -10,6 +10,8 @@ interface StatusNoteProps {
   tone: Tone;
   title?: string;
   text: string;
+  /** Says what a press leads to. */
+  actionLabel?: string;
   icon: IconName;
   /** Present if a press shows the whole text. */
   isExpanded?: boolean;
@@ -17,7 +19,15 @@ interface StatusNoteProps {
 }
 
 /** A note above the page. It takes two lines however long `text` is, and a press leads to the rest. */
-export function StatusNote({ tone, title, text, icon, isExpanded, onPress }: StatusNoteProps) {
+export function StatusNote({
+  tone,
+  title,
+  text,
+  actionLabel,
+  icon,
+  isExpanded,
+  onPress,
+}: StatusNoteProps) {
   const { text: color, fill } = useTheme().tones[tone];
   const textLineCount = title === undefined ? 2 : 1;
   return (
@@ -32,13 +42,21 @@ export function StatusNote({ tone, title, text, icon, isExpanded, onPress }: Sta
             {title}
           </AppText>
         )}
-        <AppText
-          variant="small"
-          color={color}
-          numberOfLines={isExpanded ? undefined : textLineCount}
-        >
-          {text}
-        </AppText>
+        <View style={styles.line}>
+          <AppText
+            variant="small"
+            color={color}
+            numberOfLines={isExpanded ? undefined : textLineCount}
+            style={styles.text}
+          >
+            {text}
+          </AppText>
+          {actionLabel !== undefined && (
+            <AppText variant="label" color={color} style={styles.action}>
+              {actionLabel}
+            </AppText>
+          )}
+        </View>
       </View>
       <Icon name={icon} size={18} color={color} />
     </Touchable>
@@ -56,4 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   text: { flex: 1 },
+  line: { flexDirection: 'row', gap: SPACE.sm },
+  action: { textDecorationLine: 'underline' },
 });

@@ -27,13 +27,14 @@ export function RoundsSheet({ state, onClose }: { state: DocumentState; onClose:
   const { userId } = useMemberScope();
   const rounds = useLiveList(queryRounds({ documentId: state.id }));
 
-  function openFile(round: number): void {
+  function openScreen(screen: 'File' | 'Changes', round: number): void {
     onClose();
-    navigation.navigate('File', { documentId: state.id, round });
+    navigation.navigate(screen, { documentId: state.id, round });
   }
 
   function renderRound({ round, file, interruption, readerIds }: Round) {
     const isSameFile = file.sha256 === state.sentFile?.sha256;
+    const isReader = readerIds.includes(userId);
     return (
       <View key={round} style={styles.round}>
         <View style={styles.header}>
@@ -55,14 +56,24 @@ export function RoundsSheet({ state, onClose }: { state: DocumentState; onClose:
           })}
           message={interruption.comment}
         />
-        {readerIds.includes(userId) ? (
+        {isReader && !isSameFile && (
+          <Button
+            label={t('fileText.changes.sinceRound', { round })}
+            icon="git-compare-outline"
+            variant="secondary"
+            isCompact
+            needsConnection
+            onPress={() => openScreen('Changes', round)}
+          />
+        )}
+        {isReader ? (
           <Button
             label={t('document.rounds.openFile', { round })}
             icon="document-text-outline"
             variant="secondary"
             isCompact
             needsConnection
-            onPress={() => openFile(round)}
+            onPress={() => openScreen('File', round)}
           />
         ) : (
           <AppText variant="small" isSecondary>
