@@ -53,10 +53,15 @@ export const info = {
         answer:
           'Open Account, then My devices, and revoke that key. That also signs the device out. If it has no key, choose “Sign out everywhere” under Security and data. You get a new key the next time you sign, and your earlier signatures stay valid.',
       },
+      marks: {
+        question: 'Where does my signature appear?',
+        answer:
+          'On the signed copy, in the box that the initiator chose under “Place signatures” in the route editor. Pinch or double-tap the page there to zoom. To draw your signature, open Account, then My signature. Without a drawing, your name stands for it.',
+      },
       proof: {
         question: 'How do I prove a signature to others?',
         answer:
-          'Export the signed copy or the evidence pack from a signed document. The copy is a sealed PDF with a certificate. The pack lets anyone check each signature with standard tools, without Quillane.',
+          'Export the signed copy or the evidence pack from a signed document. The copy is a sealed PDF with a certificate, and anyone can check it at the address printed there, with no account. The pack lets anyone check each signature with standard tools, without Quillane.',
       },
       fileChanged: {
         question: 'Why does it say that the file changed?',
@@ -129,7 +134,7 @@ export const info = {
       },
       signatures: {
         title: 'Signatures and devices',
-        text: 'The server stores your signatures, and each device’s name and public key. Where push notifications are set up, it also stores the device’s push token. Your private key, passphrase, fingerprint and face are never sent to it.',
+        text: 'The server stores your signatures, your drawing if you make one, and each device’s name and public key. A signature keeps your name, position, e-mail address and drawing as they were, and whoever holds the signed copy sees them. Where push notifications are set up, it also stores the device’s push token. Your private key, passphrase, fingerprint and face are never sent to it.',
       },
       device: {
         title: 'On this device',

@@ -7,9 +7,9 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { ZoomContext } from '../../components/zoom/ZoomableBox';
 import type { Point, Size } from '../../../core/scan/geometry';
 import { Touchable } from '../../components/Touchable';
+import type { ZoomContext } from '../../components/zoom/ZoomableBox';
 import { FIXED_COLORS, RADIUS } from '../../constants/theme';
 
 const HANDLE_SIZE = 52;

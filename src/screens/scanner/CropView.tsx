@@ -7,10 +7,10 @@ import { CornerHandle } from './CornerHandle';
 import { CropPicture } from './CropPicture';
 import { Magnifier } from './Magnifier';
 import { ScannerLayout } from './ScannerLayout';
-import { ZoomableBox } from '../../components/zoom/ZoomableBox';
 import { clampToPhoto, moveCorner } from '../../../core/scan/cropping';
 import { isWholePhoto, type Point, type Quad, WHOLE_PHOTO } from '../../../core/scan/geometry';
 import { Button } from '../../components/Button';
+import { ZoomableBox } from '../../components/zoom/ZoomableBox';
 import { SPACE } from '../../constants/theme';
 import type { ScanPage } from '../../stores/scanPage';
 

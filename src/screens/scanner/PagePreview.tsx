@@ -3,8 +3,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { StageNotice } from './StageNotice';
-import { ZoomableBox } from '../../components/zoom/ZoomableBox';
 import { Callout } from '../../components/Callout';
+import { ZoomableBox } from '../../components/zoom/ZoomableBox';
 import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import { needsCropping, type ScanPage } from '../../stores/scanPage';
 

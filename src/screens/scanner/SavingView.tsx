@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { FittedBox } from '../../components/zoom/FittedBox';
 import { ScannerLayout } from './ScannerLayout';
 import { Card } from '../../components/Card';
 import { TransferProgress } from '../../components/TransferProgress';
+import { FittedBox } from '../../components/zoom/FittedBox';
 import { FIXED_COLORS, SPACE } from '../../constants/theme';
 import type { SaveScan } from '../../hooks/scanner/useSaveScan';
 import type { ScanPage } from '../../stores/scanPage';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 
-import { FittedBox } from '../../components/zoom/FittedBox';
 import { useIsLandscape } from './ScannerLayout';
 import type { Size } from '../../../core/scan/geometry';
+import { FittedBox } from '../../components/zoom/FittedBox';
 import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import type { CameraTraits } from '../../device/scanTools';
 import { useDevice } from '../../hooks/useAppParts';
