@@ -3,6 +3,7 @@ import { toGuestView } from './guestView';
 import { getReminderTime } from './reminders';
 import {
   getReaderIds,
+  getSignedAt,
   getUniqueUserIds,
   includeDelegators,
   isVisibleToMembers,
@@ -11,13 +12,13 @@ import {
 } from './selectors';
 import type { DocumentRow, DocumentState } from '../schemas/document';
 import { TIMESTAMP_BOUND } from '../schemas/fields';
-import { toSearchEntry } from '../search/searchEntry';
+import { toSearchEntries } from '../search/searchEntry';
 
 /** Every record that is derived from the state. A commit writes those that changed. */
 export function projectState(state: DocumentState): CollectionRecord[] {
   return [
     { collection: 'documents', record: toDocumentRow(state) },
-    { collection: 'searchEntries', record: toSearchEntry(state) },
+    ...toSearchEntries(state).map((record) => ({ collection: 'searchEntries' as const, record })),
     ...projectRoute(state),
     ...projectGuestView(state),
   ];
@@ -51,6 +52,7 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     isVisibleToMembers: isVisibleToMembers(state),
     createdAt: state.createdAt,
     updatedAt: state.updatedAt,
+    signedAt: getSignedAt(state),
     initiatorId: state.initiator.userId,
     initiatorName: state.sender.fullName,
     fileId: state.file?.fileId ?? null,

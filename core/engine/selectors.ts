@@ -39,6 +39,17 @@ export function listOutstandingParticipants(state: DocumentState): Participant[]
   return isAwaitingAction(state) ? listParticipants(state).filter(isOutstanding) : [];
 }
 
+export function listSignedParticipants(route: { steps: Step[] }): Participant[] {
+  return listParticipants(route).filter((participant) => participant.state === 'signed');
+}
+
+/** The time of the last signature, or null unless the document is signed or completed. */
+export function getSignedAt(state: Pick<DocumentState, 'status' | 'steps'>): number | null {
+  if (state.status !== 'signed' && state.status !== 'completed') return null;
+  const times = listSignedParticipants(state).flatMap(({ actedAt }) => actedAt ?? []);
+  return times.length > 0 ? Math.max(...times) : null;
+}
+
 /** The person whom the route names for this turn, whoever holds it. */
 export function getPrincipal(actor: Actor): Person {
   return actor.onBehalfOf ?? pickPerson(actor);

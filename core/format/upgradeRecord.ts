@@ -11,6 +11,7 @@ const FIELD_DEFAULTS: FieldDefaults = {
     isVisibleToMembers: status !== 'draft',
     guestIds: [],
     sharedWithIds: [],
+    signedAt: null,
   }),
   documentStates: ({ initiator }) => ({
     sender: initiator,

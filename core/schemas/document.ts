@@ -144,6 +144,8 @@ export type GuestView = z.infer<typeof guestViewSchema>;
 
 /** What lists show and rules check, projected from the state. Its guests read it, so it holds no internal text. */
 export const documentRowSchema = documentBaseSchema.extend({
+  /** The time of the last signature, while the document is signed or completed. */
+  signedAt: timestampSchema.nullable(),
   /** The owner. */
   initiatorId: idSchema,
   /** The sender's name, also after a transfer: guests do not learn a successor's. */

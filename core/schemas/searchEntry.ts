@@ -17,6 +17,7 @@ const searchEntrySchema = z.object({
   status: documentStatusSchema,
   /** Also true after a rejection, because the document must be filed again. */
   isAwaitingFiling: z.boolean(),
+  /** The terms of `listIndexedTerms`. */
   prefixes: z.record(z.string(), z.literal(true)),
 });
 export type SearchEntry = z.infer<typeof searchEntrySchema>;
@@ -26,10 +27,14 @@ export const searchCriteriaSchema = z.object({
   text: allowAbsent(optionalTitleSchema),
   kind: allowAbsent(documentKindSchema),
   status: allowAbsent(documentStatusSchema),
+  /** A document matches if it has any of these, or `status`. */
+  statuses: allowAbsent(z.array(documentStatusSchema).max(documentStatusSchema.options.length)),
   isAwaitingFiling: allowAbsent(z.boolean()),
-  /** Both ends of the range are inclusive. */
+  /** Both ends of a range are inclusive, and an absent end is open. A search takes one range. */
   createdFrom: allowAbsent(timestampSchema),
   createdTo: allowAbsent(timestampSchema),
+  signedFrom: allowAbsent(timestampSchema),
+  signedTo: allowAbsent(timestampSchema),
 });
 export type SearchCriteria = z.infer<typeof searchCriteriaSchema>;
 

@@ -32,12 +32,19 @@ export interface SavableFile {
   bytes: Bytes;
 }
 
+/** Saves without a question, replaces no file, and keeps no reference to the bytes. */
+export type SaveInDirectory = (file: SavableFile) => Promise<void>;
+
 export interface FileAccess {
   /** Resolves to no files if the user cancels. */
   pickPdfs(options: { isMultiple: boolean }): Promise<LocalFile[]>;
   createPdf(name: string, bytes: Bytes): LocalFile;
   /** Hands the file to the user. Resolves to false if they cancel, or if the system does not report the outcome. */
   saveFile(file: SavableFile): Promise<boolean>;
+  /** Where `withSaveDirectory` saves: a directory that the user picks, or the browser's downloads. */
+  saveDirectory: 'picked' | 'downloads';
+  /** Runs `work`, which saves any number of files. Skips it if the user cancels the picker. */
+  withSaveDirectory(work: (saveFile: SaveInDirectory) => Promise<void>): Promise<void>;
   /** Present where the app keeps copies of files on the device. */
   deleteTemporaryFiles?(): void;
   /** Present where files can arrive without the picker. Returns the function that unsubscribes. */

@@ -1,6 +1,6 @@
 import { compareNames } from './compareNames';
 import type { Folder } from '../../core/schemas/folder';
-import { foldForSearch } from '../../core/text';
+import { containsSearchText } from '../../core/search/folding';
 
 export interface FolderTree {
   /** In name order. */
@@ -51,6 +51,5 @@ export function flattenTree(
 
 /** The folders, at any depth, whose name contains `text`. */
 export function filterFolders(tree: FolderTree, text: string): Folder[] {
-  const term = foldForSearch(text.trim());
-  return [...tree.foldersById.values()].filter(({ name }) => foldForSearch(name).includes(term));
+  return [...tree.foldersById.values()].filter(({ name }) => containsSearchText(name, text));
 }

@@ -1,11 +1,9 @@
 import type { Membership } from '../../core/schemas/workspace';
-import { foldForSearch } from '../../core/text';
+import { containsSearchText } from '../../core/search/folding';
 
 export function matchesMemberSearch(
   { fullName, position, email }: Membership,
   searchText: string,
 ): boolean {
-  return foldForSearch(`${fullName} ${position ?? ''} ${email}`).includes(
-    foldForSearch(searchText.trim()),
-  );
+  return containsSearchText(`${fullName} ${position ?? ''} ${email}`, searchText);
 }

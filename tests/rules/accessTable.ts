@@ -257,6 +257,7 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
   searchDocuments: [MEMBERS, forWorkspace()],
   getMigrationStatus: [MEMBERS, forWorkspace()],
   getRegisterUrl: [MEMBERS, forWorkspace()],
+  listSignedCopies: [MEMBERS, forWorkspace()],
 
   createDraft: [MEMBERS, forWorkspace(DETAILS)],
   updateDocument: [INITIATOR, forDocument('returnedId', DETAILS)],

@@ -30,12 +30,19 @@ async function countMatches(user: UserClient, text: string): Promise<number> {
 
 async function countRegisterRows(user: UserClient, text: string): Promise<number> {
   const { url } = await user.call('getRegisterUrl', { workspaceId: team.workspaceId, text });
-  return parseRegister(Buffer.from(await (await fetchFileUrl(url)).arrayBuffer())).length;
+  const bytes = Buffer.from(await (await fetchFileUrl(url)).arrayBuffer());
+  return (await parseRegister(bytes)).length;
+}
+
+async function countUnsignedMatches(user: UserClient, text: string): Promise<number> {
+  const list = await user.call('listSignedCopies', { workspaceId: team.workspaceId, text });
+  return list.unsignedCount;
 }
 
 it.each([
   ['search', countMatches],
   ['register', countRegisterRows],
+  ['download counts', countUnsignedMatches],
 ])("is in its readers' %s, and not in an admin's", async (title, countRows) => {
   await sendConfidential(title);
 

@@ -3,12 +3,14 @@ import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { projectState } from '../../core/engine/projections';
 import { queryVisibleFolderDocuments } from '../../core/queries/folders';
 import { FORMAT_VERSION } from '../../core/schemas/document';
+import { fetchFileUrl } from '../../dev/client/postCallable';
 import { readDocumentState, UserClient } from '../../dev/client/UserClient';
 import { migrateDocuments } from '../../functions/src/documents/migrateDocuments';
 import { fetchAllRecords } from '../../functions/src/store/fetchAllRecords';
 import { createUserFirestore, isPermitted, loadRules } from '../rules/rulesEnvironment';
 import { loadStore } from '../stores/loadStore';
 import { type IsolatedServer, startIsolatedServer } from '../support/isolatedServer';
+import { parseRegister } from '../support/register';
 import { createUser } from '../support/team';
 
 let server: IsolatedServer;
@@ -53,10 +55,20 @@ describe('before the schedule has run', () => {
     expect(await isMigrating(created.workspaceId)).toBe(false);
   });
 
-  it('a register by search words is refused', async () => {
-    await expect(
-      initiator.call('getRegisterUrl', { workspaceId, text: 'Signed' }),
-    ).rejects.toMatchObject({ code: 'migration_in_progress' });
+  it.each([
+    ['a register by search words', 'getRegisterUrl', { text: 'Signed' }],
+    ['a register by the date signed', 'getRegisterUrl', { signedFrom: 0 }],
+    ['a list of signed copies', 'listSignedCopies', {}],
+  ] as const)('%s is refused', async (_, callName, criteria) => {
+    await expect(initiator.call(callName, { workspaceId, ...criteria })).rejects.toMatchObject({
+      code: 'migration_in_progress',
+    });
+  });
+
+  it('any other register already has the date signed', async () => {
+    const { url } = await initiator.call('getRegisterUrl', { workspaceId, status: 'completed' });
+    const bytes = Buffer.from(await (await fetchFileUrl(url)).arrayBuffer());
+    expect(await parseRegister(bytes)).toMatchObject([{ 'Signed (UTC)': expect.any(Date) }]);
   });
 
   it('a change that affects no projection still rewrites them all', async () => {
@@ -102,6 +114,20 @@ describe('the migration', () => {
 
     const query = queryVisibleFolderDocuments({ ...findBystander(), folderId: null });
     expect(await fetchAllRecords(server.parts, query)).toHaveLength(5);
+  });
+
+  it('makes a document findable by a part of a word', async () => {
+    await migrateDocuments(server.parts);
+
+    const { rows } = await initiator.call('searchDocuments', { workspaceId, text: 'clined' });
+    expect(rows).toMatchObject([{ id: findRow('declined').id }]);
+  });
+
+  it('makes the signed documents findable by their date signed', async () => {
+    await migrateDocuments(server.parts);
+
+    const { rows } = await initiator.call('searchDocuments', { workspaceId, signedFrom: 0 });
+    expect(rows.map(({ status }) => status).sort()).toEqual(['completed', 'signed']);
   });
 
   it('adds and changes no audit event', async () => {

@@ -1,11 +1,9 @@
-/** The register's rows, keyed by column header. A cell keeps its CSV quotes. */
-export function parseRegister(bytes: Buffer): Record<string, string>[] {
-  const [headers = [], ...rows] = new TextDecoder('utf-16le')
-    .decode(bytes)
-    .trimEnd()
-    .split('\r\n')
-    .map((line) => line.split('\t'));
+import { readSheet } from 'read-excel-file/node';
+
+/** The register's rows, keyed by column header. A date cell's local time is read as UTC. */
+export async function parseRegister(bytes: Buffer): Promise<Record<string, unknown>[]> {
+  const [headers = [], ...rows] = await readSheet(bytes);
   return rows.map((cells) =>
-    Object.fromEntries(cells.map((cell, index) => [headers[index], cell])),
+    Object.fromEntries(headers.map((header, index) => [header, cells[index]])),
   );
 }

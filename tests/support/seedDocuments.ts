@@ -5,7 +5,7 @@ import { createDraftState } from '../../core/engine/drafting';
 import { toDocumentRow } from '../../core/engine/projections';
 import type { DocumentState } from '../../core/schemas/document';
 import type { Person } from '../../core/schemas/user';
-import { toSearchEntry } from '../../core/search/searchEntry';
+import { toSearchEntries } from '../../core/search/searchEntry';
 import type { UserClient } from '../../dev/client/UserClient';
 
 const DOCUMENTS_PER_BATCH = 250;
@@ -31,6 +31,22 @@ export function getPendingFields(signer: UserClient): Partial<DocumentState> {
   };
 }
 
+/** The state fields of a completed document that `signer` signed at `signedAt`. */
+export function getSignedFields(signer: UserClient, signedAt: number): Partial<DocumentState> {
+  const participant = {
+    ...toPerson(signer),
+    role: 'signer',
+    state: 'signed',
+    actedAt: signedAt,
+  } as const;
+  return {
+    status: 'completed',
+    round: 1,
+    currentStep: 1,
+    steps: [{ mode: 'sequential', participants: [participant] }],
+  };
+}
+
 /** Writes rows and search entries directly, for tests of long lists. These documents cannot be opened. */
 export async function seedDocuments(
   { server: { db }, workspaceId, owner }: Team,
@@ -51,9 +67,9 @@ export async function seedDocuments(
     const batch = db.batch();
     for (const fields of overrides.slice(start, start + DOCUMENTS_PER_BATCH)) {
       const state = { ...draft, id: randomUUID(), ...fields };
-      const entry = toSearchEntry(state);
       batch.set(db.collection('documents').doc(state.id), toDocumentRow(state));
-      batch.set(db.collection('searchEntries').doc(entry.id), entry);
+      for (const entry of toSearchEntries(state))
+        batch.set(db.collection('searchEntries').doc(entry.id), entry);
     }
     await batch.commit();
   }

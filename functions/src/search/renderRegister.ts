@@ -1,12 +1,12 @@
-import { stringify } from 'csv-stringify/sync';
+import type { Cell } from 'write-excel-file/universal-single-thread';
 
+import type { RegisterRow } from './loadRegisterRows';
 import { REGISTER_STRINGS } from './registerStrings';
 import { listPendingPeople } from '../../../core/engine/selectors';
 import { getDocumentLink } from '../../../core/links';
-import type { DocumentRow } from '../../../core/schemas/document';
 import type { Language } from '../../../core/schemas/fields';
 import type { PersonLabel } from '../../../core/schemas/user';
-import { createTranslator } from '../i18n/createTranslator';
+import { createTranslator, type Translate } from '../i18n/createTranslator';
 import { resolveTimeZone } from '../i18n/resolveTimeZone';
 
 interface RegisterOptions {
@@ -15,55 +15,76 @@ interface RegisterOptions {
   appUrl: string;
 }
 
-/** The Swedish locale writes "2027-01-08 13:50", which Excel reads as a time in any locale. */
-function createTimeFormat(timeZone: string): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat('sv-SE', { dateStyle: 'short', timeStyle: 'short', timeZone });
+/** `width` is in characters. */
+type Column = [header: string, width: number, getCell: (row: RegisterRow) => Cell];
+type TranslateRegister = Translate<typeof REGISTER_STRINGS.en>;
+
+/** The format "@" keeps "007" or "=1+1" as text also after someone edits the cell. */
+function toTextCell(text: string | null): Cell {
+  return text ? { type: String, value: text, format: '@' } : null;
 }
 
-/** Excel would turn text without a letter, such as "12/03" or "007", into a date or a number. */
-function markAsText(text: string | null): string | null {
-  return text && !/\p{L}/u.test(text) ? `'${text}` : text;
-}
-
-/**
- * Tab-separated UTF-16LE with a byte order mark. Excel splits a UTF-8 file by the system's list
- * separator, which is a comma in English and a semicolon in Russian, and this form the same everywhere.
- */
-export function renderRegister(
-  rows: DocumentRow[],
-  { language, timeZone, appUrl }: RegisterOptions,
-): Buffer {
-  const t = createTranslator(REGISTER_STRINGS, language);
-  const zone = resolveTimeZone(timeZone);
-  const timeFormat = createTimeFormat(zone);
-  const formatTime = (time: number | null) => (time === null ? null : timeFormat.format(time));
-  const formatName = ({ fullName, isGuest }: PersonLabel) =>
-    isGuest ? t('guestName', { name: fullName }) : fullName;
-
-  const columns: [header: string, getValue: (row: DocumentRow) => string | number | null][] = [
-    [t('title'), (row) => markAsText(row.title)],
-    [t('kind'), (row) => t(`${row.kind}Kind`)],
-    [t('counterparty'), (row) => markAsText(row.counterparty)],
-    [t('status'), (row) => t(`status_${row.status}`)],
-    [t('filing'), (row) => row.filingStatus && t(`filing_${row.filingStatus}`)],
-    [t('initiator'), (row) => row.initiatorName],
-    [t('holders'), (row) => listPendingPeople(row).map(formatName).join(', ')],
-    [t('createdAt', { zone }), (row) => formatTime(row.createdAt)],
-    [t('updatedAt', { zone }), (row) => formatTime(row.updatedAt)],
-    [t('deadline', { zone }), (row) => formatTime(row.deadline)],
-    [t('pageCount'), (row) => row.pageCount],
-    ['SHA-256', (row) => row.sha256],
-    [t('link'), (row) => getDocumentLink(appUrl, row.id)],
-  ];
-  const headers = columns.map(([header]) => header);
-  const records = rows.map((row) => columns.map(([, getValue]) => getValue(row)));
-  const csv = stringify([headers, ...records], {
-    bom: true,
-    delimiter: '\t',
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    // A program that also splits at these must not start a new cell, and a formula, inside a title.
-    quoted_match: /[,;]/,
+/** A date cell has no time zone, so it holds the local time of `timeZone` as if that were UTC. */
+function createDateCellFactory(timeZone: string): (time: number | null) => Cell {
+  // The Swedish locale writes "2027-01-08 13:50".
+  const localFormat = new Intl.DateTimeFormat('sv-SE', {
+    dateStyle: 'short',
+    timeStyle: 'short',
+    timeZone,
   });
-  return Buffer.from(csv, 'utf16le');
+  return (time) => {
+    if (time === null) return null;
+    const value = new Date(`${localFormat.format(time).replace(' ', 'T')}Z`);
+    return { type: Date, value, format: 'yyyy-mm-dd hh:mm', align: 'left' };
+  };
+}
+
+function formatName(t: TranslateRegister, { fullName, isGuest, onBehalfOf }: PersonLabel): string {
+  if (onBehalfOf) return `${fullName} ${t('onBehalfOf')} ${onBehalfOf.fullName}`;
+  return isGuest ? t('guestName', { name: fullName }) : fullName;
+}
+
+function listColumns(t: TranslateRegister, { timeZone, appUrl }: RegisterOptions): Column[] {
+  const zone = resolveTimeZone(timeZone);
+  const toDateCell = createDateCellFactory(zone);
+  const toNamesCell = (people: PersonLabel[]) =>
+    toTextCell(people.map((person) => formatName(t, person)).join(', '));
+
+  return [
+    [t('title'), 44, (row) => toTextCell(row.title)],
+    [t('kind'), 16, (row) => toTextCell(t(`${row.kind}Kind`))],
+    [t('counterparty'), 30, (row) => toTextCell(row.counterparty)],
+    [t('folder'), 26, (row) => toTextCell(row.folderPath)],
+    [t('status'), 18, (row) => toTextCell(t(`status_${row.status}`))],
+    [t('signedAt', { zone }), 30, (row) => toDateCell(row.signedAt)],
+    [t('signers'), 34, (row) => toNamesCell(row.signers)],
+    [t('filing'), 18, (row) => toTextCell(row.filingStatus && t(`filing_${row.filingStatus}`))],
+    [t('initiator'), 24, (row) => toTextCell(row.initiatorName)],
+    [t('holders'), 24, (row) => toNamesCell(listPendingPeople(row))],
+    [t('createdAt', { zone }), 30, (row) => toDateCell(row.createdAt)],
+    [t('updatedAt', { zone }), 30, (row) => toDateCell(row.updatedAt)],
+    [t('deadline', { zone }), 30, (row) => toDateCell(row.deadline)],
+    [t('pageCount'), 12, (row) => row.pageCount],
+    ['SHA-256', 68, (row) => toTextCell(row.sha256)],
+    [t('link'), 60, (row) => toTextCell(getDocumentLink(appUrl, row.id))],
+  ];
+}
+
+/** An .xlsx workbook with one row for each document. */
+export async function renderRegister(
+  rows: RegisterRow[],
+  options: RegisterOptions,
+): Promise<Uint8Array> {
+  const { default: writeXlsxFile } = await import('write-excel-file/universal-single-thread');
+  const t = createTranslator(REGISTER_STRINGS, options.language);
+  const columns = listColumns(t, options);
+  const headerCells = columns.map(([header]): Cell => ({ value: header, fontWeight: 'bold' }));
+  const rowCells = rows.map((row) => columns.map(([, , getCell]) => getCell(row)));
+  const workbook = await writeXlsxFile([headerCells, ...rowCells], {
+    sheet: t('sheetName'),
+    columns: columns.map(([, width]) => ({ width })),
+    stickyRowsCount: 1,
+    autoFilter: true,
+  }).toBlob();
+  return new Uint8Array(await workbook.arrayBuffer());
 }

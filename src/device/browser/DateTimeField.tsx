@@ -47,7 +47,7 @@ export function DateTimeField({
       aria-label={label}
       max={max}
       disabled={isDisabled}
-      value={typedText ?? format(value, pattern)}
+      value={typedText ?? (value === null ? '' : format(value, pattern))}
       onChange={(event) => handleTextChange(event.target.value)}
       onBlur={handleBlur}
       style={{ ...getInputStyle(theme), opacity: isDisabled ? 0.5 : 1 }}

@@ -1,8 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { MINUTE_MS } from '../../../core/durations';
-import type { FileAccess, LocalFile } from '../fileAccess';
+import type { FileAccess, LocalFile, SavableFile } from '../fileAccess';
 import { DropOverlay } from './DropOverlay';
+
+/** Chromium drops the downloads that a page starts beyond ten in a second. */
+const DOWNLOAD_INTERVAL_MS = 250;
 
 function toLocalFile(file: File): LocalFile {
   return {
@@ -26,6 +29,19 @@ function toLocalFile(file: File): LocalFile {
   };
 }
 
+/** Resolves when the file's object URL has been revoked, which frees its bytes. */
+async function downloadFile(
+  { name, mimeType, bytes }: SavableFile,
+  urlLifetimeMs: number,
+): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.download = name;
+  link.click();
+  await new Promise((resolve) => setTimeout(resolve, urlLifetimeMs));
+  URL.revokeObjectURL(link.href);
+}
+
 export const browserFileAccess: FileAccess = {
   async pickPdfs({ isMultiple }) {
     const { assets } = await getDocumentAsync({
@@ -38,14 +54,13 @@ export const browserFileAccess: FileAccess = {
 
   createPdf: (name, bytes) => toLocalFile(new File([bytes], name)),
 
-  async saveFile({ name, mimeType, bytes }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
-    link.download = name;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
+  async saveFile(file) {
+    void downloadFile(file, MINUTE_MS);
     return true;
   },
+
+  saveDirectory: 'downloads',
+  withSaveDirectory: (work) => work((file) => downloadFile(file, DOWNLOAD_INTERVAL_MS)),
 
   subscribeToIncomingFiles(onFiles) {
     function handleDrop({ dataTransfer }: DragEvent): void {

@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLocked } from '../../hooks/useIsLocked';
+import type { PressProps } from '../../hooks/usePressHandler';
 import { useTheme } from '../../hooks/useTheme';
 import { showToast } from '../../stores/toastStore';
 import type { DateTimeFieldProps } from '../dateTimeField';
@@ -14,9 +15,20 @@ export function DateTimeField(props: DateTimeFieldProps) {
 }
 
 function IosField({ label, mode = 'datetime', value, disabled, onChange }: DateTimeFieldProps) {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors, isDark } = useTheme();
   const isLocked = useIsLocked();
+  // The picker of iOS cannot be empty.
+  if (value === null) {
+    return (
+      <FieldButton
+        label={label}
+        text={t('common.chooseDate')}
+        disabled={disabled}
+        onPress={() => onChange(Date.now())}
+      />
+    );
+  }
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -37,7 +49,8 @@ function IosField({ label, mode = 'datetime', value, disabled, onChange }: DateT
 function AndroidField({ label, mode, value, disabled, onChange }: DateTimeFieldProps) {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormat();
-  const text = mode === 'date' ? formatDate(value) : formatDateTime(value);
+  const formatValue = mode === 'date' ? formatDate : formatDateTime;
+  const text = value === null ? t('common.chooseDate') : formatValue(value);
 
   function openDialog(
     dialogMode: 'date' | 'time',
@@ -54,20 +67,23 @@ function AndroidField({ label, mode, value, disabled, onChange }: DateTimeFieldP
   }
 
   function pickValue(): void {
-    openDialog('date', new Date(value), (date) => {
+    openDialog('date', new Date(value ?? Date.now()), (date) => {
       if (mode === 'date') onChange(date.getTime());
       else openDialog('time', date, (dateTime) => onChange(dateTime.getTime()));
     });
   }
 
+  return <FieldButton label={label} text={text} disabled={disabled} onPress={pickValue} />;
+}
+
+function FieldButton({ label, text, ...pressProps }: PressProps & { label: string; text: string }) {
   return (
     <Button
+      {...pressProps}
       label={text}
       aria-label={`${label}: ${text}`}
       icon="calendar-outline"
       variant="secondary"
-      disabled={disabled}
-      onPress={pickValue}
     />
   );
 }

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import { dequeueFiles, subscribeToQueuedFiles } from './incomingFiles';
+import { withSaveDirectory } from './saveDirectory';
 import { saveFile } from './saveFile';
 import { deleteIfExists, deleteTemporaryFiles, writeTemporaryFile } from './temporaryFiles';
 import { withScreenAwake } from './withScreenAwake';
@@ -39,6 +40,8 @@ export const phoneFileAccess: FileAccess = {
   },
   createPdf: (name, bytes) => toLocalFile(writeTemporaryFile('scan.pdf', bytes), name),
   saveFile,
+  saveDirectory: 'picked',
+  withSaveDirectory,
   deleteTemporaryFiles,
   subscribeToQueuedFiles,
   subscribeToIncomingFiles: (onFiles) =>

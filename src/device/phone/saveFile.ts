@@ -1,12 +1,11 @@
-import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
+import { pickSaveDirectory } from './saveDirectory';
 import { deleteIfExists, writeTemporaryFile } from './temporaryFiles';
 import { MINUTE_MS } from '../../../core/durations';
 import { showToast } from '../../stores/toastStore';
-import { DeviceError } from '../DeviceError';
 import type { SavableFile } from '../fileAccess';
 
 /** On Android, the receiving app reads a shared file after the share sheet has closed. */
@@ -22,16 +21,6 @@ async function shareFile({ name, mimeType, bytes }: SavableFile): Promise<void> 
   }
 }
 
-async function saveInPickedDirectory({ name, mimeType, bytes }: SavableFile): Promise<boolean> {
-  try {
-    (await Directory.pickDirectoryAsync()).createFile(name, mimeType).write(bytes);
-    return true;
-  } catch (cause) {
-    if ((cause as { code?: string }).code === 'ERR_PICKER_CANCELLED') return false;
-    throw new DeviceError('viewer.storageFailed', { cause });
-  }
-}
-
 /** The share sheet of iOS has "Save to Files". Android's cannot save, so the user picks a directory. */
 export async function saveFile(file: SavableFile): Promise<boolean> {
   if (Platform.OS === 'ios') {
@@ -39,7 +28,9 @@ export async function saveFile(file: SavableFile): Promise<boolean> {
     // `shareAsync` resolves alike for a completed share and a cancelled one.
     return false;
   }
-  if (!(await saveInPickedDirectory(file))) return false;
+  const saveInDirectory = await pickSaveDirectory();
+  if (!saveInDirectory) return false;
+  await saveInDirectory(file);
   showToast(t('phone.file.saved'), {
     label: t('phone.file.share'),
     onPress: () => void shareFile(file).catch(() => showToast(t('errors.unexpected'))),

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { foldForSearch } from '../../../core/text';
+import { containsSearchText } from '../../../core/search/folding';
 import { callServer } from '../../services/callService';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { useMembership } from '../useSession';
@@ -20,8 +20,7 @@ export function useCounterpartySuggestions(typedText: string, isEnabled: boolean
   });
 
   const names = new Set(data?.rows.flatMap(({ counterparty }) => counterparty ?? []));
-  const foldedText = foldForSearch(typedText.trim());
   return [...names]
-    .filter((name) => name !== typedText && foldForSearch(name).includes(foldedText))
+    .filter((name) => name !== typedText && containsSearchText(name, typedText))
     .slice(0, SUGGESTION_COUNT);
 }

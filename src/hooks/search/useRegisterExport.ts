@@ -1,6 +1,7 @@
 import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
+import { REGISTER_MIME_TYPE } from '../../../core/contracts/search';
 import { toSafeFileName } from '../../../core/fileNames';
 import type { SearchCriteria } from '../../../core/schemas/searchEntry';
 import { callServer } from '../../services/callService';
@@ -10,7 +11,7 @@ import { type Action, useAction } from '../useAction';
 import { useSaveDownload } from '../useSaveDownload';
 import { useMembership } from '../useSession';
 
-/** Saves every match of the criteria, not only the loaded pages, as a CSV file. */
+/** Saves every match of the criteria, not only the loaded pages, as an .xlsx file. */
 export function useRegisterExport(): Action<SearchCriteria> {
   const { t } = useTranslation();
   const { workspaceName } = useMembership();
@@ -18,10 +19,11 @@ export function useRegisterExport(): Action<SearchCriteria> {
   return useAction(async (criteria: SearchCriteria, transfer) => {
     const { timeZone } = getCalendars()[0];
     const { url } = await callServer('getRegisterUrl', { ...criteria, timeZone });
-    const name = t('search.registerFileName', {
+    const name = t('search.register.fileName', {
       workspaceName,
       date: formatIsoDate(getServerTime()),
     });
-    await saveDownload(url, { name: toSafeFileName(name, 'csv'), mimeType: 'text/csv' }, transfer);
+    const file = { name: toSafeFileName(name, 'xlsx'), mimeType: REGISTER_MIME_TYPE };
+    await saveDownload(url, file, transfer);
   });
 }

@@ -1,6 +1,7 @@
 export const common = {
   back: 'Back',
   cancel: 'Cancel',
+  chooseDate: 'Choose a date',
   close: 'Close',
   delete: 'Delete',
   done: 'Done',

@@ -79,7 +79,7 @@ export const errors = {
     'The signatures or the history of this document fail their check, so it cannot be exported. Open Verify for details.',
   migration_in_progress: 'Older documents are still being updated. Try again in a few minutes.',
   register_too_large:
-    'A register holds at most {{limits.registerRows}} documents. Narrow the dates and export it in parts.',
+    'An export covers at most {{limits.registerRows}} documents. Narrow the dates and export them in parts.',
   route_no_signer: 'Add at least one signer.',
   route_empty_step: 'Add someone to this step, or remove it.',
   route_duplicate_user: 'A person can be in a step only once.',

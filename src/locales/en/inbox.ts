@@ -74,6 +74,7 @@ export const inbox = {
     due: 'Due {{time}}',
     overdue: 'Overdue since {{time}}',
     updated: 'Updated {{time}}',
+    signed: 'Signed on {{date}}',
     noFile: 'No file yet',
     archived: 'Archived',
     noAccess: 'Not shared with you',

@@ -1,6 +1,7 @@
 export const common = {
   back: 'Назад',
   cancel: 'Отмена',
+  chooseDate: 'Выбрать дату',
   close: 'Закрыть',
   delete: 'Удалить',
   done: 'Готово',

@@ -75,6 +75,7 @@ export const inbox = {
     due: 'Срок {{time}}',
     overdue: 'Просрочен с {{time}}',
     updated: 'Изменён {{time}}',
+    signed: 'Подписан {{date}}',
     noFile: 'Файла пока нет',
     archived: 'В архиве',
     noAccess: 'У вас нет доступа',

@@ -1,66 +1,85 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createDateRange, DATE_PRESETS, type DateRange, getPresetRange } from './dateRanges';
-import { FilterOptionSheet } from './FilterOptionSheet';
+import {
+  createDateRange,
+  DATE_PRESETS,
+  type DateRange,
+  getPresetRange,
+  isRangeReversed,
+} from './dateRanges';
+import { RangeEndField } from './RangeEndField';
+import type { DateFilter } from './searchParams';
 import { Button } from '../../components/Button';
-import { DateField } from '../../components/DateField';
+import { PillGroup } from '../../components/PillGroup';
+import { SegmentedButtons } from '../../components/SegmentedButtons';
+import { Sheet } from '../../components/Sheet';
 import { useNow } from '../../hooks/useNow';
 
+const DATE_FIELDS = ['created', 'signed'] as const;
+const RANGE_NAMES = [null, ...DATE_PRESETS, 'custom'] as const;
+
 interface DateRangeSheetProps {
-  range: DateRange | null;
-  onChange: (range: DateRange | null) => void;
+  filter: DateFilter | null;
+  onChange: (filter: DateFilter | null) => void;
   onClose: () => void;
 }
 
-export function DateRangeSheet({ range, onChange, onClose }: DateRangeSheetProps) {
+export function DateRangeSheet({ filter, onChange, onClose }: DateRangeSheetProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const initialRange = range ?? getPresetRange('last30Days', now);
-  const [selectedName, setSelectedName] = useState(range?.name ?? null);
+  const initialRange = filter ?? getPresetRange('last30Days', now);
+  const [field, setField] = useState(filter?.field ?? 'created');
+  const [selectedName, setSelectedName] = useState(filter?.name ?? null);
   const [firstDay, setFirstDay] = useState(initialRange.from);
   const [lastDay, setLastDay] = useState(initialRange.to);
-  const customRange = createDateRange('custom', firstDay, lastDay);
-  const isReversed = customRange.from > customRange.to;
+  const selectedRange = selectedName && createDateRange(selectedName, firstDay, lastDay);
+  const isReversed = selectedRange !== null && isRangeReversed(selectedRange);
   const isCustom = selectedName === 'custom';
+  const needsConfirmation = selectedRange !== null && (isCustom || field !== filter?.field);
 
-  function selectOption(name: DateRange['name'] | null): void {
+  function selectRange(name: DateRange['name'] | null): void {
     if (name === 'custom') setSelectedName(name);
-    else onChange(name && getPresetRange(name, now));
+    else onChange(name && { field, ...getPresetRange(name, now) });
   }
 
   return (
-    <FilterOptionSheet
-      title={t('search.date.sheetTitle')}
-      anyLabel={t('search.date.any')}
-      options={[...DATE_PRESETS, 'custom' as const].map((value) => ({
-        value,
-        label: t(`search.date.${value}`),
-      }))}
-      value={selectedName}
-      onChange={selectOption}
+    <Sheet
+      title={t('search.date.title')}
       onClose={onClose}
       footer={
-        isCustom && (
+        needsConfirmation && (
           <Button
-            label={t('search.date.apply')}
+            label={t('search.apply')}
             disabled={isReversed}
-            onPress={() => onChange(customRange)}
+            onPress={() => onChange({ field, ...selectedRange })}
           />
         )
       }
     >
+      <SegmentedButtons
+        label={t('search.date.fieldLabel')}
+        options={DATE_FIELDS.map((value) => ({ value, label: t(`search.date.fields.${value}`) }))}
+        value={field}
+        onChange={setField}
+      />
+      <PillGroup
+        label={t('search.date.rangeLabel')}
+        options={RANGE_NAMES.map((value) => ({ value, label: t(`search.date.${value ?? 'any'}`) }))}
+        value={selectedName}
+        onChange={selectRange}
+      />
       {isCustom && (
         <>
-          <DateField label={t('search.date.from')} value={firstDay} onChange={setFirstDay} />
-          <DateField
-            label={t('search.date.to')}
+          <RangeEndField end="from" value={firstDay} onChange={setFirstDay} />
+          <RangeEndField
+            end="to"
             value={lastDay}
             onChange={setLastDay}
             error={isReversed ? t('search.date.reversed') : undefined}
           />
         </>
       )}
-    </FilterOptionSheet>
+    </Sheet>
   );
 }

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DownloadAllSheet } from './DownloadAllSheet';
 import type { SearchCriteria } from '../../../core/schemas/searchEntry';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
@@ -21,6 +23,7 @@ interface ResultsHeaderProps {
 export function ResultsHeader({ criteria, hasCriteria, results }: ResultsHeaderProps) {
   const { t } = useTranslation();
   const registerExport = useRegisterExport();
+  const [isDownloadAllOpen, setIsDownloadAllOpen] = useState(false);
   const hasResults = Boolean(results.data?.length);
   const outcome = hasResults
     ? t('search.found', { resultCount: formatRowCount(countLoadedRows(results)) })
@@ -35,31 +38,47 @@ export function ResultsHeader({ criteria, hasCriteria, results }: ResultsHeaderP
         <AppText aria-live="polite" variant="small" isSecondary style={styles.summary}>
           {results.isSearching ? t('search.searching') : summary}
         </AppText>
-        <Button
-          label={t('search.export')}
-          icon="download-outline"
-          variant="text"
-          isCompact
-          isBusy={registerExport.isBusy}
-          needsConnection
-          onPress={() => registerExport.run(criteria)}
-        />
+        <View style={styles.actions}>
+          <Button
+            label={t('search.register.label')}
+            aria-label={t('search.register.export')}
+            icon="grid-outline"
+            variant="text"
+            isCompact
+            isBusy={registerExport.isBusy}
+            needsConnection
+            onPress={() => registerExport.run(criteria)}
+          />
+          <Button
+            label={t('search.downloadAll.title')}
+            icon="download-outline"
+            variant="text"
+            isCompact
+            needsConnection
+            onPress={() => setIsDownloadAllOpen(true)}
+          />
+        </View>
       </View>
-      <TransferProgress label={t('search.export')} action={registerExport} />
+      <TransferProgress label={t('search.register.export')} action={registerExport} />
       <ActionError action={registerExport} />
+      {isDownloadAllOpen && (
+        <DownloadAllSheet criteria={criteria} onClose={() => setIsDownloadAllOpen(false)} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md },
-  // The text button's own padding already separates the row from its neighbours.
+  // The text buttons' own padding already separates the row from its neighbours.
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     marginTop: -SPACE.md,
     marginBottom: -SPACE.sm,
     marginRight: -SPACE.sm,
   },
-  summary: { flex: 1, paddingLeft: SPACE.xs },
+  summary: { flexGrow: 1, paddingLeft: SPACE.xs },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,18 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DateRange } from './dateRanges';
 import { DateRangeSheet } from './DateRangeSheet';
-import { FilterOptionSheet } from './FilterOptionSheet';
-import type { SearchFilters } from './searchParams';
-import { documentKindSchema, documentStatusSchema } from '../../../core/schemas/document';
+import { KindSheet } from './KindSheet';
+import type { DateFilter, SearchFilters } from './searchParams';
+import { StatusSheet } from './StatusSheet';
 import { Pill } from '../../components/Pill';
 import { PillScroller } from '../../components/PillGroup';
-import {
-  FILING_APPEARANCE,
-  KIND_ICONS,
-  STATUS_APPEARANCE,
-} from '../../constants/documentAppearance';
+import { FILING_APPEARANCE } from '../../constants/documentAppearance';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useLayout';
 
@@ -28,7 +23,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
   const { formatDate } = useFormat();
   const isWide = useIsWide();
   const [openMenu, setOpenMenu] = useState<(typeof MENU_NAMES)[number] | null>(null);
-  const { kind, status, dateRange, isAwaitingFiling } = filters;
+  const { kind, statuses, date, isAwaitingFiling } = filters;
   const closeMenu = () => setOpenMenu(null);
 
   function applyFilters(changes: Partial<SearchFilters>): void {
@@ -36,14 +31,23 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
     onChange({ ...filters, ...changes });
   }
 
-  function formatRange({ name, from, to }: DateRange): string {
-    return name === 'custom' ? `${formatDate(from)} – ${formatDate(to)}` : t(`search.date.${name}`);
+  function formatRange({ name, from, to }: DateFilter): string {
+    if (name !== 'custom') return t(`search.date.${name}`);
+    const dates = [from, to].flatMap((time) => (time === null ? [] : formatDate(time)));
+    if (dates.length === 2) return dates.join(' – ');
+    return t(`search.date.${to === null ? 'from' : 'to'}.alone`, { date: dates[0] });
   }
 
+  const statusNames = statuses.map((status) => t(`common.status.${status}`));
   const valueLabels = {
     kind: kind && t(`common.kind.${kind}`),
-    status: status && t(`common.status.${status}`),
-    date: dateRange && formatRange(dateRange),
+    status: statusNames.join(', ') || null,
+    date: date && t(`search.date.summary.${date.field}`, { range: formatRange(date) }),
+  };
+  // A list of statuses would push the next filters off a phone's screen.
+  const shortLabels = {
+    ...valueLabels,
+    ...(statuses.length > 1 && { status: `${statusNames[0]} +${statuses.length - 1}` }),
   };
 
   return (
@@ -52,7 +56,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
         {MENU_NAMES.map((name) => (
           <Pill
             key={name}
-            label={valueLabels[name] ?? t(`search.${name}.title`)}
+            label={shortLabels[name] ?? t(`search.${name}.title`)}
             aria-label={`${t(`search.${name}.title`)}: ${valueLabels[name] ?? t(`search.${name}.any`)}`}
             isSelected={valueLabels[name] !== null}
             isDense={!isWide}
@@ -71,37 +75,23 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
         />
       </PillScroller>
       {openMenu === 'kind' && (
-        <FilterOptionSheet
-          title={t('search.kind.title')}
-          anyLabel={t('search.kind.any')}
-          options={documentKindSchema.options.map((value) => ({
-            value,
-            label: t(`common.kind.${value}`),
-            icon: KIND_ICONS[value],
-          }))}
-          value={kind}
+        <KindSheet
+          kind={kind}
           onChange={(value) => applyFilters({ kind: value })}
           onClose={closeMenu}
         />
       )}
       {openMenu === 'status' && (
-        <FilterOptionSheet
-          title={t('search.status.title')}
-          anyLabel={t('search.status.any')}
-          options={documentStatusSchema.options.map((value) => ({
-            value,
-            label: t(`common.status.${value}`),
-            icon: STATUS_APPEARANCE[value].icon,
-          }))}
-          value={status}
-          onChange={(value) => applyFilters({ status: value })}
+        <StatusSheet
+          statuses={statuses}
+          onChange={(value) => applyFilters({ statuses: value })}
           onClose={closeMenu}
         />
       )}
       {openMenu === 'date' && (
         <DateRangeSheet
-          range={dateRange}
-          onChange={(range) => applyFilters({ dateRange: range })}
+          filter={date}
+          onChange={(value) => applyFilters({ date: value })}
           onClose={closeMenu}
         />
       )}

@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { ResultsHeader } from './ResultsHeader';
 import { SearchFilterBar } from './SearchFilterBar';
 import {
+  hasActiveFilter,
   NO_FILTERS,
   type SearchFilters,
   searchParamsSchema,
+  toFilterCriteria,
   toSearchFilters,
   toSearchParams,
 } from './searchParams';
@@ -40,16 +42,9 @@ export function SearchScreen({ route, navigation }: BottomTabScreenProps<TabPara
   const text = useDebouncedValue(typedText.trim(), TYPING_DELAY_MS);
   useEffect(() => navigation.setParams({ text: text || undefined }), [navigation, text]);
 
-  const { dateRange, ...fieldFilters } = filters;
-  const criteria: SearchCriteria = {
-    ...fieldFilters,
-    workspaceId,
-    text,
-    createdFrom: dateRange?.from ?? null,
-    createdTo: dateRange?.to ?? null,
-  };
+  const criteria: SearchCriteria = { ...toFilterCriteria(filters), workspaceId, text };
   const results = useSearchResults(criteria);
-  const hasFilters = Object.values(filters).some(Boolean);
+  const hasFilters = hasActiveFilter(filters);
   const hasCriteria = hasFilters || text !== '';
   const emptyKey = hasCriteria ? 'noResults' : 'noDocuments';
 

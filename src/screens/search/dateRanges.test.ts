@@ -6,6 +6,8 @@ const NOW = new Date('2027-01-08T10:30').getTime();
 
 it.each([
   ['last30Days', '2026-12-10', '2027-01-08'],
+  ['thisQuarter', '2027-01-01', '2027-01-08'],
+  ['lastQuarter', '2026-10-01', '2026-12-31'],
   ['thisYear', '2027-01-01', '2027-01-08'],
   ['lastYear', '2026-01-01', '2026-12-31'],
 ] as const)('%s covers the whole local days from %s to %s', (name, firstDay, lastDay) => {

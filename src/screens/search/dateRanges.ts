@@ -1,18 +1,32 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
+import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subDays } from 'date-fns/subDays';
 
 import { TIMESTAMP_BOUND } from '../../../core/schemas/fields';
 
-export const DATE_PRESETS = ['last30Days', 'thisYear', 'lastYear'] as const;
+export const DATE_PRESETS = [
+  'last30Days',
+  'thisQuarter',
+  'lastQuarter',
+  'thisYear',
+  'lastYear',
+] as const;
 type DatePreset = (typeof DATE_PRESETS)[number];
 
-/** Whole days in the device's time zone. Both ends are inclusive. */
+const CALENDAR_PERIODS = {
+  thisQuarter: { getStart: startOfQuarter, isCurrent: true },
+  lastQuarter: { getStart: startOfQuarter, isCurrent: false },
+  thisYear: { getStart: startOfYear, isCurrent: true },
+  lastYear: { getStart: startOfYear, isCurrent: false },
+};
+
+/** Whole days in the device's time zone. Both ends are inclusive, and a null end is open. */
 export interface DateRange {
   name: DatePreset | 'custom';
-  from: number;
-  to: number;
+  from: number | null;
+  to: number | null;
 }
 
 function toTimestamp(date: Date): number {
@@ -21,14 +35,23 @@ function toTimestamp(date: Date): number {
 
 export function createDateRange(
   name: DateRange['name'],
-  firstDay: Date | number,
-  lastDay: Date | number,
+  firstDay: Date | number | null,
+  lastDay: Date | number | null,
 ): DateRange {
-  return { name, from: toTimestamp(startOfDay(firstDay)), to: toTimestamp(endOfDay(lastDay)) };
+  return {
+    name,
+    from: firstDay === null ? null : toTimestamp(startOfDay(firstDay)),
+    to: lastDay === null ? null : toTimestamp(endOfDay(lastDay)),
+  };
 }
 
 export function getPresetRange(preset: DatePreset, now: number): DateRange {
   if (preset === 'last30Days') return createDateRange(preset, subDays(now, 29), now);
-  const lastDay = preset === 'thisYear' ? now : subDays(startOfYear(now), 1);
-  return createDateRange(preset, startOfYear(lastDay), lastDay);
+  const { getStart, isCurrent } = CALENDAR_PERIODS[preset];
+  const lastDay = isCurrent ? now : subDays(getStart(now), 1);
+  return createDateRange(preset, getStart(lastDay), lastDay);
+}
+
+export function isRangeReversed({ from, to }: DateRange): boolean {
+  return from !== null && to !== null && from > to;
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { parseRegister } from '../../support/register';
 
@@ -11,14 +11,21 @@ export async function searchDocuments(page: Page, text: string): Promise<void> {
 
 export async function chooseFilter(
   page: Page,
-  filter: 'Kind' | 'Status' | 'Date',
+  filter: 'Kind' | 'Date',
   option: string,
 ): Promise<void> {
   await page.getByRole('button', { name: `${filter}: ` }).click();
   await page.getByRole('dialog').getByRole('radio', { name: option, exact: true }).click();
 }
 
-/** Both dates are inclusive, in the form "2026-03-01". */
+export async function chooseStatuses(page: Page, names: string[]): Promise<void> {
+  await page.getByRole('button', { name: 'Status: ' }).click();
+  for (const name of names)
+    await page.getByRole('dialog').getByRole('checkbox', { name, exact: true }).click();
+  await page.getByRole('button', { name: 'Show documents' }).click();
+}
+
+/** Both dates are inclusive, in the form "2026-03-01". An empty one leaves that end open. */
 export async function chooseDateRange(
   page: Page,
   firstDay: string,
@@ -30,8 +37,13 @@ export async function chooseDateRange(
   await page.getByRole('button', { name: 'Show documents' }).click();
 }
 
-export async function exportRegister(page: Page): Promise<Record<string, string>[]> {
+export async function openDownloadAllSheet(page: Page): Promise<Locator> {
+  await page.getByRole('button', { name: 'Download all' }).click();
+  return page.getByRole('dialog', { name: 'Download all' });
+}
+
+export async function exportRegister(page: Page): Promise<Record<string, unknown>[]> {
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export CSV' }).click();
+  await page.getByRole('button', { name: 'Export the register to Excel' }).click();
   return parseRegister(await readFile(await (await download).path()));
 }
