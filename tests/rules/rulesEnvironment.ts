@@ -27,10 +27,13 @@ export async function listReadableRecords(
 ) {
   const records: Record<string, object> = {};
   for (const collection of Object.keys(collections)) {
-    for (const snapshot of (await db.collection(collection).get()).docs) {
-      const { path } = snapshot.ref;
-      if (await isPermitted(client.doc(path).get())) records[path] = snapshot.data();
-    }
+    const { docs } = await db.collection(collection).get();
+    await Promise.all(
+      docs.map(async (snapshot) => {
+        const { path } = snapshot.ref;
+        if (await isPermitted(client.doc(path).get())) records[path] = snapshot.data();
+      }),
+    );
   }
   return records;
 }
