@@ -88,7 +88,7 @@ export const DOCUMENT_FORMS: HazardTable = {
     return {
       openOptions: { ...link, user: coordinator, path: '/' },
       preparePage: selectDocuments,
-      openers: ['Continue'],
+      openers: [/^Continue/],
       confirm: 'Approve 1 document',
       request: 'act',
       lostRequestText: 'Not confirmed',
