@@ -6,7 +6,6 @@ import { AccessibilityInfo } from 'react-native';
 import { advanceTime, expectScreenWithText, launchApp, pressControl } from './support/app';
 import { storeInterruptedScan, writePhoto } from './support/camera';
 import { SIGNER } from './support/recordedData';
-import { phoneScanStorage } from '../../src/device/phone/scanStorage';
 import { phoneScanTools } from '../../src/device/phone/scanTools';
 import { listFiles } from '../../src/device/phone/temporaryFiles';
 import { signOutUser } from '../../src/services/authService';
@@ -119,6 +118,17 @@ describe('a stored scan is erased', () => {
     await scanTwoPages();
     await pressControl('Back');
     await pressControl('Discard');
+    expect(listFiles(Paths.cache).map(({ uri }) => uri)).toEqual([]);
+  });
+
+  it('when its last page is deleted', async () => {
+    storeInterruptedScan();
+    await launchApp('');
+    await pressControl('Continue the scan');
+    await pressControl(/^Edit page 1/);
+    await pressControl('Delete page');
+    await expectScreenWithText('Delete page 1?');
+    await pressControl('Delete');
     expect(listFiles(Paths.cache).map(({ uri }) => uri)).toEqual([]);
   });
 

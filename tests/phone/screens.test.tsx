@@ -7,6 +7,8 @@ import {
   COORDINATOR,
   DRAFT,
   OWNER,
+  RECORDS,
+  RETURNED,
   SIGNED,
   SIGNER,
   WORKSPACE_ID,
@@ -39,6 +41,11 @@ function makeSignerGuest(): void {
   storeRecord('memberships', { ...membership, isGuest: true });
 }
 
+function changeFileOfFirstRound(): void {
+  const [round] = RECORDS.rounds;
+  storeRecord('rounds', { ...round, file: { ...round.file, sha256: '0'.repeat(64) } });
+}
+
 const SCREEN_CASES: ScreenCase[] = [
   { name: 'Welcome', path: '', userId: null, text: 'Continue with e-mail' },
   { name: 'SignIn', path: 'sign-in', userId: null, text: 'Send code' },
@@ -67,11 +74,19 @@ const SCREEN_CASES: ScreenCase[] = [
   { name: 'Document', path: `documents/${SIGNED.id}`, text: '1 of 1' },
   { name: 'EditDocument', path: `documents/${DRAFT.id}/edit`, text: 'Save' },
   { name: 'RouteEditor', path: `documents/${DRAFT.id}/route`, text: 'Step 1' },
+  { name: 'Placement', path: `documents/${RETURNED.id}/signatures`, text: 'Add box here' },
+  {
+    name: 'Changes',
+    path: `documents/${SIGNED.id}/changes`,
+    arrange: changeFileOfFirstRound,
+    text: /The rent is/,
+  },
   { name: 'File', path: `documents/${SIGNED.id}/file?round=1`, text: '1 of 1' },
   { name: 'Share', path: `documents/${COMPLETED.id}/share`, text: SIGNER.fullName },
   { name: 'Verify', path: `documents/${COMPLETED.id}/verify`, text: 'All signatures are valid' },
   { name: 'Filing', path: `documents/${COMPLETED.id}/filing`, text: 'Tax office' },
   { name: 'CheckFile', path: 'check', text: 'Choose a PDF' },
+  { name: 'CheckCopy', path: 'check-copy', userId: null, text: 'No account needed' },
   { name: 'Profile', path: 'profile', text: 'Tax ID' },
   { name: 'Members', path: 'members', text: COORDINATOR.fullName },
   { name: 'Devices', path: 'devices', userId: SIGNER.userId, text: 'Office computer' },

@@ -55,7 +55,10 @@ jest.mock('expo-sharing', () => ({
   shareAsync: jest.fn(),
 }));
 jest.mock('react-native-pdf', () => jest.requireActual('./NativePdf').NativePdf);
-jest.mock('react-native-pdf-light', () => ({ PdfView: 'PdfView' }));
+jest.mock('react-native-pdf-light', () => ({
+  PdfUtil: { getPageSizes: async () => [{ width: 595, height: 842 }] },
+  PdfView: 'PdfView',
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -22,6 +22,26 @@ export const OWNER = DRAFT.initiator;
 export const [COORDINATOR, SIGNER] = UNDER_REVIEW.steps[0].participants;
 export const WORKSPACE_ID = DRAFT.workspaceId;
 
+export const FILE_TEXT = { pageTexts: ['The rent is 9000 EUR'], unreadPageNumbers: [] };
+export const COMPARISON = {
+  isComparable: true,
+  changeCount: 1,
+  passages: [
+    {
+      kind: 'body',
+      oldPageNumber: 1,
+      newPageNumber: 1,
+      segments: [
+        { type: 'context', text: 'The rent is ' },
+        { type: 'removed', text: '900' },
+        { type: 'added', text: '9000' },
+      ],
+    },
+  ],
+  oldUnreadPageNumbers: [],
+  newUnreadPageNumbers: [],
+};
+
 export function readStoredFile(fileId: string): Uint8Array {
   const { bytes } = RECORDS.fileChunks.find(({ id }) => id === `${fileId}_0`);
   return new Uint8Array(Buffer.from(bytes, 'base64'));

@@ -4,7 +4,7 @@ import { fetch } from 'expo/fetch';
 import { File } from 'expo-file-system';
 
 import { createNativeResponse } from './nativeResponse';
-import { readStoredFile, RECORDS } from './recordedData';
+import { COMPARISON, FILE_TEXT, readStoredFile, RECORDS, SIGNED } from './recordedData';
 import { applyAction } from '../../../core/engine/acting';
 import { prepareCommit } from '../../../core/engine/commit';
 import { attachFile, createDraftState, editPlan } from '../../../core/engine/drafting';
@@ -19,7 +19,12 @@ import { getBackend } from '../../../src/services/backend';
 import { callServer } from '../../../src/services/callService';
 import { hashFileBytes } from '../../../src/services/fileService';
 import { subscribeToList } from '../../../src/services/listService';
-import { fetchRecord, fetchRecords, subscribeToRecord } from '../../../src/services/recordService';
+import {
+  countRecords,
+  fetchRecord,
+  fetchRecords,
+  subscribeToRecord,
+} from '../../../src/services/recordService';
 import { useSessionStore } from '../../../src/stores/sessionStore';
 
 jest.mock('firebase/auth', () => ({ getReactNativePersistence: jest.fn() }));
@@ -40,6 +45,7 @@ jest.mock('../../../src/services/networkService', () => {
   };
 });
 jest.mock('../../../src/services/recordService', () => ({
+  countRecords: jest.fn(),
   fetchRecord: jest.fn(),
   fetchRecords: jest.fn(),
   subscribeToRecord: jest.fn(),
@@ -49,7 +55,8 @@ jest.mock('../../../src/services/recordService', () => ({
 export const APP_URL = 'https://sign.example.com';
 
 let records = RECORDS;
-const uploadedFiles = new Map<string, Uint8Array>();
+/** What a download gets, by URL. Any other URL is the id of a recorded file. */
+const responseBodies = new Map<string, Uint8Array>();
 const listeners = new Set<() => void>();
 
 /** Applies the equality and membership filters, which decide whose records a list holds. */
@@ -94,6 +101,11 @@ export function changeDocument(
   for (const listener of listeners) listener();
 }
 
+function serveJson(documentId: string, body: object) {
+  responseBodies.set('json', new Uint8Array(Buffer.from(JSON.stringify(body))));
+  return { url: 'json', sha256: findRecord('documentStates', documentId).file.sha256 };
+}
+
 const CALL_HANDLERS = {
   createDraft({ requestId: id, workspaceId, title, kind, folderId, counterparty }) {
     const fields = { id, workspaceId, title, kind, folderId, counterparty };
@@ -125,6 +137,8 @@ const CALL_HANDLERS = {
     ).file;
     return { url: fileId, sha256, storedSha256: sha256, serverTime: Date.now() };
   },
+  getComparisonUrl: ({ documentId }) => serveJson(documentId, COMPARISON),
+  getTextUrl: ({ documentId }) => serveJson(documentId, FILE_TEXT),
   getMigrationStatus: () => ({ isMigrating: false }),
   getSignerKeys: () => ({ keys: records.signingKeys }),
   getStorageUsage: () => ({
@@ -132,7 +146,8 @@ const CALL_HANDLERS = {
     limitBytes: LIMITS.workspaceStorageBytes,
     freeBytes: LIMITS.workspaceStorageBytes,
   }),
-  previewMemberRemoval: () => ({ isAwaitingCopy: false }),
+  listSignedCopies: () => ({ documents: [SIGNED], unsignedCount: 4, inaccessibleCount: 1 }),
+  previewMemberRemoval: () => ({ isAwaitingCopy: false, heldCount: 1, ownedCount: 1 }),
   searchDocuments: () => ({ rows: records.documents, nextCursor: null }),
 };
 
@@ -140,7 +155,7 @@ async function receiveUpload(this: File, documentId: string) {
   const bytes = await this.bytes();
   const reply = { sha256: await hashFileBytes(bytes), pageCount: 1 };
   const file = { ...reply, fileId: documentId, fileName: this.name, byteCount: bytes.length };
-  uploadedFiles.set(file.fileId, bytes);
+  responseBodies.set(file.fileId, bytes);
   changeDocument(documentId, (state, command) => attachFile(state, command, file));
   return { status: 200, body: JSON.stringify(reply) };
 }
@@ -149,6 +164,7 @@ async function receiveUpload(this: File, documentId: string) {
 export function simulateServer(): void {
   records = RECORDS;
   jest.mocked(getBackend).mockReturnValue({ settings: { appUrl: APP_URL } });
+  jest.mocked(countRecords).mockImplementation(async (spec) => findRecords(spec).length);
   jest.mocked(fetchRecord).mockImplementation(async (collection, id) => findRecord(collection, id));
   jest.mocked(fetchRecords).mockImplementation(async (spec) => findRecords(spec));
   jest.mocked(subscribeToRecord).mockImplementation((path, { onData }) => {
@@ -160,8 +176,8 @@ export function simulateServer(): void {
     unsubscribe: subscribe(() => onData({ items: findRecords(spec), hasMore: false })),
   }));
   jest.mocked(callServer).mockImplementation(async (name, input) => CALL_HANDLERS[name]?.(input));
-  jest.mocked(fetch).mockImplementation(async (fileId) => {
-    const bytes = uploadedFiles.get(fileId) ?? readStoredFile(fileId);
+  jest.mocked(fetch).mockImplementation(async (url) => {
+    const bytes = responseBodies.get(url) ?? readStoredFile(url);
     return createNativeResponse([bytes], bytes.length);
   });
   jest.spyOn(File.prototype, 'upload').mockImplementation(receiveUpload);
