@@ -24,6 +24,12 @@ test('a short run meets every kind of fault', () => {
   expect(Object.entries(run.faultCounts).filter(([, count]) => count === 0)).toEqual([]);
 });
 
+test('a short run includes delegation, a deadline change and a transfer', () => {
+  expect(run.evidence.store.auditEvents.map(({ action }) => action)).toEqual(
+    expect.arrayContaining(['delegated', 'deadline_changed', 'transferred']),
+  );
+});
+
 test('the refused mail is logged', () => {
   expect(run.evidence.log).toContain('Delivery failed');
 });

@@ -11,13 +11,14 @@ import { createScenarios } from './scenarios';
 import { createSoakParts, type SentPush } from './soakParts';
 import { createWorkerPool } from './workerPool';
 import { HOUR_MS } from '../../core/durations';
+import type { UserClient } from '../../dev/client/UserClient';
 import { createDevParts } from '../../dev/server/createDevParts';
 import { createScratchProjectId } from '../../dev/server/serveFunctions';
 import type { RegisterCleanup } from '../../dev/stack/runCommand';
 import { runScheduledJobs } from '../../functions/src/scheduledJobs';
 import type { ServerParts } from '../../functions/src/server/parts';
 import { resolveFromRoot } from '../../scripts/paths';
-import { createTeam } from '../support/team';
+import { createTeam, createUser } from '../support/team';
 
 interface SoakOptions {
   userCount: number;
@@ -31,6 +32,9 @@ interface SoakOptions {
 }
 
 const DOCUMENT_CONCURRENCY = 6;
+/** The sender of one document in so many leaves. Their number stays below the limit on invitations. */
+const DOCUMENTS_PER_LEAVER = 25;
+const MAX_LEAVER_COUNT = 40;
 export const WORKER_LOG_PATH = resolveFromRoot('.cache/soak.log');
 
 /** Plays the scenarios under faults, on an empty database, and lets the server recover. */
@@ -69,6 +73,17 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
   const users = [team.owner, ...team.members];
   for (const user of users) await user.registerKey();
 
+  const leavers = new Map<number, UserClient>();
+  for (
+    let index = 0;
+    index < documentCount && leavers.size < MAX_LEAVER_COUNT;
+    index += DOCUMENTS_PER_LEAVER
+  ) {
+    const leaver = await createUser(`Leaver ${leavers.size + 1}`, team.server);
+    await team.owner.addMember(team.workspaceId, leaver);
+    leavers.set(index, leaver);
+  }
+
   const network = createFaultyNetwork();
   const limit = pLimit(DOCUMENT_CONCURRENCY);
   registerCleanup(limit.clearQueue);
@@ -81,7 +96,13 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
   const ledgers: DocumentLedger[] = [];
   await limit.map(scenarios, async (scenario, index) => {
     if (Date.now() > stopAt) return;
-    const ledger = await playScenario(team, network, scenario, `Document ${index + 1}`);
+    const ledger = await playScenario(
+      team,
+      network,
+      scenario,
+      `Document ${index + 1}`,
+      leavers.get(index),
+    );
     const cycleIndex = ledgers.length % faultCycleLength;
     ledgers.push(ledger);
     mailSink.status.isDown = cycleIndex < faultCycleLength / 2;

@@ -1,6 +1,11 @@
+import assert from 'node:assert/strict';
+
+import pRetry from 'p-retry';
+
 import type { FaultyNetwork } from './faultyNetwork';
 import type { Scenario } from './scenarios';
 import { DAY_MS, SECOND_MS } from '../../core/durations';
+import { getRequiredUserIds } from '../../core/engine/delegation';
 import { listPendingParticipants } from '../../core/engine/selectors';
 import type { AuditAction } from '../../core/schemas/auditEvent';
 import type { DocumentStatus } from '../../core/schemas/document';
@@ -32,15 +37,16 @@ const LARGE_FILE_BYTES = 2_000_000;
 /** The first reminder falls due while the route is running. */
 const DEADLINE_OFFSET_MS = DAY_MS + 5 * SECOND_MS;
 
-/** Takes one document from its draft to the end of its route. */
+/** Takes one document from its draft to the end of its route. A `leaver` sends it, and is then replaced. */
 export async function playScenario(
   team: Team,
   { sendCall, uploadFile }: FaultyNetwork,
   scenario: Scenario,
   title: string,
+  leaver?: UserClient,
 ): Promise<DocumentLedger> {
   const { steps, interruption, batch } = scenario;
-  const initiator = getUser(scenario.initiatorId);
+  let initiator = leaver ?? getUser(scenario.initiatorId);
   const actions: DocumentLedger['actions'] = [];
   const turns: DocumentLedger['turns'] = [];
   let sha256 = '';
@@ -81,10 +87,50 @@ export async function playScenario(
     if (batch === 'finished') await sendCall(user, 'finishBatch', () => ({ batchId: batch }));
   }
 
+  async function replaceLeaver(): Promise<void> {
+    const { owner: admin, workspaceId } = team;
+    const [fromUserId, toUserId] = [initiator.userId, scenario.initiatorId];
+    await sendCall(admin, 'removeMember', () => ({ workspaceId, userId: fromUserId }));
+    await sendCall(admin, 'transferDocuments', () => ({ workspaceId, fromUserId, toUserId }));
+    recordAction(admin, 'transferred');
+    // The schedule finishes a transfer whose process was killed.
+    await pRetry(
+      async () => assert.equal((await team.readState(documentId)).initiator.userId, toUserId),
+      { retries: 120, minTimeout: 100, maxTimeout: SECOND_MS },
+    );
+    initiator = getUser(toUserId);
+  }
+
+  /** Does nothing if everyone is on the route. */
+  async function passFirstTurn(): Promise<void> {
+    const state = await team.readState(documentId);
+    const [{ userId: holderId, role }] = listPendingParticipants(state);
+    const requiredIds = getRequiredUserIds(state, holderId);
+    const delegateId = team.members.find(({ userId }) => !requiredIds.includes(userId))?.userId;
+    if (!delegateId) return;
+
+    const holder = getUser(holderId);
+    await sendCall(holder, 'delegateTurn', () => ({ documentId, userId: delegateId }));
+    recordAction(holder, 'delegated');
+    // A request is not mailed while it is untrue, and a document that is left pending needs its mail.
+    const isKept = scenario.delegation === 'kept' || scenario.isLeftPending;
+    turns.push({ userId: isKept ? holderId : delegateId, role });
+    if (isKept) return;
+    await sendCall(holder, 'revokeDelegation', () => ({ documentId }));
+    recordAction(holder, 'delegation_ended');
+  }
+
   async function playRound(interruptedTurnIndex?: number): Promise<DocumentStatus> {
     const deadline = scenario.hasDeadline ? team.server.clock.now() + DEADLINE_OFFSET_MS : null;
     await sendCall(initiator, 'sendDocument', () => ({ documentId, steps, deadline }));
     recordAction(initiator, 'sent');
+    if (initiator === leaver) await replaceLeaver();
+    if (scenario.delegation) await passFirstTurn();
+    if (scenario.changesDeadline) {
+      const change = { documentId, deadline: team.server.clock.now() + 2 * DAY_MS };
+      await sendCall(initiator, 'changeDeadline', () => change);
+      recordAction(initiator, 'deadline_changed');
+    }
     if (scenario.hasComment) {
       await sendCall(initiator, 'addComment', () => ({
         documentId,

@@ -51,11 +51,16 @@ runCommand(async (registerCleanup) => {
   const problems = auditRun(evidence);
   for (const problem of problems.slice(0, MAX_PRINTED_PROBLEMS)) console.log(problem);
   const { store, ledgers, mails } = evidence;
+  const countEvents = (name: string) =>
+    store.auditEvents.filter(({ action }) => action === name).length;
   const figures = {
     people: store.users.length,
     documents: ledgers.length,
     actions: ledgers.flatMap(({ actions }) => actions).length,
     signatures: store.signatures.length,
+    delegations: countEvents('delegated'),
+    'deadline changes': countEvents('deadline_changed'),
+    transfers: countEvents('transferred'),
     notices: store.notices.length,
     mails: mails.length,
     'processes killed': faultCounts.killedProcesses,

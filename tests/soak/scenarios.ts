@@ -44,6 +44,9 @@ export function createScenarios(userIds: string[], documentCount: number, seed: 
     batch: fc.constantFrom(null, null, null, null, 'finished', 'abandoned'),
     hasLargeFile: createChanceArbitrary(3),
     hasDeadline: createChanceArbitrary(40),
+    changesDeadline: createChanceArbitrary(25),
+    /** What becomes of the turn that each round's first holder passes on. */
+    delegation: fc.constantFrom(null, null, 'kept', 'takenBack'),
     hasComment: createChanceArbitrary(30),
     hasDeletedDraft: createChanceArbitrary(5),
     isCompletedByInitiator: createChanceArbitrary(50),

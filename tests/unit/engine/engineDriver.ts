@@ -60,10 +60,15 @@ export class EngineDriver {
     return this.apply(userId, (state, command) => attachFile(state, command, file));
   }
 
-  send(steps: RoutePlan, { userId = INITIATOR_ID, deadline = null } = {}): Commit {
+  /** `colleagues` adds deputies, and replaces the route's people who have the same id. */
+  send(steps: RoutePlan, { userId = INITIATOR_ID, deadline = null, colleagues = [] } = {}): Commit {
     const members = steps
       .flatMap((step) => step.participants)
-      .map((participant) => createPerson(participant.userId));
+      .filter(
+        (participant) => !colleagues.some((colleague) => colleague.userId === participant.userId),
+      )
+      .map((participant) => createPerson(participant.userId))
+      .concat(colleagues);
     return this.apply(userId, (state, command) =>
       chainTransitions(editPlan(state, command, { steps, deadline }), (planned) =>
         startRound(planned, command, members),
