@@ -41,6 +41,11 @@ const membershipSchema = personSchema.extend({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
+/** An active member who is not a guest. */
+export function isColleague({ status, isGuest }: Membership): boolean {
+  return status === 'active' && !isGuest;
+}
+
 export type MemberKind = WorkspaceRole | 'guest';
 
 export function getMemberKind({ role, isGuest }: Membership): MemberKind {

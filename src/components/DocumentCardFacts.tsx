@@ -49,7 +49,9 @@ export function DocumentTile({
 export function DocumentSubtitle({ row }: Pick<RowProps, 'row'>) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
+  const delegator = row.pendingDelegators?.[userId];
   const parts = [
+    delegator && t('continuity.actingFor', { name: delegator.fullName }),
     row.isConfidential && t('guests.confidential.label'),
     t(`common.kind.${row.kind}`),
     !canOpenRow(row, userId) && t('inbox.card.noAccess'),

@@ -10,8 +10,9 @@ import { ListRow } from './ListRow';
 import { PagedList } from './PagedList';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
-import type { Membership } from '../../core/schemas/workspace';
+import { isColleague, type Membership } from '../../core/schemas/workspace';
 import { SPACE } from '../constants/theme';
+import { useAbsenceLabel } from '../hooks/useAbsenceLabel';
 import type { Action } from '../hooks/useAction';
 import { useMembers } from '../hooks/useMembers';
 import { formatName } from '../utils/formatNames';
@@ -43,12 +44,13 @@ export function MemberPickerSheet({ title, action, onClose, ...props }: MemberPi
 function MemberOptions({
   description,
   excludedUserIds,
-  isEligible = ({ status, isGuest }) => status === 'active' && !isGuest,
+  isEligible = isColleague,
   renderExtra,
   onPick,
 }: Omit<MemberPickerSheetProps, 'title' | 'onClose'>) {
   const { t } = useTranslation();
   const members = useMembers();
+  const getAbsenceLabel = useAbsenceLabel();
   const [searchText, setSearchText] = useState('');
   const candidates = members.data
     ?.filter((member) => isEligible(member) && !excludedUserIds.includes(member.userId))
@@ -92,7 +94,9 @@ function MemberOptions({
               subtitle={
                 member.status === 'invited'
                   ? t('guests.picker.invited')
-                  : [member.position, member.email].filter(Boolean).join(' · ')
+                  : [getAbsenceLabel(member), member.position, member.email]
+                      .filter(Boolean)
+                      .join(' · ')
               }
               leading={<Avatar name={member.fullName} />}
               needsConnection

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { TabButton, useTabNames } from './TabButton';
 import { Button } from '../components/Button';
-import { ListRow } from '../components/ListRow';
 import { Wordmark } from '../components/Wordmark';
+import { WorkspaceSwitcherRow } from '../components/WorkspaceSwitcherRow';
 import { SPACE } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useTopInset } from '../hooks/useLayout';
@@ -17,7 +17,7 @@ export function SideRail({ activeTab }: { activeTab: string }) {
   const navigation = useAppNavigation();
   const topInset = useTopInset();
   const tabNames = useTabNames();
-  const { workspaceName, isGuest } = useMembership();
+  const { isGuest } = useMembership();
 
   return (
     <View role="navigation" style={[styles.rail, { paddingTop: topInset }]}>
@@ -46,9 +46,7 @@ export function SideRail({ activeTab }: { activeTab: string }) {
           ))}
         </View>
       </View>
-      <ListRow
-        title={workspaceName}
-        subtitle={t('common.switchWorkspace')}
+      <WorkspaceSwitcherRow
         // Removing the open screens lets their leave guards ask before the workspace changes.
         onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Workspaces' }] })}
       />

@@ -10,6 +10,7 @@ import { RADIUS, SPACE } from '../constants/theme';
 import { useMembership } from '../hooks/useSession';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { useUnreadBadge } from '../hooks/useUnreadBadge';
+import { useWaitingCounts } from '../hooks/workspaces/useWaitingCounts';
 
 type TabName = keyof TabParams;
 
@@ -35,11 +36,14 @@ interface TabButtonProps {
 }
 
 export function TabButton(props: TabButtonProps) {
-  return props.name === 'Notices' ? (
-    <NoticesTabButton {...props} />
-  ) : (
-    <BadgedTabButton {...props} badge={null} />
-  );
+  if (props.name === 'Notices') return <NoticesTabButton {...props} />;
+  // On a phone, the workspace switcher is in Account. The rail shows it by itself.
+  if (props.name === 'Account' && props.layout === 'bar') return <AccountTabButton {...props} />;
+  return <BadgedTabButton {...props} badge={null} />;
+}
+
+function AccountTabButton(props: TabButtonProps) {
+  return <BadgedTabButton {...props} badge={useWaitingCounts().totalBadge} />;
 }
 
 function NoticesTabButton(props: TabButtonProps) {
@@ -59,12 +63,16 @@ function BadgedTabButton({
   const label = t(`common.tabs.${name}`);
   const color = isActive ? colors.primary : colors.textSecondary;
   const isRail = layout === 'rail';
+  const badgedLabel =
+    name === 'Notices'
+      ? t('common.unreadTab', { label, unreadCount: badge })
+      : t('continuity.workspace.waiting', { label, waitingCount: badge });
 
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
-      aria-label={badge ? t('common.unreadTab', { label, unreadCount: badge }) : label}
+      aria-label={badge ? badgedLabel : label}
       onPress={onPress}
       style={[styles[layout], isRail && isActive && styles.active]}
     >

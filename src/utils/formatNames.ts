@@ -4,8 +4,10 @@ import type { PersonLabel } from '../../core/schemas/user';
 
 const MAX_LISTED_NAME_COUNT = 2;
 
-/** A name as every screen shows it: a guest's is marked. */
-export function formatName(t: TFunction, { fullName, isGuest }: PersonLabel): string {
+/** A name as every screen shows it: a guest's or a delegate's is marked. */
+export function formatName(t: TFunction, { fullName, isGuest, onBehalfOf }: PersonLabel): string {
+  if (onBehalfOf)
+    return t('continuity.delegateName', { name: fullName, delegator: onBehalfOf.fullName });
   return isGuest ? t('guests.name', { name: fullName }) : fullName;
 }
 

@@ -11,3 +11,11 @@ export function formatRowCount({ value, isLowerBound }: RowCount): string {
 export function countLoadedRows(list: { data: unknown[] | undefined; hasMore: boolean }): RowCount {
   return { value: list.data?.length ?? 0, isLowerBound: list.hasMore };
 }
+
+export const MAX_BADGE_COUNT = 9;
+
+/** Null for zero, which shows no badge. */
+export function formatBadgeCount(count: number): string | null {
+  if (count === 0) return null;
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}

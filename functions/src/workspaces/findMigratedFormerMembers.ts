@@ -1,6 +1,6 @@
-import { isColleague } from './memberships';
 import { stageSuccession } from './succession';
 import { queryUncheckedOwners } from '../../../core/queries/succession';
+import { isColleague } from '../../../core/schemas/workspace';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
 import { runUnitOfWork } from '../store/runUnitOfWork';

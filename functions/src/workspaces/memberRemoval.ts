@@ -1,10 +1,9 @@
-import { isColleague } from './memberships';
 import { stageSuccession, type Succession } from './succession';
 import { detachRemovedMember } from '../../../core/engine/memberChanges';
 import { queryDueMemberRemovals } from '../../../core/queries/schedule';
 import { queryAttachedDocuments, queryEditableDocuments } from '../../../core/queries/workspaces';
 import { pickPerson } from '../../../core/schemas/user';
-import type { MemberRemoval, Membership } from '../../../core/schemas/workspace';
+import { isColleague, type MemberRemoval, type Membership } from '../../../core/schemas/workspace';
 import { changeDocumentAsSystem } from '../documents/changeDocumentAsSystem';
 import { deleteUnsentWork } from '../documents/deleteUnsentWork';
 import { runAsBatch } from '../outbox/batches';

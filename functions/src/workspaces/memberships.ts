@@ -46,11 +46,6 @@ export async function loadUnchangedMemberships(
   return members;
 }
 
-/** An active member who is not a guest. */
-export function isColleague({ status, isGuest }: Membership): boolean {
-  return status === 'active' && !isGuest;
-}
-
 /** Someone whom the caller may give a share, a turn or documents. The commit fails if they change. */
 export async function requireColleague(
   context: StoreContext,

@@ -1,10 +1,10 @@
-import { isColleague, loadUnchangedMemberships } from './memberships';
+import { loadUnchangedMemberships } from './memberships';
 import { listSuccessorIds, transferOwnership } from '../../../core/engine/ownership';
 import type { MemberScope } from '../../../core/queries/inbox';
 import { queryOwnedTeamRoutes } from '../../../core/queries/savedRoutes';
 import { queryOwnedDocuments } from '../../../core/queries/succession';
 import type { Person } from '../../../core/schemas/user';
-import { getMembershipId } from '../../../core/schemas/workspace';
+import { getMembershipId, isColleague } from '../../../core/schemas/workspace';
 import { storeTransition } from '../documents/storeTransition';
 import { runAsBatch } from '../outbox/batches';
 import type { StoreContext } from '../server/context';

@@ -1,12 +1,12 @@
 import { askAdminsForSuccessor } from './askAdminsForSuccessor';
-import { isColleague, requireColleague } from './memberships';
+import { requireColleague } from './memberships';
 import { runTransfer } from './runTransfer';
 import { MINUTE_MS } from '../../../core/durations';
 import { queryOwnedTeamRoutes } from '../../../core/queries/savedRoutes';
 import { queryDueFormerMembers } from '../../../core/queries/schedule';
 import { queryOwnedDocuments } from '../../../core/queries/succession';
 import { pickPerson } from '../../../core/schemas/user';
-import type { FormerMember, Membership } from '../../../core/schemas/workspace';
+import { type FormerMember, isColleague, type Membership } from '../../../core/schemas/workspace';
 import type { StoreContext } from '../server/context';
 import { deferCleanup, MAX_INLINE_DOCUMENTS } from '../server/deferCleanup';
 import type { ServerParts } from '../server/parts';

@@ -1,10 +1,10 @@
-import { isColleague, requireAdmin } from './memberships';
+import { requireAdmin } from './memberships';
 import { prepareTransfer, stageSuccession } from './succession';
 import { assertThat } from '../../../core/errors';
 import type { MemberScope } from '../../../core/queries/inbox';
 import { queryOwnedDocuments } from '../../../core/queries/succession';
 import type { Person } from '../../../core/schemas/user';
-import { getMembershipId } from '../../../core/schemas/workspace';
+import { getMembershipId, isColleague } from '../../../core/schemas/workspace';
 import type { CallHandler, StoreContext } from '../server/context';
 
 /** It also succeeds for someone who owns nothing, so that it reveals no confidential document. */

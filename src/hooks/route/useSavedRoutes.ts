@@ -1,23 +1,36 @@
 import { randomUUID } from 'expo-crypto';
 
 import { removePlacements } from '../../../core/engine/placements';
-import { listSuggestedRoutes } from '../../../core/engine/routeSuggestions';
-import { querySavedRoutes } from '../../../core/queries/savedRoutes';
+import { isUsableRoute, listSuggestedRoutes } from '../../../core/engine/routeSuggestions';
+import { querySavedRoutes, queryTeamRoutes } from '../../../core/queries/savedRoutes';
 import type { DocumentKind } from '../../../core/schemas/document';
 import type { SavedRoute } from '../../../core/schemas/savedRoute';
-import { deleteRecord, saveRecord } from '../../services/recordService';
+import { deleteRecord, saveRecord, updateRecord } from '../../services/recordService';
 import type { PagedLoadable } from '../../types/loadable';
-import { useAction } from '../useAction';
+import { type ActionOptions, useAction } from '../useAction';
 import { useCompleteList } from '../useCompleteList';
 import { useMemberScope } from '../useSession';
 
+/** The user's own routes and the workspace's team routes. */
 export function useSuggestedRoutes(kind: DocumentKind): PagedLoadable<SavedRoute> {
-  const { data, ...list } = useCompleteList(querySavedRoutes(useMemberScope()));
-  return { ...list, data: data && listSuggestedRoutes(data, kind) };
+  const scope = useMemberScope();
+  const own = useCompleteList(querySavedRoutes(scope));
+  const team = useCompleteList(queryTeamRoutes(scope));
+  const othersRoutes = (team.data ?? []).filter(
+    (route) => route.userId !== scope.userId && isUsableRoute(route),
+  );
+  return {
+    ...own,
+    data: own.data && listSuggestedRoutes([...own.data, ...othersRoutes], kind),
+    refetch() {
+      own.refetch();
+      team.refetch();
+    },
+  };
 }
 
 /** With `id`, replaces that saved route. */
-type RouteInput = Pick<SavedRoute, 'name' | 'kind' | 'steps'> & { id?: string };
+type RouteInput = Pick<SavedRoute, 'name' | 'kind' | 'steps' | 'isShared'> & { id?: string };
 
 export function useRouteSaving(onSuccess: () => void) {
   const scope = useMemberScope();
@@ -28,6 +41,15 @@ export function useRouteSaving(onSuccess: () => void) {
     return saveRecord(`savedRoutes/${id}`, route);
   }
   return useAction(saveRoute, { onSuccess });
+}
+
+type SharingInput = { id: string; isShared: boolean };
+
+export function useRouteSharing(options: ActionOptions<SharingInput, void>) {
+  return useAction(
+    ({ id, isShared }: SharingInput) => updateRecord(`savedRoutes/${id}`, { isShared }),
+    options,
+  );
 }
 
 export function useRouteDeletion(onSuccess: () => void) {

@@ -12,10 +12,7 @@ export const document = {
     title: 'Document not found',
     message: 'It may have been deleted, or it belongs to a workspace that you are not in.',
   },
-  noAccess: {
-    title: 'You are not on this document',
-    message: 'Ask {{name}} to share “{{title}}” with you.',
-  },
+  noAccess: 'You are not on this document',
   noFile: {
     title: 'No file yet',
     message: 'The upload did not finish. Add the file to go on with this draft.',
@@ -72,6 +69,9 @@ export const document = {
     saveOriginal: 'Save the original',
     edit: 'Edit',
     move: 'Move to folder',
+    delegate: 'Pass my turn',
+    takeBack: 'Take my turn back',
+    changeDeadline: 'Change the deadline',
     nudge: 'Remind',
     recall: 'Recall',
     archive: 'Archive',

@@ -1,6 +1,5 @@
 export const folders = {
   field: 'Folder',
-  fieldValue: 'Folder: {{name}}',
   choose: 'Choose a folder',
   noFolder: 'Unfiled',
   name: 'Folder name',

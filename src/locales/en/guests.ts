@@ -31,7 +31,7 @@ export const guests = {
   requestChanges: {
     title: 'Ask for changes',
     message:
-      '{{name}} gets your text by e-mail. The document stays with you, and you can still act on it.',
+      'Your text goes to {{workspaceName}}. The document stays with you, and you can still act on it.',
     field: 'What should change?',
     submit: 'Send request',
     done: 'Your request is sent',

@@ -42,6 +42,6 @@ export const viewer = {
     missingTitle: 'No file yet',
     missingMessage: 'Go back to the document and add a PDF or a scan.',
     closedRoundTitle: 'You were not on this round',
-    closedRoundMessage: 'Its file opens only for the people who were. Ask {{name}} if you need it.',
+    closedRoundMessage: 'Its file opens only for the people who were.',
   },
 };

@@ -1,6 +1,5 @@
 export const folders = {
   field: 'Папка',
-  fieldValue: 'Папка: {{name}}',
   choose: 'Выберите папку',
   noFolder: 'Без папки',
   name: 'Название папки',

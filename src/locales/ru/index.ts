@@ -2,6 +2,7 @@ import { account } from './account';
 import { auth } from './auth';
 import { common } from './common';
 import { compose } from './compose';
+import { continuity } from './continuity';
 import { document } from './document';
 import { errors } from './errors';
 import { exporting } from './exporting';
@@ -30,6 +31,7 @@ export const ru = {
   auth,
   common,
   compose,
+  continuity,
   document,
   errors,
   exporting,

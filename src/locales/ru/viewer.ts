@@ -42,7 +42,6 @@ export const viewer = {
     missingTitle: 'Файла пока нет',
     missingMessage: 'Вернитесь к документу и добавьте PDF или скан.',
     closedRoundTitle: 'Вы не участвовали в этом круге',
-    closedRoundMessage:
-      'Его файл доступен только участникам круга. Если он вам нужен, обратитесь к инициатору: {{name}}.',
+    closedRoundMessage: 'Его файл доступен только участникам круга.',
   },
 };

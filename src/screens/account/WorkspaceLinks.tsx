@@ -1,29 +1,32 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AbsenceRow } from './AbsenceRow';
 import { StorageRow } from './StorageRow';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { WorkspaceSwitcherRow } from '../../components/WorkspaceSwitcherRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMembership } from '../../hooks/useSession';
 import { useWorkspaceChoices } from '../../hooks/workspaces/useWorkspaceChoices';
+import { DeleteWorkspaceSheet } from '../workspaces/DeleteWorkspaceSheet';
 import { LeaveWorkspaceSheet } from '../workspaces/LeaveWorkspaceSheet';
+import { RenameWorkspaceSheet } from '../workspaces/RenameWorkspaceSheet';
 
 export function WorkspaceLinks() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { workspaceName, role } = useMembership();
+  const { role, isGuest } = useMembership();
   const { invitations } = useWorkspaceChoices();
-  const [isLeaving, setIsLeaving] = useState(false);
+  const [sheet, setSheet] = useState<'rename' | 'leave' | 'delete' | null>(null);
+  const closeSheet = () => setSheet(null);
 
   return (
     <Section title={t('account.sections.workspace')}>
       <Card isList>
-        <ListRow
+        <WorkspaceSwitcherRow
           icon="briefcase-outline"
-          title={workspaceName}
-          subtitle={t('common.switchWorkspace')}
           onPress={() => navigation.navigate('Workspaces')}
         />
         {invitations.length > 0 && (
@@ -34,12 +37,21 @@ export function WorkspaceLinks() {
             onPress={() => navigation.navigate('Workspaces')}
           />
         )}
+        {!isGuest && <AbsenceRow />}
         {role === 'admin' && (
           <ListRow
             icon="people-outline"
             title={t('workspaces.members.title')}
             subtitle={t('workspaces.members.summary')}
             onPress={() => navigation.navigate('Members')}
+          />
+        )}
+        {role === 'admin' && (
+          <ListRow
+            icon="create-outline"
+            title={t('continuity.workspace.rename')}
+            needsConnection
+            onPress={() => setSheet('rename')}
           />
         )}
         {role === 'admin' && <StorageRow />}
@@ -55,10 +67,23 @@ export function WorkspaceLinks() {
           title={t('workspaces.leave.action')}
           trailing={null}
           needsConnection
-          onPress={() => setIsLeaving(true)}
+          onPress={() => setSheet('leave')}
         />
+        {role === 'admin' && (
+          <ListRow
+            icon="trash-outline"
+            tone="danger"
+            title={t('continuity.workspace.delete')}
+            subtitle={t('continuity.workspace.deleteHint')}
+            trailing={null}
+            needsConnection
+            onPress={() => setSheet('delete')}
+          />
+        )}
       </Card>
-      {isLeaving && <LeaveWorkspaceSheet onClose={() => setIsLeaving(false)} />}
+      {sheet === 'rename' && <RenameWorkspaceSheet onClose={closeSheet} />}
+      {sheet === 'leave' && <LeaveWorkspaceSheet onClose={closeSheet} />}
+      {sheet === 'delete' && <DeleteWorkspaceSheet onClose={closeSheet} />}
     </Section>
   );
 }

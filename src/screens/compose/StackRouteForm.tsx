@@ -47,6 +47,7 @@ export function StackRouteForm({
       <RouteForm
         subtitle={t('compose.stack.title', { count: items.length })}
         kind={firstUnsentItem.details.kind}
+        isConfidential={firstUnsentItem.details.isConfidential === true}
         members={members}
         plan={plan}
         status={status}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getReaderIds, listParticipants } from '../../../core/engine/selectors';
+import { getReaderIds, includeDelegators, listParticipants } from '../../../core/engine/selectors';
 import { canRemoveShare } from '../../../core/engine/sharing';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { Person } from '../../../core/schemas/user';
@@ -18,7 +18,7 @@ import { formatName } from '../../utils/formatNames';
 /** Everyone who may open the document, once each: shared observers first, since only they can be removed. */
 export function ReaderList({ state }: { state: DocumentState }) {
   const members = useMembers();
-  const people = [...state.shares, state.initiator, ...listParticipants(state)];
+  const people = [...state.shares, state.initiator, ...includeDelegators(listParticipants(state))];
   const peopleById = new Map(people.map((person) => [person.userId, person]));
   // A sent route keeps the people who have left the workspace, but they can no longer open it.
   const readers = [...peopleById.values()].filter(({ userId }) => {
@@ -47,7 +47,9 @@ function ReaderRow({ state, person }: { state: DocumentState; person: Person }) 
   const share = state.shares.find((candidate) => candidate.userId === userId);
   const roles = [
     { ...state.initiator, role: 'initiator' as const },
-    ...listParticipants(state),
+    ...listParticipants(state).flatMap((turn) =>
+      includeDelegators([turn]).map((reader) => ({ ...reader, role: turn.role })),
+    ),
     ...state.shares.map((observer) => ({ ...observer, role: 'observer' as const })),
   ]
     .filter((reader) => reader.userId === userId)

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessRequest } from './AccessRequest';
 import { canOpenRow } from '../../../core/engine/selectors';
 import { hasErrorCode } from '../../../core/errors';
 import { Button } from '../../components/Button';
@@ -16,7 +17,7 @@ interface UnavailableDocumentProps {
   onAccessGranted: () => void;
 }
 
-/** A member can read the document's row, and so learns whom to ask. Anyone else learns nothing. */
+/** A member can read the document's row, and can request access. Anyone else learns nothing. */
 export function UnavailableDocument({ documentId, onAccessGranted }: UnavailableDocumentProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -31,25 +32,32 @@ export function UnavailableDocument({ documentId, onAccessGranted }: Unavailable
     if (isReader) reportAccess();
   }, [isReader]);
 
+  const backButton = (
+    <Button
+      label={t('document.backToInbox')}
+      variant="secondary"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Inbox' })}
+    />
+  );
+  // A reader's document is about to load.
+  const visibleRow = isReader ? undefined : source.data;
   return (
-    <Loaded source={isHidden ? { ...source, data: null, error: null } : source}>
-      {(row) => (
-        <EmptyState
-          icon={row ? 'lock-closed-outline' : 'search-outline'}
-          title={t(row ? 'document.noAccess.title' : 'document.notFound.title')}
-          message={
-            row
-              ? t('document.noAccess.message', { name: row.initiatorName, title: row.title })
-              : t(isGuest ? 'guests.notFound' : 'document.notFound.message')
-          }
-        >
-          <Button
-            label={t('document.backToInbox')}
-            variant="secondary"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Inbox' })}
-          />
-        </EmptyState>
-      )}
+    <Loaded
+      source={isHidden ? { ...source, data: null, error: null } : { ...source, data: visibleRow }}
+    >
+      {(row) =>
+        row ? (
+          <AccessRequest row={row}>{backButton}</AccessRequest>
+        ) : (
+          <EmptyState
+            icon="search-outline"
+            title={t('document.notFound.title')}
+            message={t(isGuest ? 'guests.notFound' : 'document.notFound.message')}
+          >
+            {backButton}
+          </EmptyState>
+        )
+      }
     </Loaded>
   );
 }

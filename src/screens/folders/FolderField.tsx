@@ -2,13 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FolderPickerSheet } from './FolderPickerSheet';
-import { AppText } from '../../components/AppText';
-import { Field, getInputBoxStyle } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { SPACE } from '../../constants/theme';
+import { PickerField } from '../../components/PickerField';
 import { useFolders } from '../../hooks/folders/useFolders';
-import { createStylesHook } from '../../hooks/useTheme';
 import { formatPath } from '../../utils/folderTree';
 
 interface FolderFieldProps {
@@ -19,7 +14,6 @@ interface FolderFieldProps {
 /** A labelled form field that shows the chosen folder and opens the folder picker. */
 export function FolderField({ folderId, onChange }: FolderFieldProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { tree, data: folders } = useFolders();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -35,16 +29,12 @@ export function FolderField({ folderId, onChange }: FolderFieldProps) {
   }
 
   return (
-    <Field label={t('folders.field')}>
-      <Touchable
-        aria-label={t('folders.fieldValue', { name: getValueText() })}
-        onPress={() => setIsPickerOpen(true)}
-        style={styles.control}
-      >
-        <Icon name="folder-outline" />
-        <AppText style={styles.value}>{getValueText()}</AppText>
-        <Icon name="chevron-down" size={18} />
-      </Touchable>
+    <PickerField
+      label={t('folders.field')}
+      icon="folder-outline"
+      valueText={getValueText()}
+      onPress={() => setIsPickerOpen(true)}
+    >
       {isPickerOpen && (
         <FolderPickerSheet
           title={t('folders.choose')}
@@ -53,16 +43,6 @@ export function FolderField({ folderId, onChange }: FolderFieldProps) {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </Field>
+    </PickerField>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  control: {
-    ...getInputBoxStyle(colors),
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-  },
-  value: { flex: 1 },
-}));

@@ -39,9 +39,18 @@ export const NoticeCard = memo(function NoticeCard({
         </View>
         <AppText variant="small" isSecondary={!isUnread}>
           {t(`notices.type.${type}`, {
-            name: formatName(t, { fullName: notice.actorName, isGuest: notice.isActorGuest }),
+            name: formatName(t, {
+              fullName: notice.actorName,
+              isGuest: notice.isActorGuest,
+              onBehalfOf: notice.actorOnBehalfOf,
+            }),
           })}
         </AppText>
+        {notice.recipientOnBehalfOf && (
+          <AppText variant="small" isSecondary>
+            {t('continuity.actingFor', { name: notice.recipientOnBehalfOf.fullName })}
+          </AppText>
+        )}
         {detail !== null && (
           <View style={styles.quote}>
             <AppText variant="small" isSecondary numberOfLines={3}>

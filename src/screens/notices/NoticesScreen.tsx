@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DayHeading } from './DayHeading';
 import { NoticeCard } from './NoticeCard';
+import { ShareWithRequesterButton } from './ShareWithRequesterButton';
 import { queryNotices, queryUnreadNotices } from '../../../core/queries/notices';
 import { ActionError } from '../../components/ActionError';
 import { Button } from '../../components/Button';
@@ -72,6 +73,9 @@ export function NoticesScreen({ route, navigation }: BottomTabScreenProps<TabPar
               now={now}
             />
             <NoticeCard notice={notice} now={now} />
+            {notice.type === 'access_requested' && notice.readAt === null && (
+              <ShareWithRequesterButton key={notice.id} notice={notice} />
+            )}
           </View>
         )}
         empty={

@@ -80,6 +80,7 @@ export function DocumentRouteForm({ state, members, newDraft }: DocumentRouteFor
         subtitle={isLeaving ? t('route.saving') : state.title}
         headerActions={editButton}
         kind={state.kind}
+        isConfidential={state.isConfidential}
         members={members}
         plan={plan}
         status={status}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AbsenceNotes } from './AbsenceNotes';
 import { DeadlineCard } from './DeadlineCard';
 import { RouteSuggestions } from './RouteSuggestions';
 import { SavedRouteButtons } from './SavedRouteButtons';
@@ -36,6 +37,8 @@ interface PlanEditorProps {
   onChange: (plan: Plan) => void;
   /** Decides which saved routes are offered first. */
   kind: DocumentKind;
+  /** A confidential document goes to no deputy. */
+  isConfidential: boolean;
   members: MembersById;
   errors: RouteError[];
   /** Cards that follow the deadline. */
@@ -43,7 +46,15 @@ interface PlanEditorProps {
 }
 
 /** A controlled editor of a plan's steps and deadline. It knows no document, and stores no plan. */
-export function PlanEditor({ value, onChange, kind, members, errors, children }: PlanEditorProps) {
+export function PlanEditor({
+  value,
+  onChange,
+  kind,
+  isConfidential,
+  members,
+  errors,
+  children,
+}: PlanEditorProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const savedRoutes = useSuggestedRoutes(kind);
@@ -100,6 +111,7 @@ export function PlanEditor({ value, onChange, kind, members, errors, children }:
           needsConnection
           onPress={() => setSteps([...steps, EMPTY_STEP])}
         />
+        <AbsenceNotes steps={steps} members={members} isConfidential={isConfidential} />
         {hasCoordinatorAfterSigners(steps) && (
           <Callout
             tone="warning"

@@ -28,6 +28,7 @@ interface RouteFormProps extends LeaveGuardOptions {
   subtitle: string;
   headerActions?: ReactNode;
   kind: DocumentKind;
+  isConfidential: boolean;
   members: Loadable<MembersById>;
   plan: Plan;
   /** Stands above Send. */
@@ -46,6 +47,7 @@ interface RouteFormProps extends LeaveGuardOptions {
 export function RouteForm({
   headerActions,
   kind,
+  isConfidential,
   members,
   plan,
   status,
@@ -105,6 +107,7 @@ export function RouteForm({
             value={plan}
             onChange={changePlan}
             kind={kind}
+            isConfidential={isConfidential}
             members={activeMembers}
             errors={validation.errors}
           >

@@ -1,12 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type SavedRoute, savedRouteNameSchema } from '../../../core/schemas/savedRoute';
 import { normalizeSingleLine } from '../../../core/text';
+import { Card } from '../../components/Card';
 import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useRouteSaving } from '../../hooks/route/useSavedRoutes';
+import { useMemberScope } from '../../hooks/useSession';
 import { showToast } from '../../stores/toastStore';
 
 interface SaveRouteSheetProps extends Pick<SavedRoute, 'kind' | 'steps'> {
@@ -16,12 +20,18 @@ interface SaveRouteSheetProps extends Pick<SavedRoute, 'kind' | 'steps'> {
 
 export function SaveRouteSheet({ kind, steps, existingRoutes, onClose }: SaveRouteSheetProps) {
   const { t } = useTranslation();
+  const { userId } = useMemberScope();
   const form = useForm({
     resolver: zodResolver(savedRouteNameSchema),
     defaultValues: { name: '' },
   });
   const typedName = normalizeSingleLine(useWatch({ control: form.control, name: 'name' }));
-  const replacedRoute = existingRoutes.find(({ name }) => name === typedName);
+  const replacedRoute = existingRoutes.find(
+    (route) => route.userId === userId && route.name === typedName,
+  );
+  // Until it is chosen, a replaced route stays as shared as it was.
+  const [sharingChoice, setSharingChoice] = useState<boolean>();
+  const isShared = sharingChoice ?? replacedRoute?.isShared ?? false;
   const saving = useRouteSaving(() => {
     showToast(t('route.saved.done'));
     onClose();
@@ -29,7 +39,7 @@ export function SaveRouteSheet({ kind, steps, existingRoutes, onClose }: SaveRou
 
   function saveRoute({ name }: { name: string }): void {
     const filledSteps = steps.filter(({ participants }) => participants.length > 0);
-    saving.run({ id: replacedRoute?.id, name, kind, steps: filledSteps });
+    saving.run({ id: replacedRoute?.id, name, kind, isShared, steps: filledSteps });
   }
 
   return (
@@ -51,6 +61,15 @@ export function SaveRouteSheet({ kind, steps, existingRoutes, onClose }: SaveRou
         returnKeyType="done"
         onSubmitEditing={form.handleSubmit(saveRoute)}
       />
+      <Card isList>
+        <SwitchRow
+          icon="people-outline"
+          title={t('continuity.teamRoute.label')}
+          subtitle={t('continuity.teamRoute.hint')}
+          value={isShared}
+          onChange={setSharingChoice}
+        />
+      </Card>
     </FormSheet>
   );
 }

@@ -20,7 +20,7 @@ interface SavedRouteRowProps {
 }
 
 export function SavedRouteRow({
-  route: { name, kind, steps },
+  route: { name, kind, steps, isShared, userId: ownerId },
   members,
   onPress,
 }: SavedRouteRowProps) {
@@ -42,6 +42,13 @@ export function SavedRouteRow({
         <AppText variant="strong" numberOfLines={2}>
           {name ?? t('route.saved.lastUsed', { kind: t(`common.kind.${kind}`) })}
         </AppText>
+        {isShared && (
+          <AppText variant="badge" isSecondary>
+            {t('continuity.teamRoute.by', {
+              name: members.get(ownerId)?.fullName ?? t('route.formerMember'),
+            })}
+          </AppText>
+        )}
         <AppText variant="small" isSecondary numberOfLines={2}>
           {summary}
         </AppText>

@@ -11,7 +11,10 @@ import { PagedList } from '../../components/PagedList';
 import { Sheet } from '../../components/Sheet';
 import { SPACE } from '../../constants/theme';
 import type { MembersById } from '../../hooks/route/useMembersById';
-import { useRouteDeletion } from '../../hooks/route/useSavedRoutes';
+import { useRouteDeletion, useRouteSharing } from '../../hooks/route/useSavedRoutes';
+import { useErrorToast } from '../../hooks/useErrorMessage';
+import { useMemberScope } from '../../hooks/useSession';
+import { showToast } from '../../stores/toastStore';
 import type { PagedLoadable } from '../../types/loadable';
 
 interface SavedRoutesSheetProps {
@@ -23,6 +26,7 @@ interface SavedRoutesSheetProps {
 
 export function SavedRoutesSheet({ source, members, onApply, onClose }: SavedRoutesSheetProps) {
   const { t } = useTranslation();
+  const { userId } = useMemberScope();
   const [routeToDelete, setRouteToDelete] = useState<SavedRoute | null>(null);
 
   if (routeToDelete)
@@ -44,19 +48,40 @@ export function SavedRoutesSheet({ source, members, onApply, onClose }: SavedRou
             <View style={styles.route}>
               <SavedRouteRow route={route} members={members} onPress={() => onApply(route)} />
             </View>
-            {route.name !== null && (
-              <IconButton
-                icon="trash-outline"
-                label={t('route.saved.delete', { name: route.name })}
-                variant="dangerText"
-                needsConnection
-                onPress={() => setRouteToDelete(route)}
-              />
+            {route.name !== null && route.userId === userId && (
+              <>
+                <SharingButton key={route.id} route={route} />
+                <IconButton
+                  icon="trash-outline"
+                  label={t('route.saved.delete', { name: route.name })}
+                  variant="dangerText"
+                  needsConnection
+                  onPress={() => setRouteToDelete(route)}
+                />
+              </>
             )}
           </View>
         )}
       />
     </Sheet>
+  );
+}
+
+function SharingButton({ route: { id, name, isShared } }: { route: SavedRoute }) {
+  const { t } = useTranslation();
+  const sharing = useRouteSharing({
+    onSuccess: (_, input) =>
+      showToast(t(`continuity.teamRoute.${input.isShared ? 'shared' : 'unshared'}`)),
+    onError: useErrorToast(),
+  });
+  return (
+    <IconButton
+      icon={isShared ? 'people' : 'people-outline'}
+      label={t(`continuity.teamRoute.${isShared ? 'unshare' : 'share'}`, { name })}
+      needsConnection
+      disabled={sharing.isBusy}
+      onPress={() => sharing.run({ id, isShared: !isShared })}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import type { Step } from '../../../core/schemas/route';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { SPACE } from '../../constants/theme';
+import { useMemberScope } from '../../hooks/useSession';
 import { formatName } from '../../utils/formatNames';
 
 interface SigningFactsProps {
@@ -18,12 +19,19 @@ interface SigningFactsProps {
 /** What a signer checks before confirming: the counterparty, the sender, and who has approved. */
 export function SigningFacts({ counterparty, senderName, steps }: SigningFactsProps) {
   const { t } = useTranslation();
-  const approvers = listParticipants({ steps: steps ?? [] }).filter(
-    ({ state }) => state === 'approved',
-  );
+  const { userId } = useMemberScope();
+  const participants = listParticipants({ steps: steps ?? [] });
+  const ownTurn = participants.find((turn) => turn.userId === userId && turn.state === 'pending');
+  const approvers = participants.filter(({ state }) => state === 'approved');
   const names = [...new Set(approvers.map((approver) => formatName(t, approver)))].join(', ');
   return (
     <View style={styles.facts}>
+      {ownTurn?.onBehalfOf && (
+        <Fact
+          icon="arrow-redo-outline"
+          text={t('continuity.actingFor', { name: ownTurn.onBehalfOf.fullName })}
+        />
+      )}
       {counterparty !== null && <Fact icon="business-outline" text={counterparty} />}
       <Fact icon="paper-plane-outline" text={t('signing.facts.sender', { name: senderName })} />
       {steps && (

@@ -42,7 +42,7 @@ export function SigningSubject({ state, isHashConfirmed }: SigningSubjectProps) 
       </View>
       <SigningFacts
         counterparty={state.counterparty}
-        senderName={state.initiator.fullName}
+        senderName={state.sender.fullName}
         steps={state.steps}
       />
       <Divider />

@@ -72,7 +72,7 @@ function EarlierFile({ state, round, page }: RequestedFileProps & { round: numbe
       <EmptyState
         icon="lock-closed-outline"
         title={t('viewer.file.closedRoundTitle')}
-        message={t('viewer.file.closedRoundMessage', { name: state.initiator.fullName })}
+        message={t('viewer.file.closedRoundMessage')}
       />
     </Screen>
   );

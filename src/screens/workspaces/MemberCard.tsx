@@ -10,11 +10,13 @@ import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { MailProblemLabel } from '../../components/MailProblemLabel';
 import { SPACE } from '../../constants/theme';
+import { useAbsenceLabel } from '../../hooks/useAbsenceLabel';
 import { useSession } from '../../hooks/useSession';
 
 export function MemberCard({ member, onPress }: { member: Membership; onPress: () => void }) {
   const { t } = useTranslation();
   const isCurrentUser = useSession().user.id === member.userId;
+  const absenceLabel = useAbsenceLabel()(member);
   const isInvited = member.status === 'invited';
   const invitationText = member.isGuest
     ? t('workspaces.members.guestNotJoined')
@@ -37,6 +39,9 @@ export function MemberCard({ member, onPress }: { member: Membership; onPress: (
           </AppText>
           {member.role === 'admin' && <Chip tone="primary" label={t('workspaces.roles.admin')} />}
           {member.isGuest && <Chip tone="warning" label={t('workspaces.roles.guest')} />}
+          {absenceLabel !== null && (
+            <Chip tone="warning" icon="airplane-outline" label={absenceLabel} />
+          )}
           {isCurrentUser && <Chip label={t('common.you')} />}
         </View>
         <AppText variant="small" isSecondary>

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormerMemberList } from './FormerMemberList';
 import { MemberCard } from './MemberCard';
 import { MemberSheet } from './MemberSheet';
-import type { Membership } from '../../../core/schemas/workspace';
+import { TransferSheet } from './TransferSheet';
+import type { FormerMember, Membership } from '../../../core/schemas/workspace';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { PillGroup } from '../../components/PillGroup';
@@ -12,6 +14,7 @@ import { SearchField } from '../../components/SearchField';
 import { SPACE } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useLayout';
 import { useMembers } from '../../hooks/useMembers';
+import { useFormerMembers } from '../../hooks/workspaces/useFormerMembers';
 import { matchesMemberSearch } from '../../utils/matchesMemberSearch';
 
 const FILTERS = ['colleagues', 'guests', 'admins', 'invited'] as const;
@@ -28,6 +31,8 @@ export function MemberList() {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const members = useMembers();
+  const formerMembers = useFormerMembers();
+  const [formerOwner, setFormerOwner] = useState<FormerMember | null>(null);
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('colleagues');
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -35,6 +40,7 @@ export function MemberList() {
   const matches = members.data
     ?.filter(FILTER_PREDICATES[filter])
     .filter((member) => matchesMemberSearch(member, searchText));
+  const showsFormerMembers = formerMembers.length > 0 && filter === 'colleagues' && !searchText;
 
   return (
     <>
@@ -61,6 +67,11 @@ export function MemberList() {
         key={filter}
         source={{ ...members, data: matches }}
         isGrid
+        header={
+          showsFormerMembers && (
+            <FormerMemberList formerMembers={formerMembers} onSelect={setFormerOwner} />
+          )
+        }
         renderItem={(member) => (
           <MemberCard member={member} onPress={() => setSelectedId(member.id)} />
         )}
@@ -74,6 +85,9 @@ export function MemberList() {
       />
       {selectedMember && (
         <MemberSheet member={selectedMember} onClose={() => setSelectedId(null)} />
+      )}
+      {formerOwner && (
+        <TransferSheet formerMember={formerOwner} onClose={() => setFormerOwner(null)} />
       )}
     </>
   );

@@ -1,12 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
+import { RemovalPreview } from './RemovalPreview';
 import type { Membership } from '../../../core/schemas/workspace';
-import { ActionError } from '../../components/ActionError';
-import { Callout } from '../../components/Callout';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { MemberField } from '../../components/MemberField';
 import { useCall } from '../../hooks/useCall';
-import { useRemovalPreview } from '../../hooks/workspaces/useRemovalPreview';
 import { showToast } from '../../stores/toastStore';
 
 interface MemberRemovalSheetProps {
@@ -24,12 +23,19 @@ export function MemberRemovalSheet({ member, onRemoved, onCancel }: MemberRemova
   const { t } = useTranslation();
   const { workspaceId, userId, fullName } = member;
   const kind = getRemovalKind(member);
+  const [successorId, setSuccessorId] = useState<string>();
   const removal = useCall('removeMember', {
     onSuccess() {
       showToast(t(`workspaces.removal.${kind}.done`));
       onRemoved();
     },
   });
+
+  function selectSuccessor(nextId: string): void {
+    removal.reset();
+    setSuccessorId(nextId);
+  }
+
   return (
     <ConfirmSheet
       title={t(`workspaces.removal.${kind}.question`, { fullName })}
@@ -37,26 +43,20 @@ export function MemberRemovalSheet({ member, onRemoved, onCancel }: MemberRemova
       confirmLabel={t(`workspaces.removal.${kind}.confirm`)}
       isDestructive
       action={removal}
-      onConfirm={() => removal.run({ workspaceId, userId })}
+      onConfirm={() => removal.run({ workspaceId, userId, successorId })}
       onClose={onCancel}
     >
-      {member.isGuest && <CopyWarning guest={member} />}
+      <RemovalPreview person={member} counts={kind === 'active' ? ['held', 'owned'] : ['held']} />
+      {kind === 'active' && (
+        <MemberField
+          label={t('continuity.succession.successor')}
+          hint={t('continuity.succession.successorHint')}
+          placeholder={t('continuity.succession.later')}
+          userId={successorId}
+          excludedUserIds={[userId]}
+          onChange={selectSuccessor}
+        />
+      )}
     </ConfirmSheet>
-  );
-}
-
-function CopyWarning({ guest }: { guest: Membership }) {
-  const { t } = useTranslation();
-  const { data, error, refetch } = useRemovalPreview(guest);
-  if (error) return <ActionError action={{ error, retry: () => void refetch() }} />;
-  if (!data) return <ActivityIndicator aria-label={t('common.loading')} />;
-  return (
-    data.isAwaitingCopy && (
-      <Callout
-        tone="warning"
-        icon="warning-outline"
-        message={t('workspaces.removal.awaitingCopy')}
-      />
-    )
   );
 }

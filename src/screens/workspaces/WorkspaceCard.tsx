@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMemberKind, type Membership } from '../../../core/schemas/workspace';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
@@ -12,9 +13,12 @@ import { useTheme } from '../../hooks/useTheme';
 /** The name is never cut, because the names of one company's branches differ only at their ends. */
 export function WorkspaceCard({
   membership,
+  badge,
   onPress,
 }: {
   membership: Membership;
+  /** How many documents need the user's action there. */
+  badge: string | null;
   onPress: () => void;
 }) {
   const { t } = useTranslation();
@@ -30,6 +34,7 @@ export function WorkspaceCard({
           {isCurrent ? t('workspaces.current', { role }) : role}
         </AppText>
       </View>
+      {badge !== null && <Badge count={badge} />}
       {isCurrent ? (
         <Icon name="checkmark-circle" size={24} color={colors.primary} />
       ) : (

@@ -9,12 +9,14 @@ import { InfoCard } from '../../components/InfoCard';
 import { Section } from '../../components/Section';
 import { useSession } from '../../hooks/useSession';
 import { useOpenWorkspace } from '../../hooks/workspaces/useOpenWorkspace';
+import { useWaitingCounts } from '../../hooks/workspaces/useWaitingCounts';
 import { useWorkspaceChoices } from '../../hooks/workspaces/useWorkspaceChoices';
 
 export function WorkspaceChooser() {
   const { t } = useTranslation();
   const { email } = useSession().user;
   const { memberships, invitations } = useWorkspaceChoices();
+  const { getBadge } = useWaitingCounts();
   const openWorkspace = useOpenWorkspace();
   const [isCreating, setIsCreating] = useState(false);
   const isEmpty = memberships.length + invitations.length === 0;
@@ -47,6 +49,7 @@ export function WorkspaceChooser() {
             <WorkspaceCard
               key={membership.id}
               membership={membership}
+              badge={getBadge(membership.workspaceId)}
               onPress={() => openWorkspace(membership.workspaceId)}
             />
           ))}

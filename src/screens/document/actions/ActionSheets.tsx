@@ -1,5 +1,7 @@
 import { ActionMenuSheet } from './ActionMenuSheet';
+import { DeadlineSheet } from './DeadlineSheet';
 import { DecisionSheet } from './DecisionSheet';
+import { DelegateSheet } from './DelegateSheet';
 import { CompleteSheet, DeleteDraftSheet, RecallSheet } from './InitiatorSheets';
 import { RequestChangesSheet } from './RequestChangesSheet';
 import type { DocumentActions } from './useDocumentActions';
@@ -48,6 +50,10 @@ export function ActionSheets({ state, actions, deletion }: ActionSheetsProps) {
       );
     case 'requestChanges':
       return <RequestChangesSheet state={state} onClose={closeSheet} />;
+    case 'delegate':
+      return <DelegateSheet state={state} onClose={closeSheet} />;
+    case 'changeDeadline':
+      return <DeadlineSheet state={state} onClose={closeSheet} />;
     case 'recall':
       return <RecallSheet state={state} onClose={closeSheet} />;
     case 'complete':

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from './ReasonSheet';
 import type { DocumentState } from '../../../../core/schemas/document';
 import { useCall } from '../../../hooks/useCall';
+import { useMembership } from '../../../hooks/useSession';
 import { showToast } from '../../../stores/toastStore';
 
 export function RequestChangesSheet({
@@ -13,6 +14,7 @@ export function RequestChangesSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
+  const { workspaceName } = useMembership();
   const request = useCall('requestChanges', {
     onSuccess() {
       showToast(t('guests.requestChanges.done'));
@@ -22,7 +24,7 @@ export function RequestChangesSheet({
   return (
     <ReasonSheet
       title={t('guests.requestChanges.title')}
-      message={t('guests.requestChanges.message', { name: state.initiator.fullName })}
+      message={t('guests.requestChanges.message', { workspaceName })}
       fieldLabel={t('guests.requestChanges.field')}
       confirmLabel={t('guests.requestChanges.submit')}
       action={request}

@@ -26,6 +26,7 @@ export function listBarActions({ state, userId, isFileChanged }: ActionContext):
     return state.file ? ['edit', state.status === 'draft' ? 'send' : 'resend'] : ['addFile'];
   if (canPerform('recall')) return ['recall', 'nudge'];
   if (canPerform('complete')) return ['export', 'complete'];
+  if (canPerform('revokeDelegation')) return ['takeBack'];
   if (canPerform('recordFiling') || canPerform('recordFilingOutcome')) return ['export', 'filing'];
   if (canPerform('export')) return ['verify', 'export'];
   return state.status === 'signed' ? ['verify'] : [];

@@ -40,6 +40,8 @@ const DEFINITIONS = {
     screen: 'Changes',
     isInMenu: ({ state, userId }) => state.round > 1 && !state.guestIds.includes(userId),
   },
+  delegate: { icon: 'arrow-redo-outline', isInMenu: whenAllowed('delegate') },
+  takeBack: { icon: 'arrow-undo-outline', isInMenu: whenAllowed('revokeDelegation') },
   share: { icon: 'person-add-outline', screen: 'Share', isInMenu: whenAllowed('share') },
   verify: {
     icon: 'shield-checkmark-outline',
@@ -60,6 +62,7 @@ const DEFINITIONS = {
   },
   edit: { icon: 'create-outline', screen: 'EditDocument', isInMenu: whenAllowed('edit') },
   move: { icon: 'folder-outline', isInMenu: whenAllowed('move') },
+  changeDeadline: { icon: 'calendar-outline', isInMenu: whenAllowed('changeDeadline') },
   nudge: { icon: 'notifications-outline', isInMenu: whenAllowed('nudge') },
   recall: { icon: 'arrow-undo-outline', isInMenu: whenAllowed('recall') },
   archive: {

@@ -43,6 +43,10 @@ export function useDocumentActions({ state, file, integrity, onComment }: Docume
     onSuccess: () => showToast(t('document.done.nudge')),
     onError,
   });
+  const takeBack = useCall('revokeDelegation', {
+    onSuccess: () => showToast(t('continuity.delegate.takenBack')),
+    onError,
+  });
   const archive = useCall('archiveDocument', { onError });
 
   /** The actions that run at once, with no screen or sheet. */
@@ -51,6 +55,7 @@ export function useDocumentActions({ state, file, integrity, onComment }: Docume
     recheckFile: { run: integrity.recheckFile, isBusy: integrity.isChecking },
     saveOriginal: { run: () => file && fileName && saveOriginal.run({ file, fileName }) },
     nudge: { run: () => nudge.run({ documentId }), isBusy: nudge.isBusy },
+    takeBack: { run: () => takeBack.run({ documentId }), isBusy: takeBack.isBusy },
     archive: { run: () => archive.run({ documentId, isArchived: true }) },
     restore: { run: () => archive.run({ documentId, isArchived: false }), isBusy: archive.isBusy },
   };

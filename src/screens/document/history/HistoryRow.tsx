@@ -76,7 +76,7 @@ export function HistoryRow({ entry, isExpanded, onExpandedChange }: HistoryRowPr
       <IconTile {...EVENT_APPEARANCE[newestEvent.action]} size={36} />
       <View style={styles.body}>
         <View accessible style={styles.text}>
-          <AppText variant="label">{getEntrySentence(t, entry)}</AppText>
+          <AppText variant="label">{getEntrySentence(t, entry, formatZonedDateTime)}</AppText>
           {quote !== null && (
             <View style={styles.quote}>
               <AppText variant="small">{quote}</AppText>

@@ -19,6 +19,8 @@ function createEntry(...eventFields: Partial<AuditEvent>[]): HistoryEntry {
 }
 
 describe('getEntrySentence', () => {
+  const formatTime = (time: number) => new Date(time).toUTCString();
+
   it.each<[Partial<AuditEvent>, string]>([
     [{ action: 'signed', detail: 'c2lnbmF0dXJl' }, 'Ada signed the document'],
     [{ action: 'exported', detail: 'signed-copy' }, 'Ada exported the signed copy'],
@@ -31,7 +33,7 @@ describe('getEntrySentence', () => {
       'The document was returned because Ben left the workspace',
     ],
   ])('describes %j', (fields, expected) => {
-    expect(getEntrySentence(t, createEntry(fields))).toBe(expected);
+    expect(getEntrySentence(t, createEntry(fields), formatTime)).toBe(expected);
   });
 
   it('names two viewers of a run and counts the rest', () => {
@@ -39,7 +41,9 @@ describe('getEntrySentence', () => {
     const entry = createEntry(
       ...userNames.map((userName) => ({ action: 'viewed' as const, userName })),
     );
-    expect(getEntrySentence(t, entry)).toBe('Ada, Ben and 2 more viewed the document 5 times');
+    expect(getEntrySentence(t, entry, formatTime)).toBe(
+      'Ada, Ben and 2 more viewed the document 5 times',
+    );
   });
 });
 

@@ -18,12 +18,18 @@ const QUOTED_ACTIONS: AuditAction[] = [
   'filing_rejected',
 ];
 
-export function getEntrySentence(t: TFunction, { events }: HistoryEntry): string {
+export function getEntrySentence(
+  t: TFunction,
+  { events }: HistoryEntry,
+  formatTime: (time: number) => string,
+): string {
   const [event] = events;
   const { action, detail } = event;
   const userNames = [
     ...new Set(
-      events.map(({ userName, isGuest }) => formatName(t, { fullName: userName, isGuest })),
+      events.map(({ userName, isGuest, onBehalfOf }) =>
+        formatName(t, { fullName: userName, isGuest, onBehalfOf }),
+      ),
     ),
   ];
   const values = { name: formatNames(t, userNames), detail };
@@ -35,6 +41,23 @@ export function getEntrySentence(t: TFunction, { events }: HistoryEntry): string
     return t('document.history.returnedAutomatically', values);
   if (action === 'unshared' && isAutomatic)
     return t('document.history.unsharedAutomatically', values);
+  if (action === 'delegated' && isAutomatic)
+    return t('document.history.delegatedAutomatically', {
+      name: event.onBehalfOf?.fullName,
+      detail,
+    });
+  if (action === 'delegation_ended' && isAutomatic)
+    return t('document.history.delegationEndedAutomatically', {
+      name: event.onBehalfOf?.fullName,
+      detail,
+    });
+  if (action === 'deadline_changed')
+    return detail === null
+      ? t('document.history.deadlineRemoved', values)
+      : t('document.history.actions.deadline_changed', {
+          ...values,
+          detail: formatTime(Date.parse(detail)),
+        });
   if (action === 'moved' && detail === null) return t('document.history.movedOut', values);
   if (action === 'exported' && detail === 'evidence')
     return t('document.history.exportedEvidence', values);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AccessRequestNote } from './AccessRequestNote';
 import { FileChangedBanner } from './FileChangedBanner';
 import { MessageNote } from './MessageNote';
 import { PreviousRoundNote } from './PreviousRoundNote';
@@ -42,9 +43,10 @@ export function StatusSummary({
           reason={interruption.comment ?? t('document.status.needsNewRoute')}
         />
       )}
+      {userId === state.initiator.userId && <AccessRequestNote state={state} />}
       {isUnsentReplacement && <Callout message={t('document.status.unsentReplacement')} />}
       {message !== null && findPendingParticipant(state, userId) && (
-        <MessageNote senderName={state.initiator.fullName} message={message} />
+        <MessageNote senderName={state.sender.fullName} message={message} />
       )}
       {state.round > 1 && isAwaitingAction(state) && !isGuest && (
         <PreviousRoundNote state={state} onPress={onOpenRounds} />

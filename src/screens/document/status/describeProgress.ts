@@ -22,9 +22,13 @@ export function describeProgress(t: TFunction, state: DocumentState, userId: str
     return t('document.status.signedBy', { names: formatNames(t, signerNames) });
   }
 
-  const role = findPendingParticipant(state, userId)?.role;
-  if (role === 'signer') return t('document.status.needsMySignature');
-  if (role === 'coordinator') return t('document.status.needsMyApproval');
+  const turn = findPendingParticipant(state, userId);
+  if (turn) {
+    const key = turn.role === 'signer' ? 'needsMySignature' : 'needsMyApproval';
+    const delegation =
+      turn.onBehalfOf && t('continuity.actingFor', { name: turn.onBehalfOf.fullName });
+    return [t(`document.status.${key}`), delegation].filter(Boolean).join(' · ');
+  }
   const names = listPendingParticipants(state).map((person) => formatName(t, person));
   return t('document.status.heldBy', { names: formatNames(t, names) });
 }

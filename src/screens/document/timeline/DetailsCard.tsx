@@ -18,6 +18,9 @@ export function DetailsCard({ state }: { state: DocumentState }) {
       {state.counterparty !== null && (
         <LabeledValue label={t('compose.fields.counterparty')} value={state.counterparty} />
       )}
+      {state.initiator.userId !== state.sender.userId && (
+        <LabeledValue label={t('continuity.succession.owner')} value={state.initiator.fullName} />
+      )}
       {state.deadline !== null && (
         <LabeledValue label={t('route.deadline.label')} value={formatDateTime(state.deadline)} />
       )}

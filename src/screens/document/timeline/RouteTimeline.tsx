@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ParticipantStatus } from './ParticipantStatus';
 import { TimelineItem } from './TimelineItem';
 import { TimelinePerson } from './TimelinePerson';
-import { isOutstanding } from '../../../../core/engine/selectors';
+import { getPrincipal, isOutstanding } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import type { Participant, Step } from '../../../../core/schemas/route';
 import { AppText } from '../../../components/AppText';
@@ -31,7 +31,7 @@ export function RouteTimeline({ state }: { state: DocumentState }) {
           <AppText variant="badge" isSecondary>
             {t('document.timeline.sent')}
           </AppText>
-          <TimelinePerson person={state.initiator} role="initiator" actedAt={state.sentAt} />
+          <TimelinePerson person={state.sender} role="initiator" actedAt={state.sentAt} />
           {state.message !== null && (
             <Callout tone="neutral" icon="chatbubble-outline" message={state.message} />
           )}
@@ -48,7 +48,7 @@ export function RouteTimeline({ state }: { state: DocumentState }) {
             </AppText>
             {step.participants.map((participant) => (
               <TimelinePerson
-                key={participant.userId}
+                key={getPrincipal(participant).userId}
                 person={participant}
                 role={participant.role}
                 actedAt={participant.actedAt}

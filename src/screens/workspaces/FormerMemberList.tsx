@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+
+import type { FormerMember } from '../../../core/schemas/workspace';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+
+interface FormerMemberListProps {
+  formerMembers: FormerMember[];
+  onSelect: (formerMember: FormerMember) => void;
+}
+
+/** Those who have left, and whose documents have no owner yet. */
+export function FormerMemberList({ formerMembers, onSelect }: FormerMemberListProps) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('continuity.succession.section')}>
+      <Card isList>
+        {formerMembers.map((formerMember) => {
+          const { id, fullName, transfer } = formerMember;
+          return transfer ? (
+            <ListRow
+              key={id}
+              icon="swap-horizontal-outline"
+              title={fullName}
+              subtitle={t('continuity.succession.transferring', {
+                name: transfer.successor.fullName,
+              })}
+              trailing={<ActivityIndicator aria-label={t('common.loading')} />}
+            />
+          ) : (
+            <ListRow
+              key={id}
+              icon="person-remove-outline"
+              tone="warning"
+              title={fullName}
+              subtitle={t('continuity.succession.needsOwner')}
+              needsConnection
+              onPress={() => onSelect(formerMember)}
+            />
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
