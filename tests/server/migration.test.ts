@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
+import { DAY_MS } from '../../core/durations';
 import { projectState } from '../../core/engine/projections';
 import { queryVisibleFolderDocuments } from '../../core/queries/folders';
 import { FORMAT_VERSION } from '../../core/schemas/document';
@@ -128,6 +129,34 @@ describe('the migration', () => {
 
     const { rows } = await initiator.call('searchDocuments', { workspaceId, signedFrom: 0 });
     expect(rows.map(({ status }) => status).sort()).toEqual(['completed', 'signed']);
+  });
+
+  it('starts the reminders of a document with no deadline', async () => {
+    const { id, pendingIds, pendingSince } = findRow('under_review');
+    await migrateDocuments(server.parts);
+
+    server.clock.advance(pendingSince + 3 * DAY_MS - server.clock.now());
+    await server.runSchedule();
+
+    const { docs } = await server.db
+      .collection('notices')
+      .where('type', '==', 'still_waiting')
+      .get();
+    expect(docs.map((notice) => notice.data())).toMatchObject([
+      { documentId: id, userId: pendingIds[0] },
+    ]);
+  });
+
+  it('finds an owner who had already left', async () => {
+    await server.db.doc(`memberships/${workspaceId}_${initiator.userId}`).delete();
+    await migrateDocuments(server.parts);
+
+    await server.runSchedule();
+
+    const { docs } = await server.db.collection('formerMembers').get();
+    expect(docs.map((record) => record.data())).toMatchObject([
+      { userId: initiator.userId, dueAt: null },
+    ]);
   });
 
   it('adds and changes no audit event', async () => {

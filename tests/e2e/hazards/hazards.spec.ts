@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { ACCOUNT_FORMS } from './accountForms';
+import { CONTINUITY_FORMS } from './continuityForms';
 import { DOCUMENT_FORMS } from './documentForms';
 import { DRAFT_FORMS } from './draftForms';
 import { GUEST_FORMS } from './guestForms';
@@ -14,6 +15,7 @@ import { doubleTap } from '../support/gestures';
 // Every form and sheet that changes data has a row in one of these tables.
 const FORMS = {
   ...ACCOUNT_FORMS,
+  ...CONTINUITY_FORMS,
   ...DOCUMENT_FORMS,
   ...DRAFT_FORMS,
   ...GUEST_FORMS,
