@@ -143,7 +143,7 @@ test('opens a link for a colleague only while the document is shared with them',
   const path = `/documents/${documentId}`;
   const otherWorkspace = await colleague.call('createWorkspace', { name: 'Another workspace' });
   const colleaguePage = await openApp({ user: colleague, ...otherWorkspace, path });
-  const refusal = colleaguePage.getByText('Ask Olivia Owner to share');
+  const refusal = colleaguePage.getByText('Olivia Owner owns “Supply contract”');
   await expect(refusal).toBeVisible();
 
   const page = await openApp({ user: team.owner, workspaceId: team.workspaceId, path });

@@ -195,6 +195,17 @@ describe('a transfer', () => {
     }
   });
 
+  it("lets the successor open an earlier round's file", async () => {
+    const { leaver, heir, documentId, steps, remove } = await createDeparture();
+    const bytes = await leaver.downloadFile(documentId);
+    await leaver.call('recallDocument', { documentId, comment: 'New terms' });
+    await leaver.call('sendDocument', { documentId, steps });
+
+    await remove(leaver, heir.userId);
+
+    expect(await heir.downloadFile(documentId, 1)).toEqual(bytes);
+  });
+
   it('moves team routes too', async () => {
     const { server, leaver, heir, workspaceId, steps, remove } = await createDeparture();
     const { userId } = leaver;

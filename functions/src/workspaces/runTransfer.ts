@@ -3,6 +3,7 @@ import { listSuccessorIds, transferOwnership } from '../../../core/engine/owners
 import type { MemberScope } from '../../../core/queries/inbox';
 import { queryOwnedTeamRoutes } from '../../../core/queries/savedRoutes';
 import { queryOwnedDocuments } from '../../../core/queries/succession';
+import { type DocumentState, getRoundId } from '../../../core/schemas/document';
 import type { Person } from '../../../core/schemas/user';
 import { getMembershipId, isColleague } from '../../../core/schemas/workspace';
 import { storeTransition } from '../documents/storeTransition';
@@ -52,8 +53,22 @@ async function transferDocument(
   const candidateIds = listSuccessorIds(state, transfer.successor.userId);
   const owner = await findNewOwner(context, transfer, candidateIds);
   if (!owner) return;
+  await addReaderToEarlierRounds(context, state, owner.userId);
   const command = { actor: transfer.admin, at: context.clock.now() };
   storeTransition(context, state, transferOwnership(state, owner), command);
+}
+
+/** An initiator can open the file of every round, and so can their successor. */
+async function addReaderToEarlierRounds(
+  { store }: StoreContext,
+  state: DocumentState,
+  userId: string,
+): Promise<void> {
+  const ids = Array.from({ length: state.round - 1 }, (_, index) =>
+    getRoundId(state.id, index + 1),
+  );
+  for (const round of await store.getMany('rounds', ids))
+    store.save('rounds', { ...round, readerIds: [...new Set([...round.readerIds, userId])] });
 }
 
 /** A route's id starts with its owner's user id, so the record is replaced. */

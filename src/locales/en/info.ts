@@ -16,12 +16,12 @@ export const info = {
       stuck: {
         question: 'What if a document is stuck?',
         answer:
-          'Its route shows who has it. As its initiator, you can remind them once a day, or recall the document, change its file or route, and send it again. With a deadline, reminders go out 24 hours before it, when it arrives, and then once a day.',
+          'Its route shows who has it. As its initiator, you can remind them once a day, change the deadline, or recall the document, change its file or route, and send it again. With a deadline, reminders go out 24 hours before it, when it arrives, and then once a day. Without one, they go out after three days, and then weekly.',
       },
       savedRoutes: {
         question: 'Can I reuse a route?',
         answer:
-          'Yes. Save it under a name in the route editor. For your next document of the same kind, the route that you used last is offered first.',
+          'Yes. Save it under a name in the route editor, for yourself or as a team route. For your next document of the same kind, the route that you used last is offered first.',
       },
       files: {
         question: 'Which files can I upload?',
@@ -83,10 +83,15 @@ export const info = {
         answer:
           'An admin types their address when adding a signer or coordinator, which makes them a guest. At their turn they get a link that opens in any browser. They see that document, its route and your message, but no comments, history or other documents.',
       },
+      away: {
+        question: 'What if someone is away, or leaves?',
+        answer:
+          'Before a holiday, choose “Away until…” under Account and name a deputy. For one document, choose “Pass my turn” in its menu. When someone leaves, an admin chooses under Members who takes over their documents.',
+      },
       access: {
         question: 'Who can see my documents?',
         answer:
-          'A draft is yours alone. Once it is sent, members of the workspace see its title, counterparty, status and who is on it, unless you turn on Confidential in its menu. Only you, the people on its route and those it is shared with can open it. Admins have no extra access.',
+          'A draft is yours alone. Once it is sent, members of the workspace see its title, counterparty, status and who is on it, unless you turn on Confidential in its menu. Only you, the people on its route and those it is shared with can open it. Admins have no extra access, but if you leave, they choose who takes over what you sent.',
       },
       offline: {
         question: 'Can I work offline?',

@@ -15,7 +15,7 @@ import { SPACE } from '../../constants/theme';
 const TOPIC_GROUPS = {
   documents: ['send', 'roles', 'stuck', 'savedRoutes', 'files', 'search', 'government'],
   signing: ['sign', 'batch', 'lostDevice', 'proof', 'fileChanged'],
-  account: ['code', 'invite', 'guests', 'access', 'offline'],
+  account: ['code', 'invite', 'guests', 'away', 'access', 'offline'],
 } as const;
 
 export function HelpScreen() {
