@@ -300,6 +300,8 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
   logView: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
   logDownload: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
   getFileUrl: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
+  getTextUrl: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
+  getComparisonUrl: [READERS, ({ reviewId }) => ({ documentId: reviewId, round: 1 })],
   reportIntegrityFailure: [[...READERS, ...REVIEW_GUESTS], forDocument('reviewId')],
 
   registerKey: [
@@ -329,6 +331,8 @@ export const CALL_ACCESS: Record<string, [callers: string[], createInput: Fields
 export const FILE_ROUTE_CALLS = {
   download: 'getFileUrl',
   upload: 'getUploadUrl',
+  text: 'getTextUrl',
+  comparison: 'getComparisonUrl',
   export: 'getExportUrl',
   receiptDownload: 'getReceiptUrl',
   receiptUpload: 'getReceiptUploadUrl',
