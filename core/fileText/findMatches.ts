@@ -1,8 +1,8 @@
-import { UNSPACED_CHARACTER, WORD_CHARACTER } from './characterClasses';
 import { foldText, listSourceRanges, type TextRange } from './foldText';
 import type { TextSegment } from './types';
+import { UNSPACED_CHARACTER, WORD_CHARACTER } from '../characterClasses';
 
-const CONTEXT_LENGTH = { before: 30, after: 70 };
+const CONTEXT_LENGTH = { before: 24, after: 70 };
 /** A hyphen at the end of a line is no break, because it can divide one word. */
 const WORD_BREAK = new RegExp(`${WORD_CHARACTER}(?!-\\n)[\\s\\p{Pd}]+(?=${WORD_CHARACTER})`, 'gu');
 const ADJACENT_WORD_CHARACTERS = new RegExp(`${WORD_CHARACTER}{2}`, 'u');

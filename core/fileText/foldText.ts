@@ -1,22 +1,28 @@
+import { LATIN_SPELLINGS } from '../search/folding';
+
 /** Accents, the vowel points of Hebrew and Arabic, and the Arabic tatweel. */
 const OPTIONAL_MARKS = /[\u0640\u0300-\u036F\u0591-\u05C7\u064B-\u065F\u0670]/g;
 /** Spaces, dashes, apostrophes and invisible characters, which a layout or a keyboard changes. */
 const SEPARATORS = /[\s\p{Pd}\p{Cf}\u2212'`‘’ʼ]/gu;
 const QUOTATION_MARKS = /[“”„«»]/g;
-/** Letters that Unicode does not decompose. */
-const BASE_LETTERS: Record<string, string> = { Æ: 'AE', Œ: 'OE', Ø: 'O', Ł: 'L', Đ: 'D', Ħ: 'H' };
+const RESPELLED_LETTER = new RegExp(`[${Object.keys(LATIN_SPELLINGS).join('')}]`, 'g');
 const CLUSTER = /\P{M}\p{M}*|\p{M}+/gu;
 
-/** The form in which Find compares text. Each character, with its marks, folds independently of the others. */
+/**
+ * The form in which Find compares text. Unlike in `foldLetters`, a character folds independently of
+ * its neighbours, and homoglyphs stay distinct, so that "не" does not find "the" in a bilingual contract.
+ */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toUpperCase()
-    .replaceAll('И\u0306', 'Й')
+    .toLowerCase()
+    .replaceAll('ς', 'σ')
+    .replaceAll('и\u0306', 'й')
     .replace(OPTIONAL_MARKS, '')
     .replace(SEPARATORS, '')
     .replace(QUOTATION_MARKS, '"')
-    .replace(/[ÆŒØŁĐĦ]/g, (letter) => BASE_LETTERS[letter] ?? letter);
+    .replace(RESPELLED_LETTER, (letter) => LATIN_SPELLINGS[letter] ?? letter);
 }
 
 export interface TextRange {

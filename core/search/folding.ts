@@ -1,7 +1,16 @@
 import { foldForSearch } from '../text';
 
 /** Latin letters that Unicode does not decompose into a base letter and a mark. */
-const LATIN_SPELLINGS = { æ: 'ae', ð: 'd', đ: 'd', ħ: 'h', ł: 'l', ø: 'o', œ: 'oe', þ: 'th' };
+export const LATIN_SPELLINGS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  þ: 'th',
+};
 
 function pairLetters(letters: string, replacements: string): [string, string][] {
   return [...letters].map((letter, index) => [letter, replacements.charAt(index)]);

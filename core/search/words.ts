@@ -1,4 +1,5 @@
 import { foldLetters } from './folding';
+import { UNSPACED_CHARACTER } from '../characterClasses';
 
 const MAX_TERM_LENGTH = 24;
 /** A shorter term matches only the start of a word, so that "act" does not find "contract". */
@@ -11,8 +12,7 @@ const MAX_QUERY_TERM_COUNT = 24;
 /** Firestore allows a record 40,000 index entries, of 8 MiB in all. A term takes two, of under 400 bytes each. */
 const MAX_INDEXED_TERM_COUNT = 4000;
 
-const UNSPACED_RUN =
-  /(?:(?=[\p{L}\p{M}])[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}])+/gu;
+const UNSPACED_RUN = new RegExp(`(?:(?=[\\p{L}\\p{M}])${UNSPACED_CHARACTER})+`, 'gu');
 /** Digits form words of their own, so that "2041" finds "INV2041". */
 const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
 const NUMBER_ABBREVIATION = /(?<![\p{L}\p{M}])n[or°]\.?\s*(?=\p{N})/gu;

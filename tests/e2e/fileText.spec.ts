@@ -46,9 +46,9 @@ test('What changed lists the edits of a reflowed file, and a tap opens the page'
   await expect(
     page.getByRole('button', { name: /^Page 2 of round 1.*removed: A Penalty of 2% applies/ }),
   ).toBeVisible();
-  await page.getByRole('button', { name: /^Page 7.*\(removed: 30\) \(added: 45\)/ }).click();
+  await page.getByRole('button', { name: /^Page 8.*\(removed: 30\) \(added: 45\)/ }).click();
 
-  await expect(getDrawnPage(page, 7)).toContainText('Pénalty');
+  await expect(getDrawnPage(page, 8)).toContainText('Pénalty');
 });
 
 test('What changed names a page that it could not read', async ({ openApp }) => {

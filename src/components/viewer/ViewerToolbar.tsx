@@ -96,7 +96,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderTopWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
@@ -109,7 +109,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.pill,
   },
   positionPill: {
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceVariant,

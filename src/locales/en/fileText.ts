@@ -7,7 +7,7 @@ export const fileText = {
     matches_one: '{{count}} match',
     matches_other: '{{count}} matches',
     firstMatches: 'The first {{matchCount}} matches. Type more to narrow them down.',
-    unread: 'Some pages are scanned or blank, so Find can miss what is on them: {{pages}}.',
+    unread: 'Find cannot read scanned or blank pages: p.\u00A0{{pages}}.',
     noTextTitle: 'This file has no text',
     noTextMessage:
       'Its pages are pictures, as in a scan. Use the page thumbnails to look through them.',

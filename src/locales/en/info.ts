@@ -28,6 +28,11 @@ export const info = {
         answer:
           'PDFs of up to 25 MB and {{limits.filePages}} pages, and scans of up to {{limits.scanPages}} pages. A PDF that needs a password is refused, because signers could not read it.',
       },
+      changes: {
+        question: 'How do I see what changed, or find a word?',
+        answer:
+          'When a document comes back with a new file, press Compare above the page to see the words that were removed and added. To find a word, press the magnifier under the page. Both read text only, so they cannot see into a scan.',
+      },
       search: {
         question: 'How do I find an old document?',
         answer:

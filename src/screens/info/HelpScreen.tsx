@@ -13,7 +13,7 @@ import { TwoColumns } from '../../components/TwoColumns';
 import { SPACE } from '../../constants/theme';
 
 const TOPIC_GROUPS = {
-  documents: ['send', 'roles', 'stuck', 'savedRoutes', 'files', 'search', 'government'],
+  documents: ['send', 'roles', 'stuck', 'savedRoutes', 'files', 'changes', 'search', 'government'],
   signing: ['sign', 'batch', 'lostDevice', 'proof', 'fileChanged'],
   account: ['code', 'invite', 'guests', 'away', 'access', 'offline'],
 } as const;

@@ -1,4 +1,4 @@
-import { UNSPACED_CHARACTER, WORD_CHARACTER } from '../../../../core/fileText/characterClasses';
+import { UNSPACED_CHARACTER, WORD_CHARACTER } from '../../../../core/characterClasses';
 
 /** A word with its hyphens, a number with its separators, or any other single character. */
 const TOKEN = new RegExp(

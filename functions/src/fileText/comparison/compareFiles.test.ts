@@ -141,6 +141,12 @@ describe('running headers and footers', () => {
     expect(comparison.passages).toEqual([]);
   });
 
+  it('are no change when their total leaves out an attached page', async () => {
+    const original = await createTextPdf(words, { linesPerPage: 10 });
+    const comparison = await compareFiles(original, await addScannedPage({ original }));
+    expect(comparison.passages).toEqual([]);
+  });
+
   it('show their own change once', async () => {
     const comparison = await compareFiles(
       await createTextPdf(words, { linesPerPage: 10, header: 'Contract 17' }),

@@ -8,6 +8,8 @@ const ROW_TOLERANCE = 0.004;
 /** Odd and even pages can have different headers. */
 const NEIGHBOR_DISTANCES = [1, 2];
 const NUMBER_PLACEHOLDER = '#';
+/** The "40" of "3 of 40" or "3/40", in the text that follows the page number. */
+const PAGE_TOTAL = /(?<=^\D{1,6})\d+/;
 /** Each number of a line adds a pattern, so a long row of a table must not add them all. */
 const MAX_NUMBERS_PER_LINE = 12;
 
@@ -64,10 +66,11 @@ function listPatterns(text: string, pageNumber: number, pageCount: number): Line
   const numbers = [...text.matchAll(/\d+/g)].slice(-MAX_NUMBERS_PER_LINE);
   const numberedPatterns = numbers.map(({ 0: digits, index }) => {
     const offset = Number(digits) - pageNumber;
+    // The printed total leaves out a cover, and pages that were attached later.
     const suffix = text
       .slice(index + digits.length)
-      .replace(/\d+/, (total) =>
-        [pageCount, pageCount + offset].includes(Number(total)) ? NUMBER_PLACEHOLDER : total,
+      .replace(PAGE_TOTAL, (total) =>
+        Number(total) >= Number(digits) && Number(total) <= pageCount ? NUMBER_PLACEHOLDER : total,
       );
     const maskedText = text.slice(0, index) + NUMBER_PLACEHOLDER + suffix;
     // A number that is ahead of its page can be a serial number, whose change must show.

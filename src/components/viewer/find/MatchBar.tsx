@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LAYOUT, RADIUS, SPACE } from '../../../constants/theme';
-import { createStylesHook } from '../../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../../hooks/useTheme';
 import type { FindResult } from '../../../services/fileTextService';
 import { IconButton } from '../../IconButton';
 import { LiveText } from '../../LiveText';
@@ -21,19 +21,26 @@ interface MatchBarProps {
 /** Quotes the selected match below its page, because a phone's renderer cannot highlight text. */
 export function MatchBar({ result, matchIndex, onSelect, onShowAll, onClose }: MatchBarProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const matchCount = result.matches.length;
   const stepBy = (step: number) => onSelect(result, (matchIndex + step + matchCount) % matchCount);
 
   return (
     <ToastAnchor style={styles.bar}>
-      <Touchable onPress={onShowAll} style={styles.match}>
-        <LiveText variant="badge" isSecondary>
-          {t('fileText.find.position', { matchNumber: matchIndex + 1, matchCount })}
-        </LiveText>
-        <MarkedText segments={result.matches[matchIndex]?.segments ?? []} numberOfLines={2} />
-      </Touchable>
-      <View style={styles.buttons}>
+      <View style={styles.excerpt}>
+        <MarkedText
+          segments={result.matches[matchIndex]?.segments ?? []}
+          numberOfLines={Math.ceil(fontScale)}
+        />
+      </View>
+      <View style={styles.controls}>
+        <Touchable onPress={onShowAll} style={styles.position}>
+          <LiveText variant="label" color={colors.primary}>
+            {t('fileText.find.position', { matchNumber: matchIndex + 1, matchCount })}
+          </LiveText>
+        </Touchable>
         <IconButton
           icon="chevron-up"
           label={t('fileText.find.previous')}
@@ -53,21 +60,14 @@ export function MatchBar({ result, matchIndex, onSelect, onShowAll, onClose }: M
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    paddingHorizontal: SPACE.sm,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  match: {
+  bar: { borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  excerpt: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },
+  position: {
     flex: 1,
     minHeight: LAYOUT.touchTarget,
     justifyContent: 'center',
-    padding: SPACE.sm,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.sm,
   },
-  // Anchored to the bottom, so that an excerpt of another height does not move them under the finger.
-  buttons: { flexDirection: 'row', paddingBottom: SPACE.xs },
 }));
