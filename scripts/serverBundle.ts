@@ -20,7 +20,7 @@ export async function prepareServerBundle(
     version,
     private: true,
     main: 'index.js',
-    engines: { node: '22' },
+    engines: { node: '24' },
     dependencies,
   };
   await mkdir(outputDirectory, { recursive: true });

@@ -9,6 +9,7 @@ import { localPushGateway } from './localPushGateway';
 import { PushBanner } from './PushBanner';
 import { signInFromUrl } from './testLogin';
 import { TestLoginPanel } from './TestLoginPanel';
+import { waitForServer } from './waitForServer';
 import type { Language } from '../../core/schemas/fields';
 import { App } from '../../src/App';
 import { initializeBackend } from '../../src/services/backend';
@@ -38,6 +39,8 @@ async function createDevAppParts(): Promise<AppParts> {
   const { portOffset, ports, appUrl, authUrl, functionsUrl } = getAddresses(
     appPort - DEFAULT_PORTS.app,
   );
+  // An export of this entry, which the tests use, is opened only once its server is ready.
+  if (__DEV__) await waitForServer(isBrowser ? location.origin : appUrl, portOffset);
 
   const { auth, db } = initializeBackend(
     { projectId: PROJECT_ID, apiKey: 'demo', functionsUrl, appUrl },

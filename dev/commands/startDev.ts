@@ -1,12 +1,17 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { execa } from 'execa';
-
-import { copyPdfjsAssets, EXPO_ENVIRONMENT } from '../../scripts/expo';
+import { SECOND_MS } from '../../core/durations';
 import { resolveFromRoot } from '../../scripts/paths';
 import { seedDemoWorkspace } from '../demo/seedDemoWorkspace';
+import { getStatusFileName, type ServerStatus } from '../serverStatus';
+import { getRunDirectory } from '../stack/emulators';
 import { getStackAddresses } from '../stack/environment';
+import { endLeftovers, recordProcessTree } from '../stack/leftovers';
+import { compileBrowserBundle, runMetro } from '../stack/metro';
 import { assertPortFree } from '../stack/prerequisites';
+import { repeatTask } from '../stack/repeatTask';
 import { type RegisterCleanup, runCommand } from '../stack/runCommand';
 import { startStack } from '../stack/startStack';
 import { warmFunctions } from '../stack/warmFunctions';
@@ -14,40 +19,70 @@ import { warmFunctions } from '../stack/warmFunctions';
 const { values: flags } = parseArgs({
   options: { 'server-only': { type: 'boolean' }, empty: { type: 'boolean' } },
 });
-const { ports, appUrl, functionsUrl, mailInboxUrl } = getStackAddresses();
+const { ports, portOffset, appUrl, functionsUrl, mailInboxUrl } = getStackAddresses();
 
-async function runMetro(registerCleanup: RegisterCleanup): Promise<void> {
-  const projectDirectory = resolveFromRoot('dev');
-  await copyPdfjsAssets(projectDirectory);
-  const metro = execa(
-    'expo',
-    ['start', '--dev-client', '--localhost', '--port', String(ports.app)],
-    {
-      cwd: projectDirectory,
-      // The root's tsconfig.json covers this directory, so Expo must not generate another.
-      env: { ...EXPO_ENVIRONMENT, EXPO_NO_TYPESCRIPT_SETUP: '1' },
-      preferLocal: true,
-      stdio: 'inherit',
-      reject: false,
-    },
+/** Ends what a killed run has left behind, and keeps the same record of this run's processes. */
+async function replaceEarlierRun(registerCleanup: RegisterCleanup): Promise<void> {
+  await mkdir(getRunDirectory(), { recursive: true });
+  const recordPath = path.join(getRunDirectory(), 'processes.json');
+  const endedPids = await endLeftovers(recordPath);
+  if (endedPids.length > 0)
+    console.log(`Ended the processes that an earlier run left behind: ${endedPids.join(', ')}`);
+  repeatTask(registerCleanup, { name: 'Recording the processes', pauseMs: SECOND_MS }, () =>
+    recordProcessTree(recordPath, process.pid),
   );
-  registerCleanup(() => metro.kill());
-  process.exitCode = (await metro).exitCode;
+}
+
+async function startServer(registerCleanup: RegisterCleanup): Promise<void> {
+  console.log('Starting the emulators…');
+  const dataDirectory = flags.empty ? undefined : resolveFromRoot('dev/.data/emulators');
+  await startStack(registerCleanup, { dataDirectory });
+}
+
+async function publishStatus(status: ServerStatus): Promise<void> {
+  const publicDirectory = resolveFromRoot('dev/public');
+  await mkdir(publicDirectory, { recursive: true });
+  await writeFile(path.join(publicDirectory, getStatusFileName(portOffset)), status);
+}
+
+function printAddresses(): void {
+  console.log('\nQuillane is running. Ctrl-C stops it.');
+  if (!flags['server-only']) console.log(`  App         ${appUrl}`);
+  console.log(`  Mail inbox  ${mailInboxUrl}\n  Functions   ${functionsUrl}`);
+  console.log(`  Server log  ${getRunDirectory()}/emulators.log\n`);
+}
+
+async function runServerOnly(registerCleanup: RegisterCleanup): Promise<void> {
+  await startServer(registerCleanup);
+  if (!flags.empty) await Promise.all([seedDemoWorkspace(), warmFunctions()]);
+  printAddresses();
+  // Only a signal ends the command.
+  await new Promise(() => undefined);
+}
+
+async function prepareFirstScreen(registerCleanup: RegisterCleanup): Promise<void> {
+  async function prepareServer(): Promise<void> {
+    await startServer(registerCleanup);
+    if (!flags.empty) await seedDemoWorkspace();
+    await publishStatus('ready');
+  }
+
+  await Promise.all([prepareServer(), compileBrowserBundle()]);
+  printAddresses();
+  // A cold function only delays its first call, so this leaves the CPU to the steps above.
+  await warmFunctions();
+}
+
+async function runServerAndApp(registerCleanup: RegisterCleanup): Promise<void> {
+  await assertPortFree('app', ports.app);
+  await publishStatus('starting');
+  const metroExit = runMetro(registerCleanup);
+  // Metro's exit ends the command, also while the server is still starting.
+  await Promise.race([metroExit, prepareFirstScreen(registerCleanup)]);
+  await metroExit;
 }
 
 runCommand(async (registerCleanup) => {
-  if (!flags['server-only']) await assertPortFree('app', ports.app);
-  console.log('Starting the emulators…');
-  const dataDirectory = flags.empty ? undefined : resolveFromRoot('dev/.data/emulators');
-  const { runDirectory } = await startStack(registerCleanup, { dataDirectory });
-  if (!flags.empty) await Promise.all([seedDemoWorkspace(), warmFunctions()]);
-
-  console.log('\nQuillane is running. Ctrl-C stops it.');
-  if (!flags['server-only']) console.log(`  App         ${appUrl}`);
-  console.log(
-    `  Mail inbox  ${mailInboxUrl}\n  Functions   ${functionsUrl}\n  Server log  ${runDirectory}/emulators.log\n`,
-  );
-
-  // Without Metro, only a signal ends the command.
-  await (flags['server-only'] ? new Promise(() => undefined) : runMetro(registerCleanup));
+  await replaceEarlierRun(registerCleanup);
+  await (flags['server-only'] ? runServerOnly(registerCleanup) : runServerAndApp(registerCleanup));
 });

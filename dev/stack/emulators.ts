@@ -1,23 +1,31 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { execa } from 'execa';
 
+import { SECOND_MS } from '../../core/durations';
 import { resolveFromRoot, ROOT_DIRECTORY } from '../../scripts/paths';
 import { HOST, PROJECT_ID } from '../addresses';
 import { getStackAddresses } from './environment';
 import { SetupError } from './prerequisites';
+import { repeatTask } from './repeatTask';
 import type { RegisterCleanup } from './runCommand';
+import { getStagingDirectory, promoteStagedExport, saveEmulatorData } from './savedData';
+
+const SAVE_PAUSE_MS = 10 * SECOND_MS;
 
 interface EmulatorOptions {
-  /** Receives the logs. */
-  runDirectory: string;
   functionsDirectory: string;
   /** Where data is kept between runs. Without it the emulators start empty. */
   dataDirectory?: string;
+}
+
+/** Holds the logs of this stack. */
+export function getRunDirectory(): string {
+  return resolveFromRoot('.cache', `stack-${getStackAddresses().portOffset}`);
 }
 
 function createFirebaseConfig(functionsDirectory: string) {
@@ -35,12 +43,23 @@ function createFirebaseConfig(functionsDirectory: string) {
   };
 }
 
-/** Starts the Auth, Firestore and Functions emulators, and resolves to the process id of their CLI. */
+/** Resolves to the CLI's flags that load `dataDirectory` at the start and save it at the exit. */
+async function prepareDataDirectory(dataDirectory: string, registerCleanup: RegisterCleanup) {
+  await mkdir(path.dirname(dataDirectory), { recursive: true });
+  await promoteStagedExport(dataDirectory);
+  registerCleanup(() => promoteStagedExport(dataDirectory));
+  const importFlags = existsSync(dataDirectory) ? ['--import', dataDirectory] : [];
+  return [...importFlags, '--export-on-exit', getStagingDirectory(dataDirectory)];
+}
+
+/** Starts the Auth, Firestore and Functions emulators. */
 export async function startEmulators(
   options: EmulatorOptions,
   registerCleanup: RegisterCleanup,
-): Promise<number | undefined> {
-  const { runDirectory, functionsDirectory, dataDirectory } = options;
+): Promise<void> {
+  const { functionsDirectory, dataDirectory } = options;
+  const runDirectory = getRunDirectory();
+  await mkdir(runDirectory, { recursive: true });
 
   // A Firebase config cannot refer to files outside its own directory, so it goes in the root.
   const configPath = resolveFromRoot(`firebase.local-${getStackAddresses().portOffset}.json`);
@@ -59,8 +78,7 @@ export async function startEmulators(
     '--config',
     configPath,
   ];
-  if (dataDirectory) flags.push('--export-on-exit', dataDirectory);
-  if (dataDirectory && existsSync(dataDirectory)) flags.push('--import', dataDirectory);
+  if (dataDirectory) flags.push(...(await prepareDataDirectory(dataDirectory, registerCleanup)));
 
   const cli = execa('firebase', ['emulators:start', ...flags], {
     cwd: runDirectory,
@@ -92,5 +110,10 @@ export async function startEmulators(
         reject(new SetupError(`The Firebase emulators did not start; their log is ${logPath}.`)),
       );
   });
-  return cli.pid;
+
+  if (dataDirectory) {
+    repeatTask(registerCleanup, { name: 'Saving the data', pauseMs: SAVE_PAUSE_MS }, () =>
+      saveEmulatorData(dataDirectory),
+    );
+  }
 }

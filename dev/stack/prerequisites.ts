@@ -25,7 +25,9 @@ export function requireProgram(description: string, commands: string[]): string 
 export async function assertPortFree(name: string, port: number): Promise<void> {
   const server = createServer().listen(port, HOST);
   await once(server, 'listening').catch(() => {
-    throw new SetupError(`Port ${port} (${name}) is in use: stop the program that holds it.`);
+    throw new SetupError(
+      `Port ${port} (${name}) is in use: stop the program that "lsof -i :${port}" names.`,
+    );
   });
   await once(server.close(), 'close');
 }

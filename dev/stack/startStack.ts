@@ -1,6 +1,3 @@
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
-
 import { context as createBundler } from 'esbuild';
 
 import { SECOND_MS } from '../../core/durations';
@@ -14,16 +11,16 @@ import type { RegisterCleanup } from './runCommand';
 
 const SCHEDULE_INTERVAL_MS = 15 * SECOND_MS;
 
-export interface StackOptions {
+interface StackOptions {
   /** Where data is kept between runs. Without it the stack starts empty. */
   dataDirectory?: string;
-  /** The server's entry point, relative to the project root. */
-  serverEntry?: string;
 }
 
 /** Starts everything but the app: the mail catcher, the emulators, the server and its schedule. */
-export async function startStack(registerCleanup: RegisterCleanup, options: StackOptions = {}) {
-  const { dataDirectory, serverEntry = 'dev/server/index.ts' } = options;
+export async function startStack(
+  registerCleanup: RegisterCleanup,
+  { dataDirectory }: StackOptions = {},
+): Promise<void> {
   const { ports, portOffset } = getStackAddresses();
   requireProgram('The Firebase CLI', ['firebase']);
   requireProgram('Java, which the Firestore emulator needs,', ['java']);
@@ -31,26 +28,21 @@ export async function startStack(registerCleanup: RegisterCleanup, options: Stac
     if (name !== 'app') await assertPortFree(name, port);
   }
 
-  const runDirectory = resolveFromRoot('.cache', `stack-${portOffset}`);
-  await mkdir(runDirectory, { recursive: true });
   // Not below `.cache`: the emulator's watcher ignores every path that has a dot directory.
   const functionsDirectory = resolveFromRoot('dev/stack/dist', `functions-${portOffset}`);
   const bundler = await createBundler({
-    ...(await prepareServerBundle(serverEntry, functionsDirectory)),
+    ...(await prepareServerBundle('dev/server/index.ts', functionsDirectory)),
     logLevel: 'error',
   });
   registerCleanup(() => bundler.dispose());
   await bundler.rebuild();
   await bundler.watch();
 
-  await startMailCatcher(registerCleanup);
-  if (dataDirectory) await mkdir(path.dirname(dataDirectory), { recursive: true });
-  const emulatorPid = await startEmulators(
-    { runDirectory, functionsDirectory, dataDirectory },
-    registerCleanup,
-  );
+  await Promise.all([
+    startEmulators({ functionsDirectory, dataDirectory }, registerCleanup),
+    startMailCatcher(registerCleanup),
+  ]);
   startScheduleTimer(registerCleanup);
-  return { runDirectory, emulatorPid };
 }
 
 async function startMailCatcher(registerCleanup: RegisterCleanup): Promise<void> {
