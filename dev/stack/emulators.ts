@@ -6,16 +6,12 @@ import { createInterface } from 'node:readline';
 
 import { execa } from 'execa';
 
-import { SECOND_MS } from '../../core/durations';
 import { resolveFromRoot, ROOT_DIRECTORY } from '../../scripts/paths';
 import { HOST, PROJECT_ID } from '../addresses';
 import { getStackAddresses } from './environment';
 import { SetupError } from './prerequisites';
-import { repeatTask } from './repeatTask';
 import type { RegisterCleanup } from './runCommand';
-import { getStagingDirectory, promoteStagedExport, saveEmulatorData } from './savedData';
-
-const SAVE_PAUSE_MS = 10 * SECOND_MS;
+import { promoteStagedExport, startAutosave } from './savedData';
 
 interface EmulatorOptions {
   functionsDirectory: string;
@@ -41,15 +37,6 @@ function createFirebaseConfig(functionsDirectory: string) {
       singleProjectMode: false,
     },
   };
-}
-
-/** Resolves to the CLI's flags that load `dataDirectory` at the start and save it at the exit. */
-async function prepareDataDirectory(dataDirectory: string, registerCleanup: RegisterCleanup) {
-  await mkdir(path.dirname(dataDirectory), { recursive: true });
-  await promoteStagedExport(dataDirectory);
-  registerCleanup(() => promoteStagedExport(dataDirectory));
-  const importFlags = existsSync(dataDirectory) ? ['--import', dataDirectory] : [];
-  return [...importFlags, '--export-on-exit', getStagingDirectory(dataDirectory)];
 }
 
 /** Starts the Auth, Firestore and Functions emulators. */
@@ -78,7 +65,8 @@ export async function startEmulators(
     '--config',
     configPath,
   ];
-  if (dataDirectory) flags.push(...(await prepareDataDirectory(dataDirectory, registerCleanup)));
+  if (dataDirectory) await promoteStagedExport(dataDirectory);
+  if (dataDirectory && existsSync(dataDirectory)) flags.push('--import', dataDirectory);
 
   const cli = execa('firebase', ['emulators:start', ...flags], {
     cwd: runDirectory,
@@ -110,10 +98,5 @@ export async function startEmulators(
         reject(new SetupError(`The Firebase emulators did not start; their log is ${logPath}.`)),
       );
   });
-
-  if (dataDirectory) {
-    repeatTask(registerCleanup, { name: 'Saving the data', pauseMs: SAVE_PAUSE_MS }, () =>
-      saveEmulatorData(dataDirectory),
-    );
-  }
+  if (dataDirectory) startAutosave(dataDirectory, registerCleanup);
 }

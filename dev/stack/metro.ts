@@ -15,8 +15,13 @@ export async function runMetro(registerCleanup: RegisterCleanup): Promise<void> 
   const port = String(getStackAddresses().ports.app);
   const metro = execa('expo', ['start', '--dev-client', '--localhost', '--port', port], {
     cwd: projectDirectory,
-    // The root's tsconfig.json covers this directory, so Expo must not generate another.
-    env: { ...EXPO_ENVIRONMENT, EXPO_NO_TYPESCRIPT_SETUP: '1' },
+    env: {
+      ...EXPO_ENVIRONMENT,
+      // The root's tsconfig.json covers this directory, so Expo must not generate another.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Otherwise Expo downloads a desktop debugger at the start, even when it is offline.
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
     preferLocal: true,
     stdio: 'inherit',
     reject: false,
