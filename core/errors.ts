@@ -73,6 +73,7 @@ export const ERROR_STATUSES = {
   check_source_limit: 'resource-exhausted',
   evidence_invalid: 'failed-precondition',
   export_too_large: 'failed-precondition',
+  seal_expired: 'failed-precondition',
   migration_in_progress: 'unavailable',
   register_too_large: 'resource-exhausted',
 

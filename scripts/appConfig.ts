@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { BRAND } from '../core/brand';
 import { LIMITS } from '../core/limits';
+import { firestore } from '../firebase.json';
 import { version } from '../package.json';
 import { PRIVACY_MANIFEST } from './privacyManifest';
 
@@ -42,6 +43,7 @@ function readHttpsUrl(name: string): string | undefined {
 export function readBuildSettings() {
   return {
     projectId: process.env.QUILLANE_PROJECT_ID,
+    databaseId: firestore.database,
     apiKey: process.env.QUILLANE_API_KEY,
     functionsUrl: readHttpsUrl('QUILLANE_FUNCTIONS_URL'),
     appUrl: readHttpsUrl('QUILLANE_APP_URL'),

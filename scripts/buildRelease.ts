@@ -9,6 +9,7 @@ import { assertBundleSources } from './bundleSources';
 import { copyPdfjsAssets, exportApp } from './expo';
 import { resolveFromRoot, ROOT_DIRECTORY } from './paths';
 import { prepareServerBundle } from './serverBundle';
+import { writeServerLockfile } from './serverLockfile';
 
 // Usage: npm run build [-- server|web|phone ...]
 
@@ -17,6 +18,7 @@ const DEV_SOURCE = /^(?!.*node_modules\/)(.*\/)?(dev|tests|bench)\//;
 
 async function buildServer(outputDirectory: string): Promise<void> {
   await build(await prepareServerBundle('functions/src/production/index.ts', outputDirectory));
+  await writeServerLockfile(outputDirectory);
 }
 
 async function buildWeb(outputDirectory: string): Promise<void> {

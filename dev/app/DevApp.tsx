@@ -43,7 +43,7 @@ async function createDevAppParts(): Promise<AppParts> {
   if (__DEV__) await waitForServer(isBrowser ? location.origin : appUrl, portOffset);
 
   const { auth, db } = initializeBackend(
-    { projectId: PROJECT_ID, apiKey: 'demo', functionsUrl, appUrl },
+    { projectId: PROJECT_ID, databaseId: '(default)', apiKey: 'demo', functionsUrl, appUrl },
     authPersistence,
   );
   connectAuthEmulator(auth, authUrl, { disableWarnings: true });

@@ -1,8 +1,9 @@
 import forge from 'node-forge';
 
-import { DAY_MS } from '../../core/durations';
 import type { SealCredentials } from '../../functions/src/server/parts';
 
+/** Covers every time to which a test or the demo sets the server's clock. */
+export const DEV_SEAL_VALIDITY = { notBefore: new Date(0), notAfter: new Date('2200-01-01') };
 const PASSWORD = 'development';
 let credentials: SealCredentials | undefined;
 
@@ -12,8 +13,7 @@ function createSelfSignedCredentials(): SealCredentials {
   const certificate = forge.pki.createCertificate();
   certificate.publicKey = publicKey;
   certificate.serialNumber = '01';
-  certificate.validity.notBefore = new Date(Date.now() - DAY_MS);
-  certificate.validity.notAfter = new Date(Date.now() + 365 * DAY_MS);
+  certificate.validity = DEV_SEAL_VALIDITY;
   certificate.setSubject(name);
   certificate.setIssuer(name);
   certificate.setExtensions([{ name: 'keyUsage', digitalSignature: true, nonRepudiation: true }]);

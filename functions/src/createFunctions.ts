@@ -5,6 +5,7 @@ import { createAccountTriggers } from './accounts';
 import { createOutboxTriggers } from './outbox';
 import { runScheduledJobs } from './scheduledJobs';
 import { createTaskRunner } from './server/backgroundTask';
+import type { Deployment } from './server/deployment';
 import { executeCall } from './server/executeCall';
 import type { ServerParts } from './server/parts';
 import { serveFileRequest } from './server/serveFileRequest';
@@ -12,7 +13,11 @@ import { toHttpsError } from './server/toHttpsError';
 import { STANDALONE_CALLS } from '../../core/contracts/callPaths';
 
 /** `getParts` is called per invocation, because secrets do not exist while the functions are deployed. */
-export function createFunctions(getParts: () => ServerParts) {
+export function createFunctions(
+  getParts: () => ServerParts,
+  deployment: Deployment = { optionsByName: {} },
+) {
+  const { optionsByName } = deployment;
   const runTask = createTaskRunner(getParts);
 
   async function serveCall(name: string, request: CallableRequest<unknown>): Promise<unknown> {
@@ -31,23 +36,27 @@ export function createFunctions(getParts: () => ServerParts) {
 
   return {
     ...Object.fromEntries(
-      STANDALONE_CALLS.map((name) => [name, onCall((request) => serveCall(name, request))]),
+      STANDALONE_CALLS.map((name) => [
+        name,
+        onCall({ ...optionsByName[name] }, (request) => serveCall(name, request)),
+      ]),
     ),
-    api: onCall({ timeoutSeconds: 300 }, (request) =>
+    api: onCall({ timeoutSeconds: 300, ...optionsByName.api }, (request) =>
       serveCall(request.rawRequest.path.split('/').at(-1) ?? '', request),
     ),
     files: onRequest(
-      { cors: true, memory: '2GiB', concurrency: 4, timeoutSeconds: 300 },
+      { cors: true, timeoutSeconds: 300, ...optionsByName.files },
       (request, response) => serveFileRequest(getParts(), request, response),
     ),
     // The app's connectivity probe has its own instances, so that it never waits behind a transfer.
-    health: onRequest({ cors: true, secrets: [] }, (_request, response) => {
+    health: onRequest({ cors: true, ...optionsByName.health }, (_request, response) => {
       response.set('Cache-Control', 'no-store').status(204).end();
     }),
-    runSchedule: onSchedule({ schedule: 'every 1 minutes', timeoutSeconds: 300 }, () =>
-      runTask(runScheduledJobs),
+    runSchedule: onSchedule(
+      { schedule: 'every 1 minutes', timeoutSeconds: 300, ...optionsByName.runSchedule },
+      () => runTask(runScheduledJobs),
     ),
-    ...createAccountTriggers(runTask),
-    ...createOutboxTriggers(runTask),
+    ...createAccountTriggers(runTask, deployment),
+    ...createOutboxTriggers(runTask, deployment),
   };
 }

@@ -17,6 +17,7 @@ const ID_TOKEN_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface BackendSettings {
   projectId: string;
+  databaseId: string;
   apiKey: string;
   /** The base URL of the Cloud Functions. */
   functionsUrl: string;
@@ -47,7 +48,7 @@ export function initializeBackend(
   backend = {
     settings,
     auth: initializeAuth(app, { persistence: authPersistence }),
-    db: initializeFirestore(app, { localCache }),
+    db: initializeFirestore(app, { localCache }, settings.databaseId),
     functions: getFunctions(app),
   };
   return backend;

@@ -1,6 +1,13 @@
 import Constants from 'expo-constants';
 
-const SETTING_NAMES = ['projectId', 'apiKey', 'functionsUrl', 'appUrl', 'bugsnagApiKey'] as const;
+const SETTING_NAMES = [
+  'projectId',
+  'databaseId',
+  'apiKey',
+  'functionsUrl',
+  'appUrl',
+  'bugsnagApiKey',
+] as const;
 type ReleaseSettings = Record<(typeof SETTING_NAMES)[number], string>;
 
 /** The settings that the app config took from the environment, and validated, at build time. */

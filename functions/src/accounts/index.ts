@@ -11,6 +11,7 @@ import { signOutEverywhere } from './signOutEverywhere';
 import { verifyCode } from './verifyCode';
 import { verifySignInLink } from './verifySignInLink';
 import type { TaskRunner } from '../server/backgroundTask';
+import type { Deployment } from '../server/deployment';
 
 export const accountHandlers = {
   deleteAccount,
@@ -27,10 +28,13 @@ export const accountJobs = [finishDueAccountDeletions];
 
 const COPIED_PROFILE_FIELDS = ['fullName', 'position'];
 
-export function createAccountTriggers(runTask: TaskRunner) {
+export function createAccountTriggers(
+  runTask: TaskRunner,
+  { database, optionsByName }: Deployment,
+) {
   return {
     syncProfile: onDocumentUpdated(
-      { document: 'users/{userId}', retry: true },
+      { database, document: 'users/{userId}', retry: true, ...optionsByName.syncProfile },
       async ({ data, params }) => {
         const hasChanged = COPIED_PROFILE_FIELDS.some(
           (field) => data?.before.get(field) !== data?.after.get(field),

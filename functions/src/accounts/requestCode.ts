@@ -24,7 +24,8 @@ import { releaseUses, reserveUses } from '../server/reserveUses';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
 export const requestCode: CallHandler<'requestCode'> = async (callContext) => {
-  const { input, sourceId } = callContext;
+  const { input } = callContext;
+  const sourceId = callContext.getSourceId();
   const email = await resolveEmail(callContext, input.email);
   const pairId = `${sourceId}_${getAccountId(email)}`;
   const addressUses: LimitUse[] = [

@@ -17,7 +17,8 @@ interface AttemptCounts {
 
 /** Each attempt is committed as a failure before the comparison, so parallel guesses cannot outrun the count. */
 export const verifyCode: CallHandler<'verifyCode'> = async (callContext) => {
-  const { input, sourceId } = callContext;
+  const { input } = callContext;
+  const sourceId = callContext.getSourceId();
   const email = await resolveEmail(callContext, input.email);
   const reservations = await reserveUses(callContext, [
     [SOURCE_WRONG_CODE_LIMIT, sourceId],

@@ -34,8 +34,8 @@ function describeCopy(
 
 /** Needs no sign-in: only a holder of the exported file knows its hash. */
 export const checkSignedCopy: CallHandler<'checkSignedCopy'> = async (context) => {
-  const { store, input, sourceId } = context;
-  await reserveUses(context, [[COPY_CHECK_LIMIT, sourceId]]);
+  const { store, input } = context;
+  await reserveUses(context, [[COPY_CHECK_LIMIT, context.getSourceId()]]);
   const exportedFile = await store.get('exportedFiles', input.sha256);
   if (!exportedFile) return { verdict: 'unknown' };
 

@@ -4,37 +4,54 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 
 import { createFunctions } from '../createFunctions';
+import { DEFAULT_OPTIONS, FUNCTION_OPTIONS } from './functionOptions';
 import { readRequestSource } from './readRequestSource';
-import { getSmtpSettings, readEnvironment, SECRET_NAMES } from './settings';
+import { readSecret, readSettings, readSmtpSettings } from './settings';
+import firebaseConfig from '../../../firebase.json';
 import { createSmtpMailer } from '../mail/smtpMailer';
-import type { ServerParts } from '../server/parts';
+import type { Mailer, ServerParts } from '../server/parts';
 import { DATABASE_SETTINGS } from '../store/databaseSettings';
 
+const { database } = firebaseConfig.firestore;
+
 initializeApp();
-getFirestore().settings(DATABASE_SETTINGS);
-setGlobalOptions({ memory: '512MiB', secrets: SECRET_NAMES });
+getFirestore(database).settings(DATABASE_SETTINGS);
+setGlobalOptions(DEFAULT_OPTIONS);
 
 function createProductionParts(): ServerParts {
-  const environment = readEnvironment(process.env);
+  const { APP_URL, FILES_URL } = readSettings(process.env);
+  let mailer: Mailer | undefined;
   return {
-    db: getFirestore(),
+    db: getFirestore(database),
     auth: getAuth(),
     clock: Date,
-    mailer: createSmtpMailer(getSmtpSettings(environment)),
+    mailer: {
+      async send(mail) {
+        mailer ??= createSmtpMailer(readSmtpSettings(process.env));
+        await mailer.send(mail);
+      },
+    },
     settings: {
-      appUrl: environment.APP_URL,
-      filesUrl: environment.FILES_URL,
-      fileUrlSecret: environment.FILE_URL_SECRET,
-      signInCodeSecret: environment.SIGN_IN_CODE_SECRET,
+      appUrl: APP_URL,
+      filesUrl: FILES_URL,
+      get fileUrlSecret() {
+        return readSecret(process.env, 'FILE_URL_SECRET');
+      },
+      get signInCodeSecret() {
+        return readSecret(process.env, 'SIGN_IN_CODE_SECRET');
+      },
     },
     getRequestSource: ({ rawRequest }) => readRequestSource(rawRequest.headers),
     pdfProcessEntry: { modulePath: 'pdfProcess.js' },
     getSealCredentials: () => ({
-      pkcs12: Buffer.from(environment.SEAL_PKCS12_BASE64, 'base64'),
-      password: environment.SEAL_PASSWORD,
+      pkcs12: Buffer.from(readSecret(process.env, 'SEAL_PKCS12_BASE64'), 'base64'),
+      password: readSecret(process.env, 'SEAL_PASSWORD'),
     }),
   };
 }
 
 let parts: ServerParts | undefined;
-export const functions = createFunctions(() => (parts ??= createProductionParts()));
+export const functions = createFunctions(() => (parts ??= createProductionParts()), {
+  database,
+  optionsByName: FUNCTION_OPTIONS,
+});

@@ -3,18 +3,21 @@ import { z } from 'zod';
 import { SettingsError } from '../logging/logFailure';
 import type { SmtpSettings } from '../mail/smtpMailer';
 
+type Environment = Record<string, string | undefined>;
+
 const hmacKeySchema = z.string().min(32);
 const httpsUrlSchema = z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/+$/, ''));
 
-const secretsSchema = z.object({
+const SECRET_SCHEMAS = {
   FILE_URL_SECRET: hmacKeySchema,
   SIGN_IN_CODE_SECRET: hmacKeySchema,
   SMTP_PASSWORD: z.string().min(1),
   SEAL_PKCS12_BASE64: z.string().min(1),
   SEAL_PASSWORD: z.string().min(1),
-});
+};
+export type SecretName = keyof typeof SECRET_SCHEMAS;
 
-const environmentSchema = secretsSchema.extend({
+const settingsSchema = z.object({
   APP_URL: httpsUrlSchema,
   FILES_URL: httpsUrlSchema,
   SMTP_HOST: z.string().min(1),
@@ -24,23 +27,31 @@ const environmentSchema = secretsSchema.extend({
   MAIL_FROM: z.string().min(1),
 });
 
-export const SECRET_NAMES = Object.keys(secretsSchema.shape);
-
 /** Throws an error that names each missing or invalid setting, and never its value. */
-export function readEnvironment(environment: Record<string, string | undefined>) {
-  const parsed = environmentSchema.safeParse(environment);
+export function readSettings(environment: Environment) {
+  const parsed = settingsSchema.safeParse(environment);
   if (parsed.success) return parsed.data;
   const problems = parsed.error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
   throw new SettingsError(`Missing or invalid server settings: ${problems.join('; ')}`);
 }
 
-export function getSmtpSettings(environment: z.output<typeof environmentSchema>): SmtpSettings {
+/** A function has only the secrets that `functionOptions.ts` gives it, so read each one at its use. */
+export function readSecret(environment: Environment, name: SecretName): string {
+  const parsed = SECRET_SCHEMAS[name].safeParse(environment[name]);
+  if (parsed.success) return parsed.data;
+  throw new SettingsError(
+    `Missing or invalid secret: ${name} (${parsed.error.issues[0]?.message})`,
+  );
+}
+
+export function readSmtpSettings(environment: Environment): SmtpSettings {
+  const settings = readSettings(environment);
   return {
-    host: environment.SMTP_HOST,
-    port: environment.SMTP_PORT,
-    auth: { user: environment.SMTP_USER, pass: environment.SMTP_PASSWORD },
+    host: settings.SMTP_HOST,
+    port: settings.SMTP_PORT,
+    auth: { user: settings.SMTP_USER, pass: readSecret(environment, 'SMTP_PASSWORD') },
     requireTLS: true,
-    maxConnections: environment.SMTP_CONNECTIONS,
-    from: environment.MAIL_FROM,
+    maxConnections: settings.SMTP_CONNECTIONS,
+    from: settings.MAIL_FROM,
   };
 }

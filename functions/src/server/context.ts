@@ -27,8 +27,8 @@ export type CallContext<Name extends CallName> = (CallKind<Name> extends 'public
 };
 
 export interface CallSource {
-  /** Identifies the network that the call came from. */
-  sourceId: string;
+  /** Identifies the network that the call came from. It needs a secret that most functions lack. */
+  getSourceId(): string;
 }
 
 /** Reads through `store` and stages its writes there. It runs again after a write conflict. */

@@ -2,7 +2,7 @@ import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { z } from 'zod';
 
 import { authenticateSession, readSession } from './authentication';
-import type { StoreContext } from './context';
+import type { CallSource, StoreContext } from './context';
 import { hashSource } from './hashSource';
 import type { ServerParts } from './parts';
 import { runMutation } from './runMutation';
@@ -22,9 +22,7 @@ interface CallRequest {
   source: string;
 }
 
-type UntypedHandler = (
-  context: StoreContext & { input: unknown; sourceId: string },
-) => Promise<unknown>;
+type UntypedHandler = (context: StoreContext & CallSource & { input: unknown }) => Promise<unknown>;
 
 /** Authenticates, validates and runs one call, and commits what its handler staged. */
 export async function executeCall(
@@ -37,24 +35,24 @@ export async function executeCall(
   const contract: Contract = contracts[name];
   // TypeScript cannot correlate the two look-ups by `name`; `CallHandlers` checks each pair.
   const handler = callHandlers[name] as UntypedHandler;
-  const sourceId = hashSource(parts, source);
+  const getSourceId = () => hashSource(parts, source);
 
   if (contract.kind === 'public') {
     const input = parseInput(contract.input, data);
-    return runUnitOfWork(parts, (context) => handler({ ...context, input, sourceId }));
+    return runUnitOfWork(parts, (context) => handler({ ...context, input, getSourceId }));
   }
 
   const session = readSession(token);
   const input = parseInput(contract.input, data);
   if (contract.kind === 'query') {
     return runUnitOfWork(parts, async (context) =>
-      handler({ ...(await authenticateSession(context, session)), input, sourceId }),
+      handler({ ...(await authenticateSession(context, session)), input, getSourceId }),
     );
   }
 
   const { requestId } = parseInput(requestEnvelopeSchema, data);
   return runMutation(parts, { session, requestKey: `${name}/${requestId}` }, (context) =>
-    handler({ ...context, input, sourceId }),
+    handler({ ...context, input, getSourceId }),
   );
 }
 

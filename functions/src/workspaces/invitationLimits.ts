@@ -34,7 +34,8 @@ export async function consumeInvitationLimits(
   context: CallerContext & CallSource,
   email: string,
 ): Promise<void> {
-  const { caller, sourceId } = context;
+  const { caller } = context;
+  const sourceId = context.getSourceId();
   await consumeRateLimit(context, INVITER_LIMIT, caller.id);
   await consumeRateLimit(context, SOURCE_INVITEE_LIMIT, `${sourceId}_${getAccountId(email)}`);
   await consumeRateLimit(context, SOURCE_INVITATION_LIMIT, sourceId);

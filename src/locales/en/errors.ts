@@ -77,6 +77,8 @@ export const errors = {
     'The signed copy of this file would be too large to download. Export the evidence pack instead.',
   evidence_invalid:
     'The signatures or the history of this document fail their check, so it cannot be exported. Open Verify for details.',
+  seal_expired:
+    'The certificate that seals exports is out of date. The signatures are not affected. Ask whoever runs this service to renew it.',
   migration_in_progress: 'Older documents are still being updated. Try again in a few minutes.',
   register_too_large:
     'An export covers at most {{limits.registerRows}} documents. Narrow the dates and export them in parts.',

@@ -1,5 +1,6 @@
 import { P12Signer, type PDF } from '@libpdf/core';
 
+import { assertSealValid } from './sealValidity';
 import { BRAND } from '../../../../core/brand';
 import type { SealCredentials } from '../../server/parts';
 
@@ -14,6 +15,7 @@ export async function createSealer(
   sealedAt: number,
 ): Promise<SealPdf> {
   const signer = await P12Signer.create(new Uint8Array(pkcs12), password, { buildChain: false });
+  assertSealValid(signer.certificate, sealedAt);
   return async (pdf) => {
     const { bytes } = await pdf.sign({
       signer,
