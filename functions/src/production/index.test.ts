@@ -9,13 +9,16 @@ const NEW_PROJECT_CPU_QUOTA = 20;
 const SMTP_CONNECTION_LIMIT = 3;
 
 /** What `firebase deploy` reads of each function. */
-const endpoints = Object.entries(functions).map(([name, { __endpoint: endpoint }]) => ({
-  name,
-  cpu: Number(endpoint.cpu),
-  maxInstances: Number(endpoint.maxInstances),
-  secrets: endpoint.secretEnvironmentVariables?.map(({ key }) => key) ?? [],
-  database: endpoint.eventTrigger?.eventFilters?.database,
-}));
+const endpoints = Object.entries(functions).map(([name, { __endpoint }]) => {
+  const endpoint = JSON.parse(JSON.stringify(__endpoint));
+  return {
+    name,
+    cpu: endpoint.cpu ?? Infinity,
+    maxInstances: endpoint.maxInstances ?? Infinity,
+    secrets: endpoint.secretEnvironmentVariables?.map(({ key }) => key) ?? [],
+    database: endpoint.eventTrigger?.eventFilters?.database,
+  };
+});
 
 it('all instances together fit the CPU quota of a new project', () => {
   const cpuCount = endpoints.reduce((sum, { cpu, maxInstances }) => sum + cpu * maxInstances, 0);
