@@ -140,6 +140,50 @@ describe('nothing is sealed after', () => {
   });
 });
 
+describe('the signed copy of a route with a box', () => {
+  let pages: Awaited<ReturnType<typeof readPdf>>['pages'];
+  let workspaceName: string;
+
+  beforeAll(async () => {
+    const placement = { page: 2, x: 0.5, y: 0.5, width: 0.4, height: 0.1 };
+    const documentId = await team.sendDocument(
+      [
+        createSequentialStep(['signer', signer]),
+        {
+          mode: 'sequential',
+          participants: [{ userId: signer.userId, role: 'signer', placement }],
+        },
+      ],
+      { bytes: await createPdf({ pageCount: 2 }) },
+    );
+    await signer.act(documentId, 'sign');
+    await signer.act(documentId, 'sign');
+    const workspace = server.db.doc(`workspaces/${team.workspaceId}`);
+    workspaceName = (await workspace.get()).get('name');
+    await workspace.update({ name: 'Renamed' });
+    ({ pages } = await readPdf(await downloadSignedCopy(team.owner, documentId)));
+  });
+
+  it('has one signature, on the page of the box', () => {
+    expect(pages.map(({ text }) => text.match(/Signed \d/g)?.length).slice(0, 2)).toEqual([
+      undefined,
+      1,
+    ]);
+  });
+
+  it('names the workspace as it was at Send', () => {
+    expect(pages[2].text).toContain(`Sent from the workspace ${workspaceName}`);
+  });
+
+  it("gives the signer's e-mail address", () => {
+    expect(pages[2].text.replaceAll(' ', '')).toContain(signer.profile.email);
+  });
+
+  it('gives the address of the public check', () => {
+    expect(pages[2].text).toMatch(/https?:\/\/\S+\/check-copy/);
+  });
+});
+
 describe('a PDF that a counterparty has signed', () => {
   it('keeps its signature in the store and in both exports', async () => {
     const bytes = await createCounterpartySignedPdf();

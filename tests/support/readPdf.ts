@@ -9,7 +9,8 @@ export async function readPdf(bytes: Uint8Array) {
   const pages = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const page = await pdf.getPage(pageNumber);
-    const { width, height, transform } = page.getViewport({ scale: 1 });
+    const viewport = page.getViewport({ scale: 1 });
+    const { width, height, transform } = viewport;
     const textItems = (await page.getTextContent()).items
       .filter((item) => 'str' in item)
       .map((item) => {
@@ -21,7 +22,28 @@ export async function readPdf(bytes: Uint8Array) {
       .map((item) => item.text)
       .join(' ')
       .replace(/\s+/g, ' ');
-    pages.push({ width, height, textItems, text });
+    const annotations = (await page.getAnnotations()).map((annotation) => {
+      const { subtype, fieldValue, readOnly, hasAppearance, backgroundColor } = annotation;
+      const [left, top, right, bottom] = Util.normalizeRect(
+        viewport.convertToViewportRectangle(annotation.rect),
+      );
+      return {
+        subtype,
+        fieldValue,
+        readOnly,
+        hasAppearance,
+        backgroundColor,
+        area: { left, top, right, bottom },
+      };
+    });
+    pages.push({
+      width,
+      height,
+      textItems,
+      text,
+      annotations,
+      structure: await page.getStructTree(),
+    });
   }
 
   const attachments: Record<string, { content: Uint8Array }> = (await pdf.getAttachments()) ?? {};
@@ -40,4 +62,16 @@ export function isCoveredBySignature(bytes: Buffer): boolean {
   const [gapStart, gapEnd] = byteRange.slice(1).map(Number);
   const digest = hashBytes(Buffer.concat([bytes.subarray(0, gapStart), bytes.subarray(gapEnd)]));
   return bytes.toString('latin1', gapStart, gapEnd).toLowerCase().includes(digest);
+}
+
+/** The strings that the annotations of the first page draw. */
+export async function readAppearanceText(bytes: Uint8Array): Promise<string[]> {
+  const { OPS } = await getResolvedPDFJS();
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+  const { fnArray, argsArray } = await (await pdf.getPage(1)).getOperatorList();
+  await pdf.loadingTask.destroy();
+  const startIndex = fnArray.indexOf(OPS.beginAnnotation);
+  return argsArray
+    .filter((_, index) => startIndex >= 0 && index > startIndex && fnArray[index] === OPS.showText)
+    .map(([glyphs]) => glyphs.map(({ unicode }: { unicode: string }) => unicode).join(''));
 }

@@ -1,11 +1,13 @@
 import { createPublicKey } from 'node:crypto';
 
+import { PDF } from '@libpdf/core';
 import { type Zippable, zipSync } from 'fflate';
 
-import { createCertificate } from './certificate/createCertificate';
+import { appendCertificate, createCertificateContext } from './certificate/appendCertificate';
 import { formatInstructions, getSignaturePaths } from './evidence/instructions';
 import { type ExportSource, ORIGINAL_FILE_NAME } from './exportSource';
 import { createSealer } from './pdf/seal';
+import { BRAND } from '../../../core/brand';
 import { hashBytes } from '../files/hashBytes';
 
 function formatPublicKeyPem(publicKey: string): string {
@@ -15,14 +17,31 @@ function formatPublicKeyPem(publicKey: string): string {
     .toString();
 }
 
+/** The certificate as a PDF of its own, not yet sealed. */
+async function createCertificate(source: ExportSource, evidenceSha256: string): Promise<PDF> {
+  const { document, exportedAt } = source.evidence;
+  const pdf = PDF.create();
+  const context = await createCertificateContext(pdf, source);
+  appendCertificate(context, { evidenceSha256 });
+  context.canvas.embedFont();
+  pdf.setMetadata({
+    title: document.title,
+    subject: context.t('certificateTitle'),
+    author: BRAND.name,
+    creator: BRAND.name,
+    creationDate: new Date(exportedAt),
+    modificationDate: new Date(exportedAt),
+    language: context.language,
+  });
+  return pdf;
+}
+
 export async function buildEvidencePack(source: ExportSource) {
   const { original, evidence, credentials, locale } = source;
   const evidenceJson = Buffer.from(`${JSON.stringify(evidence, null, 2)}\n`);
   const sealPdf = await createSealer(credentials, evidence.exportedAt);
   // Printing this hash extends the seal to the keys' dates, which the audit chain does not hold.
-  const certificate = await sealPdf(
-    createCertificate(source, { evidenceSha256: hashBytes(evidenceJson) }),
-  );
+  const certificate = await sealPdf(await createCertificate(source, hashBytes(evidenceJson)));
 
   const entries: Zippable = {
     'README.txt': Buffer.from(formatInstructions(evidence, locale.language)),

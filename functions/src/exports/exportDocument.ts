@@ -5,6 +5,7 @@ import { markGuestCopyExported } from '../../../core/engine/guestView';
 import { assertAllowed } from '../../../core/engine/permissions';
 import { createTransition, type Transition } from '../../../core/engine/transition';
 import { assertThat } from '../../../core/errors';
+import { getCopyCheckLink } from '../../../core/links';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { FileInfo } from '../../../core/schemas/file';
 import { changeDocument, loadDocument } from '../documents/changeDocument';
@@ -54,6 +55,7 @@ export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
       evidence,
       credentials: context.getSealCredentials(),
       locale: { language: context.caller.language, timeZone: input.timeZone },
+      checkUrl: getCopyCheckLink(context.settings.appUrl),
     });
 
     const record = {

@@ -11,4 +11,6 @@ export interface ExportSource {
   evidence: Evidence;
   credentials: SealCredentials;
   locale: ExportLocale;
+  /** The page on which anyone can check the export. */
+  checkUrl: string;
 }

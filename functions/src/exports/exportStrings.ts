@@ -1,19 +1,25 @@
 const en = {
   certificateTitle: 'Certificate of signing',
   issuedAt: 'Issued {{time}}',
-  marginMark: 'Signed electronically in Quillane',
+  stripSigners: 'Signed electronically by {{names}}',
+  stripReference: 'Quillane · Document {{documentId}} · Check this copy at {{checkUrl}}',
+  signedAt: 'Signed {{time}}',
+  guestName: '{{name}} (guest)',
+  delegateName: '{{name}} for {{delegator}}',
   pageNumber: 'Certificate, page {{pageNumber}} of {{pageCount}}',
 
   documentHeading: 'Document',
+  workspace: 'Sent from the workspace',
   documentId: 'Document ID',
   pageCount: 'Pages in the original',
   fileHash: 'Original, SHA-256',
   auditHash: 'History at entry {{sequence}}',
   evidenceHash: 'evidence.json, SHA-256',
 
-  attachedTitle: 'The signed document is attached to this file',
-  attachedHelp:
-    'It is attached byte for byte as {{fileName}}. Open it from the attachments panel of a reader such as Adobe Acrobat or Firefox.',
+  originalAttached:
+    'This copy reproduces its pages, and has the original attached byte for byte as {{fileName}}. Open it from the attachments panel of a reader such as Adobe Acrobat or Firefox.',
+  originalInPack:
+    'This copy reproduces its pages. The original is too large to attach as well; the evidence pack holds it byte for byte.',
   blocker_signed:
     'The original already carries a digital signature, which added pages could invalidate.',
   blocker_certified:
@@ -22,6 +28,9 @@ const en = {
     'The original is encrypted to restrict editing, so no pages can be added to it.',
   blocker_repaired:
     'Readers have to repair the structure of the original to open it, so added pages could damage it.',
+  blocker_usageRights:
+    'The original carries a usage-rights signature for Adobe Reader, which added pages would invalidate.',
+  blocker_unsupported: 'The original has a file structure to which this service cannot add pages.',
   blocker_oversize: 'With a mark on every page, the original would be too large to download.',
 
   participantsHeading: 'People and actions',
@@ -33,6 +42,7 @@ const en = {
   action_approved: 'Approved',
   action_signed: 'Signed',
   action_none: 'No action required',
+  confirmedEmail: 'Confirmed e-mail: {{email}}',
   keyFingerprint: 'Signature {{signatureNumber}}, key fingerprint',
 
   signaturesTitle: 'The signatures',
@@ -41,11 +51,11 @@ const en = {
   sealTitle: 'The seal',
   sealNote:
     'The operator of this service sealed this file after checking the original, every signature and the whole history. A PDF reader that checks signatures shows any later change.',
-  checkTitle: 'Check it yourself',
+  checkTitle: 'Check this file, with no account',
   checkNote:
-    'Choose “Check a file” in Quillane, or ask the sender for the evidence pack. It verifies each signature with OpenSSL alone, without an account.',
+    'Open the address below or scan the code, and pick this PDF. The page shows who signed and when, and the file stays on your device. For a check with OpenSSL alone, ask the sender for the evidence pack.',
   disclaimer:
-    'These are not qualified electronic signatures. People confirm their e-mail address, and state their own name and position. Times are checked against the clock of the service, not by a time-stamping authority.',
+    'These are not qualified electronic signatures. People confirm their e-mail address, and state their own name, position and workspace name. Times are checked against the clock of the service, not by a time-stamping authority.',
 
   instructionsIntroduction: `Quillane evidence pack
 
@@ -65,19 +75,25 @@ Every command must succeed. If one fails, something has changed since the signin
 const ru: typeof en = {
   certificateTitle: 'Протокол подписания',
   issuedAt: 'Сформирован {{time}}',
-  marginMark: 'Подписано электронной подписью в Quillane',
+  stripSigners: 'Подписано электронной подписью: {{names}}',
+  stripReference: 'Quillane · Документ {{documentId}} · Проверить копию: {{checkUrl}}',
+  signedAt: 'Подписано {{time}}',
+  guestName: '{{name}} (гость)',
+  delegateName: '{{name}} за {{delegator}}',
   pageNumber: 'Протокол, страница {{pageNumber}} из {{pageCount}}',
 
   documentHeading: 'Документ',
+  workspace: 'Пространство отправителя',
   documentId: 'Идентификатор',
   pageCount: 'Страниц в оригинале',
   fileHash: 'Оригинал, SHA-256',
   auditHash: 'История на записи {{sequence}}',
   evidenceHash: 'evidence.json, SHA-256',
 
-  attachedTitle: 'Подписанный документ вложен в этот файл',
-  attachedHelp:
-    'Он вложен без изменений под именем {{fileName}}. Откройте его на панели вложений, например в Adobe Acrobat или Firefox.',
+  originalAttached:
+    'Эта копия воспроизводит его страницы, а сам оригинал вложен без изменений под именем {{fileName}}. Откройте его на панели вложений, например в Adobe Acrobat или Firefox.',
+  originalInPack:
+    'Эта копия воспроизводит его страницы. Сам оригинал слишком велик для вложения; без изменений он хранится в пакете доказательств.',
   blocker_signed:
     'Оригинал уже содержит электронную подпись, и новые страницы могли бы её нарушить.',
   blocker_certified: 'Оригинал заверен подписью автора, которая запрещает добавлять страницы.',
@@ -85,6 +101,9 @@ const ru: typeof en = {
     'Оригинал зашифрован для защиты от изменений, поэтому добавить страницы нельзя.',
   blocker_repaired:
     'Оригинал открывается только после восстановления структуры, и новые страницы могли бы его повредить.',
+  blocker_usageRights:
+    'Оригинал содержит подпись расширенных прав для Adobe Reader, и новые страницы нарушили бы её.',
+  blocker_unsupported: 'Структура оригинала не позволяет сервису добавить в него страницы.',
   blocker_oversize:
     'С отметкой на каждой странице оригинал стал бы слишком большим для скачивания.',
 
@@ -97,6 +116,7 @@ const ru: typeof en = {
   action_approved: 'Согласовано',
   action_signed: 'Подписано',
   action_none: 'Действий не требуется',
+  confirmedEmail: 'Почта подтверждена: {{email}}',
   keyFingerprint: 'Подпись {{signatureNumber}}, отпечаток ключа',
 
   signaturesTitle: 'Подписи',
@@ -105,11 +125,11 @@ const ru: typeof en = {
   sealTitle: 'Печать',
   sealNote:
     'Оператор сервиса заверил файл электронной печатью, проверив оригинал, все подписи и историю. Программа, которая проверяет подписи в PDF, покажет любое изменение.',
-  checkTitle: 'Проверьте сами',
+  checkTitle: 'Проверьте этот файл без регистрации',
   checkNote:
-    'Выберите «Проверить файл» в Quillane или попросите у отправителя пакет доказательств. С ним каждую подпись можно проверить в OpenSSL, без учётной записи.',
+    'Откройте адрес ниже или отсканируйте код и выберите этот PDF. Вы увидите, кто и когда его подписал, а файл останется на вашем устройстве. Для проверки в OpenSSL попросите у отправителя пакет доказательств.',
   disclaimer:
-    'Эти электронные подписи не являются квалифицированными. Участники подтверждают адрес почты, а имя и должность указывают сами. Время сверяется с часами сервиса, а не со службой меток времени.',
+    'Эти электронные подписи не являются квалифицированными. Участники подтверждают адрес почты, а имя, должность и название пространства указывают сами. Время сверяется с часами сервиса, а не со службой меток времени.',
 
   instructionsIntroduction: `Пакет доказательств Quillane
 

@@ -1,5 +1,7 @@
 import { exportStrings } from './exportStrings';
+import { isolateText } from './text/Typesetter';
 import type { Language } from '../../../core/schemas/fields';
+import type { Actor } from '../../../core/schemas/user';
 import { createTranslator } from '../i18n/createTranslator';
 import { resolveTimeZone } from '../i18n/resolveTimeZone';
 
@@ -14,7 +16,7 @@ export function createExportTranslator(language: Language) {
   return createTranslator(exportStrings, language);
 }
 
-/** The translator and the time format of a certificate. Every time names its zone. */
+/** The translator and the formats of a certificate. Every time names its zone. */
 export function createExportText(locale: ExportLocale) {
   const timeZone = resolveTimeZone(locale.timeZone);
   const timeFormat = new Intl.DateTimeFormat(DATE_LOCALES[locale.language], {
@@ -27,8 +29,16 @@ export function createExportText(locale: ExportLocale) {
     timeZone,
     timeZoneName: timeZone === 'UTC' ? 'short' : 'shortOffset',
   });
+  const t = createExportTranslator(locale.language);
   return {
-    t: createExportTranslator(locale.language),
+    language: locale.language,
+    t,
+    formatName({ fullName, isGuest, onBehalfOf }: Actor): string {
+      const name = isolateText(fullName);
+      if (onBehalfOf)
+        return t('delegateName', { name, delegator: isolateText(onBehalfOf.fullName) });
+      return isGuest ? t('guestName', { name }) : name;
+    },
     formatTime: (time: number) => timeFormat.format(time),
   };
 }

@@ -18,8 +18,6 @@ export const COLORS = {
   onDarkSecondary: '#CFE0EA',
   ornament: '#4673A6',
   success: '#047857',
-  warning: '#92400E',
-  warningFill: '#FEF3C7',
 };
 
 export const TEXT_STYLES = {
@@ -37,6 +35,7 @@ export const TEXT_STYLES = {
 export interface CertificateContext extends ExportText {
   canvas: Canvas;
   evidence: Evidence;
+  checkUrl: string;
 }
 
 /** A part of the certificate that is never split between pages. */
@@ -51,8 +50,8 @@ export function drawDivider(canvas: Canvas, top: number): void {
 
 export function createHeadingBlock(canvas: Canvas, text: string): Block {
   return {
-    height: 38,
+    height: 31,
     draw: (top) =>
-      canvas.drawText(text.toUpperCase(), TEXT_STYLES.heading, { left: MARGIN, top: top + 21 }),
+      canvas.drawText(text.toUpperCase(), TEXT_STYLES.heading, { left: MARGIN, top: top + 15 }),
   };
 }

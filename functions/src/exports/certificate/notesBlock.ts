@@ -1,20 +1,13 @@
-import {
-  type Block,
-  type CertificateContext,
-  CONTENT_WIDTH,
-  drawDivider,
-  MARGIN,
-  TEXT_STYLES,
-} from './layout';
+import { type Block, type CertificateContext, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from './layout';
 
-const TOPICS = ['signatures', 'seal', 'check'] as const;
+const TOPICS = ['signatures', 'seal'] as const;
 const COLUMN_GAP = 18;
 const COLUMN_WIDTH = (CONTENT_WIDTH - (TOPICS.length - 1) * COLUMN_GAP) / TOPICS.length;
-const HEADING_OFFSET = 18;
-const NOTE_OFFSET = 33;
-const DISCLAIMER_GAP = 10;
+const HEADING_OFFSET = 12;
+const NOTE_OFFSET = 25;
+const DISCLAIMER_GAP = 6;
 
-/** What the certificate proves, how to check it, and what it is not. */
+/** What the certificate proves, and what it is not. */
 export function createNotesBlock({ canvas, t }: CertificateContext): Block {
   const columns = TOPICS.map((topic, index) => ({
     heading: t(`${topic}Title`).toUpperCase(),
@@ -28,7 +21,6 @@ export function createNotesBlock({ canvas, t }: CertificateContext): Block {
   return {
     height: disclaimerOffset + disclaimer.height,
     draw(top) {
-      drawDivider(canvas, top);
       for (const { heading, note, left } of columns) {
         canvas.drawText(heading, TEXT_STYLES.heading, { left, top: top + HEADING_OFFSET });
         canvas.drawParagraph(note, { left, top: top + NOTE_OFFSET });

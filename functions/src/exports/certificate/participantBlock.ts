@@ -11,14 +11,16 @@ import {
 } from './layout';
 import { formatHash } from '../../../../core/hashing';
 import { getKeyFingerprint } from '../../../../core/signing/ed25519';
-import type { EvidenceParticipant } from '../evidence/evidenceSchema';
+import { type EvidenceParticipant, findSignature } from '../evidence/evidenceSchema';
+import { drawSignature } from '../marks/drawSignature';
+import { drawColumn, layOutColumn } from '../pdf/textColumn';
 
-const ROW_PADDING = 8;
-const NAME_WIDTH = 240;
-const ROLE_LEFT = MARGIN + 256;
-const ACTION_LEFT = MARGIN + 346;
-const FINGERPRINT_GAP = 6;
-const FINGERPRINT_HEIGHT = 20;
+const ROW_PADDING = 7;
+const IDENTITY_WIDTH = 240;
+const ACTION_COLUMN = { left: MARGIN + 250, width: 152 };
+const SIGNATURE_BOX = { left: MARGIN + 407, width: 100, height: 34 };
+const FINGERPRINT_GAP = 4;
+const FINGERPRINT_HEIGHT = 17;
 
 const ACTION_COLORS = {
   sent: COLORS.text,
@@ -27,77 +29,87 @@ const ACTION_COLORS = {
   none: COLORS.textSecondary,
 };
 
-function createFingerprintBlock(
-  { canvas, evidence, t }: CertificateContext,
-  signatureNumber: number,
-): Block {
-  const signature = evidence.signatures[signatureNumber - 1];
-  if (!signature) throw new Error(`No signature has signatureNumber ${signatureNumber}`);
-  return {
-    height: FINGERPRINT_GAP + FINGERPRINT_HEIGHT,
-    draw(blockTop) {
-      const top = blockTop + FINGERPRINT_GAP;
-      const lineHeight = FINGERPRINT_HEIGHT;
-      canvas.fillBox(
-        { left: MARGIN, top, width: CONTENT_WIDTH, height: FINGERPRINT_HEIGHT, radius: 5 },
-        COLORS.tint,
-      );
-      canvas.drawText(
-        t('keyFingerprint', { signatureNumber }),
-        { ...TEXT_STYLES.caption, lineHeight },
-        { left: MARGIN + PANEL_PADDING, top },
-      );
-      canvas.drawText(
-        formatHash(getKeyFingerprint(signature.publicKey)),
-        { ...TEXT_STYLES.hash, lineHeight },
-        { left: VALUE_LEFT, top },
-      );
-    },
-  };
+function drawFingerprint(
+  { canvas }: CertificateContext,
+  label: string,
+  publicKey: string,
+  top: number,
+): void {
+  const lineHeight = FINGERPRINT_HEIGHT;
+  canvas.fillBox(
+    { left: MARGIN, top, width: CONTENT_WIDTH, height: FINGERPRINT_HEIGHT, radius: 5 },
+    COLORS.tint,
+  );
+  canvas.drawText(
+    label,
+    { ...TEXT_STYLES.caption, lineHeight },
+    { left: MARGIN + PANEL_PADDING, top },
+  );
+  canvas.drawText(
+    formatHash(getKeyFingerprint(publicKey)),
+    { ...TEXT_STYLES.hash, lineHeight },
+    { left: VALUE_LEFT, top },
+  );
 }
 
-/** One row: name and position, role, action and time, and a signer's key fingerprint. */
+function layOutIdentity(
+  { canvas, t, formatName }: CertificateContext,
+  participant: EvidenceParticipant,
+) {
+  const { position, email } = participant;
+  const texts = [
+    { text: formatName(participant), style: TEXT_STYLES.strong },
+    { text: position ?? '', style: TEXT_STYLES.secondary },
+    { text: email ? t('confirmedEmail', { email }) : '', style: TEXT_STYLES.secondary },
+  ];
+  return layOutColumn(canvas, texts, IDENTITY_WIDTH);
+}
+
+function layOutAction(
+  { canvas, t, formatTime }: CertificateContext,
+  participant: EvidenceParticipant,
+) {
+  const { role, at } = participant;
+  const action = participant.action ?? 'none';
+  const texts = [
+    {
+      text: `${t(`role_${role}`)} · ${t(`action_${action}`)}`,
+      style: { ...TEXT_STYLES.strong, size: TEXT_STYLES.body.size, color: ACTION_COLORS[action] },
+    },
+    { text: at === null ? '' : formatTime(at), style: TEXT_STYLES.secondary },
+  ];
+  return layOutColumn(canvas, texts, ACTION_COLUMN.width);
+}
+
+/** One row: who, what they did and when, and a signer's signature and key fingerprint. */
 export function createParticipantBlock(
   context: CertificateContext,
   participant: EvidenceParticipant,
 ): Block {
-  const { canvas, t, formatTime } = context;
-  const { role, at, signatureNumber } = participant;
-  const action = participant.action ?? 'none';
-  const name = canvas.layOutParagraph(participant.fullName, TEXT_STYLES.strong, NAME_WIDTH);
-  const position = canvas.layOutParagraph(
-    participant.position ?? '',
-    TEXT_STYLES.secondary,
-    NAME_WIDTH,
-  );
-  const actionStyle = {
-    ...TEXT_STYLES.strong,
-    size: TEXT_STYLES.body.size,
-    color: ACTION_COLORS[action],
-  };
+  const { canvas, evidence, t } = context;
+  const identity = layOutIdentity(context, participant);
+  const action = layOutAction(context, participant);
+  const signature = findSignature(evidence, participant);
   const columnsHeight = Math.max(
-    name.height + position.height,
-    actionStyle.lineHeight + TEXT_STYLES.secondary.lineHeight,
+    identity.height,
+    action.height,
+    signature ? SIGNATURE_BOX.height : 0,
   );
-  const fingerprint =
-    signatureNumber === null ? null : createFingerprintBlock(context, signatureNumber);
+  const fingerprintHeight = signature ? FINGERPRINT_GAP + FINGERPRINT_HEIGHT : 0;
 
   return {
-    height: columnsHeight + (fingerprint?.height ?? 0) + 2 * ROW_PADDING,
+    height: columnsHeight + fingerprintHeight + 2 * ROW_PADDING,
     draw(blockTop) {
       const top = blockTop + ROW_PADDING;
       drawDivider(canvas, blockTop);
-      canvas.drawParagraph(name, { left: MARGIN, top });
-      canvas.drawParagraph(position, { left: MARGIN, top: top + name.height });
-      canvas.drawText(t(`role_${role}`), TEXT_STYLES.body, { left: ROLE_LEFT, top });
-      canvas.drawText(t(`action_${action}`), actionStyle, { left: ACTION_LEFT, top });
-      if (at !== null) {
-        canvas.drawText(formatTime(at), TEXT_STYLES.secondary, {
-          left: ACTION_LEFT,
-          top: top + actionStyle.lineHeight,
-        });
-      }
-      fingerprint?.draw(top + columnsHeight);
+      drawColumn(canvas, identity, { left: MARGIN, top });
+      drawColumn(canvas, action, { left: ACTION_COLUMN.left, top });
+      if (!signature) return;
+      drawSignature(canvas, signature, { ...SIGNATURE_BOX, top });
+      const label = t('keyFingerprint', {
+        signatureNumber: evidence.signatures.indexOf(signature) + 1,
+      });
+      drawFingerprint(context, label, signature.publicKey, top + columnsHeight + FINGERPRINT_GAP);
     },
   };
 }

@@ -45,3 +45,8 @@ export const evidenceSchema = z.object({
     .nullable(),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
+
+/** Undefined unless `participant` has signed. */
+export function findSignature({ signatures }: Evidence, { signatureNumber }: EvidenceParticipant) {
+  return signatureNumber === null ? undefined : signatures[signatureNumber - 1];
+}

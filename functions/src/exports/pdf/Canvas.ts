@@ -1,153 +1,206 @@
-import { type Color, PDF, type PDFPage, rgb } from '@libpdf/core';
+import type { PDF, PdfDict, PDFPage, PdfRef } from '@libpdf/core';
 
-import { type Typeface, Typesetter } from './Typesetter';
+import { type Box, createBoxPath, formatPath, type Point, type Size } from './geometry';
+import { createDict, formatNumbers, type PdfEntries, registerStream, setEntries } from './objects';
 import { BRAND, LOGO } from '../../../../core/brand';
+import { ClusterFont } from '../text/ClusterFont';
+import type { FontFamily } from '../text/fontFiles';
+import type { ShapedLine, Typesetter } from '../text/Typesetter';
 
 /** Half the height of a capital letter, as a fraction of the font size. */
 const BASELINE_OFFSET = 0.36;
 
-export interface TextStyle extends Typeface {
+/** The sRGB primaries. PDF/A allows a device colour space only under a matching output intent. */
+const CALIBRATED_RGB = {
+  WhitePoint: [0.9505, 1, 1.089],
+  Gamma: [2.2, 2.2, 2.2],
+  Matrix: [0.4124, 0.2126, 0.0193, 0.3576, 0.7152, 0.1192, 0.1805, 0.0722, 0.9505],
+};
+
+export interface TextStyle {
+  family: FontFamily;
+  size: number;
   lineHeight: number;
   /** In the form #RRGGBB, like every colour here. */
   color: string;
 }
 
 export interface Paragraph {
-  lines: string[];
+  lines: ShapedLine[];
   style: TextStyle;
   height: number;
 }
 
-interface Point {
-  left: number;
-  top: number;
+/** Where the origin of a path lies, and its scale. */
+type PathTransform = Partial<Point & { scale: number }>;
+
+export interface DrawnPage {
+  page: PDFPage;
+  /** The paragraphs are marked content, with identifiers that count from 0. */
+  paragraphCount: number;
 }
 
-interface Box extends Point {
-  width: number;
-  height: number;
-  radius?: number;
+/** The content stream that is being drawn. */
+interface Surface {
+  operations: string[];
+  isTagged: boolean;
+  paragraphCount: number;
 }
 
-function parseColor(hexColor: string): Color {
-  const [red = 0, green = 0, blue = 0] = Buffer.from(hexColor.slice(1), 'hex');
-  return rgb(red / 255, green / 255, blue / 255);
+function parseColor(hexColor: string): number[] {
+  return Array.from(Buffer.from(hexColor.slice(1), 'hex'), (component) => component / 255);
 }
 
-/** Draws a new PDF, in points from the top left corner of the current page. */
+function formatTransform({ left = 0, top = 0, scale = 1 }: PathTransform): string {
+  return `${formatNumbers(scale, 0, 0, scale, left, top)} cm`;
+}
+
+/**
+ * Draws new pages and form XObjects into `pdf`, in points from their top left corner. It uses nothing
+ * that any part of PDF/A forbids.
+ */
 export class Canvas {
-  private readonly pdf = PDF.create();
-  private readonly typesetter = new Typesetter(this.pdf);
-  private readonly pages: PDFPage[] = [];
-  private pageIndex = 0;
+  readonly pdf: PDF;
+  readonly typesetter: Typesetter;
+  private readonly font = new ClusterFont();
+  private readonly resources: PdfDict;
+  private readonly resourcesReference: PdfRef;
+  private surface: Surface = { operations: [], isTagged: false, paragraphCount: 0 };
 
-  private get page(): PDFPage {
-    const page = this.pages[this.pageIndex];
-    if (!page) throw new Error(`The canvas has no page at index ${this.pageIndex}`);
-    return page;
+  constructor(pdf: PDF, typesetter: Typesetter) {
+    this.pdf = pdf;
+    this.typesetter = typesetter;
+    const colorSpace = ['CalRGB', createDict(CALIBRATED_RGB)];
+    const gradient = createDict({
+      ShadingType: 2,
+      ColorSpace: colorSpace,
+      Coords: [0, 0, 1, 0],
+      Function: createDict({
+        FunctionType: 2,
+        Domain: [0, 1],
+        C0: parseColor(BRAND.primary),
+        C1: parseColor(BRAND.navy),
+        N: 1,
+      }),
+    });
+    this.resources = createDict({
+      ColorSpace: createDict({ Calibrated: colorSpace }),
+      Shading: createDict({ Gradient: gradient }),
+    });
+    this.resourcesReference = pdf.register(this.resources);
   }
 
-  addPage(size: { width: number; height: number }): void {
-    this.pageIndex = this.pages.length;
-    this.pages.push(this.pdf.addPage(size));
+  appendPage(size: Size, draw: () => void): DrawnPage {
+    const { operations, paragraphCount } = this.recordSurface(size, true, draw);
+    const page = this.pdf.addPage(size);
+    // The page must not inherit a crop box or a rotation from the root of the page tree.
+    setEntries(page.dict, {
+      CropBox: [0, 0, size.width, size.height],
+      Rotate: 0,
+      Resources: this.resourcesReference,
+      Contents: registerStream(this.pdf, operations.join('\n')),
+    });
+    return { page, paragraphCount };
   }
 
-  drawOnEachPage(draw: (pageNumber: number, pageCount: number) => void): void {
-    for (const pageIndex of this.pages.keys()) {
-      this.pageIndex = pageIndex;
-      draw(pageIndex + 1, this.pages.length);
-    }
+  createForm(size: Size, draw: () => void, entries: PdfEntries = {}): PdfRef {
+    return registerStream(this.pdf, this.recordSurface(size, false, draw).operations.join('\n'), {
+      Type: 'XObject',
+      Subtype: 'Form',
+      BBox: [0, 0, size.width, size.height],
+      Resources: this.resourcesReference,
+      ...entries,
+    });
   }
 
-  measureWidth(text: string, style: TextStyle): number {
-    return this.typesetter.measureWidth(text, style);
+  /** No text can be drawn afterwards. */
+  embedFont(): void {
+    const font = this.pdf.register(this.font.embedFont(this.pdf));
+    setEntries(this.resources, { Font: createDict({ Text: font }) });
+  }
+
+  measureWidth(text: string, { family, size }: Pick<TextStyle, 'family' | 'size'>): number {
+    return this.typesetter.shapeLine(text, family).width * size;
   }
 
   layOutParagraph(text: string, style: TextStyle, maxWidth: number): Paragraph {
-    const lines = this.typesetter.wrapText(text, style, maxWidth);
+    const lines = this.typesetter.wrapText(text, style.family, maxWidth / style.size);
     return { lines, style, height: lines.length * style.lineHeight };
   }
 
-  drawParagraph({ lines, style }: Paragraph, { left, top }: Point): void {
-    for (const [index, line] of lines.entries())
-      this.drawText(line, style, { left, top: top + index * style.lineHeight });
+  drawParagraph({ lines, style }: Omit<Paragraph, 'height'>, { left, top }: Point): void {
+    if (lines.length === 0) return;
+    const { size, lineHeight, color } = style;
+    const lineOperations = lines.map(({ clusters }, index) => {
+      const baseline = top + (index + 0.5) * lineHeight + size * BASELINE_OFFSET;
+      const codes = clusters.map((cluster) => this.font.encodeCluster(cluster)).join('');
+      return `1 0 0 -1 ${formatNumbers(left, baseline)} Tm <${codes}> Tj`;
+    });
+    const operations = [
+      `${formatNumbers(...parseColor(color))} sc`,
+      `BT /Text ${formatNumbers(size)} Tf`,
+      ...lineOperations,
+      'ET',
+    ];
+    this.addContent(`/P <</MCID ${this.surface.paragraphCount++}>> BDC`, operations);
   }
 
-  drawText(text: string, style: TextStyle, { left, top }: Point): void {
-    const { size, lineHeight, color } = style;
-    const y = this.page.height - top - lineHeight / 2 - size * BASELINE_OFFSET;
-    let x = left;
-    for (const { text: runText, font } of this.typesetter.splitRuns(text, style)) {
-      this.page.drawText(runText, { x, y, font, size, color: parseColor(color) });
-      x += font.widthOfTextAtSize(runText, size);
-    }
+  drawText(text: string, style: TextStyle, origin: Point): void {
+    this.drawParagraph({ lines: [this.typesetter.shapeLine(text, style.family)], style }, origin);
+  }
+
+  fillPath(svgPath: string, color: string, transform: PathTransform = {}): void {
+    this.addGraphic(
+      formatTransform(transform),
+      `${formatNumbers(...parseColor(color))} sc`,
+      `${formatPath(svgPath)} f*`,
+    );
+  }
+
+  strokePath(
+    svgPath: string,
+    { color, width }: { color: string; width: number },
+    transform: PathTransform = {},
+  ): void {
+    this.addGraphic(
+      formatTransform(transform),
+      `${formatNumbers(...parseColor(color))} SC ${formatNumbers(width)} w 1 J 1 j`,
+      `${formatPath(svgPath)} S`,
+    );
   }
 
   fillBox(box: Box, color: string): void {
-    this.page.drawRectangle({ ...this.toRectangle(box), color: parseColor(color) });
+    this.fillPath(createBoxPath(box), color);
   }
 
-  /** The brand's diagonal gradient, as in the app's headers. */
+  /** The brand's gradient, as in the app's headers. */
   fillGradientBox(box: Box): void {
-    const rectangle = this.toRectangle(box);
-    const { x, y, width, height } = rectangle;
-    const shading = this.pdf.createAxialShading({
-      coords: [x, y + height, x + width, y],
-      stops: [
-        { offset: 0, color: parseColor(BRAND.primary) },
-        { offset: 1, color: parseColor(BRAND.navy) },
-      ],
-    });
-    this.page.drawRectangle({ ...rectangle, pattern: this.pdf.createShadingPattern({ shading }) });
-  }
-
-  /** `origin` is where the origin of the SVG path lies on the page. */
-  strokePath(
-    svgPath: string,
-    origin: Point,
-    { color, width, scale = 1 }: { color: string; width: number; scale?: number },
-  ): void {
-    this.page.drawSvgPath(svgPath, {
-      ...this.toPagePoint(origin),
-      scale,
-      borderColor: parseColor(color),
-      borderWidth: width * scale,
-      lineCap: 'round',
-      lineJoin: 'round',
-    });
+    this.addGraphic(
+      `${formatPath(createBoxPath(box))} W n`,
+      formatTransform({ ...box, scale: box.width }),
+      '/Gradient sh',
+    );
   }
 
   drawLogo(origin: Point, size: number, color: string): void {
-    const scale = size / LOGO.size;
-    this.page.drawSvgPath(LOGO.quillPath, {
-      ...this.toPagePoint(origin),
-      scale,
-      color: parseColor(color),
-      windingRule: 'evenodd',
-    });
-    this.strokePath(LOGO.strokePath, origin, {
-      color: BRAND.accent,
-      width: LOGO.strokeWidth,
-      scale,
-    });
+    const transform = { ...origin, scale: size / LOGO.size };
+    this.fillPath(LOGO.quillPath, color, transform);
+    this.strokePath(LOGO.strokePath, { color: BRAND.accent, width: LOGO.strokeWidth }, transform);
   }
 
-  /** Subsets the fonts to the glyphs in use. No text can be drawn afterwards. */
-  finishPdf(): PDF {
-    this.pdf.fonts.finalize(true);
-    return this.pdf;
+  private recordSurface({ height }: Size, isTagged: boolean, draw: () => void): Surface {
+    const setup = `1 0 0 -1 0 ${formatNumbers(height)} cm /Calibrated cs /Calibrated CS`;
+    this.surface = { operations: [setup], isTagged, paragraphCount: 0 };
+    draw();
+    return this.surface;
   }
 
-  private toPagePoint({ left, top }: Point) {
-    return { x: left, y: this.page.height - top };
+  private addGraphic(...operations: string[]): void {
+    this.addContent('/Artifact BMC', ['q', ...operations, 'Q']);
   }
 
-  private toRectangle({ left, top, width, height, radius }: Box) {
-    return {
-      ...this.toPagePoint({ left, top: top + height }),
-      width,
-      height,
-      cornerRadius: radius,
-    };
+  private addContent(beginMark: string, operations: string[]): void {
+    const content = operations.join('\n');
+    this.surface.operations.push(this.surface.isTagged ? `${beginMark}\n${content}\nEMC` : content);
   }
 }
