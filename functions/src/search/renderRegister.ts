@@ -84,7 +84,10 @@ export async function renderRegister(
     sheet: t('sheetName'),
     columns: columns.map(([, width]) => ({ width })),
     stickyRowsCount: 1,
-    autoFilter: true,
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: rows.length + 1, column: columns.length },
+    },
   }).toBlob();
   return new Uint8Array(await workbook.arrayBuffer());
 }
