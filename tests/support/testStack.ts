@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import sirv from 'sirv';
+import sirv, { type Options as SirvOptions } from 'sirv';
 
 import { readSecurityHeaders } from './securityHeaders';
 import { HOST } from '../../dev/addresses';
@@ -23,16 +23,24 @@ export async function ensureStack(registerCleanup: RegisterCleanup): Promise<voi
   if (!(await isStackRunning())) await startStack(registerCleanup);
 }
 
+interface StaticFileOptions extends SirvOptions {
+  prepareFiles?: (directory: string) => Promise<void>;
+}
+
 /** Exports the dev entry as an optimized browser build, and serves it on the stack's app port. */
-export async function serveDevApp(registerCleanup: RegisterCleanup): Promise<void> {
+export async function serveDevApp(
+  registerCleanup: RegisterCleanup,
+  { prepareFiles, ...sirvOptions }: StaticFileOptions = {},
+): Promise<void> {
   const { ports } = getStackAddresses();
   await assertPortFree('app', ports.app);
   const outputDirectory = resolveFromRoot('dev/dist');
   await copyPdfjsAssets(resolveFromRoot('dev'));
   await exportApp(resolveFromRoot('dev'), outputDirectory, ['--platform', 'web']);
+  await prepareFiles?.(outputDirectory);
 
   const headers = await readSecurityHeaders();
-  const serveFile = sirv(outputDirectory, { single: true, etag: true });
+  const serveFile = sirv(outputDirectory, { single: true, etag: true, ...sirvOptions });
   const server = createServer((request, response) =>
     serveFile(request, response.setHeaders(headers)),
   ).listen(ports.app, HOST);

@@ -19,7 +19,7 @@ import type { PdfProcessEntry, ServerParts } from '../server/parts';
 /** Includes the wait for earlier tasks. A costly file meets the CPU limit first, so only load reaches this. */
 const TIMEOUT_MS = 2 * MINUTE_MS;
 /** A process that holds more after a task is replaced, so that growth cannot add up over tasks. */
-const MAX_IDLE_RESIDENT_BYTES = 384 * 1024 * 1024;
+export const MAX_IDLE_RESIDENT_BYTES = 384 * 1024 * 1024;
 /** Makes V8 collect garbage early. It aborts the process if the live heap is larger. */
 const HEAP_LIMIT_FLAG = '--max-old-space-size=512';
 const EXCEEDED_LIMITS = new Map<NodeJS.Signals | null, 'cpuMs' | 'memoryGrowthBytes'>([
