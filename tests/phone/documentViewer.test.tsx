@@ -32,6 +32,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('../../src/components/Icon', () => ({ Icon: () => null }));
+jest.mock('../../src/services/fileTextService', () => ({}));
 
 const FILE = { bytes: new Uint8Array([1, 2, 3]), sha256: 'a'.repeat(64), isIntact: true };
 const PARTS = { device: { pdfRenderer: phonePdfRenderer, captureFocus } };

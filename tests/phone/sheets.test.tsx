@@ -55,6 +55,18 @@ function inviteOwnerToOtherWorkspace(): void {
   });
 }
 
+function storeFormerMember(): void {
+  storeRecord('formerMembers', {
+    id: `${WORKSPACE_ID}_dana`,
+    workspaceId: WORKSPACE_ID,
+    userId: 'dana',
+    fullName: 'Dana Ek',
+    position: null,
+    transfer: null,
+    dueAt: null,
+  });
+}
+
 function resetFiling(): void {
   storeRecord('documentStates', { ...COMPLETED, filingStatus: 'awaiting' });
 }
@@ -103,6 +115,12 @@ const SHEET_CASES: SheetCase[] = [
   },
   { names: ['LinkSheet'], path: DRAFT_PATH, steps: [pressLinkInPdf] },
   { names: ['DecisionSheet', 'ReasonSheet'], ...AS_COORDINATOR, steps: ['Return'] },
+  { names: ['DelegateSheet'], ...AS_COORDINATOR, steps: ['More actions', 'Pass my turn'] },
+  {
+    names: ['DeadlineSheet'],
+    path: `documents/${UNDER_REVIEW.id}`,
+    steps: ['More actions', 'Change the deadline'],
+  },
   { names: ['SignSheet'], ...AS_SIGNER, arrange: sendDraftToSigner, steps: ['Sign'] },
   {
     names: ['RequestChangesSheet'],
@@ -183,6 +201,10 @@ const SHEET_CASES: SheetCase[] = [
     steps: ['Decline'],
   },
   { names: ['LeaveWorkspaceSheet'], path: 'account', steps: ['Leave workspace'] },
+  { names: ['AbsenceSheet'], path: 'account', steps: ['Away until…'] },
+  { names: ['RenameWorkspaceSheet'], path: 'account', steps: ['Rename workspace'] },
+  { names: ['DeleteWorkspaceSheet'], path: 'account', steps: ['Delete workspace'] },
+  { names: ['TransferSheet'], path: 'members', arrange: storeFormerMember, steps: ['Dana Ek'] },
   { names: ['InviteSheet'], path: 'members', steps: ['Invite someone'] },
   { names: ['MemberSheet'], path: 'members', steps: [COORDINATOR.fullName] },
   {

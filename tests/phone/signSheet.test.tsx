@@ -40,6 +40,7 @@ jest.mock('../../src/services/fileService', () => ({
   fetchStoredHash: jest.fn(),
   hashFileBytes: jest.fn(),
 }));
+jest.mock('../../src/services/profileService', () => ({}));
 
 const USER_ID = 'ada';
 const SECRET_KEY = new Uint8Array(32).fill(7);
