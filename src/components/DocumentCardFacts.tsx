@@ -69,7 +69,7 @@ export function DocumentSubtitle({ row }: Pick<RowProps, 'row'>) {
 export function ProgressLabel({ row, now }: RowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDuration, formatRelativeTime } = useFormat();
+  const { formatDate, formatDuration, formatRelativeTime } = useFormat();
   const { userId } = useMemberScope();
   const isUserPending = row.pendingIds.includes(userId);
 
@@ -94,6 +94,7 @@ export function ProgressLabel({ row, now }: RowProps) {
         time,
       });
     }
+    if (row.signedAt !== null) return t('inbox.card.signed', { date: formatDate(row.signedAt) });
     const updateText = t('inbox.card.updated', { time: formatRelativeTime(row.updatedAt, now) });
     if (row.status !== 'draft') return updateText;
     const fileText = row.fileId

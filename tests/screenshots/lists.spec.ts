@@ -5,7 +5,7 @@ import { getFolderRow, openFoldersTab } from '../e2e/support/folders';
 import { getDocumentCard, getInboxTab } from '../e2e/support/inbox';
 import { getNoticesTab } from '../e2e/support/notices';
 import { dropOfflineCopies, reloadWithoutBackend } from '../e2e/support/offline';
-import { chooseFilter, searchDocuments } from '../e2e/support/search';
+import { chooseFilter, openDownloadAllSheet, searchDocuments } from '../e2e/support/search';
 import { createUser } from '../support/team';
 
 const DEMO_TITLE = 'Freight services agreement';
@@ -58,6 +58,17 @@ test('search', async ({ openApp }) => {
 
   await chooseFilter(page, 'Date', 'Choose dates');
   await captureScreen(page, 'search-dates');
+});
+
+test('the archive', async ({ openApp }) => {
+  const path = '/search?status=under_review,signed,completed';
+  const page = await openApp({ ...(await createDemoSession('accountant')), path });
+  await page.getByRole('button', { name: 'Status: ' }).click();
+  await captureWithText(page, 'search-statuses', 'Choose one or several.');
+
+  await page.getByRole('button', { name: 'Show documents' }).click();
+  await openDownloadAllSheet(page);
+  await captureWithText(page, 'search-download-all', 'Left out');
 });
 
 test('notices', async ({ openApp }) => {

@@ -36,7 +36,7 @@ export const info = {
       search: {
         question: 'How do I find an old document?',
         answer:
-          'In Search, type the beginning of any word of its title or counterparty, or filter by kind, status and date. “Export CSV” saves all the results as a register that opens in Excel.',
+          'In Search, type a word or a number from its title or counterparty, or filter by kind, status, and the date created or signed. “Excel” saves all the results as a register, and “Download all” saves their signed copies.',
       },
       government: {
         question: 'Does Quillane file with authorities?',
