@@ -45,7 +45,7 @@ function drawDetails(
     left: left + signatureWidth,
     top: top + (height - column.height) / 2,
   });
-  return { ...area, width: signatureWidth - gap };
+  return { ...area, width: Math.max(0, signatureWidth - 2 * gap) };
 }
 
 /** The box has no background, so the signature line of the original stays visible. */

@@ -6,15 +6,26 @@ import { assertThat } from '../../../../core/errors';
 import { parsePdf } from '../../pdf/parsePdf';
 import type { ExportSource } from '../exportSource';
 
-function hasAllPages(pdf: PDF, pageCount: number): boolean {
-  const contents = pdf.getPages().flatMap(({ dict }) => listResolvedItems(pdf, dict, 'Contents'));
-  return pdf.getPageCount() === pageCount && contents.every((item) => item instanceof PdfStream);
+/** An invalid offset, which makes a parser rebuild the cross-reference table from the objects. */
+const INVALID_TRAILER = Buffer.from('\nstartxref\n1\n%%EOF\n');
+
+/** Null unless the editing library finds `pageCount` pages and all of their content streams. */
+async function loadAllPages(bytes: Uint8Array, pageCount: number): Promise<PDF | null> {
+  try {
+    const pdf = await PDF.load(bytes);
+    const contents = pdf.getPages().flatMap(({ dict }) => listResolvedItems(pdf, dict, 'Contents'));
+    const hasAllContents = contents.every((item) => item instanceof PdfStream);
+    return hasAllContents && pdf.getPageCount() === pageCount ? pdf : null;
+  } catch {
+    return null;
+  }
 }
 
-async function repairPdf(original: Buffer): Promise<PDF> {
-  const pdf = await PDF.load(
-    await parsePdf(original, (parsed) => parsed.extractPages([{ document: null }])),
-  );
+/** pdf.js accepted the file at upload, and tolerates more than the editing library. */
+async function rewriteWithPdfjs(bytes: Buffer): Promise<PDF> {
+  const rewritten = await parsePdf(bytes, (parsed) => parsed.extractPages([{ document: null }]));
+  assertThat(rewritten, 'pdf_damaged', 'pdf.js could not rewrite the file');
+  const pdf = await PDF.load(rewritten);
   // The editing library skips a page that lacks its /Type, which pdf.js does not add.
   const nodes = new Set(listDicts(pdf, pdf.getCatalog(), 'Pages'));
   for (const node of nodes) {
@@ -24,21 +35,17 @@ async function repairPdf(original: Buffer): Promise<PDF> {
   return PDF.load(await pdf.save());
 }
 
-/**
- * Opens `original` for editing. pdf.js, which counted its pages at upload, repairs more than the
- * editing library does, so it rewrites a file in which that library misses a page.
- */
+/** Opens the original for editing, and repairs it if it has to. */
 export async function loadOriginal({
   original,
   evidence,
 }: ExportSource): Promise<{ pdf: PDF; blocker: AppendBlocker | null }> {
   const { pageCount } = evidence.document.file;
-  const pdf = await PDF.load(original)
-    .then((loaded) => (hasAllPages(loaded, pageCount) ? loaded : null))
-    .catch(() => null);
+  const pdf = await loadAllPages(original, pageCount);
   if (pdf) return { pdf, blocker: findAppendBlocker(pdf, original) };
 
-  const repaired = await repairPdf(original);
+  const bytes = Buffer.concat([original, INVALID_TRAILER]);
+  const repaired = (await loadAllPages(bytes, pageCount)) ?? (await rewriteWithPdfjs(bytes));
   assertThat(
     repaired.getPageCount() === pageCount,
     'pdf_damaged',
