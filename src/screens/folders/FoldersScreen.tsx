@@ -20,11 +20,11 @@ import { SPACE } from '../../constants/theme';
 import { useFolderBrowser } from '../../hooks/folders/useFolderBrowser';
 import { useFolderDocuments } from '../../hooks/folders/useFolderDocuments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsMigrating } from '../../hooks/useIsMigrating';
 import { useIsWide } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useSession';
 import type { TabParams } from '../../navigation/types';
 import { listChildren } from '../../utils/folderTree';
-import { useIsMigrating } from '../../hooks/useIsMigrating';
 
 export function FoldersScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Folders'>) {
   const { t } = useTranslation();

@@ -30,7 +30,7 @@ describe('getEntrySentence', () => {
     [{ action: 'completed', userId: SYSTEM_USER_ID }, 'The document was completed automatically'],
     [
       { action: 'returned', userId: SYSTEM_USER_ID, detail: 'Ben' },
-      'The document was returned because Ben left the workspace',
+      'The document was returned because Ben left the workspace or did not join it',
     ],
   ])('describes %j', (fields, expected) => {
     expect(getEntrySentence(t, createEntry(fields), formatTime)).toBe(expected);
