@@ -147,6 +147,13 @@ describe('running headers and footers', () => {
     expect(comparison.passages).toEqual([]);
   });
 
+  it('do not include a line that begins two pages by chance', () => {
+    const pages = createPages('One\fdays.\nTwo\fdays.\nThree\fFour\fFive\fSix');
+    for (const page of pages.slice(1, 3)) page.lines[0].top = 0.1;
+    const onePage = createPages('One days. Two days. Three Four Five Six');
+    expect(comparePages(onePage, pages).passages).toEqual([]);
+  });
+
   it('show their own change once', async () => {
     const comparison = await compareFiles(
       await createTextPdf(words, { linesPerPage: 10, header: 'Contract 17' }),

@@ -7,6 +7,8 @@ const MARGIN_FRACTION = 0.18;
 const ROW_TOLERANCE = 0.004;
 /** Odd and even pages can have different headers. */
 const NEIGHBOR_DISTANCES = [1, 2];
+/** In a longer file one repeat can be chance, as when two pages begin with a paragraph's last word. */
+const MAX_PAGES_FOR_SINGLE_REPEAT = 5;
 const NUMBER_PLACEHOLDER = '#';
 /** The "40" of "3 of 40" or "3/40", in the text that follows the page number. */
 const PAGE_TOTAL = /(?<=^\D{1,6})\d+/;
@@ -86,7 +88,7 @@ function listRepeatedKeys(marginsByPage: Margins[]): string[] {
         margins.flat().flatMap(({ line, patterns }) => patterns.map(({ key }) => [key, line.top])),
       ),
   );
-  return topsByPage.flatMap((topsByKey, pageIndex) =>
+  const repeatedKeys = topsByPage.flatMap((topsByKey, pageIndex) =>
     [...topsByKey]
       .filter(([key, top]) =>
         NEIGHBOR_DISTANCES.some((distance) =>
@@ -95,6 +97,10 @@ function listRepeatedKeys(marginsByPage: Margins[]): string[] {
       )
       .map(([key]) => key),
   );
+  if (marginsByPage.length <= MAX_PAGES_FOR_SINGLE_REPEAT) return repeatedKeys;
+  const repeatCounts = new Map<string, number>();
+  for (const key of repeatedKeys) repeatCounts.set(key, (repeatCounts.get(key) ?? 0) + 1);
+  return repeatedKeys.filter((key) => repeatCounts.get(key) !== 1);
 }
 
 function isSameRow(top: number, otherTop: number | undefined): boolean {
