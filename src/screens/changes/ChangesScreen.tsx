@@ -58,7 +58,7 @@ function RoundChanges({ state, round }: { state: DocumentState; round: number })
         <EmptyState
           icon="lock-closed-outline"
           title={t('fileText.changes.closedRoundTitle', { round })}
-          message={t('viewer.file.closedRoundMessage', { name: state.initiator.fullName })}
+          message={t('viewer.file.closedRoundMessage')}
         />
       </ScreenBody>
     );
