@@ -10,8 +10,8 @@ import { Button } from '../../components/Button';
 import { TransferProgress } from '../../components/TransferProgress';
 import { SPACE } from '../../constants/theme';
 import { useRegisterExport } from '../../hooks/search/useRegisterExport';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SearchResults } from '../../hooks/search/useSearchResults';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { countLoadedRows, formatRowCount } from '../../utils/rowCounts';
 
 interface ResultsHeaderProps {
