@@ -1,7 +1,7 @@
 import { drawSignature } from './drawSignature';
 import { type CertificateContext, COLORS, TEXT_STYLES } from '../certificate/layout';
 import { type EvidenceParticipant, findSignature } from '../evidence/evidenceSchema';
-import { clearFieldBackgrounds } from '../forms/clearFieldBackgrounds';
+import { clipEmptyFields } from '../forms/clipEmptyFields';
 import { type Box, insetBox, type Size } from '../pdf/geometry';
 import { paintOverContent } from '../pdf/pageContent';
 import { drawColumn, fitColumn, scaleStyle, type StyledText } from '../pdf/textColumn';
@@ -82,7 +82,7 @@ export function drawSignatureBoxes(context: CertificateContext): void {
         width: width * page.width,
         height: height * page.height,
       };
-      clearFieldBackgrounds(canvas, page, box);
+      clipEmptyFields(canvas, page, box);
       return { ...box, reference: canvas.createForm(box, () => drawBox(context, signer, box)) };
     });
     if (forms.length > 0) paintOverContent(canvas.pdf, page, forms);
