@@ -22,14 +22,29 @@ export interface DiscardQuestion {
   onKeep: () => void;
 }
 
-/**
- * Decides each attempt to leave: by Back, by another navigation, or by `requestLeave`. `onBack`
- * takes over Back while the screen has an earlier step of its own to return to.
- */
-export function useLeaveGuard(
-  { action, hasUnsavedInput = false }: LeaveGuardOptions,
-  onBack?: () => void,
-) {
+export interface LeaveGuardHandlers {
+  /** Takes over Back while the screen has an earlier step of its own to return to. */
+  onBack?: () => void;
+  /** Deletes what the discarded input has already left on the server. */
+  onDiscard?: () => void;
+}
+
+interface ActiveGuard {
+  isBlocking: boolean;
+  closeQuestion: () => void;
+  discardInput: () => void;
+}
+
+/** Each active guard of a screen and its sheets receives the same event. The last one asks for all. */
+const guardsByEvent = new WeakMap<object, ActiveGuard[]>();
+
+/** Decides each attempt to leave: by Back, by another navigation, or by `requestLeave`. */
+export function useLeaveGuard({
+  action,
+  hasUnsavedInput = false,
+  onBack,
+  onDiscard,
+}: LeaveGuardOptions & LeaveGuardHandlers) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { guardUnload } = useDevice();
@@ -40,32 +55,48 @@ export function useLeaveGuard(
   // An upload can pass the point of cancellation, or finish, while the question is open.
   if (pendingExit && (isBlocking || !hasUnsavedInput)) setPendingExit(null);
 
-  function cancelAndLeave(leave: () => void): void {
-    setPendingExit(null);
+  const closeQuestion = () => setPendingExit(null);
+
+  function discardInput(): void {
+    onDiscard?.();
     action?.cancel?.();
+  }
+
+  function discardAndLeave(leave: () => void): void {
+    closeQuestion();
+    discardInput();
     leave();
   }
 
   function requestLeave(leave: () => void): void {
     if (isBlocking) showToast(t('common.cannotStop'));
     else if (hasUnsavedInput) setPendingExit({ leave });
-    else cancelAndLeave(leave);
+    else discardAndLeave(leave);
   }
 
   useEffect(() => (isActive ? guardUnload?.() : undefined), [isActive, guardUnload]);
 
-  usePreventRemove(isActive, ({ data: { action: navigationAction } }) => {
-    const leave = () => navigation.dispatch(navigationAction);
-    const isBack = navigationAction.type === 'GO_BACK' || navigationAction.type === 'POP';
-    if (areLeaveGuardsBypassed()) leave();
-    else if (isBack && onBack) onBack();
-    else requestLeave(leave);
+  usePreventRemove(isActive, ({ data }) => {
+    const earlierGuards = guardsByEvent.get(data) ?? [];
+    guardsByEvent.set(data, [...earlierGuards, { isBlocking, closeQuestion, discardInput }]);
+    for (const guard of earlierGuards) guard.closeQuestion();
+
+    function leaveScreen(): void {
+      for (const guard of earlierGuards) guard.discardInput();
+      navigation.dispatch(data.action);
+    }
+
+    const isBack = data.action.type === 'GO_BACK' || data.action.type === 'POP';
+    if (areLeaveGuardsBypassed()) {
+      if (earlierGuards.length === 0) leaveScreen();
+    } else if (isBack && onBack) onBack();
+    else if (!earlierGuards.some((guard) => guard.isBlocking)) requestLeave(leaveScreen);
   });
 
   const question: DiscardQuestion | null = pendingExit && {
     isOutcomeUnknown: hasErrorCode(action?.error, 'connection_needed'),
-    onDiscard: () => cancelAndLeave(pendingExit.leave),
-    onKeep: () => setPendingExit(null),
+    onDiscard: () => discardAndLeave(pendingExit.leave),
+    onKeep: closeQuestion,
   };
   return { isActive, isBlocking, question, requestLeave };
 }

@@ -94,3 +94,16 @@ test('a 51st file refuses the pick, naming the limit', async ({ openApp }) => {
   const { page } = await pickStack(openApp, Array(51).fill(invoice));
   await expect(page.getByText('Choose at most 50 PDFs at a time.')).toBeVisible();
 });
+
+test('Back asks once about a stack with a typed message', async ({ openApp }) => {
+  const { page } = await pickStack(openApp, await createInvoices(2));
+  const messageField = page.getByRole('textbox', { name: 'Message to participants' });
+  await getButton(page, 'Continue').click();
+  await messageField.fill('For March');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(messageField).toHaveValue('For March');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
