@@ -144,6 +144,23 @@ test('Back waits for a save in flight', async ({ openApp }) => {
   expect((await readState()).plan.deadline).toBeNull();
 });
 
+test('Back during a save still asks about a typed message', async ({ openApp }) => {
+  const { openOptions } = await createPlannedDraft();
+  const page = await openApp(openOptions);
+  const messageField = page.getByRole('textbox', { name: 'Message to participants' });
+  await messageField.fill('For March');
+  const heldSave = await holdCall(page, 'saveRoutePlan');
+  await getButton(page, 'Remove the deadline').click();
+
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Saving…')).toBeVisible();
+  heldSave.release();
+  await expect(page.getByText('Saving…')).toBeHidden();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(messageField).toHaveValue('For March');
+});
+
 test('Back asks before it discards an edit that failed to save', async ({ openApp }) => {
   const { openOptions, plan, expectStoredPlan } = await createPlannedDraft();
   const page = await openApp(openOptions);

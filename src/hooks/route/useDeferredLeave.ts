@@ -14,8 +14,10 @@ export function useDeferredLeave(isSaving: boolean, hasSaveFailed: boolean): boo
   if (deferredAction && hasSaveFailed) setDeferredAction(null);
 
   usePreventRemove(isSaving, ({ data: { action } }) => {
-    if (areLeaveGuardsBypassed()) navigation.dispatch(action);
-    else setDeferredAction(action);
+    if (areLeaveGuardsBypassed()) return navigation.dispatch(action);
+    // React Navigation marks `action` to skip this screen's guards, which must still ask about other input.
+    const { type, payload, source, target } = action;
+    setDeferredAction({ type, payload, source, target });
   });
   useEffect(() => {
     if (deferredAction && !isSaving) navigation.dispatch(deferredAction);
