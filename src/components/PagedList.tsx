@@ -5,19 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from './AppText';
-import { Callout } from './Callout';
 import { Loaded } from './Loaded';
-import { SECOND_MS } from '../../core/durations';
+import { StaleWarning } from './StaleWarning';
 import { SPACE } from '../constants/theme';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { HeaderScrollContext } from '../hooks/useCollapsingHeader';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useIsStale } from '../hooks/useIsStale';
 import { useBottomPadding, useIsWide } from '../hooks/useLayout';
 import { useIsOffline } from '../stores/networkStore';
 import type { PagedLoadable } from '../types/loadable';
 
-/** Every launch shows the offline copy until the server answers, which needs no warning. */
-const STALE_WARNING_DELAY_MS = 3 * SECOND_MS;
 /**
  * The distance from the end, in viewport heights, at which the next page loads. A wide window shows
  * most of the first page, so the phone's distance would load the second one without any scrolling.
@@ -56,8 +52,7 @@ export function PagedList<Item extends { id: string }>({
   const paddingBottom = useBottomPadding();
   const handleScroll = use(HeaderScrollContext);
   const items = source.error ? [] : (source.data ?? []);
-  const isStale = useDebouncedValue(source.isStale, STALE_WARNING_DELAY_MS) && source.isStale;
-  useAnnouncement(isStale && !isOffline ? t('list.stale') : null);
+  const isStale = useIsStale(source);
 
   const nextPageStatus =
     isOffline || isStale ? (
@@ -70,11 +65,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <>
-      {isStale && !isOffline && (
-        <View role="status" style={styles.staleWarning}>
-          <Callout tone="warning" icon="cloud-offline-outline" message={t('list.stale')} />
-        </View>
-      )}
+      {isStale && <StaleWarning message={t('list.stale')} style={styles.staleWarning} />}
       <FlashList
         data={items}
         keyExtractor={(item) => item.id}

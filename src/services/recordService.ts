@@ -58,12 +58,16 @@ export function subscribeToRecord<Data>(
   path: string,
   { onData, onError }: Observer<Data | null>,
 ): () => void {
+  let hasServerSnapshot = false;
   return onSnapshot(
     doc(getBackend().db, path),
     { includeMetadataChanges: true },
     (snapshot) => {
-      if (!snapshot.metadata.fromCache) onData((snapshot.data() as Data | undefined) ?? null);
-      else if (!snapshot.exists()) onError(new AppError('connection_needed'));
+      if (!snapshot.metadata.fromCache) {
+        hasServerSnapshot = true;
+        onData((snapshot.data() as Data | undefined) ?? null);
+      } else if (hasServerSnapshot || !snapshot.exists())
+        onError(new AppError('connection_needed', 'The record snapshot has `fromCache` set'));
     },
     (error) => onError(toRecordError(error)),
   );

@@ -3,12 +3,12 @@ export interface Loadable<Data> {
   data: Data | undefined;
   error: unknown;
   refetch: () => unknown;
+  /** True while `data` is an offline copy, or the last snapshot of a disconnected listener. */
+  isStale?: boolean;
 }
 
 export interface PagedLoadable<Item> extends Loadable<Item[]> {
   hasMore: boolean;
   loadMore: () => unknown;
   isRefetching: boolean;
-  /** True while `data` is an offline copy, or the last snapshot of a disconnected listener. */
-  isStale?: boolean;
 }

@@ -1,3 +1,5 @@
+import { disconnectPage } from './support/connection';
+import { expectStatus } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { getFolderRow, openFoldersTab } from './support/folders';
 import { getDocumentCard, openInboxTab } from './support/inbox';
@@ -56,6 +58,25 @@ test('a saved list is marked as out of date until Firestore answers', async ({ o
 
   await page.unroute(FIRESTORE_URL_PATTERN);
   await expect(page.getByText('may be out of date')).toBeHidden();
+});
+
+test('an open document is marked as out of date while Firestore is unreachable', async ({
+  openApp,
+}) => {
+  const { owner, workspaceId, createDraft } = await createTeam();
+  const page = await openApp({
+    user: owner,
+    workspaceId,
+    path: `/documents/${await createDraft()}`,
+  });
+  await expectStatus(page, 'Draft');
+
+  // A reconnection replaces the open channel, which a route would not interrupt.
+  await disconnectPage(page);
+  await page.route(FIRESTORE_URL_PATTERN, (route) => route.abort());
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('this status may be out of date')).toBeVisible();
 });
 
 test('an offline list says that it ends at its saved rows', async ({ openApp }) => {

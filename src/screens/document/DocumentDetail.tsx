@@ -26,6 +26,7 @@ import { useMemberScope, useMembership } from '../../hooks/useSession';
 
 interface DocumentDetailProps {
   state: DocumentState;
+  isStale: boolean;
   file: FileSource;
   deletion: DraftDeletion;
 }
@@ -42,6 +43,7 @@ function MemberDetail(props: DocumentDetailProps) {
 
 function DetailContent({
   state,
+  isStale,
   file,
   deletion,
   commentCount,
@@ -94,6 +96,7 @@ function DetailContent({
         summary={
           <StatusSummary
             state={state}
+            isStale={isStale}
             isFileChanged={integrity.isChanged}
             onOpenRounds={actions.openRounds}
           />

@@ -5,6 +5,7 @@ import { DocumentGate } from './DocumentGate';
 import { useDocumentState } from '../../hooks/document/useDocumentState';
 import { useDraftDeletion } from '../../hooks/document/useDraftDeletion';
 import { useVisibleFile } from '../../hooks/document/useVisibleFile';
+import { useIsStale } from '../../hooks/useIsStale';
 import type { RootParams, ScreenProps } from '../../navigation/types';
 
 export function DocumentScreen({ route: { params } }: ScreenProps<'Document'>) {
@@ -20,10 +21,13 @@ function DocumentLoader({ params }: { params: RootParams['Document'] }) {
     ? { ...liveSource, data: deletion.draftSnapshot, error: null }
     : liveSource;
   const file = useVisibleFile(params, source);
+  const isStale = useIsStale(source);
 
   return (
     <DocumentGate title={t('document.title')} documentId={params.documentId} source={source}>
-      {(state) => <DocumentDetail state={state} file={file} deletion={deletion} />}
+      {(state) => (
+        <DocumentDetail state={state} isStale={isStale} file={file} deletion={deletion} />
+      )}
     </DocumentGate>
   );
 }

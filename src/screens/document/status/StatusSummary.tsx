@@ -14,16 +14,19 @@ import {
 } from '../../../../core/engine/selectors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import { Callout } from '../../../components/Callout';
+import { StaleWarning } from '../../../components/StaleWarning';
 import { SPACE } from '../../../constants/theme';
 import { useMembership } from '../../../hooks/useSession';
 
 /** What a reader must know before the first page: the status, and whatever has gone wrong. */
 export function StatusSummary({
   state,
+  isStale,
   isFileChanged,
   onOpenRounds,
 }: {
   state: DocumentState;
+  isStale: boolean;
   isFileChanged: boolean;
   onOpenRounds: () => void;
 }) {
@@ -36,6 +39,7 @@ export function StatusSummary({
   return (
     <View role="region" aria-label={t('document.status.label')} style={styles.summary}>
       {isFileChanged && <FileChangedBanner state={state} />}
+      {isStale && <StaleWarning message={t('list.staleDocument')} />}
       <StatusLine state={state} />
       {interruption && !isGuest && (
         <ReasonNote
