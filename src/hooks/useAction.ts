@@ -8,6 +8,7 @@ import type { TransferOptions } from '../device/fileAccess';
 import { useNetworkStore } from '../stores/networkStore';
 import { CancelledError } from '../utils/CancelledError';
 import { bypassLeaveGuards } from '../utils/leaveGuardBypass';
+import { roundProgress } from '../utils/roundProgress';
 
 export interface ActionOptions<Input, Output> {
   /** The place to leave the screen after a save: a navigation that starts here asks no question. */
@@ -56,7 +57,8 @@ export function useAction<Input = void, Output = void>(
   const mutation = useMutation({
     mutationFn({ input, signal }: { input: Input; signal: AbortSignal }) {
       assertThat(!needsConnection || !useNetworkStore.getState().isOffline, 'connection_needed');
-      return perform(input, { signal, onProgress: setProgress });
+      const onProgress = (fraction: number) => setProgress(roundProgress(fraction));
+      return perform(input, { signal, onProgress });
     },
     onSuccess: (output, { input }) => bypassLeaveGuards(() => onSuccess?.(output, input)),
     onError(error) {

@@ -4,9 +4,7 @@ import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { useBackgroundCall } from './useBackgroundCall';
 import { type CheckedFile, fetchCheckedFile, type FileReference } from '../services/fileService';
 import type { Loadable } from '../types/loadable';
-
-/** Each step of a download's progress renders the screen again. */
-const PROGRESS_STEP_COUNT = 20;
+import { roundProgress } from '../utils/roundProgress';
 
 export interface FileSource extends Loadable<CheckedFile> {
   isFetching: boolean;
@@ -22,10 +20,7 @@ export function useCheckedFile(reference: (FileReference & { fileId: string }) |
   const instanceId = useId();
   const reportIntegrityFailure = useBackgroundCall('reportIntegrityFailure');
   const [progress, setProgress] = useState(0);
-
-  function onProgress(fraction: number): void {
-    setProgress(Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
-  }
+  const onProgress = (fraction: number) => setProgress(roundProgress(fraction));
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['file', instanceId, reference],

@@ -38,8 +38,7 @@ async function runTransfer<Result>(
 
   function reportProgress(fraction: number): void {
     restartTimeout(fraction < 1 ? STALL_TIMEOUT_MS : PDF_REPLY_TIMEOUT_MS);
-    // Whole percents bound the number of renders.
-    onProgress?.(Math.floor(fraction * 100) / 100);
+    onProgress?.(fraction);
   }
 
   signal?.addEventListener('abort', abortTransfer);

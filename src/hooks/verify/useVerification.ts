@@ -6,6 +6,7 @@ import type { DocumentState } from '../../../core/schemas/document';
 import type { FileInfo } from '../../../core/schemas/file';
 import { hasFileChanged } from '../../../core/signing/roundReport';
 import { verifyDocument } from '../../services/verificationService';
+import { roundProgress } from '../../utils/roundProgress';
 import { useBackgroundCall } from '../useBackgroundCall';
 import { useSession } from '../useSession';
 
@@ -13,14 +14,14 @@ import { useSession } from '../useSession';
 export function useVerification(state: DocumentState, sentFile: FileInfo) {
   const readerId = useSession().user.id;
   const [progress, setProgress] = useState(0);
+  const onProgress = (fraction: number) => setProgress(roundProgress(fraction));
   const signedCount = listParticipants(state).filter(
     (participant) => participant.state === 'signed',
   ).length;
 
   const report = useQuery({
     queryKey: ['verification', useId(), state.id, state.round, signedCount],
-    queryFn: ({ signal }) =>
-      verifyDocument({ state, sentFile, readerId, signal, onProgress: setProgress }),
+    queryFn: ({ signal }) => verifyDocument({ state, sentFile, readerId, signal, onProgress }),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +16,7 @@ const STATUS_APPEARANCE: Record<StackItem['status'], Appearance> = {
 };
 
 /** The state of each document of a stack, with the failed ones first. */
-export function StackItemList({ items }: { items: StackItem[] }) {
+export const StackItemList = memo(function StackItemList({ items }: { items: StackItem[] }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const orderedItems = [
@@ -41,4 +42,4 @@ export function StackItemList({ items }: { items: StackItem[] }) {
       </View>
     </Card>
   );
-}
+});
