@@ -4,10 +4,11 @@ import { createStore } from 'zustand';
 import { createDraftUploader, type DraftUploader } from './draftService';
 import { createIdempotentCaller } from './idempotentCaller';
 import type { CallInput } from '../../core/contracts';
-import { isTransientError } from '../../core/errors';
+import { assertThat, isTransientError } from '../../core/errors';
 import { suggestTitle } from '../../core/fileNames';
 import type { DraftDetails } from '../../core/schemas/draftDetails';
 import type { LocalFile, TransferOptions } from '../device/fileAccess';
+import { useNetworkStore } from '../stores/networkStore';
 import { CancelledError } from '../utils/CancelledError';
 
 /** Enough to hide the round trips between files, and too few for any upload to stall. */
@@ -72,18 +73,23 @@ export function createStack(workspaceId: string) {
     if (signal.aborted) throw new CancelledError();
   }
 
+  async function sendItem(item: StackItem, route: StackRoute, batchId: string): Promise<void> {
+    const { documentId } = item;
+    if (!documentId) return;
+    try {
+      // Send cannot be cancelled, so on a hanging network each remaining call would wait for its timeout.
+      assertThat(!useNetworkStore.getState().isOffline, 'connection_needed', '`isOffline` is true');
+      await sendCall('sendDocument', { ...route, documentId }, () => ({ batchId }));
+      updateItem(item, { status: 'sent' });
+    } catch (error) {
+      updateItem(item, { error });
+    }
+  }
+
   /** Resolves to the number of documents sent. They share `batchId`, so each reader gets one mail. */
   async function sendItems(route: StackRoute, batchId: string): Promise<number> {
     const items = listItems('uploaded');
-    await limit.map(items, async (item) => {
-      if (!item.documentId) return;
-      await sendCall('sendDocument', { ...route, documentId: item.documentId }, () => ({
-        batchId,
-      })).then(
-        () => updateItem(item, { status: 'sent' }),
-        (error: unknown) => updateItem(item, { error }),
-      );
-    });
+    await limit.map(items, (item) => sendItem(item, route, batchId));
     // The server also releases the mail of a batch that is never finished.
     await Promise.allSettled([sendCall('finishBatch', { batchId })]);
     return items.length - listItems('uploaded').length;
