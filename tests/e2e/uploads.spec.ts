@@ -1,4 +1,4 @@
-import { abortUploads, holdUploads } from './support/connection';
+import { abortUploads, dropNextCall, holdUploads } from './support/connection';
 import { buildRoute, expectStatus, getButton, getStepCard, pickPdf } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { createPdf } from '../support/pdfs';
@@ -109,6 +109,16 @@ test.describe('Edit document', () => {
     upload.release();
     await abortedUpload;
     expect(await readState()).toMatchObject({ title, file });
+  });
+
+  test('says that the file is saved when only the details fail', async ({ openApp }) => {
+    const { page, readState } = await openEditDocument(openApp);
+    await dropNextCall(page, 'updateDocument');
+    await pickPdf(page, { name: 'v2.pdf', bytes: await createPdf({ text: 'Second version' }) });
+    await getButton(page, 'Change').waitFor();
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('The new file is already saved')).toBeVisible();
+    expect((await readState()).file.fileName).toBe('v2.pdf');
   });
 
   test('keeps the stored title when the new file is refused', async ({ openApp }) => {

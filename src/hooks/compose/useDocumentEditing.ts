@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useDetailsForm } from './useDetailsForm';
 import { useFileSelection } from './useFileSelection';
@@ -7,6 +8,7 @@ import type { DraftDetails } from '../../../core/schemas/draftDetails';
 import type { LocalFile, TransferOptions } from '../../device/fileAccess';
 import { replaceFile } from '../../services/draftService';
 import { createIdempotentCaller } from '../../services/idempotentCaller';
+import { showToast } from '../../stores/toastStore';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFormSubmission } from '../useFormSubmission';
@@ -17,6 +19,7 @@ interface DocumentChanges {
 }
 
 export function useDocumentEditing(state: DocumentState) {
+  const { t } = useTranslation();
   const documentId = state.id;
   const navigation = useAppNavigation();
   const [sendCall] = useState(createIdempotentCaller);
@@ -30,8 +33,14 @@ export function useDocumentEditing(state: DocumentState) {
   ): Promise<void> {
     if (file && file !== storedFile) await replaceFile(documentId, file, transfer);
     setStoredFile(file);
-    if (Object.keys(details).length > 0)
+    if (Object.keys(details).length === 0) return;
+    try {
       await sendCall('updateDocument', { documentId, ...details });
+    } catch (error) {
+      // The error alone would suggest that nothing was saved.
+      if (file) showToast(t('compose.file.saved'));
+      throw error;
+    }
   }
 
   function leaveScreen(): void {

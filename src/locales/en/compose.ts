@@ -28,6 +28,7 @@ export const compose = {
     preview: 'Page 1',
     onlyOne: 'Only one PDF fits here. Choose one.',
     tooMany: 'Choose at most {{limits.batchDocuments}} PDFs at a time.',
+    saved: 'The new file is already saved.',
     replaced: 'The scan has replaced the file.',
     required: 'Upload a PDF or scan the paper first.',
     replace: 'Replace the file',

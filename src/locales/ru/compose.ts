@@ -29,6 +29,7 @@ export const compose = {
     preview: 'Страница 1',
     onlyOne: 'Сюда подходит только один PDF. Выберите один.',
     tooMany: 'Выберите не больше {{limits.batchDocuments}} PDF за раз.',
+    saved: 'Новый файл уже сохранён.',
     replaced: 'Файл заменён сканом.',
     required: 'Сначала выберите PDF или отсканируйте документ.',
     replace: 'Заменить файл',
