@@ -45,9 +45,14 @@ export interface OpenedPdf {
   close(): void;
 }
 
+export interface PdfFile {
+  bytes: Bytes;
+  sha256: string;
+}
+
 export interface PdfRenderer {
   /** False where only gestures can zoom. */
   hasZoomControl: boolean;
   /** Leaves `bytes` untouched, because they are hashed again before signing. */
-  openPdf(file: { bytes: Bytes; sha256: string }): Promise<OpenedPdf>;
+  openPdf(file: PdfFile): Promise<OpenedPdf>;
 }

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 
+import { useIdempotentCaller } from './useIdempotentCaller';
 import type { CallInput, CallName } from '../../core/contracts';
 import { isTransientError } from '../../core/errors';
-import { createIdempotentCaller } from '../services/idempotentCaller';
 
 const MAX_RETRY_COUNT = 5;
 
@@ -11,7 +10,7 @@ const MAX_RETRY_COUNT = 5;
 export function useBackgroundCall<Name extends CallName>(
   name: Name,
 ): (input: CallInput<Name>) => void {
-  const [sendCall] = useState(createIdempotentCaller);
+  const sendCall = useIdempotentCaller();
   return useMutation({
     mutationFn: (input: CallInput<Name>) => sendCall(name, input),
     retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),

@@ -7,11 +7,11 @@ import type { DocumentState } from '../../../core/schemas/document';
 import type { DraftDetails } from '../../../core/schemas/draftDetails';
 import type { LocalFile, TransferOptions } from '../../device/fileAccess';
 import { replaceFile } from '../../services/draftService';
-import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { showToast } from '../../stores/toastStore';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useFormSubmission } from '../useFormSubmission';
+import { useIdempotentCaller } from '../useIdempotentCaller';
 
 interface DocumentChanges {
   file: LocalFile | undefined;
@@ -22,7 +22,7 @@ export function useDocumentEditing(state: DocumentState) {
   const { t } = useTranslation();
   const documentId = state.id;
   const navigation = useAppNavigation();
-  const [sendCall] = useState(createIdempotentCaller);
+  const sendCall = useIdempotentCaller();
   const [storedFile, setStoredFile] = useState<LocalFile>();
   const { form, hasEdits, pickEditedValues } = useDetailsForm(state);
 

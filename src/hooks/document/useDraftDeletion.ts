@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentState } from '../../../core/schemas/document';
-import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { showToast } from '../../stores/toastStore';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
+import { useIdempotentCaller } from '../useIdempotentCaller';
 
 /**
  * Deletes a draft and closes its screen. The listener reports the deletion before the call returns,
@@ -14,7 +14,7 @@ import { useAppNavigation } from '../useAppNavigation';
 export function useDraftDeletion() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [sendCall] = useState(createIdempotentCaller);
+  const sendCall = useIdempotentCaller();
   const [draftSnapshot, setDraftSnapshot] = useState<DocumentState>();
 
   async function deleteDraft(draft: DocumentState): Promise<void> {

@@ -1,17 +1,15 @@
-import { useState } from 'react';
-
 import { assertThat } from '../../../core/errors';
 import { toSafeFileName } from '../../../core/fileNames';
 import type { CheckedFile } from '../../services/fileService';
-import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { useAction } from '../useAction';
 import { useDevice } from '../useAppParts';
 import { useErrorToast } from '../useErrorMessage';
+import { useIdempotentCaller } from '../useIdempotentCaller';
 
 /** Hands the checked bytes to the user, but only after the download is in the audit log. */
 export function useSaveOriginal(documentId: string) {
   const { files } = useDevice();
-  const [sendCall] = useState(createIdempotentCaller);
+  const sendCall = useIdempotentCaller();
 
   async function saveOriginal({ file, fileName }: { file: CheckedFile; fileName: string }) {
     assertThat(file.isIntact, 'file_changed');

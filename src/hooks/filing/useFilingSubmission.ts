@@ -1,19 +1,19 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { receiptUploadReplySchema } from '../../../core/contracts/filings';
 import { isTransientError } from '../../../core/errors';
 import type { FilingDetails, FilingOutcome } from '../../../core/schemas/filing';
 import type { LocalFile, TransferOptions } from '../../device/fileAccess';
 import { uploadFile } from '../../services/transferService';
-import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { useFileSelection } from '../compose/useFileSelection';
 import { useAction } from '../useAction';
+import { useIdempotentCaller } from '../useIdempotentCaller';
 
 export type FilingSubmission = ReturnType<typeof useFilingSubmission>;
 
 /** Holds the picked receipt, uploads it, and then records the entry that references it. */
 export function useFilingSubmission(documentId: string, onRecorded: () => void) {
-  const [sendCall] = useState(createIdempotentCaller);
+  const sendCall = useIdempotentCaller();
   const action = useAction(recordEntry, { onSuccess: onRecorded });
   const receipt = useFileSelection({ onChange: action.reset });
   // A retry after a lost reply must repeat the same input, so it reuses the finished upload.
@@ -41,7 +41,7 @@ export function useFilingSubmission(documentId: string, onRecorded: () => void) 
       if ('outcome' in entry) await sendCall('recordFilingOutcome', { ...target, ...entry });
       else await sendCall('recordFiling', { ...target, ...entry });
     } catch (error) {
-      // After a refusal the stored receipt may have been swept, so the next attempt uploads again.
+      // After a refusal the stored receipt may have been deleted, so the next attempt uploads again.
       if (!isTransientError(error)) uploadRef.current = null;
       throw error;
     }

@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { CallInput } from '../../../core/contracts';
 import type { DocumentState } from '../../../core/schemas/document';
-import { createIdempotentCaller } from '../../services/idempotentCaller';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { type AwaitableAction, useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
+import { useIdempotentCaller } from '../useIdempotentCaller';
 
 /** Sends a document once `upload` has stored its file, and then shows it. */
 export function useDocumentSending(
@@ -13,7 +13,7 @@ export function useDocumentSending(
   upload?: AwaitableAction,
 ) {
   const navigation = useAppNavigation();
-  const [sendCall] = useState(createIdempotentCaller);
+  const sendCall = useIdempotentCaller();
 
   async function sendDocument(input: CallInput<'sendDocument'>): Promise<void> {
     await upload?.waitForSuccess();

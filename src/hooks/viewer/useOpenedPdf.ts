@@ -2,13 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { AppError } from '../../../core/errors';
 import { DeviceError } from '../../device/DeviceError';
-import type { OpenedPdf } from '../../device/pdfRenderer';
-import type { CheckedFile } from '../../services/fileService';
+import type { OpenedPdf, PdfFile } from '../../device/pdfRenderer';
 import type { Loadable } from '../../types/loadable';
 import { useDevice } from '../useAppParts';
 
 interface Result {
-  file: CheckedFile;
+  file: PdfFile;
   pdf?: OpenedPdf;
   error?: Error;
 }
@@ -18,9 +17,9 @@ function toViewerError(cause: unknown): Error {
   return new DeviceError('viewer.openFailed', { cause });
 }
 
-/** Opens a fetched file in the device's renderer, and closes it when the file changes or at unmount. */
+/** Opens a file in the device's renderer, and closes it when the file changes or at unmount. */
 export function useOpenedPdf(
-  source: Loadable<CheckedFile>,
+  source: Loadable<PdfFile>,
 ): Loadable<OpenedPdf> & { reportError: (cause: unknown) => void } {
   const { pdfRenderer } = useDevice();
   const file = source.data;

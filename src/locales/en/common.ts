@@ -5,7 +5,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
   loading: 'Loading',

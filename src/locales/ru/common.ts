@@ -5,7 +5,6 @@ export const common = {
   close: 'Закрыть',
   delete: 'Удалить',
   done: 'Готово',
-  remove: 'Убрать',
   retry: 'Повторить',
   save: 'Сохранить',
   loading: 'Загрузка',
