@@ -46,6 +46,12 @@ export function isColleague({ status, isGuest }: Membership): boolean {
   return status === 'active' && !isGuest;
 }
 
+/** Whether a workspace would keep colleagues, but no admin, without `userId`. */
+export function needsAnotherAdmin(members: Membership[], userId: string): boolean {
+  const others = members.filter((member) => isColleague(member) && member.userId !== userId);
+  return others.length > 0 && others.every(({ role }) => role !== 'admin');
+}
+
 export type MemberKind = WorkspaceRole | 'guest';
 
 export function getMemberKind({ role, isGuest }: Membership): MemberKind {

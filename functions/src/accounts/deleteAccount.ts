@@ -4,7 +4,7 @@ import { requireRecentSignIn } from './recentSignIn';
 import { assertThat } from '../../../core/errors';
 import { LIMITS } from '../../../core/limits';
 import { queryUserMemberships, queryWorkspaceMemberships } from '../../../core/queries/workspaces';
-import { getMembershipId } from '../../../core/schemas/workspace';
+import { getMembershipId, needsAnotherAdmin } from '../../../core/schemas/workspace';
 import type { CallerContext, CallHandler } from '../server/context';
 import { deferCleanup } from '../server/deferCleanup';
 import { fetchAllRecords } from '../store/fetchAllRecords';
@@ -40,10 +40,9 @@ async function stageWorkspaceExit(context: CallerContext, workspaceId: string): 
       queryWorkspaceMemberships({ workspaceId }),
       LIMITS.workspaceMembers,
     );
-    for (const member of members.filter(({ userId }) => userId !== caller.id)) {
-      if (member.status === 'invited') stageMemberRemoval(context, member);
-      else assertThat(member.isGuest, 'last_admin');
-    }
+    assertThat(!needsAnotherAdmin(members, caller.id), 'last_admin');
+    for (const member of members.filter(({ status }) => status === 'invited'))
+      stageMemberRemoval(context, member);
   }
   stageMemberRemoval(context, membership);
 }
