@@ -28,8 +28,6 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** Adjoins the first row, and is left out while there is none. */
   columnHeader?: ReactNode;
-  /** Uses two columns in a wide window. */
-  isGrid?: boolean;
   rowGap?: number;
 }
 
@@ -43,7 +41,6 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   columnHeader,
-  isGrid,
   rowGap = SPACE.md,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
@@ -69,7 +66,6 @@ export function PagedList<Item extends { id: string }>({
       <FlashList
         data={items}
         keyExtractor={(item) => item.id}
-        numColumns={isGrid && isWide ? 2 : 1}
         renderItem={({ item, index }) => (
           <View style={[styles.cell, { paddingBottom: rowGap }]}>{renderItem(item, index)}</View>
         )}

@@ -20,7 +20,7 @@ export function FilingEntryCard({ entry }: { entry: FilingEntry }) {
   const { formatDate, formatDateTime } = useFormat();
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.row}>
         <FilingChip status={getEntryStatus(entry)} />
         {'isCorrection' in entry && (
@@ -73,7 +73,6 @@ function ReceiptButton({ filingId, receipt }: { filingId: string; receipt: FileI
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { flexGrow: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xxl, rowGap: SPACE.sm },
   footer: {
     marginTop: 'auto',

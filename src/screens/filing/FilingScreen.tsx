@@ -56,7 +56,6 @@ function FilingTracker({ state }: { state: DocumentState }) {
       title={t('filing.title')}
       subtitle={state.title}
       footer={buttons.length > 0 && buttons}
-      width="content"
       isScrollable={false}
     >
       {state.filingStatus ? (
@@ -86,7 +85,6 @@ function FilingLog({ documentId, status }: { documentId: string; status: FilingS
   return (
     <PagedList
       source={entries}
-      isGrid
       header={
         <View style={styles.header}>
           <FilingStatusCard status={status} />

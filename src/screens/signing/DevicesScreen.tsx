@@ -26,10 +26,9 @@ export function DevicesScreen() {
   );
 
   return (
-    <Screen title={t('signing.devices.title')} width="content" isScrollable={false}>
+    <Screen title={t('signing.devices.title')} isScrollable={false}>
       <PagedList
         source={{ ...registeredKeys, data: keys }}
-        isGrid
         header={keys?.length ? introduction : undefined}
         empty={
           <EmptyState

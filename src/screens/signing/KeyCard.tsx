@@ -26,7 +26,7 @@ export function KeyCard({ signingKey, isThisDevice, onRevoke }: KeyCardProps) {
   const isActive = revokedAt === null;
 
   return (
-    <Card role="group" aria-label={deviceName} style={styles.card}>
+    <Card role="group" aria-label={deviceName}>
       <View style={styles.heading}>
         <IconTile icon="key-outline" tone={isActive ? 'primary' : 'neutral'} />
         <View style={styles.titles}>
@@ -67,8 +67,7 @@ export function KeyCard({ signingKey, isThisDevice, onRevoke }: KeyCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-  heading: { flexGrow: 1, flexDirection: 'row', gap: SPACE.md },
+  heading: { flexDirection: 'row', gap: SPACE.md },
   titles: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   revokeButton: { marginLeft: 'auto', marginVertical: -SPACE.sm },

@@ -55,7 +55,7 @@ export function MemberCard({ member, onPress }: { member: Membership; onPress: (
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, gap: 2 },
   heading: {
     flexDirection: 'row',

@@ -66,7 +66,6 @@ export function MemberList() {
       <PagedList
         key={filter}
         source={{ ...members, data: matches }}
-        isGrid
         header={
           showsFormerMembers && (
             <FormerMemberList formerMembers={formerMembers} onSelect={setFormerOwner} />

@@ -28,7 +28,6 @@ export function MembersScreen() {
     <Screen
       title={t('workspaces.members.title')}
       subtitle={workspaceName}
-      width="content"
       isScrollable={false}
       footer={
         <FooterButton
