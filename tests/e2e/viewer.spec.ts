@@ -109,6 +109,15 @@ test('a double tap zooms in, and Ctrl with the wheel zooms out', async ({ openAp
   await expect.poll(() => getZoom(page)).toBeLessThan(2);
 });
 
+test('each of two quick taps on a zoom button counts', async ({ openApp }) => {
+  const page = await openApp(getFileOptions(linkedDocumentId));
+  await waitForDrawnPage(page);
+
+  await page.getByRole('button', { name: 'Zoom in' }).dblclick({ delay: 50 });
+
+  await expect.poll(() => getZoom(page)).toBeGreaterThan(2);
+});
+
 test('the keyboard turns pages', async ({ openApp }) => {
   const page = await openApp(getFileOptions(linkedDocumentId));
   await waitForDrawnPage(page);

@@ -70,12 +70,14 @@ export function ViewerToolbar({
           <IconButton
             icon="remove"
             label={t('viewer.zoomOut')}
+            isRepeatable
             disabled={zoom <= MIN_ZOOM}
             onPress={() => onZoomBy(1 / ZOOM_STEP_FACTOR)}
           />
           <IconButton
             icon="add"
             label={t('viewer.zoomIn')}
+            isRepeatable
             disabled={zoom >= MAX_ZOOM}
             onPress={() => onZoomBy(ZOOM_STEP_FACTOR)}
           />
