@@ -9,8 +9,8 @@ import { useIsWide, useTopInset } from '../hooks/useLayout';
 
 const COLLAPSE_DURATION_MS = 200;
 const COLLAPSED_TITLE_SCALE = 0.8;
-/** Fits two lines of the subtitle at its largest font scale. */
-const MAX_COLLAPSIBLE_HEIGHT = 64;
+/** Fits three lines of the subtitle at its largest font scale. */
+const MAX_COLLAPSIBLE_HEIGHT = 96;
 
 export interface HeroHeaderProps {
   title: string;
@@ -71,7 +71,7 @@ export function HeroHeader({
                 <AppText
                   variant="small"
                   color={FIXED_COLORS.onDarkSecondary}
-                  numberOfLines={2}
+                  numberOfLines={3}
                   maxFontSizeMultiplier={1.5}
                 >
                   {subtitle}

@@ -34,7 +34,7 @@ export function ListRow({
   const itemProps = {
     title,
     description: subtitle,
-    titleNumberOfLines: 3,
+    titleNumberOfLines: 0,
     descriptionNumberOfLines: 0,
     left: () => (icon ? <IconTile icon={icon} tone={tone} /> : leading),
     titleStyle: TYPOGRAPHY.strong,

@@ -96,7 +96,7 @@ export function Screen({
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="caption" isSecondary numberOfLines={1}>
+            <AppText variant="caption" isSecondary numberOfLines={1} ellipsizeMode="middle">
               {subtitle}
             </AppText>
           )}
