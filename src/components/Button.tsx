@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
 
@@ -44,6 +45,7 @@ export function Button({
   'aria-label': accessibilityLabel,
   ...pressProps
 }: ButtonProps) {
+  const { t } = useTranslation();
   const { text, fill } = getButtonColors(useTheme())[variant];
 
   function handlePress(): void {
@@ -72,6 +74,8 @@ export function Button({
           mode="contained"
           compact
           accessibilityLabel={accessibilityLabel}
+          // Paper puts `aria-busy` on the surface around the button, which a phone does not read.
+          accessibilityHint={isBusy ? t('common.loading') : undefined}
           aria-busy={isBusy}
           icon={renderContent}
           textColor={text}

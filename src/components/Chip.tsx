@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
@@ -19,15 +19,19 @@ export function Chip({
   icon?: IconName;
 }) {
   const { text, fill } = useTheme().tones[tone];
+  // Paper marks a chip with no `onPress` as disabled, so a screen reader gets the frame instead.
   return (
-    <PaperChip
-      accessibilityRole="text"
-      icon={icon && (() => <Icon name={icon} size={14} color={text} />)}
-      style={[styles.chip, { backgroundColor: fill }]}
-      textStyle={[styles.label, icon && styles.labelAfterIcon, { color: text }]}
-    >
-      {label}
-    </PaperChip>
+    <View accessible aria-label={label} style={styles.frame}>
+      <PaperChip
+        importantForAccessibility="no-hide-descendants"
+        accessibilityRole="text"
+        icon={icon && (() => <Icon name={icon} size={14} color={text} />)}
+        style={[styles.chip, { backgroundColor: fill }]}
+        textStyle={[styles.label, icon && styles.labelAfterIcon, { color: text }]}
+      >
+        {label}
+      </PaperChip>
+    </View>
   );
 }
 
@@ -37,7 +41,8 @@ export const StatusChip = memo(function StatusChip({ status }: { status: Documen
 });
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '100%', borderWidth: 0, borderRadius: RADIUS.pill },
+  frame: { maxWidth: '100%' },
+  chip: { borderWidth: 0, borderRadius: RADIUS.pill },
   label: { ...TYPOGRAPHY.badge, marginVertical: SPACE.xs, marginLeft: 10, marginRight: 10 },
   labelAfterIcon: { marginLeft: SPACE.xs },
 });

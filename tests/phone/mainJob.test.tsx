@@ -4,7 +4,7 @@ import { expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { expectScreenWithText, launchApp, pressControl } from './support/app';
+import { expectScreenWithText, launchApp, listBareStrings, pressControl } from './support/app';
 import { COORDINATOR, DRAFT, readStoredFile, SIGNER } from './support/recordedData';
 import { writeTemporaryFile } from '../../src/device/phone/temporaryFiles';
 
@@ -31,7 +31,8 @@ it('takes a PDF through upload, route, approval, signature and verification', as
   await pressControl('Add signer');
   await pressControl(SIGNER.fullName);
   await pressControl('Send');
-  await expectScreenWithText('Under review');
+  expect((await screen.findAllByLabelText('Under review')).at(-1)).toBeEnabled();
+  expect(listBareStrings()).toEqual([]);
 
   await openFromInboxOf(COORDINATOR);
   await pressControl('Approve');
