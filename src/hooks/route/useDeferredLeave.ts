@@ -1,5 +1,5 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { areLeaveGuardsBypassed } from '../../utils/leaveGuardBypass';
 import { useAppNavigation } from '../useAppNavigation';
@@ -10,18 +10,23 @@ import { useAppNavigation } from '../useAppNavigation';
  */
 export function useDeferredLeave(isSaving: boolean, hasSaveFailed: boolean): boolean {
   const navigation = useAppNavigation();
-  const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);
-  if (deferredAction && hasSaveFailed) setDeferredAction(null);
+  const deferredActionRef = useRef<NavigationAction>(null);
+  const [isLeaving, setIsLeaving] = useState(false);
+  if (isLeaving && !isSaving) setIsLeaving(false);
 
   usePreventRemove(isSaving, ({ data: { action } }) => {
     if (areLeaveGuardsBypassed()) return navigation.dispatch(action);
     // React Navigation marks `action` to skip this screen's guards, which must still ask about other input.
     const { type, payload, source, target } = action;
-    setDeferredAction({ type, payload, source, target });
+    deferredActionRef.current = { type, payload, source, target };
+    setIsLeaving(true);
   });
   useEffect(() => {
-    if (deferredAction && !isSaving) navigation.dispatch(deferredAction);
-  }, [deferredAction, isSaving, navigation]);
+    const action = deferredActionRef.current;
+    if (!action || isSaving) return;
+    deferredActionRef.current = null;
+    if (!hasSaveFailed) navigation.dispatch(action);
+  }, [isSaving, hasSaveFailed, navigation]);
 
-  return deferredAction !== null && isSaving;
+  return isLeaving;
 }
