@@ -71,6 +71,23 @@ export const CONTINUITY_FORMS: HazardTable = {
     };
   },
 
+  async 'I am back'() {
+    const { team, owner, signer, deputy, workspaceId, openOptions, remove } =
+      await arrangeTeam('/account');
+    const until = Date.parse('2099-03-01T12:00Z');
+    await owner.call('setAbsence', { workspaceId, deputyId: deputy.userId, until });
+    return {
+      openOptions,
+      openers: [/^Away until/],
+      confirm: 'I am back',
+      request: 'endAbsence',
+      readStored: async () => (await readMembership(team, owner)).absence?.until === until,
+      result: false,
+      changeElsewhere: () => remove(signer),
+      isOtherChangeKept: async () => (await readMembership(team, signer)) === undefined,
+    };
+  },
+
   async 'Transfer documents'() {
     const {
       signer,

@@ -213,4 +213,25 @@ export const DOCUMENT_FORMS: HazardTable = {
       refusalText: errors.filing_not_allowed,
     };
   },
+
+  async 'Correct the answer'() {
+    const { documentId, owner, openAs, readLastEntry, recordFiling } = await arrangeFiling();
+    await recordFiling();
+    await owner.call('recordFilingOutcome', {
+      documentId,
+      outcome: 'rejected',
+      reason: 'No stamp',
+    });
+    return {
+      openOptions: openAs(owner, '/filing'),
+      openers: ['Correct the answer'],
+      completeForm: (sheet) => sheet.getByRole('radio', { name: 'Rejected' }).click(),
+      field: { label: 'Reason' },
+      confirm: 'Save',
+      request: 'recordFilingOutcome',
+      readStored: async () => (await readLastEntry()).reason,
+      changeElsewhere: recordFiling,
+      refusalText: errors.filing_not_allowed,
+    };
+  },
 };

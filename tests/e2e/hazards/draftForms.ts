@@ -2,7 +2,7 @@ import type { HazardTable } from './hazardForm';
 import { errors } from '../../../src/locales/en/errors';
 import { createPdf } from '../../support/pdfs';
 import { createTeam, listDocumentRows, type Team } from '../../support/team';
-import { getButton, pickPdf } from '../support/documents';
+import { buildRoute, getButton, pickPdf } from '../support/documents';
 import { createPlannedDraft } from '../support/routeEditor';
 
 async function listRouteNames({ server, workspaceId }: Team): Promise<string[]> {
@@ -82,6 +82,40 @@ export const DRAFT_FORMS: HazardTable = {
       readStored: async () => (await readState()).message,
       changeElsewhere: otherDevice.changeElsewhere,
       refusalText: /another device/,
+    };
+  },
+
+  async 'Send a stack'() {
+    const team = await createTeam();
+    const { owner, workspaceId } = team;
+    const { folderId } = await owner.call('createFolder', { workspaceId, name: 'Leases' });
+    // The refused file leaves one document, and so one request.
+    const files = [
+      { name: 'Lease.pdf', mimeType: 'application/pdf', buffer: await createPdf() },
+      { name: 'Notes.pdf', mimeType: 'application/pdf', buffer: Buffer.from('notes') },
+    ];
+    const readState = async () => team.readState((await listDocumentRows(team))[0].id);
+    return {
+      openOptions: { user: owner, workspaceId, path: '/new' },
+      async preparePage(page) {
+        const fileChooser = page.waitForEvent('filechooser');
+        await page.getByRole('button', { name: 'Upload PDF' }).click();
+        await (await fileChooser).setFiles(files);
+        await getButton(page, 'Change').waitFor();
+        await getButton(page, 'Continue').click();
+        await buildRoute(page, [{ participants: [['signer', 'Olivia Owner']] }]);
+        await page.getByText('Ready to send').waitFor();
+        await getButton(page, 'Send 1 document').waitFor();
+      },
+      field: { label: 'Message to participants' },
+      confirm: 'Send 1 document',
+      request: 'sendDocument',
+      lostRequestText: errors.connection_needed,
+      successText: '1 of 2 sent',
+      readStored: async () => (await readState()).message,
+      changeElsewhere: async () =>
+        owner.call('moveDocument', { documentId: (await readState()).id, folderId }),
+      isOtherChangeKept: async () => (await readState()).folderId === folderId,
     };
   },
 
