@@ -69,6 +69,7 @@ test('a document goes from upload to verified by keyboard alone', async ({ openA
   await pressByKeyboard(getButton(sheet, 'Sign document'));
 
   await expectStatus(page, 'Signed');
+  await pressByKeyboard(getButton(page, 'More actions'));
   await pressByKeyboard(getButton(page, 'Verify'));
   await expect(page.getByText('All signatures are valid')).toBeVisible();
 });

@@ -58,7 +58,7 @@ test('a desk shows twelve whole rows of the Inbox, a folder and a search', async
   const page = await openApp({ ...session, path: '/?tab=sent', viewport: DESK_VIEWPORT });
   for (const name of ['Inbox', 'Folders', 'Search']) {
     await page.getByRole('tab', { name }).click();
-    await expect(page.getByRole('heading', { name })).toBeVisible();
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
     await expect.poll(() => countWholeRows(page), name).toBeGreaterThanOrEqual(12);
   }
 });
