@@ -120,7 +120,7 @@ test('an emptied date field leaves that end of the range open', async ({ openApp
   await expect(page.getByText('Found: 1')).toBeVisible();
   await expect(getDocumentCard(page, 'Old lease')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Created: Up to' }).click();
+  await page.getByRole('button', { name: 'Created: up to' }).click();
   await page.getByLabel('From', { exact: true }).fill('2020-06-01');
   await getButton(page, 'Clear the end date').click();
   await getButton(page, 'Show documents').click();

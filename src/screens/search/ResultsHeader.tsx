@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     marginBottom: -SPACE.sm,
     marginRight: -SPACE.sm,
   },
-  summary: { flexGrow: 1, paddingLeft: SPACE.xs },
+  summary: { flexGrow: 1, paddingLeft: SPACE.xs, paddingVertical: SPACE.xs },
   actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });
