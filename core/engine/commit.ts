@@ -57,7 +57,8 @@ export function prepareCommit(transition: Transition, command: Command): Commit 
 function createNotices({ state, notices }: Transition, command: Command): Notice[] {
   return notices.flatMap(({ type, userIds, detail = null, actor = command.actor }) =>
     userIds.map((userId) => ({
-      id: `${getNextRecordId(state)}_${type}_${userId}`,
+      // One commit can tell a recipient the same thing about several people.
+      id: `${getNextRecordId(state)}_${type}_${userId}_${actor.userId}`,
       userId,
       workspaceId: state.workspaceId,
       documentId: state.id,

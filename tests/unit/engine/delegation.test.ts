@@ -4,6 +4,7 @@ import { createPerson, EngineDriver, INITIATOR_ID } from './engineDriver';
 import { verifyAuditChain } from '../../../core/audit/verifyChain';
 import { DAY_MS } from '../../../core/durations';
 import { applyAbsences, previewAbsences } from '../../../core/engine/absences';
+import { selectCurrentNotices } from '../../../core/engine/currentNotices';
 import { delegateOwnTurns, takeBackOwnTurns } from '../../../core/engine/delegation';
 import { detachRemovedMember } from '../../../core/engine/memberChanges';
 import { findDenialCode } from '../../../core/engine/permissions';
@@ -129,6 +130,18 @@ describe('a Send to someone who is away', () => {
     const driver = createSentDocument(colleagues);
     expect(getPendingIds(driver.state)).toEqual(['ann', 'bob']);
     expect(listNotices(driver.commits.at(-1))).toContain('deputy_unavailable to initiator');
+  });
+
+  it('tells the initiator of each person whose turn stays', () => {
+    const driver = createSentDocument([createAbsentee(ann, dee), createAbsentee(bob, dee)]);
+    const queued = driver.commits
+      .at(-1)
+      .notices.filter(({ userId }) => userId === INITIATOR_ID)
+      .map((notice) => ({ notice }));
+
+    const sent = selectCurrentNotices(queued, [driver.state]);
+
+    expect(sent.map(({ notice }) => notice.actorId)).toEqual(['ann', 'bob']);
   });
 
   it('gives a shared deputy only one of two turns, as the preview says', () => {
