@@ -31,12 +31,18 @@ export function toGuestView(state: DocumentState): GuestView {
   });
 }
 
+/** Whether the interruption would tell guests who has left the workspace, or who has succeeded them. */
+export function isInterruptionInternal({ interruption, sender }: DocumentState): boolean {
+  if (interruption?.cause === 'recalled') return interruption.person.userId !== sender.userId;
+  return interruption?.cause === 'member_removed';
+}
+
 /** A guest learns that the round has ended, and never why. */
-function redactInterruption({ interruption, sender }: DocumentState): Interruption | null {
-  if (!interruption) return null;
-  const { cause, person, at } = interruption;
-  return cause === 'member_removed'
-    ? { cause: 'recalled', person: sender, comment: null, at }
+function redactInterruption(state: DocumentState): Interruption | null {
+  if (!state.interruption) return null;
+  const { cause, person, at } = state.interruption;
+  return isInterruptionInternal(state)
+    ? { cause: 'recalled', person: state.sender, comment: null, at }
     : { cause, person, comment: null, at };
 }
 

@@ -1,5 +1,5 @@
 import type { CollectionRecord } from '../collections';
-import { toGuestView } from './guestView';
+import { isInterruptionInternal, toGuestView } from './guestView';
 import { getReminderTime } from './reminders';
 import {
   getReaderIds,
@@ -31,9 +31,8 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     onBehalfOf ? [[userId, onBehalfOf] as const] : [],
   );
   const readerIds = getReaderIds(state);
-  // Guests read the row, and must not learn who has left the workspace.
-  const isInterruptionInternal =
-    state.interruption?.cause === 'member_removed' && state.guestIds.length > 0;
+  // Guests read the whole row.
+  const isInterruptionHidden = state.guestIds.length > 0 && isInterruptionInternal(state);
   return {
     id: state.id,
     workspaceId: state.workspaceId,
@@ -68,7 +67,7 @@ export function toDocumentRow(state: DocumentState): DocumentRow {
     pendingNames: pending.map(({ fullName }) => fullName),
     ...(delegations.length > 0 && { pendingDelegators: Object.fromEntries(delegations) }),
     ...(interruption &&
-      !isInterruptionInternal && {
+      !isInterruptionHidden && {
         interruptedBy: {
           cause: interruption.cause,
           fullName: interruption.person.fullName,

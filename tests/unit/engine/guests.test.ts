@@ -7,7 +7,9 @@ import { appendComment } from '../../../core/engine/commenting';
 import type { Commit } from '../../../core/engine/commit';
 import { editDetails } from '../../../core/engine/drafting';
 import { expandGuestView, toGuestView } from '../../../core/engine/guestView';
+import { transferOwnership } from '../../../core/engine/ownership';
 import { isAllowed } from '../../../core/engine/permissions';
+import { toDocumentRow } from '../../../core/engine/projections';
 import { createSequentialStep } from '../../support/routes';
 
 const [colleague, guest] = ['colleague', 'guest'].map(createPerson);
@@ -20,8 +22,8 @@ function createSentDocument(steps = GUEST_FIRST) {
   return driver;
 }
 
-function recallDocument(driver: EngineDriver) {
-  return driver.apply(INITIATOR_ID, (state, command) => recallRound(state, command, 'Too dear'));
+function recallDocument(driver: EngineDriver, userId = INITIATOR_ID) {
+  return driver.apply(userId, (state, command) => recallRound(state, command, 'Too dear'));
 }
 
 function requestChanges(driver: EngineDriver, userId = guest.userId) {
@@ -86,6 +88,19 @@ it('a guest cannot be an observer', () => {
   expect(() => createSentDocument(steps)).toThrow(
     expect.objectContaining({ code: 'route_guest_observer' }),
   );
+});
+
+it.each([
+  ['guest view', toGuestView],
+  ['row', toDocumentRow],
+])('the %s does not name a successor who has recalled the document', (_, project) => {
+  const driver = createSentDocument();
+  const successor = createPerson('successor');
+  driver.apply('admin', (state) => transferOwnership(state, successor));
+
+  recallDocument(driver, successor.userId);
+
+  expect(JSON.stringify(project(driver.state))).not.toContain(successor.fullName);
 });
 
 describe("a guest's notices", () => {
