@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../core/durations';
 import { toDocumentRow } from '../../core/engine/projections';
 import { queryOwnedDocuments } from '../../core/queries/succession';
 import { queryFormerMembers } from '../../core/queries/workspaceRecords';
+import { fetchFileUrl } from '../../dev/client/postCallable';
 import { MAX_INLINE_DOCUMENTS } from '../../functions/src/server/deferCleanup';
 import { fetchAllRecords } from '../../functions/src/store/fetchAllRecords';
 import { UnitOfWork } from '../../functions/src/store/UnitOfWork';
@@ -168,6 +169,17 @@ describe('a transfer', () => {
     expect(await countOwned(signer)).toBe(1);
     const notices = await listRecords('notices', documentId);
     expect(notices.map(({ userId }) => userId)).not.toContain(admin.userId);
+  });
+
+  it("leaves no trace of a confidential document in the admin's personal data", async () => {
+    const { admin, leaver, heir, documentId, remove } = await createDeparture({
+      isConfidential: true,
+    });
+    await remove(leaver, heir.userId);
+
+    const { url } = await admin.call('getPersonalDataUrl', {});
+
+    expect(await (await fetchFileUrl(url)).text()).not.toContain(documentId);
   });
 
   it('gives a confidential document with no reader left to the successor', async () => {

@@ -47,7 +47,9 @@ async function collectPersonalData(context: CallerContext) {
     signatures: await fetchAllRecords(context, queryUserSignatures(owner)),
     comments: await fetchAllRecords(context, queryUserComments(owner)),
     notices: notices.filter(isInActiveWorkspace),
+    // A transfer is logged under its admin, also on confidential documents that they must not know of.
     history: events
+      .filter(({ action }) => action !== 'transferred')
       .map(({ at, documentId, action, detail }) => ({ at, documentId, action, detail }))
       .sort((first, second) => first.at - second.at),
   };
