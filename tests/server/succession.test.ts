@@ -218,26 +218,33 @@ describe('a transfer', () => {
     expect(await heir.downloadFile(documentId, 1)).toEqual(bytes);
   });
 
-  it('moves team routes too', async () => {
-    const { server, leaver, heir, workspaceId, steps, remove } = await createDeparture();
-    const { userId } = leaver;
-    const route = {
-      id: `${userId}_team`,
-      userId,
-      workspaceId,
-      name: 'Standard',
-      steps,
-      isShared: true,
-    };
-    await server.db.doc(`savedRoutes/${route.id}`).set(route);
+  it.each(['leaveWorkspace', 'deleteAccount'] as const)(
+    'moves team routes after %s',
+    async (name) => {
+      const { server, leaver, heir, workspaceId, steps, transfer } = await createDeparture();
+      const { userId } = leaver;
+      const route = {
+        id: `${userId}_team`,
+        userId,
+        workspaceId,
+        name: 'Standard',
+        steps,
+        isShared: true,
+      };
+      await server.db.doc(`savedRoutes/${route.id}`).set(route);
+      await leaver.call(name, { workspaceId });
 
-    await remove(leaver, heir.userId);
+      await transfer();
 
-    const { docs } = await server.db.collection('savedRoutes').where('isShared', '==', true).get();
-    expect(docs.map((snapshot) => snapshot.data())).toEqual([
-      { ...route, id: expect.stringMatching(`^${heir.userId}_`), userId: heir.userId },
-    ]);
-  });
+      const { docs } = await server.db
+        .collection('savedRoutes')
+        .where('isShared', '==', true)
+        .get();
+      expect(docs.map((snapshot) => snapshot.data())).toEqual([
+        { ...route, id: expect.stringMatching(`^${heir.userId}_`), userId: heir.userId },
+      ]);
+    },
+  );
 
   it('refuses a second successor while it runs', async () => {
     const { signer, remove, transfer, copyDocument } = await createDeparture();

@@ -78,9 +78,9 @@ export const account = {
     question: 'Delete your account?',
     erasedTitle: 'Erased for good',
     erased:
-      'Your profile, banking and company details, drafts, saved routes, notifications and push tokens. You leave every workspace, and documents that still need you go back to their initiators.',
+      'Your profile, banking and company details, drafts, private routes, notifications and push tokens. You leave every workspace, and documents that still need you go back to their initiators.',
     keptTitle: 'What stays',
-    kept: 'The documents that you sent. Your signatures, comments and history on sent documents stay under your name, and can still be verified.',
+    kept: 'The documents that you sent, and your team routes. Your signatures, comments and history on sent documents stay under your name, and can still be verified.',
     lastAdmin: 'You are the only admin of “{{workspaceName}}”.',
     confirm: 'Delete for good',
     done: 'Your account has been deleted',
