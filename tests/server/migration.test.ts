@@ -80,6 +80,16 @@ describe('before the schedule has run', () => {
     await expectCurrentFormat(documentId);
   });
 
+  it("a removal ends the member's shares", async () => {
+    const { id: documentId, shares } = store.documentStates.find(
+      (state) => state.shares.length > 0,
+    );
+
+    await initiator.call('removeMember', { workspaceId, userId: shares[0].userId });
+
+    expect((await readDocumentState(server, documentId)).shares).toEqual([]);
+  });
+
   it('the rules show a sent row to members alone, and a draft to nobody else', async () => {
     const guest = await createUser('Greta Guest', server);
     await initiator.addGuest(workspaceId, guest);

@@ -25,7 +25,7 @@ export async function migrateDocuments(parts: ServerParts): Promise<void> {
   );
 }
 
-function migrateDocument(parts: ServerParts, documentId: string): Promise<void> {
+export function migrateDocument(parts: ServerParts, documentId: string): Promise<void> {
   return runUnitOfWork(parts, async (context) => {
     const state = await context.store.get('documentStates', documentId);
     if (state && state.formatVersion < FORMAT_VERSION) storeState(context, state, state);

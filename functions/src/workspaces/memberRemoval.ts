@@ -1,16 +1,23 @@
 import { stageSuccession, type Succession } from './succession';
 import { detachRemovedMember } from '../../../core/engine/memberChanges';
 import { queryDueMemberRemovals } from '../../../core/queries/schedule';
-import { queryAttachedDocuments, queryEditableDocuments } from '../../../core/queries/workspaces';
+import {
+  queryAttachedDocuments,
+  queryEditableDocuments,
+  queryRoutedDocuments,
+} from '../../../core/queries/workspaces';
 import { pickPerson } from '../../../core/schemas/user';
 import { isColleague, type MemberRemoval, type Membership } from '../../../core/schemas/workspace';
 import { changeDocumentAsSystem } from '../documents/changeDocumentAsSystem';
 import { deleteUnsentWork } from '../documents/deleteUnsentWork';
+import { isWorkspaceMigrating } from '../documents/getMigrationStatus';
+import { migrateDocument } from '../documents/migrateDocuments';
 import { runAsBatch } from '../outbox/batches';
 import type { StoreContext } from '../server/context';
 import { deferCleanup, MAX_INLINE_DOCUMENTS } from '../server/deferCleanup';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
+import { UnitOfWork } from '../store/UnitOfWork';
 
 /**
  * Access ends with the commit, and the documents are handled after it. A concurrent Send or new
@@ -42,6 +49,7 @@ export async function finishMemberRemoval(
   parts: ServerParts,
   removal: MemberRemoval,
 ): Promise<void> {
+  await migrateMemberDocuments(parts, removal);
   await runAsBatch(parts, `removal_${removal.id}`, (batchParts) =>
     forEachRecord(parts, queryAttachedDocuments(removal), async ({ id }) => {
       if (await hasRejoined(parts, removal)) return;
@@ -54,6 +62,15 @@ export async function finishMemberRemoval(
     if (!(await hasRejoined(parts, removal))) await deleteUnsentWork(parts, id);
   });
   await parts.db.collection('memberRemovals').doc(removal.id).delete();
+}
+
+/** A row of format version 1 has no `sharedWithIds`, so `queryAttachedDocuments` would miss its shares. */
+async function migrateMemberDocuments(parts: ServerParts, removal: MemberRemoval): Promise<void> {
+  const context = { ...parts, store: new UnitOfWork(parts.db) };
+  if (await isWorkspaceMigrating(context, removal.workspaceId))
+    await forEachRecord(parts, queryRoutedDocuments(removal), ({ id }) =>
+      migrateDocument(parts, id),
+    );
 }
 
 /** Finishes the removals that were too large for their call, or were interrupted. */
