@@ -137,6 +137,19 @@ describe('after an outage', () => {
 
     expect(team.getSubjects(signer)).toEqual([SIGNATURE_SUBJECT]);
   });
+
+  test('a delivery of format 1 drops only the notices of a workspace that was left', async () => {
+    const { team, signer, endOutage } = await startOutage();
+    const [delivery] = (await team.server.db.collection('deliveries').get()).docs;
+    const [message] = delivery.get('messages');
+    const notice = { ...message.notice, id: 'other', workspaceId: 'left', documentTitle: 'Merger' };
+    const messages = [message, { ...message, notice }];
+    await delivery.ref.update({ queueId: FieldValue.delete(), messages });
+
+    await endOutage();
+
+    expect(team.getSubjects(signer)).toEqual([SIGNATURE_SUBJECT]);
+  });
 });
 
 describe('concurrent senders', () => {

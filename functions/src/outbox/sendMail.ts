@@ -11,17 +11,20 @@ import { INVITEE_MAIL_QUOTA } from '../workspaces/invitationLimits';
 /** One attempt at a queue. Its `store` only reads. */
 export interface SendContext extends StoreContext {
   deliveryIds: string[];
+  /** Set for notices, of which the same deliveries can make one mail per workspace. */
+  workspaceId?: string;
 }
 
 /** Each outcome but `delayed` ends a delivery. A failure that is worth a retry is thrown. */
 export type SendOutcome = 'sent' | 'refused' | 'delayed' | 'obsolete';
 
 export async function sendMail(
-  { mailer, settings, deliveryIds }: SendContext,
+  { mailer, settings, deliveryIds, workspaceId = '' }: SendContext,
   mail: Mail,
 ): Promise<'sent' | 'refused'> {
   // A mailbox drops a repeated Message-ID, so a digest that has grown since a crash needs a new one.
-  const messageId = `<${hashText(deliveryIds.join())}@${new URL(settings.appUrl).hostname}>`;
+  const localPart = hashText(deliveryIds.join() + workspaceId);
+  const messageId = `<${localPart}@${new URL(settings.appUrl).hostname}>`;
   try {
     await mailer.send({ ...mail, messageId });
     return 'sent';

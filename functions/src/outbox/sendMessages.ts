@@ -1,7 +1,7 @@
 import { sendInvitationMail } from './sendInvitationMail';
-import { sendMail, type SendOutcome } from './sendMail';
+import { type SendContext, sendMail, type SendOutcome } from './sendMail';
 import { sendNoticeMail, sendNoticePush } from './sendNotices';
-import type { Delivery } from '../../../core/schemas/outbox';
+import type { Delivery, MessageOfKind } from '../../../core/schemas/outbox';
 import { renderNewKeyMail } from '../mail/newKeyMail';
 import type { ServerParts } from '../server/parts';
 import { UnitOfWork } from '../store/UnitOfWork';
@@ -20,8 +20,7 @@ export async function sendMessages(
   switch (latest?.kind) {
     case 'notice': {
       const notices = messages.filter((message) => message.kind === 'notice');
-      const send = channel === 'push' ? sendNoticePush : sendNoticeMail;
-      return send(context, latest.notice, notices);
+      return sendNoticesByWorkspace(context, channel, notices);
     }
     case 'invitation':
       return sendInvitationMail(context, latest);
@@ -34,4 +33,20 @@ export async function sendMessages(
     case undefined:
       return 'obsolete';
   }
+}
+
+/** A queue has one workspace, but a delivery of format version 1 can mix several. */
+async function sendNoticesByWorkspace(
+  context: SendContext,
+  channel: Delivery['channel'],
+  messages: MessageOfKind<'notice'>[],
+): Promise<SendOutcome> {
+  const send = channel === 'push' ? sendNoticePush : sendNoticeMail;
+  const recipients = new Map(messages.map(({ notice }) => [notice.workspaceId, notice.userId]));
+  const outcomes: SendOutcome[] = [];
+  for (const [workspaceId, userId] of recipients) {
+    const queued = messages.filter(({ notice }) => notice.workspaceId === workspaceId);
+    outcomes.push(await send({ ...context, workspaceId }, { workspaceId, userId }, queued));
+  }
+  return outcomes.includes('delayed') ? 'delayed' : (outcomes[0] ?? 'obsolete');
 }
