@@ -36,10 +36,15 @@ async function prepareRequests() {
   };
 
   const { parts, sendMail } = server;
+  const { fileUrlSecret, signInCodeSecret } = parts.settings;
   const readSeal = vi.spyOn(parts, 'getSealCredentials');
   const spies = {
-    FILE_URL_SECRET: vi.spyOn(parts.settings, 'fileUrlSecret', 'get'),
-    SIGN_IN_CODE_SECRET: vi.spyOn(parts.settings, 'signInCodeSecret', 'get'),
+    FILE_URL_SECRET: vi
+      .spyOn(parts.settings, 'fileUrlSecret', 'get')
+      .mockReturnValue(fileUrlSecret),
+    SIGN_IN_CODE_SECRET: vi
+      .spyOn(parts.settings, 'signInCodeSecret', 'get')
+      .mockReturnValue(signInCodeSecret),
     SMTP_PASSWORD: sendMail.mockClear(),
     SEAL_PKCS12_BASE64: readSeal,
     SEAL_PASSWORD: readSeal,
