@@ -97,8 +97,12 @@ export const documentContracts = {
   unshareDocument: defineDocumentMutation({ userId: idSchema }),
   requestAccess: defineDocumentMutation({}),
   declineAccess: defineDocumentMutation({ userId: idSchema }),
-  /** `round` names an earlier round whose file was opened. */
-  logView: defineDocumentMutation({ round: allowAbsent(z.int().positive()) }),
+  logView: defineDocumentMutation({
+    /** An earlier round whose file was opened. */
+    round: allowAbsent(z.int().positive()),
+    /** The same open also downloads the file, and the two requests share one event. */
+    pairsWithDownload: allowAbsent(z.boolean()),
+  }),
   logDownload: defineDocumentMutation({}),
   getMigrationStatus: defineContract(
     'query',

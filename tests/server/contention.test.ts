@@ -24,7 +24,10 @@ it('fifty signatures beside a hundred opens all succeed', async () => {
 
   const outcomes = await countOutcomes([
     ...[...signers, ...signers].map((reader) =>
-      Promise.all([reader.call('logView', { documentId }), reader.downloadFile(documentId)]),
+      Promise.all([
+        reader.call('logView', { documentId, pairsWithDownload: true }),
+        reader.downloadFile(documentId),
+      ]),
     ),
     ...signers.map((signer, index) => signer.call('act', inputs[index])),
   ]);

@@ -19,7 +19,8 @@ async function listViews(documentId: string) {
   return events.filter(({ action }) => action === 'viewed');
 }
 
-const logView = (documentId: string) => signer.call('logView', { documentId });
+const logView = (documentId: string) =>
+  signer.call('logView', { documentId, pairsWithDownload: true });
 const downloadFile = (documentId: string) => signer.downloadFile(documentId);
 
 describe('a download', () => {
@@ -57,7 +58,7 @@ describe('a download', () => {
 
   it("is not covered by another reader's view", async () => {
     const documentId = await sendOriginal();
-    await owner.call('logView', { documentId });
+    await owner.call('logView', { documentId, pairsWithDownload: true });
     await downloadFile(documentId);
     expect(await listViews(documentId)).toHaveLength(2);
   });
@@ -66,6 +67,22 @@ describe('a download', () => {
     const documentId = await sendOriginal();
     await logView(documentId);
     server.clock.advance(MINUTE_MS);
+    await downloadFile(documentId);
+    expect(await listViews(documentId)).toHaveLength(2);
+  });
+});
+
+describe('logView without pairsWithDownload', () => {
+  it('logs a view just after a download', async () => {
+    const documentId = await sendOriginal();
+    await downloadFile(documentId);
+    await signer.call('logView', { documentId });
+    expect(await listViews(documentId)).toHaveLength(2);
+  });
+
+  it('does not cover the download that follows it', async () => {
+    const documentId = await sendOriginal();
+    await signer.call('logView', { documentId });
     await downloadFile(documentId);
     expect(await listViews(documentId)).toHaveLength(2);
   });

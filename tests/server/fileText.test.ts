@@ -70,7 +70,7 @@ describe("a file's text", () => {
     ['is logged again a day after an open', DAY_MS, 2],
   ])('%s', async (_, delayMs, viewCount) => {
     const documentId = await sendOriginal();
-    await signer.call('logView', { documentId });
+    await signer.call('logView', { documentId, pairsWithDownload: true });
     await signer.downloadFile(documentId);
     server.clock.advance(delayMs);
     await fetchText(signer, documentId);

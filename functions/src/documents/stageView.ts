@@ -16,6 +16,7 @@ interface View {
   source: ViewSource;
   /** Null for a draft that has no file yet. */
   file: FileInfo | null;
+  pairsWithDownload?: boolean | null;
 }
 
 /** Stages the `viewed` event of an open. A view of a file that has been restored lifts its block. */
@@ -51,25 +52,25 @@ export function commitView(
 }
 
 /**
- * One open reaches the server as a `logView` call and a download, in either order, and a client
- * can omit either. The first logs the event. This returns true, once, for the other, and for each
+ * An open in the app reaches the server as a download and a `logView` call with `pairsWithDownload`,
+ * in either order. The first logs the event. This returns true, once, for the other, and for each
  * later read of the file's text.
  */
 async function pairWithLoggedView(
   { store, caller, clock }: CallerContext,
   documentId: string,
-  { source, file }: View,
+  { source, file, pairsWithDownload }: View,
 ): Promise<boolean> {
   const id = `${caller.id}_${file?.fileId ?? documentId}`;
   const loggedView = await store.get('unpairedViews', id);
   const now = clock.now();
-  const isTextRead = source === 'text';
-  if (isTextRead && loggedView && loggedView.coversTextUntil > now) return true;
+  if (source === 'text' && loggedView && loggedView.coversTextUntil > now) return true;
 
+  const canPair = source === 'download' || pairsWithDownload;
   const isPaired = Boolean(
-    loggedView && loggedView.source !== source && loggedView.expiresAt > now,
+    canPair && loggedView && loggedView.source !== source && loggedView.expiresAt > now,
   );
-  const expiresAt = isPaired || isTextRead ? 0 : now + PAIRING_WINDOW_MS;
+  const expiresAt = canPair && !isPaired ? now + PAIRING_WINDOW_MS : 0;
   const coversTextUntil = now + TEXT_WINDOW_MS;
   store.save(
     'unpairedViews',

@@ -12,7 +12,7 @@ export function useFileIntegrity(state: DocumentState, file: FileSource) {
   function recheckFile(): void {
     file.refetch();
     // At a view, the server unblocks a file that has been restored.
-    logView({ documentId: state.id });
+    logView({ documentId: state.id, pairsWithDownload: true });
   }
 
   return {

@@ -5,5 +5,8 @@ import { useBackgroundCall } from '../useBackgroundCall';
 /** Logs one view per mount. */
 export function useViewLogging(documentId: string, round?: number): void {
   const logView = useBackgroundCall('logView');
-  useEffect(() => logView({ documentId, round }), [logView, documentId, round]);
+  useEffect(
+    () => logView({ documentId, round, pairsWithDownload: true }),
+    [logView, documentId, round],
+  );
 }
