@@ -171,6 +171,18 @@ describe('one source', () => {
     await expect(server.verifyCode(mail)).resolves.toHaveProperty('token');
   });
 
+  it('writes no rate limit record by guessing at an address that has no code', async () => {
+    const server = await startSignInServer();
+
+    await expect(server.call('verifyCode', { email: EMAIL, code: '123456' })).rejects.toMatchObject(
+      {
+        code: 'code_expired',
+      },
+    );
+
+    expect((await server.db.collection('rateLimits').get()).size).toBe(0);
+  });
+
   it('is not charged for a correct code', async () => {
     const server = await startNearLimit(OFFICE_SOURCE, SOURCE_WRONG_CODE_LIMIT, 1);
     await server.verifyCode(await server.requestMail(createEmail()));

@@ -20,6 +20,8 @@ export const verifyCode: CallHandler<'verifyCode'> = async (callContext) => {
   const { input } = callContext;
   const sourceId = callContext.getSourceId();
   const email = await resolveEmail(callContext, input.email);
+  // No limit counts a call that compares no code, so it must not write to a record that all sources share.
+  await loadUsableCode(callContext, email);
   const reservations = await reserveUses(callContext, [
     [SOURCE_WRONG_CODE_LIMIT, sourceId],
     [SERVICE_WRONG_CODE_LIMIT, getShardId(getAccountId(email))],
@@ -48,12 +50,11 @@ function findExceededLimit({ attemptCount, failureCount }: AttemptCounts): Error
   return attemptCount >= SIGN_IN.attemptsPerCode ? 'code_attempts_exceeded' : null;
 }
 
-async function recordAttempt(context: StoreContext, email: string): Promise<AttemptCounts> {
-  const { store } = context;
-  const id = getAccountId(email);
+/** Refuses the call unless the address has an unexpired code with an attempt left. */
+async function loadUsableCode(context: StoreContext, email: string) {
   const [storedCode, failures] = await Promise.all([
     findUnexpiredCode(context, email),
-    store.get('signInFailures', id),
+    context.store.get('signInFailures', getAccountId(email)),
   ]);
   assertThat(storedCode, 'code_expired');
   const previous = {
@@ -62,10 +63,15 @@ async function recordAttempt(context: StoreContext, email: string): Promise<Atte
   };
   const errorCode = findExceededLimit(previous);
   if (errorCode) throw new AppError(errorCode);
+  return { storedCode, previous };
+}
 
+async function recordAttempt(context: StoreContext, email: string): Promise<AttemptCounts> {
+  const { store } = context;
+  const { storedCode, previous } = await loadUsableCode(context, email);
   const attemptCount = previous.attemptCount + 1;
   const failureCount = previous.failureCount + 1;
   store.save('signInCodes', { ...storedCode, attemptCount });
-  store.save('signInFailures', { id, failureCount });
+  store.save('signInFailures', { id: storedCode.id, failureCount });
   return { attemptCount, failureCount };
 }
