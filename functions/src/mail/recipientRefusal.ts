@@ -15,7 +15,9 @@ const ADDRESS_STATUSES = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1']
 /** These name no cause, so the reply's text decides, as it does without a status. */
 const UNDEFINED_STATUSES = ['5.0.0', '5.1.0', '5.5.0'];
 const ADDRESS_TEXT = /user|mailbox|recipient|address/i;
-const OPERATOR_TEXT = /sender|relay|auth|limit|quota|full|many|policy|block|spam|denied|\bip\b/i;
+/** Some servers give the status of a bad recipient to a bad sender. */
+const SENDER_TEXT = /sender/i;
+const OPERATOR_TEXT = /relay|auth|limit|quota|full|many|policy|block|spam|denied|\bip\b/i;
 
 /**
  * Servers also answer RCPT TO with a 5xx for the operator's faults, such as an unverified sender or
@@ -25,8 +27,9 @@ export function isRecipientRefused({ command, response = '' }: SmtpError): boole
   const reply = /^(?:501|55[01346])[ -](5\.\d+\.\d+)?(.*)/s.exec(response);
   if (command !== 'RCPT TO' || !reply) return false;
   const [, status, text = ''] = reply;
+  const textWithoutAddresses = text.replace(/\S*@\S*/g, '');
+  if (SENDER_TEXT.test(textWithoutAddresses)) return false;
   if (status && !UNDEFINED_STATUSES.includes(status)) return ADDRESS_STATUSES.includes(status);
 
-  const textWithoutAddresses = text.replace(/\S*@\S*/g, '');
   return ADDRESS_TEXT.test(textWithoutAddresses) && !OPERATOR_TEXT.test(textWithoutAddresses);
 }

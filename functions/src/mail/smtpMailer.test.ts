@@ -54,6 +54,7 @@ test.each([
   [550, 'relay not permitted'],
   [550, 'Sender verify failed'],
   [550, '5.1.0 <app@example.com>: Sender address rejected: User unknown'],
+  [550, '5.1.1 <app@example.com>: Sender address rejected: User unknown'],
   [550, '5.4.5 Daily user sending limit exceeded'],
   [530, 'Authentication required'],
   [552, '5.2.2 Mailbox full'],
