@@ -10,8 +10,10 @@ const IPV6_PREFIX_LENGTH = 48;
  * X-Forwarded-For and passes the earlier entries on unverified, so only the last one counts.
  */
 export function readRequestSource(headers: IncomingHttpHeaders): string {
-  const lastEntry = String(headers['x-forwarded-for']).split(',').at(-1) ?? '';
-  const address = ipaddr.process(lastEntry.trim());
+  const lastEntry = String(headers['x-forwarded-for']).split(',').at(-1)?.trim() ?? '';
+  // A proxy may write "unknown" or an alias (RFC 7239, section 6), which must not fail every call.
+  if (!ipaddr.isValid(lastEntry)) return lastEntry;
+  const address = ipaddr.process(lastEntry);
   if (address.kind() === 'ipv4') return address.toString();
   return ipaddr.IPv6.networkAddressFromCIDR(
     `${address.toString()}/${IPV6_PREFIX_LENGTH}`,
