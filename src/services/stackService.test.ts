@@ -52,3 +52,12 @@ it('fails the remaining documents without a request once the app is offline', as
   expect(sendCalls).toHaveLength(1);
   expect(items.at(-1)).toMatchObject({ status: 'uploaded', error: { code: 'connection_needed' } });
 });
+
+it('counts a document that an earlier request has sent as sent, with the earlier route', async () => {
+  vi.mocked(callServer).mockRejectedValueOnce(new AppError('document_not_editable'));
+
+  const { sentCount, items } = await sendStack();
+
+  expect(sentCount).toBe(FILE_COUNT);
+  expect(items[0]).toMatchObject({ status: 'sent', hasEarlierRoute: true, error: undefined });
+});

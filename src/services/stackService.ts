@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { createDraftUploader, type DraftUploader } from './draftService';
 import { createIdempotentCaller } from './idempotentCaller';
 import type { CallInput } from '../../core/contracts';
-import { assertThat, isTransientError } from '../../core/errors';
+import { assertThat, hasErrorCode, isTransientError } from '../../core/errors';
 import { suggestTitle } from '../../core/fileNames';
 import type { DraftDetails } from '../../core/schemas/draftDetails';
 import type { LocalFile, TransferOptions } from '../device/fileAccess';
@@ -23,6 +23,8 @@ export interface StackItem {
   /** The last step that succeeded. A refused file takes no further step. */
   status: 'queued' | 'uploaded' | 'sent' | 'refused';
   documentId?: string;
+  /** The document had been sent before the route was last edited. */
+  hasEarlierRoute?: boolean;
   /** Why the next step failed. */
   error?: unknown;
 }
@@ -82,13 +84,16 @@ export function createStack(workspaceId: string) {
       await sendCall('sendDocument', { ...route, documentId }, () => ({ batchId }));
       updateItem(item, { status: 'sent' });
     } catch (error) {
-      updateItem(item, { error });
+      // An earlier Send took effect and lost its reply. The edited route makes this a new request.
+      const isAlreadySent = hasErrorCode(error, 'document_not_editable');
+      updateItem(item, isAlreadySent ? { status: 'sent', hasEarlierRoute: true } : { error });
     }
   }
 
   /** Resolves to the number of documents sent. They share `batchId`, so each reader gets one mail. */
   async function sendItems(route: StackRoute, batchId: string): Promise<number> {
     const items = listItems('uploaded');
+    if (items.length === 0) return 0;
     await limit.map(items, (item) => sendItem(item, route, batchId));
     // The server also releases the mail of a batch that is never finished.
     await Promise.allSettled([sendCall('finishBatch', { batchId })]);
@@ -108,6 +113,7 @@ export function createStack(workspaceId: string) {
       }));
       store.setState({ items });
     },
+    clearItems: () => store.setState({ items: [] }),
     async deleteUnsentDrafts(): Promise<void> {
       const items = [...listItems('queued'), ...listItems('uploaded')];
       await limit.map(items, ({ uploader }) => uploader.deleteDraft());

@@ -48,7 +48,12 @@ export const compose = {
     discard_one: '{{count}} document is not sent. Its draft will be deleted.',
     discard_other: '{{count}} documents are not sent. Their drafts will be deleted.',
     draftsKept: 'Some drafts could not be deleted. You will find them under “Sent by me”.',
-    status: { queued: 'Not uploaded yet', uploaded: 'Ready to send', sent: 'Sent' },
+    status: {
+      queued: 'Not uploaded yet',
+      uploaded: 'Ready to send',
+      sent: 'Sent',
+      sentEarlier: 'Already sent, without your latest changes',
+    },
   },
   drop: {
     title: 'Drop the files here',

@@ -26,7 +26,7 @@ export const StackItemList = memo(function StackItemList({ items }: { items: Sta
   return (
     <Card isList>
       <View role="list">
-        {orderedItems.map(({ details, status, error }, index) => (
+        {orderedItems.map(({ details, status, hasEarlierRoute, error }, index) => (
           <View key={index} role="listitem">
             <ListRow
               {...STATUS_APPEARANCE[error ? 'refused' : status]}
@@ -34,7 +34,7 @@ export const StackItemList = memo(function StackItemList({ items }: { items: Sta
               subtitle={
                 error || status === 'refused'
                   ? getErrorMessage(error)
-                  : t(`compose.stack.status.${status}`)
+                  : t(`compose.stack.status.${hasEarlierRoute ? 'sentEarlier' : status}`)
               }
             />
           </View>
