@@ -1,4 +1,5 @@
-import { getButton } from './support/documents';
+import { holdUploads } from './support/connection';
+import { buildRoute, getButton, getStepCard } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { listMail } from '../support/mailbox';
 import { createPdf } from '../support/pdfs';
@@ -78,6 +79,30 @@ test('a bad file of a stack is named with its cause, and the others are sent', a
     'INV-1',
     'INV-2',
   ]);
+});
+
+test('a stack whose files are all refused returns to the form, with its files and its route', async ({
+  openApp,
+}) => {
+  const badFiles = ['Notes.pdf', 'Minutes.pdf'].map((name) => ({
+    name,
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('notes'),
+  }));
+  const { page } = await pickStack(openApp, badFiles);
+  const messageField = page.getByRole('textbox', { name: 'Message to participants' });
+  const uploads = await holdUploads(page);
+  await getButton(page, 'Continue').click();
+  await buildRoute(page, [{ participants: [['signer', 'Olivia Owner']] }]);
+  await messageField.fill('For March');
+  uploads.release();
+
+  await expect(page.getByText('Minutes.pdf')).toBeVisible();
+  await expect(page.getByText('This file is not a PDF').first()).toBeVisible();
+  await holdUploads(page);
+  await getButton(page, 'Continue').click();
+  await expect(getStepCard(page, 1)).toContainText('Olivia Owner');
+  await expect(messageField).toHaveValue('For March');
 });
 
 test('a discarded stack leaves no drafts', async ({ openApp }) => {

@@ -31,6 +31,7 @@ export function useNewDocument(initialFolderId: string | null) {
 
   function handleFilesChange([firstFile, ...otherFiles]: LocalFile[]): void {
     upload.reset();
+    stack.clearItems();
     const title = form.getValues('title');
     const isTitleTyped = title !== '' && title !== suggestedTitleRef.current;
     // A stack hides the title field, which must then hold a valid value.
@@ -64,11 +65,15 @@ export function useNewDocument(initialFolderId: string | null) {
     });
   }
 
+  const formAction = stack.refusal
+    ? { ...upload, error: stack.refusal, reset: stack.clearItems }
+    : upload;
+
   return {
     form,
     hasUnsavedInput: hasEdits || selection.files.length > 0,
     selection,
-    submission: useFormSubmission(form, upload, startUpload),
+    submission: useFormSubmission(form, formAction, startUpload),
     upload,
     stack,
     draftId,

@@ -29,8 +29,15 @@ export function useStack() {
     if (sentCount > 0) playSuccessHaptic();
   });
 
+  const hasAcceptedItems = items.some(({ status }) => status !== 'refused');
+  const firstError = items[0]?.error;
+
   return {
     items,
+    hasAcceptedItems,
+    /** The first file's error, if every file was refused. */
+    refusal: !hasAcceptedItems && firstError instanceof Error ? firstError : null,
+    clearItems: stack.clearItems,
     upload,
     send,
     startStack(files: LocalFile[], details: DraftDetails): void {

@@ -8,6 +8,8 @@ import { useMembersById } from '../../hooks/route/useMembersById';
 import type { ScreenProps } from '../../navigation/types';
 import { DocumentRouteEditor } from '../route/RouteEditorScreen';
 
+const EMPTY_PLAN: Plan = { steps: [], deadline: null };
+
 /** The form, then the route. One screen holds both, so the upload runs on and a refusal returns to the form. */
 export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocument'>) {
   const newDocument = useNewDocument(route.params?.folderId ?? null);
@@ -15,10 +17,22 @@ export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocumen
   // Loaded while the form is filled in, so the route editor does not wait for them.
   const members = useMembersById();
   const [builtPlan, setBuiltPlan] = useState<Plan | null>(null);
+  const [message, setMessage] = useState('');
+  const messageDraft = { text: message, saveText: setMessage };
 
   useEffect(() => navigation.setParams({ draftId: draftId ?? undefined }), [navigation, draftId]);
 
-  if (stack.items.length > 0) return <StackRouteForm stack={stack} members={members} />;
+  if (stack.hasAcceptedItems) {
+    return (
+      <StackRouteForm
+        stack={stack}
+        members={members}
+        plan={builtPlan ?? EMPTY_PLAN}
+        messageDraft={messageDraft}
+        onPlanChange={setBuiltPlan}
+      />
+    );
+  }
   if (!draftId) return <NewDocumentForm newDocument={newDocument} />;
   return (
     <DocumentRouteEditor
@@ -27,6 +41,7 @@ export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocumen
       newDraft={{
         upload,
         initialPlan: builtPlan,
+        messageDraft,
         onPlanChange: setBuiltPlan,
         onDiscard: discardDraft,
       }}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackItemList } from './StackItemList';
@@ -12,18 +11,25 @@ import { TransferProgress } from '../../components/TransferProgress';
 import type { Stack } from '../../hooks/compose/useStack';
 import type { MembersById } from '../../hooks/route/useMembersById';
 import type { Loadable } from '../../types/loadable';
-import { RouteForm } from '../route/RouteForm';
+import { type MessageDraft, RouteForm } from '../route/RouteForm';
+
+interface StackRouteFormProps {
+  stack: Stack;
+  members: Loadable<MembersById>;
+  plan: Plan;
+  messageDraft: MessageDraft;
+  onPlanChange: (plan: Plan) => void;
+}
 
 /** One route for all the documents of a stack. */
 export function StackRouteForm({
   stack,
   members,
-}: {
-  stack: Stack;
-  members: Loadable<MembersById>;
-}) {
+  plan,
+  messageDraft,
+  onPlanChange,
+}: StackRouteFormProps) {
   const { t } = useTranslation();
-  const [plan, setPlan] = useState<Plan>({ steps: [], deadline: null });
   const { items, upload, send, discardDrafts } = stack;
   const unsentItems = items.filter(({ status }) => status === 'queued' || status === 'uploaded');
   const sentCount = items.filter(({ status }) => status === 'sent').length;
@@ -50,10 +56,11 @@ export function StackRouteForm({
         isConfidential={firstUnsentItem.details.isConfidential === true}
         members={members}
         plan={plan}
+        messageDraft={messageDraft}
         status={status}
         sendLabel={t('compose.stack.send', { count: unsentItems.length })}
         action={send}
-        onPlanChange={setPlan}
+        onPlanChange={onPlanChange}
         onSend={(message) => send.run({ ...plan, message })}
       >
         <StackItemList items={items} />

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftCard } from './DraftCard';
-import { RouteForm } from './RouteForm';
+import { type MessageDraft, RouteForm } from './RouteForm';
 import { UnsavedPlanNotice } from './UnsavedPlanNotice';
 import type { Plan } from '../../../core/engine/planEditing';
 import type { DocumentState } from '../../../core/schemas/document';
@@ -23,6 +23,7 @@ interface NewDraft {
   upload: AwaitableAction;
   /** The route that was built for an earlier file, which was refused or cancelled. */
   initialPlan: Plan | null;
+  messageDraft: MessageDraft;
   onPlanChange: (plan: Plan) => void;
   onDiscard: () => void;
 }
@@ -83,6 +84,7 @@ export function DocumentRouteForm({ state, members, newDraft }: DocumentRouteFor
         isConfidential={state.isConfidential}
         members={members}
         plan={plan}
+        messageDraft={newDraft?.messageDraft}
         status={status}
         sendLabel={t('route.send')}
         action={send}

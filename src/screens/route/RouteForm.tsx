@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -24,6 +24,12 @@ import type { Loadable } from '../../types/loadable';
 
 const messageFormSchema = z.object({ message: optionalCommentSchema });
 
+/** Keeps the sender's message while the form is unmounted, as it is after a refused upload. */
+export interface MessageDraft {
+  text: string;
+  saveText: (text: string) => void;
+}
+
 interface RouteFormProps extends LeaveGuardOptions {
   subtitle: string;
   headerActions?: ReactNode;
@@ -31,6 +37,7 @@ interface RouteFormProps extends LeaveGuardOptions {
   isConfidential: boolean;
   members: Loadable<MembersById>;
   plan: Plan;
+  messageDraft?: MessageDraft;
   /** Stands above Send. */
   status: ReactNode;
   sendLabel: string;
@@ -50,6 +57,7 @@ export function RouteForm({
   isConfidential,
   members,
   plan,
+  messageDraft,
   status,
   sendLabel,
   action,
@@ -62,10 +70,13 @@ export function RouteForm({
   const { t } = useTranslation();
   const isWide = useIsWide();
   const validation = usePlanValidation(plan, members.data ?? new Map());
+  const initialMessage = messageDraft?.text ?? '';
   const form = useForm({
     resolver: zodResolver(messageFormSchema),
-    defaultValues: { message: '' },
+    defaultValues: { message: initialMessage },
   });
+  const saveMessage = useEffectEvent(() => messageDraft?.saveText(form.getValues('message')));
+  useEffect(() => () => saveMessage(), []);
   const submission = useFormSubmission(form, action, ({ message }) => {
     if (validation.validate()) onSend(message);
   });
@@ -99,7 +110,7 @@ export function RouteForm({
       actions={headerActions}
       footer={footer}
       action={action}
-      hasUnsavedInput={form.formState.isDirty || hasUnsavedInput}
+      hasUnsavedInput={form.formState.isDirty || initialMessage !== '' || hasUnsavedInput}
     >
       <Loaded source={members}>
         {(activeMembers) => (
