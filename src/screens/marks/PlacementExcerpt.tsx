@@ -15,7 +15,8 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { type PdfPage, usePdfPage } from '../../hooks/viewer/usePdfPage';
 import type { CheckedFile } from '../../services/fileService';
 
-const EXCERPT_HEIGHT = 128;
+/** Leaves room on a phone's Sign sheet for a passphrase field below the excerpt. */
+const EXCERPT_HEIGHT = 80;
 
 /** The strip of a page around `placement`, with the user's signature in it. */
 export function PlacementExcerpt({ file, placement }: { file: CheckedFile; placement: Placement }) {

@@ -38,9 +38,6 @@ export function NewKeyFields({ formControl, onSubmit }: NewKeyFieldsProps) {
   const fieldProps = { control, autoComplete: 'new-password', onSubmitEditing: onSubmit } as const;
   return (
     <>
-      <AppText variant="small" isSecondary>
-        {t('signing.key.protection.passphrase')}
-      </AppText>
       <PassphraseField
         {...fieldProps}
         name="passphrase"
@@ -52,6 +49,9 @@ export function NewKeyFields({ formControl, onSubmit }: NewKeyFieldsProps) {
         name="repeatedPassphrase"
         label={t('signing.passphrase.repeatLabel')}
       />
+      <AppText variant="small" isSecondary>
+        {t('signing.key.protection.passphrase')}
+      </AppText>
     </>
   );
 }
