@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { CONTRACT_DOCUMENTS } from './contractDocuments';
 import { DEMO_FOLDERS, type DemoDocument, type DemoEvent, type DemoUserKey } from './demoDocument';
+import { MANAGING_DIRECTOR_DRAWING } from './demoDrawing';
 import { DEMO_USERS } from './demoUsers';
 import { FINANCE_DOCUMENTS } from './financeDocuments';
 import type { RoutePlan } from '../../core/schemas/route';
@@ -24,6 +25,11 @@ export async function buildDemoWorkspace(
   const { workspaceId } = await admin.call('createWorkspace', { name: 'Harbourline' });
   for (const colleague of Object.values(colleagues)) await admin.addMember(workspaceId, colleague);
   await admin.addGuest(workspaceId, guest);
+  // The app writes a drawing to the user's record directly, so there is no call for it.
+  await server.db
+    .collection('users')
+    .doc(clients.managingDirector.userId)
+    .update({ drawing: MANAGING_DIRECTOR_DRAWING });
 
   const folderIds = new Map<string, string>();
   for (const { name, parent } of DEMO_FOLDERS) {
@@ -91,11 +97,12 @@ async function playEvent(
   }
 }
 
-function createPlan(clients: Clients, { route, deadlineInDays }: DemoDocument) {
+function createPlan(clients: Clients, { route, placements, deadlineInDays }: DemoDocument) {
   const steps: RoutePlan = route.map((roles) => {
     const participants = Object.entries(roles).map(([key, role]) => ({
       userId: clients[key as DemoUserKey].userId,
       role,
+      placement: placements?.[key as DemoUserKey],
     }));
     return { mode: participants.length > 1 ? 'parallel' : 'sequential', participants };
   });

@@ -9,6 +9,10 @@ import {
   SUPPLY_AGREEMENT,
 } from './pdf/contractTexts';
 
+/** Below each party's name, in a contract whose schedule has three rows. */
+const COUNTERPARTY_BOX = { page: 3, x: 0.115, y: 0.415, width: 0.36, height: 0.09 };
+const HARBOURLINE_BOX = { ...COUNTERPARTY_BOX, x: 0.515 };
+
 export const CONTRACT_DOCUMENTS: DemoDocument[] = [
   {
     title: 'Warehouse lease, Pier 4',
@@ -19,6 +23,10 @@ export const CONTRACT_DOCUMENTS: DemoDocument[] = [
       { accountant: 'coordinator' },
       { financeDirector: 'signer', managingDirector: 'signer' },
     ],
+    placements: {
+      managingDirector: HARBOURLINE_BOX,
+      financeDirector: { ...HARBOURLINE_BOX, y: 0.52 },
+    },
     events: [
       {
         hoursAgo: 458.3,
@@ -137,6 +145,7 @@ export const CONTRACT_DOCUMENTS: DemoDocument[] = [
     counterparty: COMPANIES.packager.name,
     folder: 'Contracts',
     route: [{ lawyer: 'coordinator' }, { managingDirector: 'signer' }, { guest: 'signer' }],
+    placements: { managingDirector: HARBOURLINE_BOX, guest: COUNTERPARTY_BOX },
     message: 'These are the terms that we agreed on the phone. Please sign this week.',
     deadlineInDays: 5,
     events: [

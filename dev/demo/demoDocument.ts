@@ -1,6 +1,7 @@
 import type { DEMO_USERS } from './demoUsers';
 import type { DocumentKind } from '../../core/schemas/document';
 import type { RouteAction, RouteRole } from '../../core/schemas/route';
+import type { Placement } from '../../core/schemas/signatureMark';
 
 export type DemoUserKey = keyof typeof DEMO_USERS;
 
@@ -29,6 +30,7 @@ export interface DemoDocument {
   folder: (typeof DEMO_FOLDERS)[number]['name'];
   /** One object per step. A step with several people is parallel. */
   route: Partial<Record<DemoUserKey, RouteRole>>[];
+  placements?: Partial<Record<DemoUserKey, Placement>>;
   message?: string;
   isConfidential?: boolean;
   /** Days from today; negative for a deadline that has passed. */
