@@ -14,7 +14,7 @@ import { SPACE } from '../../constants/theme';
 
 const TOPIC_GROUPS = {
   documents: ['send', 'roles', 'stuck', 'savedRoutes', 'files', 'changes', 'search', 'government'],
-  signing: ['sign', 'batch', 'lostDevice', 'proof', 'fileChanged'],
+  signing: ['sign', 'marks', 'batch', 'lostDevice', 'proof', 'fileChanged'],
   account: ['code', 'invite', 'guests', 'away', 'access', 'offline'],
 } as const;
 
