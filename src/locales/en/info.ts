@@ -6,7 +6,7 @@ export const info = {
       send: {
         question: 'How do I send a document?',
         answer:
-          'Choose New document, then upload a PDF or scan paper. Add the people who must approve and sign it, set a deadline if you need one, and press Send. You can follow it in the Inbox, under “Sent by me”.',
+          'Choose New document, then upload a PDF or scan paper. Several PDFs become separate documents with the same route. Add the people who must approve and sign it, set a deadline if you need one, and press Send. You can follow it in the Inbox, under “Sent by me”.',
       },
       roles: {
         question: 'Who does what on a route?',
@@ -71,7 +71,7 @@ export const info = {
       fileChanged: {
         question: 'Why does it say that the file changed?',
         answer:
-          'The file no longer matches the hash taken when it was uploaded, so signing is blocked and the failure goes into the history. Ask the initiator to recall the document and upload the file again.',
+          'The file no longer matches the hash taken when it was uploaded, so nobody can approve or sign it, and the failure goes into the history. The initiator is told, and can recall the document and upload the file again.',
       },
       code: {
         question: 'Why has my code not arrived?',
@@ -96,7 +96,7 @@ export const info = {
       access: {
         question: 'Who can see my documents?',
         answer:
-          'A draft is yours alone. Once it is sent, members of the workspace see its title, counterparty, status and who is on it, unless you turn on Confidential in its menu. Only you, the people on its route and those it is shared with can open it. Admins have no extra access, but if you leave, they choose who takes over what you sent.',
+          'A draft is yours alone. Once it is sent, members of the workspace see its title, counterparty, status and who is on it, unless you turn on Confidential in its menu. Only you, the people on its route and those it is shared with can open it. Others who see it can request access. Admins have no extra access, but if you leave, they choose who takes over what you sent.',
       },
       offline: {
         question: 'Can I work offline?',
@@ -132,7 +132,7 @@ export const info = {
     topics: {
       contact: {
         title: 'Contact information',
-        text: 'Your e-mail address and name, and your position and phone number if you give them, are linked to your account. Members of your workspaces see your name, position and e-mail address, but not your phone number.',
+        text: 'Your e-mail address and name, and your position and phone number if you give them, are linked to your account. So is your device’s time zone, for the times in e-mail. Members of your workspaces see your name, position, e-mail address and any absence that you set, but not your phone number.',
       },
       details: {
         title: 'Banking and company details',
@@ -156,7 +156,7 @@ export const info = {
       },
       processors: {
         title: 'Where your data is kept',
-        text: 'Data is kept in Google Firebase by the organisation that runs this service, whose technical staff can access it. It is encrypted in transit and at rest, but not end to end. E-mail goes through that organisation’s mail server. Google and Bugsnag see your IP address.',
+        text: 'Data is kept in Google Firebase by the organisation that runs this service, whose technical staff can access it. It is encrypted in transit and at rest, but not end to end. E-mail goes through that organisation’s mail server. Google and Bugsnag see your IP address, and the server briefly keeps a hash of it to limit abuse.',
       },
       rights: {
         title: 'Your choices',
