@@ -14,7 +14,7 @@ import { createStylesHook, useTheme } from '../hooks/useTheme';
 /** Paper returns the focus to the anchor when the menu has closed, which must precede an item's sheet. */
 const CLOSING_THEME = { animation: { scale: 0 } };
 
-export interface MenuItem extends PressProps {
+interface MenuItem extends PressProps {
   label: string;
   icon?: IconName;
   isDestructive?: boolean;

@@ -8,7 +8,7 @@ export type KeyOwner = Pick<User, 'id' | 'email'>;
 /** Replaces the owner's stored key. */
 export type KeySaver = (secretKey: Bytes) => Promise<void>;
 
-export interface KeyPromptProps {
+interface KeyPromptProps {
   /** Whether the next signature creates a key, rather than unlocking the stored one. */
   isNewKey: boolean;
   onSubmit: () => void;
