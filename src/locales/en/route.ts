@@ -58,7 +58,7 @@ export const route = {
     lastUsed: 'Last used · {{kind}}',
     hasFormerMember: 'Someone on it has left',
     save: 'Save route',
-    saveMessage: 'The deadline is not saved.',
+    saveMessage: 'This keeps the steps and their people, without the deadline.',
     name: 'Route name',
     replaces: 'This replaces the route that already has this name.',
     done: 'Route saved',

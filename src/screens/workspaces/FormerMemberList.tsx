@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { FormerMember } from '../../../core/schemas/workspace';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -11,7 +12,7 @@ interface FormerMemberListProps {
   onSelect: (formerMember: FormerMember) => void;
 }
 
-/** Those who have left, and whose documents have no owner yet. */
+/** Those who have left, and whose documents have no owner yet. It ends with the heading of the list below it. */
 export function FormerMemberList({ formerMembers, onSelect }: FormerMemberListProps) {
   const { t } = useTranslation();
   return (
@@ -42,6 +43,9 @@ export function FormerMemberList({ formerMembers, onSelect }: FormerMemberListPr
           );
         })}
       </Card>
+      <AppText role="heading" variant="section">
+        {t('workspaces.members.filters.colleagues')}
+      </AppText>
     </Section>
   );
 }
