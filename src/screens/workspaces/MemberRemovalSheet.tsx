@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RemovalPreview } from './RemovalPreview';
+import { isTransientError } from '../../../core/errors';
 import type { Membership } from '../../../core/schemas/workspace';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { MemberField } from '../../components/MemberField';
@@ -32,7 +33,7 @@ export function MemberRemovalSheet({ member, onRemoved, onCancel }: MemberRemova
   });
 
   function selectSuccessor(nextId: string): void {
-    removal.reset();
+    if (!isTransientError(removal.error)) removal.reset();
     setSuccessorId(nextId);
   }
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isTransientError } from '../../../../core/errors';
 import type { DocumentState } from '../../../../core/schemas/document';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useCall } from '../../../hooks/useCall';
@@ -24,7 +25,7 @@ export function DeadlineSheet({ state, onClose }: { state: DocumentState; onClos
   });
 
   function editDeadline(nextDeadline: number | null): void {
-    change.reset();
+    if (!isTransientError(change.error)) change.reset();
     setEdit({ deadline: nextDeadline });
   }
 
