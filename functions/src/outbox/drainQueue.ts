@@ -57,9 +57,11 @@ async function attemptSend(
 ): Promise<Retry | null> {
   try {
     const outcome = await sendMessages(parts, channel, deliveries);
-    if (outcome !== 'delayed') return null;
+    const dueAt = parts.clock.now() + MAX_RETRY_DELAY_MS;
     // A delay is no failed attempt, so the next message for this recipient is handled at once.
-    return { attemptCount: 0, dueAt: parts.clock.now() + MAX_RETRY_DELAY_MS };
+    if (outcome === 'delayed') return { attemptCount: 0, dueAt };
+    // A throttled queue can grow long, so a new message must not lease and rewrite all of it.
+    return outcome === 'throttled' ? { attemptCount: 1, dueAt } : null;
   } catch (error) {
     const attemptCount = Math.max(...deliveries.map((delivery) => delivery.attemptCount));
     logFailure('Delivery failed', { deliveryId: deliveries[0]?.id, attemptCount, error });

@@ -1,12 +1,12 @@
+import { consumeMailQuota } from './mailQuotas';
 import { hashText } from '../../../core/hashing';
 import type { Membership } from '../../../core/schemas/workspace';
 import { logFailure } from '../logging/logFailure';
 import { RecipientRefusedError } from '../mail/recipientRefusal';
 import type { StoreContext } from '../server/context';
 import type { Mail } from '../server/parts';
-import { countUses, tryConsumeQuota } from '../server/rateLimit';
+import { refundQuota } from '../server/rateLimit';
 import { runUnitOfWork } from '../store/runUnitOfWork';
-import { INVITEE_MAIL_QUOTA } from '../workspaces/invitationLimits';
 
 /** One attempt at a queue. Its `store` only reads. */
 export interface SendContext extends StoreContext {
@@ -15,8 +15,11 @@ export interface SendContext extends StoreContext {
   workspaceId?: string;
 }
 
-/** Each outcome but `delayed` ends a delivery. A failure that is worth a retry is thrown. */
-export type SendOutcome = 'sent' | 'refused' | 'delayed' | 'obsolete';
+/**
+ * Past a quota, mail is `delayed` for an invited person and `throttled` for an active member. Every
+ * other outcome ends a delivery. A failure that is worth a retry is thrown.
+ */
+export type SendOutcome = 'sent' | 'refused' | 'delayed' | 'throttled' | 'obsolete';
 
 export async function sendMail(
   { mailer, settings, deliveryIds, workspaceId = '' }: SendContext,
@@ -35,24 +38,37 @@ export async function sendMail(
   }
 }
 
-/** Limits the mail to someone who has not accepted, and records a refusal or a delay for Members to show. */
+/** Limits the mail to a member, and records a refusal or a delay for Members to show. */
 export async function sendMemberMail(
   context: SendContext,
-  { id, status, mailProblem: previousProblem = null }: Membership,
+  membership: Membership,
   mail: Mail,
 ): Promise<SendOutcome> {
-  const isInvited = status === 'invited';
-  const mustWait =
-    isInvited && (await countUses(context, INVITEE_MAIL_QUOTA, id)) >= INVITEE_MAIL_QUOTA.maxCount;
-  const outcome = mustWait ? 'delayed' : await sendMail(context, mail);
+  const { id, status, mailProblem: previousProblem = null } = membership;
+  const outcome = await sendWithinQuota(context, membership, mail);
 
   const mailProblem = outcome === 'sent' ? null : outcome;
-  await runUnitOfWork(context, async (writeContext) => {
-    const { store } = writeContext;
-    if (isInvited && !mustWait) await tryConsumeQuota(writeContext, INVITEE_MAIL_QUOTA, id);
+  await runUnitOfWork(context, async ({ store }) => {
     if (mailProblem === previousProblem) return;
-    const membership = await store.get('memberships', id);
-    if (membership) store.save('memberships', { ...membership, mailProblem });
+    const current = await store.get('memberships', id);
+    if (current) store.save('memberships', { ...current, mailProblem });
   });
-  return outcome;
+  return outcome === 'delayed' && status === 'active' ? 'throttled' : outcome;
+}
+
+async function sendWithinQuota(
+  context: SendContext,
+  membership: Membership,
+  mail: Mail,
+): Promise<'sent' | 'refused' | 'delayed'> {
+  const use = await runUnitOfWork(context, (writeContext) =>
+    consumeMailQuota(writeContext, membership),
+  );
+  if (!use) return 'delayed';
+  try {
+    return await sendMail(context, mail);
+  } catch (error) {
+    await runUnitOfWork(context, (writeContext) => refundQuota(writeContext, ...use));
+    throw error;
+  }
 }

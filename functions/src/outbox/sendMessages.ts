@@ -48,5 +48,6 @@ async function sendNoticesByWorkspace(
     const queued = messages.filter(({ notice }) => notice.workspaceId === workspaceId);
     outcomes.push(await send({ ...context, workspaceId }, { workspaceId, userId }, queued));
   }
-  return outcomes.includes('delayed') ? 'delayed' : (outcomes[0] ?? 'obsolete');
+  const unfinished = outcomes.find((outcome) => outcome === 'delayed' || outcome === 'throttled');
+  return unfinished ?? outcomes[0] ?? 'obsolete';
 }
