@@ -98,6 +98,7 @@ export const ERROR_STATUSES = {
   pdf_damaged: 'invalid-argument',
   pdf_dynamic_form: 'invalid-argument',
   pdf_too_many_pages: 'invalid-argument',
+  pdf_source_limit: 'resource-exhausted',
   text_too_large: 'resource-exhausted',
   workspace_storage_limit: 'invalid-argument',
   creator_storage_limit: 'invalid-argument',
@@ -146,6 +147,7 @@ const TRANSIENT_CODES: ErrorCode[] = [
   'server_error',
   'mail_unavailable',
   'file_url_invalid',
+  'pdf_source_limit',
   'migration_in_progress',
 ];
 

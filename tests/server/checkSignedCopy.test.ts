@@ -142,7 +142,8 @@ describe('a source that has used its checks', () => {
   const source = '203.0.113.9';
 
   beforeAll(async () => {
-    await setRemainingQuota(server, COPY_CHECK_LIMIT, hashSource(server.parts, source), 1);
+    const sourceId = hashSource(server.parts.settings.signInCodeSecret, source);
+    await setRemainingQuota(server, COPY_CHECK_LIMIT, sourceId, 1);
     await checkCopy(original, source);
   });
 

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../core/durations';
 import { getAccountId } from '../../functions/src/accounts/accounts';
 import {
-  getShardId,
   MAILBOX_CODE_LIMIT,
+  SERVICE_SUBJECT_ID,
   SERVICE_WRONG_CODE_LIMIT,
   SOURCE_ADDRESS_LIMIT,
   SOURCE_UNUSED_CODE_LIMIT,
@@ -23,7 +23,8 @@ import { createEmail, createTeam } from '../support/team';
 async function startNearLimit(source: string, quota: Quota, remainingCount: number) {
   const server = await startSignInServer();
   server.setSource(source);
-  await setRemainingQuota(server, quota, hashSource(server.parts, source), remainingCount);
+  const sourceId = hashSource(server.parts.settings.signInCodeSecret, source);
+  await setRemainingQuota(server, quota, sourceId, remainingCount);
   return server;
 }
 
@@ -206,9 +207,22 @@ describe('one source', () => {
   });
 });
 
+it('five sources that use up their wrong codes do not turn off codes for a sixth', async () => {
+  const server = await startNearLimit(STRANGER_SOURCE, SOURCE_WRONG_CODE_LIMIT, 2);
+  const earlierGuessCount = 5 * SOURCE_WRONG_CODE_LIMIT.maxCount - 2;
+  const remainingCount = SERVICE_WRONG_CODE_LIMIT.maxCount - earlierGuessCount;
+  await setRemainingQuota(server, SERVICE_WRONG_CODE_LIMIT, SERVICE_SUBJECT_ID, remainingCount);
+  const mail = await server.requestMail();
+  await server.submitWrongCodes(mail, 2);
+
+  server.setSource(OFFICE_SOURCE);
+
+  await expect(server.verifyCode(mail)).resolves.toHaveProperty('token');
+});
+
 it('guessing from many sources stops at the service-wide limit, after which links still sign in', async () => {
   const server = await startSignInServer();
-  await setRemainingQuota(server, SERVICE_WRONG_CODE_LIMIT, getShardId(getAccountId(EMAIL)), 2);
+  await setRemainingQuota(server, SERVICE_WRONG_CODE_LIMIT, SERVICE_SUBJECT_ID, 2);
   const mail = await server.requestMail();
   await server.submitWrongCodes(mail, 2);
 

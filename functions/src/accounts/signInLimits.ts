@@ -53,17 +53,15 @@ export const SOURCE_WRONG_CODE_LIMIT: RateLimit = {
   errorCode: 'code_link_required',
 };
 
-/** Per shard: bounds guessing from many sources at 1,024 an hour in all. */
+/**
+ * For all sources and addresses together, which bounds guessing from many sources. It is one count:
+ * a few sources could exhaust a shard of it, and so turn off the codes of that shard's addresses.
+ */
 export const SERVICE_WRONG_CODE_LIMIT: RateLimit = {
   name: 'wrongCodes',
-  maxCount: 256,
+  maxCount: 1024,
   windowMs: HOUR_MS,
   errorCode: 'code_link_required',
 };
 
-const SHARD_COUNT = 4;
-
-/** The service-wide count is split over several records, so that concurrent sign-ins conflict less. */
-export function getShardId(accountId: string): string {
-  return String(parseInt(accountId.charAt(0), 16) % SHARD_COUNT);
-}
+export const SERVICE_SUBJECT_ID = 'service';

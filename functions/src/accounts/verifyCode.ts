@@ -1,7 +1,11 @@
 import { getAccountId } from './accounts';
 import { resolveEmail } from './resolveEmail';
 import { areHashesEqual, completeSignIn, findUnexpiredCode, hashSecret } from './signInCodes';
-import { getShardId, SERVICE_WRONG_CODE_LIMIT, SOURCE_WRONG_CODE_LIMIT } from './signInLimits';
+import {
+  SERVICE_SUBJECT_ID,
+  SERVICE_WRONG_CODE_LIMIT,
+  SOURCE_WRONG_CODE_LIMIT,
+} from './signInLimits';
 import { AppError, assertThat, type ErrorCode } from '../../../core/errors';
 import { SIGN_IN } from '../../../core/signIn';
 import type { CallHandler, StoreContext } from '../server/context';
@@ -24,7 +28,7 @@ export const verifyCode: CallHandler<'verifyCode'> = async (callContext) => {
   await loadUsableCode(callContext, email);
   const reservations = await reserveUses(callContext, [
     [SOURCE_WRONG_CODE_LIMIT, sourceId],
-    [SERVICE_WRONG_CODE_LIMIT, getShardId(getAccountId(email))],
+    [SERVICE_WRONG_CODE_LIMIT, SERVICE_SUBJECT_ID],
   ]);
   const attempt = await runUnitOfWork(callContext, (context) =>
     recordAttempt(context, email),

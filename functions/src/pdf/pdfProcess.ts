@@ -8,23 +8,30 @@ type UntypedTask = (...parameters: unknown[]) => Promise<unknown>;
 
 const runWithinLimits = startWatchdog();
 
-async function executeTask({ name, parameters }: PdfTaskRequest): Promise<PdfTaskOutcome> {
+async function executeTask({ name, parameters }: PdfTaskRequest): Promise<PdfTaskReply> {
   const { load, limits } = pdfTasks[name];
+  let cpuUsageAtStart = process.cpuUsage();
+  let outcome: PdfTaskOutcome;
   try {
     // `runPdfTask` has type-checked `parameters` against `name`.
     const task = (await load()) as UntypedTask;
-    return { result: await runWithinLimits(limits, () => task(...parameters)) };
+    // Loading a module is no cost of the file.
+    cpuUsageAtStart = process.cpuUsage();
+    outcome = { result: await runWithinLimits(limits, () => task(...parameters)) };
   } catch (error) {
     // A structured clone keeps neither the class nor the `code` of an error.
-    return error instanceof AppError
-      ? { refusal: { code: error.code, message: error.message } }
-      : { error };
+    outcome =
+      error instanceof AppError
+        ? { refusal: { code: error.code, message: error.message } }
+        : { error };
   }
+  const { user, system } = process.cpuUsage(cpuUsageAtStart);
+  return { outcome, cpuMs: (user + system) / 1000, residentBytes: process.memoryUsage.rss() };
 }
 
 process.on('message', async (request: PdfTaskRequest) => {
-  const outcome = await executeTask(request);
-  process.send?.({ outcome, residentBytes: process.memoryUsage.rss() } satisfies PdfTaskReply);
+  const reply = await executeTask(request);
+  process.send?.(reply);
 });
 
 // pdf.js rejects promises that nothing awaits when a document is destroyed.

@@ -41,5 +41,6 @@ export type PdfTaskOutcome =
 
 export interface PdfTaskReply {
   outcome: PdfTaskOutcome;
+  cpuMs: number;
   residentBytes: number;
 }

@@ -11,13 +11,15 @@ import {
   pdfTasks,
 } from './pdfTasks';
 import { CPU_LIMIT_SIGNAL, MEMORY_LIMIT_SIGNAL } from './watchdog';
-import { MINUTE_MS } from '../../../core/durations';
+import { MINUTE_MS, SECOND_MS } from '../../../core/durations';
 import { AppError } from '../../../core/errors';
 import { logFailure } from '../logging/logFailure';
 import type { PdfProcessEntry, ServerParts } from '../server/parts';
 
 /** Includes the wait for earlier tasks. A costly file meets the CPU limit first, so only load reaches this. */
 const TIMEOUT_MS = 2 * MINUTE_MS;
+/** The least that a task without a reply is charged, because its process must be replaced. */
+const RESTART_CPU_MS = SECOND_MS;
 /** A process that holds more after a task is replaced, so that growth cannot add up over tasks. */
 export const MAX_IDLE_RESIDENT_BYTES = 384 * 1024 * 1024;
 /** Makes V8 collect garbage early. It aborts the process if the live heap is larger. */
@@ -34,23 +36,40 @@ let warmProcess: ChildProcess | undefined;
 /**
  * Runs a task of `pdfTasks` in a child process that stays warm between tasks. A file that exceeds
  * the task's limits is refused as `pdf_damaged`; an overloaded instance refuses as `server_busy`.
+ * The task is charged to `pdfBudget` however it ends.
  */
 export async function runPdfTask<Name extends PdfTaskName>(
-  { pdfProcessEntry }: Pick<ServerParts, 'pdfProcessEntry'>,
+  { pdfProcessEntry, pdfBudget }: Pick<ServerParts, 'pdfProcessEntry' | 'pdfBudget'>,
   name: Name,
   ...parameters: Parameters<PdfTask<Name>>
 ): Promise<Awaited<ReturnType<PdfTask<Name>>>> {
+  await pdfBudget?.requireCpuTime();
   const timeout = AbortSignal.timeout(TIMEOUT_MS);
-  const { outcome } = await enqueueTask(() =>
-    runInWarmProcess(pdfProcessEntry, { name, parameters }, timeout),
-  ).catch((error: unknown) => {
-    if (!timeout.aborted) throw error;
-    throw new AppError('server_busy', `PDF task "${name}" did not finish within ${TIMEOUT_MS} ms`);
-  });
+  const { outcome, cpuMs } = await enqueueTask(() =>
+    measureTask(pdfProcessEntry, { name, parameters }, timeout),
+  );
+  await pdfBudget?.chargeCpuTime(cpuMs);
 
   if ('refusal' in outcome) throw new AppError(outcome.refusal.code, outcome.refusal.message);
   if ('error' in outcome) throw outcome.error;
   return outcome.result as Awaited<ReturnType<PdfTask<Name>>>;
+}
+
+/** A process that is killed reports no CPU time, so the elapsed time is used instead. */
+async function measureTask(
+  entry: PdfProcessEntry,
+  request: PdfTaskRequest,
+  timeout: AbortSignal,
+): Promise<Pick<PdfTaskReply, 'outcome' | 'cpuMs'>> {
+  const startedAt = performance.now();
+  try {
+    return await runInWarmProcess(entry, request, timeout);
+  } catch (error) {
+    return {
+      outcome: { error: timeout.aborted ? createTimeoutError(request.name) : error },
+      cpuMs: Math.max(performance.now() - startedAt, RESTART_CPU_MS),
+    };
+  }
 }
 
 async function runInWarmProcess(
@@ -106,6 +125,10 @@ async function sendRequest(
     settled.abort();
     child.unref();
   }
+}
+
+function createTimeoutError(name: PdfTaskName): AppError {
+  return new AppError('server_busy', `PDF task "${name}" did not finish within ${TIMEOUT_MS} ms`);
 }
 
 function createExitError({ exitCode, signalCode }: ChildProcess, name: PdfTaskName): Error {

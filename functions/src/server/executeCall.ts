@@ -35,7 +35,7 @@ export async function executeCall(
   const contract: Contract = contracts[name];
   // TypeScript cannot correlate the two look-ups by `name`; `CallHandlers` checks each pair.
   const handler = callHandlers[name] as UntypedHandler;
-  const getSourceId = () => hashSource(parts, source);
+  const getSourceId = () => hashSource(parts.settings.signInCodeSecret, source);
 
   if (contract.kind === 'public') {
     const input = parseInput(contract.input, data);

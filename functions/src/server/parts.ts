@@ -45,6 +45,13 @@ export interface PdfProcessEntry {
   execArgv?: string[];
 }
 
+/** The CPU time that the PDF tasks of one source may use. */
+export interface PdfBudget {
+  /** Refuses the request if none is left. */
+  requireCpuTime(): Promise<void>;
+  chargeCpuTime(cpuMs: number): Promise<void>;
+}
+
 /** Everything that an entry point hands to the server. */
 export interface ServerParts {
   db: Firestore;
@@ -55,8 +62,10 @@ export interface ServerParts {
   settings: ServerSettings;
   pdfProcessEntry: PdfProcessEntry;
   getSealCredentials(): SealCredentials;
-  /** The network that a call came from, by which strangers are rate-limited. */
-  getRequestSource(request: CallableRequest<unknown>): string;
+  /** The network that a request came from, by which strangers are rate-limited. */
+  getRequestSource(request: Pick<CallableRequest<unknown>, 'rawRequest' | 'data'>): string;
+  /** Set for a file request, not by the entry point: the budget of its source. */
+  pdfBudget?: PdfBudget;
   /** Set during bulk work, not by the entry point: the outbox holds messages until that batch ends. */
   outboxBatchKey?: string;
 }

@@ -12,17 +12,24 @@ import type { Reservation } from '../../../core/schemas/request';
 export async function reserveUses(parts: ServerParts, uses: LimitUse[]): Promise<Reservation[]> {
   const reservations: Reservation[] = [];
   for (const [limit, subjectId] of uses) {
-    const id = getRateLimitId(limit, subjectId);
-    // `arrayUnion` would merge two uses in the same millisecond.
-    const reservation = { id, time: parts.clock.now() + Math.random() };
+    const reservation = createReservation(parts, [limit, subjectId]);
     reservations.push(reservation);
-    const earlierCount = await appendUse(parts, reservation, limit.windowMs);
+    const earlierCount = await appendUses(parts, reservation, 1, limit.windowMs);
     if (earlierCount >= limit.maxCount) {
       await releaseUses(parts, reservations);
       throw createLimitError(limit);
     }
   }
   return reservations;
+}
+
+/** Counts uses that have already happened, even past the limit. */
+export async function recordUses(
+  parts: ServerParts,
+  [limit, subjectId]: LimitUse,
+  useCount: number,
+): Promise<void> {
+  await appendUses(parts, createReservation(parts, [limit, subjectId]), useCount, limit.windowMs);
 }
 
 /** Idempotent. */
@@ -37,15 +44,22 @@ export async function releaseUses({ db }: ServerParts, reservations: Reservation
   );
 }
 
-/** Resolves to the number of unexpired uses that were appended before this one. */
-async function appendUse(
+function createReservation({ clock }: ServerParts, [limit, subjectId]: LimitUse): Reservation {
+  // `arrayUnion` would merge two uses in the same millisecond.
+  return { id: getRateLimitId(limit, subjectId), time: clock.now() + Math.random() };
+}
+
+/** Resolves to the number of unexpired uses that were appended before these. */
+async function appendUses(
   { db }: ServerParts,
   { id, time }: Reservation,
+  useCount: number,
   windowMs: number,
 ): Promise<number> {
   const reference = db.collection('rateLimits').doc(id);
   const deleteAt = new Date(time + windowMs);
-  await reference.set({ id, usedAt: FieldValue.arrayUnion(time), deleteAt }, { merge: true });
+  const times = Array.from({ length: useCount }, (_, index) => time + index);
+  await reference.set({ id, usedAt: FieldValue.arrayUnion(...times), deleteAt }, { merge: true });
 
   const usedAt = (await reference.get()).get('usedAt') as number[];
   const earlier = usedAt.slice(0, usedAt.indexOf(time));

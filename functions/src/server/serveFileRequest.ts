@@ -7,6 +7,7 @@ import { authenticateSession } from './authentication';
 import { type FileResponse, verifyFileUrl } from './fileUrl';
 import type { ServerParts } from './parts';
 import { toHttpsError } from './toHttpsError';
+import { createPdfBudget } from '../pdf/pdfBudget';
 import { UnitOfWork } from '../store/UnitOfWork';
 
 type Request = Parameters<HttpsFunction>[0];
@@ -33,7 +34,9 @@ async function executeFileRoute(parts: ServerParts, request: Request): Promise<F
   assertThat(route, 'file_url_invalid');
 
   const store = new UnitOfWork(parts.db);
-  const context = await authenticateSession({ ...parts, store }, session);
+  const source = parts.getRequestSource({ rawRequest: request, data: null });
+  const pdfBudget = createPdfBudget(parts, source);
+  const context = await authenticateSession({ ...parts, store, pdfBudget }, session);
   // The URL's signature proves that `params` are the ones that `createFileUrl` type-checked.
   return route.handle(context, params as never, await readBody(request));
 }

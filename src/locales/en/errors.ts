@@ -107,6 +107,8 @@ export const errors = {
   creator_storage_limit:
     'This workspace shares its storage with the others that the same person created, and none is left for the file. Ask whoever runs the service to raise the limit.',
   pdf_damaged: 'This PDF is damaged or incomplete. Download or export it again.',
+  pdf_source_limit:
+    'Too many complex PDFs have been processed for your network in the last hour. Try again later, or from another network.',
   text_too_large:
     'This file has too much text, or is too complex, to be searched or compared. Read its pages instead.',
   pdf_dynamic_form:
