@@ -7,7 +7,6 @@ import { createTransition, type Transition } from '../../../core/engine/transiti
 import { assertThat } from '../../../core/errors';
 import { getCopyCheckLink } from '../../../core/links';
 import type { DocumentState } from '../../../core/schemas/document';
-import type { FileInfo } from '../../../core/schemas/file';
 import { changeDocument, loadDocument } from '../documents/changeDocument';
 import { hashBytes } from '../files/hashBytes';
 import { readIntactFile } from '../files/readIntactFile';

@@ -13,6 +13,7 @@ const ASCENT = 970;
 const DESCENT = -240;
 const SYMBOLIC_FONT_FLAG = 4;
 const MAX_CMAP_BLOCK_LENGTH = 100;
+const AFTER_FIRST_CHARACTER = /(?<=^.)/su;
 
 /** A character code of the embedded font. */
 interface Character {
@@ -34,11 +35,12 @@ function mergeOutlines({ font, glyphs }: Cluster): string {
 
 /**
  * Readers restore right-to-left text by reversing its characters, which would garble a code that
- * stands for several. Such a cluster gets one code for each, and only the first has an outline.
+ * stands for several. pdf.js gives no width to a code that includes a mark, so a base letter is
+ * always a code of its own. Only a cluster's first code has an outline.
  */
 function splitCharacters(cluster: Cluster): Character[] {
   const { text, isRightToLeft, advance, font } = cluster;
-  const texts = isRightToLeft ? [...text].reverse() : [text];
+  const texts = isRightToLeft ? [...text].reverse() : text.split(AFTER_FIRST_CHARACTER);
   const width = Math.round((Math.max(0, advance) * UNITS_PER_EM) / font.face.upem / texts.length);
   return texts.map((characterText, index) => ({
     text: characterText,
