@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { LIMITS } from '../../../../core/limits';
 import { getKeyFingerprint } from '../../../../core/signing/ed25519';
@@ -12,9 +12,7 @@ import { createPdf } from '../../../../tests/support/pdfs';
 import { buildSignedCopy } from '../buildSignedCopy';
 
 describe('the certificate of a delegate and a guest', () => {
-  let text: string;
-
-  beforeAll(async () => {
+  async function readCertificateText(): Promise<string> {
     const source = createExportSource(await createPdf(), {
       workspaceName: 'Harbourline Logistics',
       signerNames: ['Ada Byron', 'Gus Brandt'],
@@ -23,8 +21,8 @@ describe('the certificate of a delegate and a guest', () => {
         { isGuest: true, email: 'gus@supplier.example' },
       ],
     });
-    text = (await readSignedCopy(source)).pages[1].text;
-  });
+    return (await readSignedCopy(source)).pages[1].text;
+  }
 
   it.each([
     'Sent from the workspace Harbourline Logistics',
@@ -32,8 +30,8 @@ describe('the certificate of a delegate and a guest', () => {
     'Gus Brandt (guest)',
     'Confirmed e-mail: gus@supplier.example',
     CHECK_URL,
-  ])('says "%s"', (expectedText) => {
-    expect(text).toContain(expectedText);
+  ])('says "%s"', async (expectedText) => {
+    expect(await readCertificateText()).toContain(expectedText);
   });
 });
 

@@ -69,7 +69,7 @@ export function listNumbers(pdf: PDF, dict: PdfDict | undefined, key: string): n
 }
 
 /** `node` and its ancestors in the page tree or the field tree, from the nearest. */
-export function listAncestry(pdf: PDF, node: PdfDict): PdfDict[] {
+function listAncestry(pdf: PDF, node: PdfDict): PdfDict[] {
   // A set visits what is added during its iteration, and ends on a cycle.
   const nodes = new Set([node]);
   for (const child of nodes) listDicts(pdf, child, 'Parent').forEach((parent) => nodes.add(parent));
