@@ -19,6 +19,7 @@ beforeAll(async () => {
   for (const name of [
     'package.json',
     'app.config.ts',
+    'firebase.json',
     'assets',
     'scripts',
     'core/brand.ts',

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { describeError } from './logFailure';
 import { findSensitiveValues, SENSITIVE_VALUES } from '../../../tests/support/sensitiveValues';
-import { readEnvironment } from '../production/settings';
+import { readSecret } from '../production/settings';
 
 const quotingError = Object.assign(
   new Error(Object.values(SENSITIVE_VALUES).join('\n    at '), { cause: SENSITIVE_VALUES }),
@@ -27,7 +27,7 @@ it('an error is logged with its code and stack frames', () => {
 
 it('a missing secret is logged by name', async () => {
   const error = await Promise.resolve({})
-    .then(readEnvironment)
+    .then((environment) => readSecret(environment, 'FILE_URL_SECRET'))
     .catch((thrown) => thrown);
   expect(describeError(error)).toMatchObject({
     message: expect.stringContaining('FILE_URL_SECRET'),
