@@ -119,6 +119,6 @@ test('a completed government document and its filing', async ({ openApp }) => {
   await page.getByLabel('Reason').fill('The tonnage in line 3 does not match the port’s records.');
   await getButton(page, 'Save').click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await page.getByText('The tonnage in line 3').waitFor();
+  await page.getByRole('main').getByText('The tonnage in line 3').waitFor();
   await captureScreen(page, 'filing');
 });

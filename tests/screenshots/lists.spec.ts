@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreen, captureWithText } from './captureScreen';
 import { createDemoSession } from './demoSession';
 import { expect, test } from '../e2e/support/fixtures';
@@ -9,6 +11,21 @@ import { chooseFilter, openDownloadAllSheet, searchDocuments } from '../e2e/supp
 import { createUser } from '../support/team';
 
 const DEMO_TITLE = 'Freight services agreement';
+const LIST_TAB_LABELS = {
+  inbox: 'Inbox',
+  folders: 'Folders',
+  search: 'Search',
+  notices: 'Notifications',
+};
+
+/** Works in either language. A resize closes Paper's menu, and only opening it sets its position. */
+async function reopenFolderMenu(page: Page, folderName: string): Promise<void> {
+  const menu = page.getByRole('menu');
+  await page.keyboard.press('Escape');
+  await expect(menu).toBeHidden();
+  await page.getByRole('button', { name: folderName }).click();
+  await expect(page.getByTestId('menu-surface')).toHaveCSS('opacity', '1');
+}
 
 test('inbox of a signer', async ({ openApp }) => {
   const page = await openApp(await createDemoSession('managingDirector'));
@@ -43,8 +60,7 @@ test('folders', async ({ openApp }) => {
   await getFolderRow(page, 'Contracts').click();
   await captureWithText(page, 'folder', 'Mutual confidentiality agreement');
 
-  await page.getByRole('button', { name: 'Options for Contracts' }).click();
-  await captureWithText(page, 'folder-menu', 'Rename folder');
+  await captureScreen(page, 'folder-menu', () => reopenFolderMenu(page, 'Contracts'));
 });
 
 test('search', async ({ openApp }) => {
@@ -104,9 +120,9 @@ test('failed lists', async ({ openApp }) => {
   await dropOfflineCopies(page, session.workspaceId);
   await reloadWithoutBackend(page);
 
-  for (const name of ['Inbox', 'Folders', 'Search', 'Notifications']) {
-    await page.getByRole('tab', { name }).click();
+  for (const [listName, label] of Object.entries(LIST_TAB_LABELS)) {
+    await page.getByRole('tab', { name: label }).click();
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-    await captureScreen(page, `${name.toLowerCase()}-failed`);
+    await captureScreen(page, `${listName}-failed`);
   }
 });

@@ -1,4 +1,5 @@
 import { captureScreen, captureWithText } from './captureScreen';
+import { hideTestLogins } from './hideTestLogins';
 import { createContractPdf } from '../../dev/demo/pdf/contractPdf';
 import { LEASE } from '../../dev/demo/pdf/contractTexts';
 import { getButton } from '../e2e/support/documents';
@@ -22,12 +23,12 @@ test('Place signatures, the spot in the Sign sheet, and the drawing pad', async 
   await user.call('saveRoutePlan', { documentId, steps });
   const page = await openApp({ user, workspaceId, path: `/documents/${documentId}/signatures` });
   await waitForPlacementPage(page, 3);
-  await captureScreen(page, 'place-signatures');
+  await captureScreen(page, 'place-signatures', () => page.locator('canvas').first().waitFor());
 
   await user.call('sendDocument', { documentId, steps });
   const signSheet = await openSignSheet(page);
-  await signSheet.locator('canvas').waitFor();
-  await captureScreen(page, 'sign-placed');
+  const excerpt = page.getByRole('dialog').locator('canvas').first();
+  await captureScreen(page, 'sign-placed', () => excerpt.waitFor());
 
   await getButton(signSheet, 'Draw my signature').click();
   await drawSignature(page.getByRole('dialog', { name: 'My signature' }));
@@ -38,6 +39,7 @@ test('Check a signed copy, with no account', async ({ openApp }) => {
   const team = await createTeam(['Ada Lind', 'Ben Okafor']);
   const copy = await downloadSignedCopy(team.owner, await createSignedDocument(team, team.members));
   const page = await openApp({ path: '/check-copy' });
+  await hideTestLogins(page);
   await captureWithText(page, 'check-copy', 'No account needed');
 
   await pickFileToCheck(page, copy, 'Supply contract (signed).pdf');

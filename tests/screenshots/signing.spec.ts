@@ -1,9 +1,11 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreen } from './captureScreen';
 import { createDemoCopy } from './demoCopy';
 import { getButton } from '../e2e/support/documents';
 import { openExportSheet, pickFileToCheck } from '../e2e/support/exports';
 import { test } from '../e2e/support/fixtures';
-import { openBatch } from '../e2e/support/inbox';
+import { openBatch, selectDocuments } from '../e2e/support/inbox';
 import {
   confirmBatch,
   fillUnlockForm,
@@ -15,6 +17,13 @@ import {
 import { waitForDrawnPage } from '../e2e/support/viewer';
 import { alterOneByte } from '../support/exports';
 import { createSequentialStep } from '../support/routes';
+
+/** Works in either language. The section collapses when a resize moves it to the other column. */
+async function expandTechnicalDetails(page: Page): Promise<void> {
+  const toggle = page.locator('[aria-expanded]:visible');
+  if ((await toggle.getAttribute('aria-expanded')) === 'false') await toggle.click();
+  await page.getByText('SHA-256').filter({ visible: true }).scrollIntoViewIfNeeded();
+}
 
 test('a first signature', async ({ openApp }) => {
   const demo = await createDemoCopy();
@@ -41,10 +50,10 @@ test('a batch, an altered file and My devices', async ({ openApp }) => {
   const demo = await createDemoCopy();
   const page = await openApp(demo.getOpenOptions('managingDirector'));
   await installSigningKey(page, demo.users.managingDirector);
-  await openBatch(page, []);
+  await selectDocuments(page, []);
   await captureScreen(page, 'batch-empty');
 
-  await getButton(page, 'Back to the list').click();
+  await getButton(page, 'Stop selecting').click();
   await openBatch(page);
   await fillUnlockForm(getBatchSheet(page));
   await captureScreen(page, 'batch');
@@ -89,8 +98,7 @@ test('Export, Check a file and Verify', async ({ openApp }) => {
   await page.getByText('All signatures are valid').waitFor();
   await captureScreen(page, 'verify');
 
-  await getButton(page, 'Technical details').click();
-  await captureScreen(page, 'verify-details');
+  await captureScreen(page, 'verify-details', () => expandTechnicalDetails(page));
 
   await demo.alterFile('Warehouse lease');
   await page.reload();

@@ -1,8 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { captureScreen, captureWithText } from './captureScreen';
+import { hideTestLogins } from './hideTestLogins';
 import { getStackServer, UserClient } from '../../dev/client/UserClient';
 import {
   createWorkspace,
@@ -19,13 +18,6 @@ import { createTeam, createUser } from '../support/team';
 /** Unique enough for repeated runs on one stack, and short enough to look real. */
 function createEmail(): string {
   return `dana${randomInt(100_000)}@ek.test`;
-}
-
-/** The button belongs to the dev entry, not to the screens. */
-async function hideTestLogins(page: Page): Promise<void> {
-  await page
-    .getByRole('button', { name: 'Test logins' })
-    .evaluate((button) => button.style.setProperty('display', 'none'));
 }
 
 test('welcome and sign-in', async ({ openApp }) => {
@@ -86,7 +78,8 @@ test('launch', async ({ openApp }) => {
   const page = await openApp({ user: owner, workspaceId });
   await expectInbox(page);
 
-  // Auth restores its user only after this request, which never gets a reply.
+  // Without a stored user id the app waits for Auth, whose request gets no reply.
+  await page.addInitScript(() => localStorage.removeItem('session'));
   await page.route(/accounts:lookup/, () => undefined);
   await page.reload();
   await captureWithText(page, 'launch', 'Quillane');
