@@ -63,9 +63,6 @@ export const signing = {
       'You sign as {{name}}. Each signature says that you have read that exact file and agree to it, and cannot be taken back. Tap a document to read it.',
     approvalMeaning:
       'Each file is checked before it is approved and moves on along its route. Tap a document to read it.',
-    emptyTitle: 'Nothing is selected',
-    emptyMessage: 'Select at least one document first.',
-    backToList: 'Back to the list',
     confirm: {
       sign_one: 'Sign {{count}} document',
       sign_other: 'Sign {{count}} documents',

@@ -9,7 +9,6 @@ import { ReauthenticationStep } from './ReauthenticationStep';
 import { UnlockFields } from './UnlockFields';
 import type { DocumentRow } from '../../../core/schemas/document';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { SPACE } from '../../constants/theme';
 import { type BatchItem, useBatch } from '../../hooks/signing/useBatch';
@@ -54,18 +53,6 @@ export function BatchSheet({ rows, onClose }: BatchSheetProps) {
   }
 
   if (!isFocused) return null;
-
-  if (items.length === 0) {
-    return (
-      <Sheet
-        title={t('signing.batch.emptyTitle')}
-        footer={<Button label={t('signing.batch.backToList')} onPress={onClose} />}
-        onClose={onClose}
-      >
-        <AppText isSecondary>{t('signing.batch.emptyMessage')}</AppText>
-      </Sheet>
-    );
-  }
 
   if (flow.needsReauthentication) {
     return (
