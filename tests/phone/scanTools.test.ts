@@ -88,13 +88,11 @@ beforeEach(() => {
   jest.mocked(Image.clearDiskCache).mockImplementation(async () => decoderCache.clear());
   const { Data, Surface } = jest.requireMock('@shopify/react-native-skia').Skia;
   // Every test runs as on a locked iPhone, where a GPU surface drops what is drawn on it (Shopify/react-native-skia#3695).
-  jest
-    .spyOn(Surface, 'MakeOffscreen')
-    .mockImplementation((width, height) =>
-      Object.assign(Surface.Make(width, height), {
-        getCanvas: () => Surface.Make(1, 1).getCanvas(),
-      }),
-    );
+  jest.spyOn(Surface, 'MakeOffscreen').mockImplementation((width, height) =>
+    Object.assign(Surface.Make(width, height), {
+      getCanvas: () => Surface.Make(1, 1).getCanvas(),
+    }),
+  );
   jest.spyOn(Data, 'fromURI').mockImplementation(async (uri) => Data.fromBytes(mockFiles.get(uri)));
 });
 

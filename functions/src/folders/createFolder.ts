@@ -1,5 +1,5 @@
-import { incrementFolderRevision } from './incrementFolderRevision';
 import { reserveFolderName } from './folderNames';
+import { incrementFolderRevision } from './incrementFolderRevision';
 import { assertThat } from '../../../core/errors';
 import { canAddSubfolder } from '../../../core/folderPermissions';
 import type { Folder } from '../../../core/schemas/folder';

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../../../core/durations';
+import { DAY_MS } from '../../../core/durations';
 import { LIMITS } from '../../../core/limits';
 import { getAccountId } from '../accounts/accounts';
 import type { CallerContext, CallSource } from '../server/context';

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MatchList } from './MatchList';
-import { useFindResult } from '../../../hooks/fileText/useFindResult';
 import { SPACE } from '../../../constants/theme';
+import { useFindResult } from '../../../hooks/fileText/useFindResult';
 import type { FindResult, TextIndex } from '../../../services/fileTextService';
 import type { Loadable } from '../../../types/loadable';
 import { EmptyState } from '../../EmptyState';
+import { PendingText } from '../../PendingText';
 import { ScreenBody } from '../../ScreenBody';
 import { SearchField } from '../../SearchField';
-import { PendingText } from '../../PendingText';
 
 interface FindFormProps {
   textIndex: Loadable<TextIndex>;
