@@ -40,7 +40,7 @@ test('one demo document is overdue', () => {
 });
 
 test('the demo has a drawn signature in a placed box', async () => {
-  const documentId = rows.find(({ title }) => title === 'Packaging supply agreement')!.id;
+  const documentId = rows.find(({ title }) => title === 'Packaging supply agreement').id;
   const signatures = await server.db
     .collection('signatures')
     .where('documentId', '==', documentId)

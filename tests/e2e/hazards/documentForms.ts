@@ -92,6 +92,7 @@ export const DOCUMENT_FORMS: HazardTable = {
       confirm: 'Approve 1 document',
       request: 'act',
       lostRequestText: 'Not confirmed',
+      isStoppable: true,
       successText: '1 of 1 done',
       readStored: async () => (await readState()).steps[0].participants[0].state,
       result: 'approved',

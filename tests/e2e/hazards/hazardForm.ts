@@ -20,6 +20,8 @@ export interface HazardForm {
   request: CallName | 'documents:commit';
   /** What the screen says after a lost request. Defaults to "Connection needed", with Retry. */
   lostRequestText?: string;
+  /** A dismissal stops the work after the request in flight, in place of being refused. */
+  isStoppable?: boolean;
   /** What the screen says after a success, if the confirming button does not go away. */
   successText?: string;
   readStored: () => Promise<unknown>;

@@ -111,7 +111,9 @@ for (const [name, arrangeForm] of Object.entries(FORMS)) {
       await retry.started;
       if (form.openers) await page.keyboard.press('Escape');
       else await page.getByRole('button', { name: 'Back', exact: true }).click();
-      await expect(page.getByText('This cannot be stopped now')).toBeVisible();
+      if (!form.isStoppable)
+        await expect(page.getByText('This cannot be stopped now')).toBeVisible();
+      await expect(scope).toBeVisible();
       if (textbox) await expect(textbox).not.toBeEditable();
     });
 
