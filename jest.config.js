@@ -1,6 +1,6 @@
 /** Tests of the phone's own parts, under each platform's preset. All other unit tests run in Vitest. */
 export default {
-  maxWorkers: 2,
+  maxWorkers: 3,
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

@@ -1,14 +1,18 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getStackAddresses } from './dev/stack/environment';
 import { getChromiumLaunchOptions } from './tests/support/chromium';
 
 export default defineConfig({
-  workers: 2,
+  // One core is left for the emulators.
+  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
-  timeout: 120_000,
+  // The longest stories take two minutes when the workers share a slow machine.
+  timeout: 240_000,
   expect: { timeout: 20_000 },
   use: {
     baseURL: getStackAddresses().appUrl,
