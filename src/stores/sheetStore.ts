@@ -39,6 +39,10 @@ export function removeSheet(id: string): void {
   updateSheets((sheets) => sheets.filter((sheet) => sheet.id !== id || sheet.isOpen));
 }
 
+export function removeAllSheets(): void {
+  updateSheets(() => []);
+}
+
 export function useHasOpenSheet(): boolean {
   return useSheetStore(({ sheets }) => sheets.some(({ isOpen }) => isOpen));
 }

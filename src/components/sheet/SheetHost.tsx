@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { SheetFrame } from './SheetFrame';
-import { useSheetStore } from '../../stores/sheetStore';
+import { removeAllSheets, useSheetStore } from '../../stores/sheetStore';
 
 /** Draws every sheet above `children`, which screen readers and the keyboard cannot reach meanwhile. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const sheets = useSheetStore((store) => store.sheets);
   const topSheet = sheets.findLast(({ isOpen }) => isOpen);
   const isCovered = topSheet !== undefined;
+  // A sheet whose content has thrown would otherwise crash the app again at its restart.
+  useEffect(() => removeAllSheets, []);
 
   return (
     <View style={styles.filled}>
