@@ -16,6 +16,12 @@ const listNames = () => directory.list().map(({ name }) => name);
 beforeEach(() => {
   directory.create();
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+  // The native modules return an escaped URI. The library's Jest mock does not, and would list a name with a space twice.
+  jest.spyOn(directory, 'createFile').mockImplementation((name) => {
+    const file = new File(directory, name);
+    file.create();
+    return file;
+  });
   jest.mocked(activateKeepAwakeAsync).mockReset().mockResolvedValue();
   jest.mocked(deactivateKeepAwake).mockReset().mockResolvedValue();
 });

@@ -52,6 +52,7 @@ const STATE = {
   kind: 'contract',
   round: 1,
   counterparty: null,
+  initiator: { userId: 'olivia', fullName: 'Olivia Owner' },
   sender: { userId: 'olivia', fullName: 'Olivia Owner' },
   sentFile: { fileId: 'file', sha256: SHA256, pageCount: 3 },
   corruptFileId: null,
