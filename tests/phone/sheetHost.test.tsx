@@ -2,6 +2,7 @@ import './support/nativeModules';
 import '../../src/locales/i18n';
 
 import { expect, it, jest } from '@jest/globals';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Text } from 'react-native';
@@ -36,7 +37,11 @@ function createApp(launchNumber: number, hasSheet: boolean) {
 
 it('restarts without the sheet whose content crashed the app', () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  render(createApp(1, false));
+  const client = new QueryClient();
+  render(createApp(1, false), {
+    wrapper: (props) => <QueryClientProvider client={client} {...props} />,
+  });
+  expect(screen.getByText('Running')).toBeOnTheScreen();
   screen.rerender(createApp(1, true));
   expect(screen.getByText('Crashed')).toBeOnTheScreen();
 
