@@ -1,7 +1,7 @@
 import { execa } from 'execa';
 
 import { getChromiumLaunchOptions } from './support/chromium';
-import { ensureStack, selectTestPorts, serveDevApp } from './support/testStack';
+import { clearDatabase, ensureStack, selectTestPorts, serveDevApp } from './support/testStack';
 import { runCommand } from '../dev/stack/runCommand';
 import { warmFunctions } from '../dev/stack/warmFunctions';
 
@@ -18,6 +18,11 @@ const SUITES = {
   },
 };
 const DEFAULT_SUITES = ['unit', 'phone', 'server', 'e2e'];
+/**
+ * The Firestore emulator reruns every listener's query at each commit, so its commits take seconds
+ * after a few hundred browser tests. The whole suite runs in shards, each on an empty database.
+ */
+const E2E_SHARD_COUNT = 8;
 
 runCommand(async (registerCleanup) => {
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
@@ -36,15 +41,26 @@ runCommand(async (registerCleanup) => {
 
   async function runSuites(): Promise<void> {
     for (const suite of suites) {
-      if (suite.needsStack) await stackReady;
+      const stack = suite.needsStack && (await stackReady);
       if (suite.needsApp) await Promise.all([appReady, warmFunctions()]);
-      await runSuite(suite.name, [...suite.command, ...runnerArguments]);
+      const isSharded =
+        suite.name === 'e2e' && runnerArguments.length === 0 && stack && stack.isOwnStack;
+      if (isSharded) await runShards(suite.name, suite.command);
+      else await runSuite(suite.name, [...suite.command, ...runnerArguments]);
     }
   }
 
   // The first suites run while the stack starts and the app is exported.
   await Promise.all([stackReady, appReady, runSuites()]);
 });
+
+async function runShards(name: string, command: string[]): Promise<void> {
+  for (let shardNumber = 1; shardNumber <= E2E_SHARD_COUNT; shardNumber++) {
+    const shard = `${shardNumber}/${E2E_SHARD_COUNT}`;
+    await clearDatabase();
+    await runSuite(`${name} ${shard}`, [...command, `--shard=${shard}`]);
+  }
+}
 
 async function runSuite(name: string, [program, ...programArguments]: string[]): Promise<void> {
   const { failed, durationMs } = await execa(program, programArguments, {

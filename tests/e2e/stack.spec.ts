@@ -6,6 +6,9 @@ import { createPdf } from '../support/pdfs';
 import { createSequentialStep } from '../support/routes';
 import { createTeam, listDocumentRows } from '../support/team';
 
+/** A stack's uploads and Sends are the work of several ordinary tests. */
+const STACK_TIMEOUT_MS = 90_000;
+
 function createInvoices(count: number) {
   return Promise.all(
     Array.from({ length: count }, async (_, index) => ({
@@ -51,8 +54,7 @@ test('twelve invoices are sent in at most 8 taps, with one mail for their signer
   const { team, page } = await pickStack(openApp, await createInvoices(12));
   await sendStack(page);
 
-  // Twelve uploads and Sends are the work of several ordinary tests.
-  await expect(page.getByText('12 of 12 sent')).toBeVisible({ timeout: 90_000 });
+  await expect(page.getByText('12 of 12 sent')).toBeVisible({ timeout: STACK_TIMEOUT_MS });
   // The system's file picker takes the eighth.
   expect(await page.evaluate(() => window.tapCount)).toBeLessThanOrEqual(7);
   const sentInvoice = { status: 'under_review', kind: 'invoice', counterparty: 'Norland Paper' };
@@ -71,7 +73,7 @@ test('a bad file of a stack is named with its cause, and the others are sent', a
   const { team, page } = await pickStack(openApp, [badFile, ...(await createInvoices(2))]);
   await sendStack(page);
 
-  await expect(getButton(page, 'Done')).toBeVisible();
+  await expect(getButton(page, 'Done')).toBeVisible({ timeout: STACK_TIMEOUT_MS });
   await expect(page.getByText('2 of 3 sent')).toBeVisible();
   await expect(page.getByRole('listitem').filter({ hasText: 'Notes' })).toContainText('not a PDF');
   expect((await listDocumentRows(team)).map(({ title }) => title).sort()).toEqual([

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import sirv, { type Options as SirvOptions } from 'sirv';
 
 import { readSecurityHeaders } from './securityHeaders';
-import { HOST } from '../../dev/addresses';
+import { HOST, PROJECT_ID } from '../../dev/addresses';
 import { getStackAddresses } from '../../dev/stack/environment';
 import { isStackRunning } from '../../dev/stack/isStackRunning';
 import { assertPortFree } from '../../dev/stack/prerequisites';
@@ -19,8 +19,21 @@ export function selectTestPorts(): void {
 }
 
 /** Starts an empty stack, unless one is already running at the selected ports. */
-export async function ensureStack(registerCleanup: RegisterCleanup): Promise<void> {
-  if (!(await isStackRunning())) await startStack(registerCleanup);
+export async function ensureStack(
+  registerCleanup: RegisterCleanup,
+): Promise<{ isOwnStack: boolean }> {
+  if (await isStackRunning()) return { isOwnStack: false };
+  await startStack(registerCleanup);
+  return { isOwnStack: true };
+}
+
+export async function clearDatabase(): Promise<void> {
+  const { ports } = getStackAddresses();
+  const path = `emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const { ok, status } = await fetch(`http://${HOST}:${ports.firestore}/${path}`, {
+    method: 'DELETE',
+  });
+  if (!ok) throw new Error(`DELETE ${path} failed with status ${status}`);
 }
 
 interface StaticFileOptions extends SirvOptions {
