@@ -8,7 +8,7 @@ import { Avatar } from '../../src/components/Avatar';
 import { Button } from '../../src/components/Button';
 import { Card } from '../../src/components/Card';
 import { ListRow } from '../../src/components/ListRow';
-import { Sheet } from '../../src/components/Sheet';
+import { SheetPortal } from '../../src/components/sheet/SheetPortal';
 import { SPACE } from '../../src/constants/theme';
 import { useAction } from '../../src/hooks/useAction';
 import { subscribeToUserId } from '../../src/services/authService';
@@ -34,8 +34,9 @@ export function TestLoginPanel() {
       />
     );
   }
+  // `Sheet` guards the screen that renders it, and this overlay is outside the navigator.
   return (
-    <Sheet title="Test logins" onClose={() => setIsOpen(false)}>
+    <SheetPortal title="Test logins" onClose={() => setIsOpen(false)}>
       <Card isList>
         {Object.values(DEMO_USERS).map((user) => (
           <ListRow
@@ -48,7 +49,7 @@ export function TestLoginPanel() {
         ))}
       </Card>
       <ActionError action={signIn} />
-    </Sheet>
+    </SheetPortal>
   );
 }
 
