@@ -47,6 +47,5 @@ export const guests = {
   },
   fileUnchanged: 'Файл не изменялся.',
   fileSection: 'Файл',
-  evidenceDescription:
-    'Оригинал, сертификат и подписи, с инструкцией, как проверить их без Quillane.',
+  evidenceDescription: 'Оригинал, протокол и подписи с инструкцией, как проверить их без Quillane.',
 };

@@ -1,7 +1,7 @@
 export const inbox = {
   tabsLabel: 'Списки документов',
   tabs: { action: 'Ждут меня', sent: 'От меня', watching: 'Наблюдаю' },
-  sentFilters: { sent: 'Все', drafts: 'Черновики', returned: 'Возвращённые', archived: 'Архив' },
+  sentFilters: { sent: 'Все', drafts: 'Черновики', returned: 'Возвращено', archived: 'Архив' },
   summary: {
     overdue: 'Просрочено: {{rowCount}}',
     dueSoon: 'Скоро срок: {{rowCount}}',
@@ -63,8 +63,8 @@ export const inbox = {
       coordinator: 'Вам на согласование · уже {{duration}}',
       signer: 'Вам на подпись · уже {{duration}}',
     },
-    heldByOne: 'Рассматривает {{name}} · уже {{duration}}',
-    heldByMany: 'Рассматривают {{name}} и ещё {{otherCount}} · уже {{duration}}',
+    heldByOne: 'Ждём: {{name}} · {{duration}}',
+    heldByMany: 'Ждём: {{name}} и ещё {{otherCount}} · {{duration}}',
     interruption: {
       returned: 'Возвращён {{time}}: {{name}}',
       recalled: 'Отозван {{time}}: {{name}}',

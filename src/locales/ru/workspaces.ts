@@ -58,8 +58,8 @@ export const workspaces = {
     summary: 'Приглашения и роли',
     filters: {
       colleagues: 'Коллеги',
-      admins: 'Администраторы',
-      invited: 'Приглашённые',
+      admins: 'Админы',
+      invited: 'Приглашены',
       guests: 'Гости',
     },
     guestNotJoined: 'Документы ещё не открывались',
