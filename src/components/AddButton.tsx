@@ -4,6 +4,9 @@ import { FAB } from 'react-native-paper';
 import { ControlFrame } from './ControlFrame';
 import { FIXED_COLORS, LAYOUT, RADIUS } from '../constants/theme';
 
+/** Paper ignores `color` while the button is disabled, and its grey is invisible on amber. */
+const BUTTON_THEME = { colors: { onSurfaceDisabled: FIXED_COLORS.onAccent } };
+
 /** The amber "+" in a screen's header. */
 export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
@@ -17,6 +20,7 @@ export function AddButton({ label, onPress }: { label: string; onPress: () => vo
           animated={false}
           customSize={LAYOUT.touchTarget}
           color={FIXED_COLORS.onAccent}
+          theme={BUTTON_THEME}
           style={styles.button}
         />
       )}

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { ControlFrame } from './ControlFrame';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { ELEVATION, RADIUS, SPACE } from '../constants/theme';
+import { ELEVATION, RADIUS, SPACE, TYPOGRAPHY } from '../constants/theme';
 import type { PressProps } from '../hooks/usePressHandler';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
@@ -83,17 +83,18 @@ function MenuRow({ label, icon, isDestructive, ...pressProps }: MenuItem) {
   const styles = useStyles();
   const maxWidth = useWindowDimensions().width - SPACE.gutter;
   const color = isDestructive ? colors.danger : colors.text;
+  const iconColor = isDestructive ? colors.danger : colors.primary;
   return (
     <ControlFrame {...pressProps}>
       {(controlProps) => (
         <PaperMenu.Item
           {...controlProps}
           title={label}
-          leadingIcon={icon && (() => <Icon name={icon} size={22} color={color} />)}
-          style={{ maxWidth }}
+          leadingIcon={icon && (() => <Icon name={icon} size={22} color={iconColor} />)}
+          style={[styles.item, { maxWidth }]}
           containerStyle={styles.row}
           contentStyle={[styles.title, { maxWidth }]}
-          titleStyle={{ color }}
+          titleStyle={[TYPOGRAPHY.label, { color }]}
         />
       )}
     </ControlFrame>
@@ -109,6 +110,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     ...ELEVATION.high,
   },
   note: { maxWidth: 260, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  item: { borderRadius: RADIUS.sm, outlineColor: colors.primary },
   row: { alignItems: 'center' },
   title: { flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ import { SegmentedButtons as PaperSegmentedButtons } from 'react-native-paper';
 import { ControlFrame } from './ControlFrame';
 import type { IconName } from './Icon';
 import { PillGroup } from './PillGroup';
-import { SPACE } from '../constants/theme';
+import { FIXED_COLORS, SPACE } from '../constants/theme';
 import type { PressProps } from '../hooks/usePressHandler';
 import { useTheme } from '../hooks/useTheme';
 
@@ -47,7 +47,11 @@ export function SegmentedButtons<Value extends string>(props: SegmentedButtonsPr
               disabled,
               uncheckedColor: colors.textSecondary,
               style: styles.segment,
-              labelStyle: [styles.label, !option.icon && styles.labelWithoutIcon],
+              labelStyle: [
+                styles.label,
+                !option.icon && styles.labelWithoutIcon,
+                option.value === value && styles.selectedLabel,
+              ],
               onPress(event: GestureResponderEvent) {
                 pressedValueRef.current = option.value;
                 onPress(event);
@@ -66,4 +70,6 @@ const styles = StyleSheet.create({
   // The margins make a segment 44 high, and give half of Paper's padding to the label.
   label: { flexShrink: 1, marginVertical: 3, marginRight: -SPACE.sm, maxWidth: 240 },
   labelWithoutIcon: { marginLeft: -SPACE.sm },
+  // Paper's grey for a disabled label is unreadable on the selected fill.
+  selectedLabel: { color: FIXED_COLORS.onDark },
 });

@@ -81,7 +81,7 @@ function SheetBody({ footer, isScrollable = true, scrollKey, children }: SheetPo
 
 const useStyles = createStylesHook(({ colors }) => ({
   content: {
-    gap: SPACE.lg,
+    gap: SPACE.md,
     paddingHorizontal: SPACE.gutter,
     paddingTop: SPACE.xs,
     paddingBottom: SPACE.gutter,

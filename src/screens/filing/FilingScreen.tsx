@@ -103,4 +103,4 @@ function FilingLog({ documentId, status }: { documentId: string; status: FilingS
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACE.md } });
+const styles = StyleSheet.create({ header: { gap: SPACE.md, paddingBottom: SPACE.xs } });

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { type Appearance, STATUS_APPEARANCE } from '../../constants/documentAppearance';
 import { FIXED_COLORS, LAYOUT, RADIUS } from '../../constants/theme';
 import type { Inbox } from '../../hooks/inbox/useInbox';
+import { useIsWide } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { formatRowCount, type RowCount } from '../../utils/rowCounts';
 import { URGENCIES, type Urgency } from '../../utils/urgentRows';
@@ -59,6 +60,7 @@ interface CounterProps extends AccessibilityProps {
 function Counter({ name, count, ...props }: CounterProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const isWide = useIsWide();
   if (!count?.value) return null;
 
   const { tone, icon } = COUNTER_APPEARANCE[name];
@@ -66,7 +68,7 @@ function Counter({ name, count, ...props }: CounterProps) {
   const color = isSelected ? tones[tone].text : FIXED_COLORS.onDark;
   const backgroundColor = isSelected ? tones[tone].fill : FIXED_COLORS.onDarkFill;
   return (
-    <Touchable {...props} style={styles.target}>
+    <Touchable {...props} style={[styles.target, isWide && styles.wideTarget]}>
       <View style={[styles.counter, { backgroundColor }]}>
         <View style={[styles.iconCircle, { backgroundColor: tones[tone].fill }]}>
           <Icon name={isSelected ? 'close' : icon} size={14} color={tones[tone].text} />
@@ -81,6 +83,7 @@ function Counter({ name, count, ...props }: CounterProps) {
 
 const styles = StyleSheet.create({
   target: { minHeight: LAYOUT.touchTarget, justifyContent: 'flex-end', borderRadius: RADIUS.md },
+  wideTarget: { justifyContent: 'center' },
   counter: {
     flexDirection: 'row',
     alignItems: 'center',

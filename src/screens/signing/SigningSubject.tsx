@@ -65,7 +65,7 @@ export function SigningSubject({ state, isHashConfirmed }: SigningSubjectProps) 
 
 const useStyles = createStylesHook(({ colors }) => ({
   subject: {
-    gap: SPACE.md,
+    gap: SPACE.sm,
     padding: SPACE.md,
     borderRadius: RADIUS.md,
     borderWidth: 1,

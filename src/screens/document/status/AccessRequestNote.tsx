@@ -54,5 +54,5 @@ export function AccessRequestNote({ state }: { state: DocumentState }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, paddingTop: SPACE.xs },
 });
