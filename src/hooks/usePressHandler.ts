@@ -25,8 +25,8 @@ export function usePressHandler({ onPress, disabled, needsConnection, isRepeatab
     if (isDisabled) return;
     if (isBlockedOffline) return showToast(t('errors.connection_needed'));
 
-    // A press by keyboard or screen reader has no position.
-    if (event?.nativeEvent.pageX) {
+    // A press by keyboard or screen reader has no position, and in a browser may have no `nativeEvent`.
+    if (event?.nativeEvent?.pageX) {
       const position = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY };
       // A phone queues touches while JavaScript is busy, so they can precede the shield's render.
       if (isUnderTapShield(position)) return;
