@@ -45,10 +45,12 @@ export function DocumentTile({
   return <IconTile icon={KIND_ICONS[row.kind]} tone={tone} size={size} />;
 }
 
-/** The kind, the counterparty and the sender. */
+/** The kind, the counterparty and the sender. A phone's line has room for only one of the last two. */
 export function DocumentSubtitle({ row }: Pick<RowProps, 'row'>) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
+  const isWide = useIsWide();
+  const showsSender = row.initiatorId !== userId && (isWide || !row.counterparty);
   const delegator = row.pendingDelegators?.[userId];
   const parts = [
     delegator && t('continuity.actingFor', { name: delegator.fullName }),
@@ -56,7 +58,7 @@ export function DocumentSubtitle({ row }: Pick<RowProps, 'row'>) {
     t(`common.kind.${row.kind}`),
     !canOpenRow(row, userId) && t('inbox.card.noAccess'),
     row.counterparty,
-    row.initiatorId !== userId && t('inbox.card.from', { name: row.initiatorName }),
+    showsSender && t('inbox.card.from', { name: row.initiatorName }),
   ];
   return (
     <AppText variant="caption" isSecondary numberOfLines={1}>

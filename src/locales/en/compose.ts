@@ -2,6 +2,7 @@ export const compose = {
   editTitle: 'Edit document',
   continue: 'Continue',
   uploading: 'Uploading the file',
+  uploadFailed: 'The file is not uploaded',
   checking: 'Checking the file',
   draftKept: 'Your draft is saved without its file. You will find it under “Sent by me”.',
   visibility:

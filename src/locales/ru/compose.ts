@@ -2,6 +2,7 @@ export const compose = {
   editTitle: 'Изменить документ',
   continue: 'Продолжить',
   uploading: 'Загружаем файл',
+  uploadFailed: 'Файл не загружен',
   checking: 'Проверяем файл',
   draftKept: 'Черновик сохранён без файла. Вы найдёте его на вкладке «От меня».',
   visibility:

@@ -5,7 +5,13 @@ import { TransferProgress } from '../../components/TransferProgress';
 import type { Action } from '../../hooks/useAction';
 
 /** An upload's progress with Cancel, or its failure with Retry. */
-export function UploadStatus({ action }: { action: Omit<Action, 'run'> }) {
+export function UploadStatus({
+  action,
+  errorTitle,
+}: {
+  action: Omit<Action, 'run'>;
+  errorTitle?: string;
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -13,7 +19,7 @@ export function UploadStatus({ action }: { action: Omit<Action, 'run'> }) {
         label={t(action.cancel ? 'compose.uploading' : 'compose.checking')}
         action={action}
       />
-      <ActionError action={action} />
+      <ActionError action={action} title={errorTitle} />
     </>
   );
 }

@@ -60,7 +60,7 @@ export function DocumentRouteForm({ state, members, newDraft }: DocumentRouteFor
 
   const status = (
     <>
-      {upload && <UploadStatus action={upload} />}
+      {upload && <UploadStatus action={upload} errorTitle={t('compose.uploadFailed')} />}
       {!file && !upload && <DraftCard state={state} />}
       {hasUnsavedEdit && !send.error && <UnsavedPlanNotice stored={stored} onSave={changePlan} />}
     </>
