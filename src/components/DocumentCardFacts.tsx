@@ -10,6 +10,7 @@ import type { DocumentRow } from '../../core/schemas/document';
 import { FILING_APPEARANCE, KIND_ICONS } from '../constants/documentAppearance';
 import { SPACE, type Tone } from '../constants/theme';
 import { useFormat } from '../hooks/useFormat';
+import { useIsWide } from '../hooks/useLayout';
 import { useMemberScope, useMembership } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import { formatName } from '../utils/formatNames';
