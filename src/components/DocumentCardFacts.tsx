@@ -10,7 +10,6 @@ import type { DocumentRow } from '../../core/schemas/document';
 import { FILING_APPEARANCE, KIND_ICONS } from '../constants/documentAppearance';
 import { SPACE, type Tone } from '../constants/theme';
 import { useFormat } from '../hooks/useFormat';
-import { useIsWide } from '../hooks/useLayout';
 import { useMemberScope, useMembership } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import { formatName } from '../utils/formatNames';
@@ -46,12 +45,10 @@ export function DocumentTile({
   return <IconTile icon={KIND_ICONS[row.kind]} tone={tone} size={size} />;
 }
 
-/** The kind, the counterparty and the sender. A phone's line has room for only one of the last two. */
+/** The kind, the counterparty and the sender. */
 export function DocumentSubtitle({ row }: Pick<RowProps, 'row'>) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
-  const isWide = useIsWide();
-  const showsSender = row.initiatorId !== userId && (isWide || !row.counterparty);
   const delegator = row.pendingDelegators?.[userId];
   const parts = [
     delegator && t('continuity.actingFor', { name: delegator.fullName }),
@@ -59,7 +56,7 @@ export function DocumentSubtitle({ row }: Pick<RowProps, 'row'>) {
     t(`common.kind.${row.kind}`),
     !canOpenRow(row, userId) && t('inbox.card.noAccess'),
     row.counterparty,
-    showsSender && t('inbox.card.from', { name: row.initiatorName }),
+    row.initiatorId !== userId && t('inbox.card.from', { name: row.initiatorName }),
   ];
   return (
     <AppText variant="caption" isSecondary numberOfLines={1}>
