@@ -6,7 +6,7 @@ export const info = {
       send: {
         question: 'How do I send a document?',
         answer:
-          'Choose New document, then upload a PDF or scan paper. Several PDFs become separate documents with the same route. Add the people who must approve and sign it, set a deadline if you need one, and press Send. You can follow it in the Inbox, under “Sent by me”.',
+          'Choose New document, then upload a PDF or scan paper. In the phone app you can also share a PDF to Quillane from another app. Several PDFs become separate documents with the same route. Add the people who must approve and sign it, set a deadline if you need one, and press Send. You can follow it in the Inbox, under “Sent by me”.',
       },
       roles: {
         question: 'Who does what on a route?',
@@ -56,12 +56,12 @@ export const info = {
       lostDevice: {
         question: 'What if I lose my phone or passphrase?',
         answer:
-          'Open Account, then My devices, and revoke that key. That also signs the device out. If it has no key, choose “Sign out everywhere” under Security and data. You get a new key the next time you sign, and your earlier signatures stay valid.',
+          'For a lost device, open Account, then My devices, and revoke its key. That also signs it out. If it has no key, choose “Sign out everywhere” under Security and data. For a passphrase, press “Forgot your passphrase?” when you next sign. Either way you get a new key, and your earlier signatures stay valid.',
       },
       marks: {
         question: 'Where does my signature appear?',
         answer:
-          'On the signed copy, in the box that the initiator chose under “Place signatures” in the route editor. Pinch or double-tap the page there to zoom. To draw your signature, open Account, then My signature. Without a drawing, your name stands for it.',
+          'On the signed copy, in the box that the initiator chose under “Place signatures” in the route editor, where a pinch or a double tap zooms the page. With or without a box, every page names the signers. To draw your signature, open Account, then My signature. Without a drawing, your name stands for it.',
       },
       proof: {
         question: 'How do I prove a signature to others?',
@@ -86,7 +86,7 @@ export const info = {
       guests: {
         question: 'How does another company sign?',
         answer:
-          'An admin types their address when adding a signer or coordinator, which makes them a guest. At their turn they get a link that opens in any browser. They see that document, its route and your message, but no comments, history or other documents.',
+          'An admin types their address when adding a signer or coordinator, which makes them a guest. At their turn they get a link that opens in any browser. They see that document, its route and your message, but no comments, history or other documents. They can ask for changes without declining.',
       },
       away: {
         question: 'What if someone is away, or leaves?',
@@ -156,11 +156,11 @@ export const info = {
       },
       processors: {
         title: 'Where your data is kept',
-        text: 'Data is kept in Google Firebase by the organisation that runs this service, whose technical staff can access it. It is encrypted in transit and at rest, but not end to end. E-mail goes through that organisation’s mail server. Google and Bugsnag see your IP address, and the server briefly keeps a hash of it to limit abuse.',
+        text: 'Data is kept in Google Firebase by the organisation that runs this service, whose technical staff can access it. It is encrypted in transit and at rest, but not end to end. E-mail, which can quote titles, names and reasons, goes through that organisation’s mail server. Google and Bugsnag see your IP address, and the server briefly keeps a hash of it to limit abuse.',
       },
       rights: {
         title: 'Your choices',
-        text: 'Under Account, in Security and data, you can export your data, sign out everywhere or delete your account. Your signatures, public keys, comments and history on sent documents stay, so that those documents remain verifiable.',
+        text: 'Under Account, in Security and data, you can export your data, sign out everywhere or delete your account. Your signatures, public keys, comments and history on sent documents stay, so that those documents remain verifiable. An admin can give the documents that you sent, and your team routes, to a colleague.',
       },
     },
   },
