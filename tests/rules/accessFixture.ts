@@ -137,6 +137,7 @@ export async function createAccessFixture() {
 }
 
 export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;
+export type FixtureFields = (fixture: AccessFixture) => Record<string, unknown>;
 
 /** Turns Confidential on or off for every sent document. */
 export async function setAllConfidential(fixture: AccessFixture, isConfidential: boolean) {

@@ -8,7 +8,7 @@ import {
   listAllowedCallers,
   setAllConfidential,
 } from './accessFixture';
-import { CALL_ACCESS } from './accessTable';
+import { CALL_ACCESS } from './accessTable/calls';
 import { contracts } from '../../core/contracts';
 import { AppError } from '../../core/errors';
 import { postCallable } from '../../dev/client/postCallable';

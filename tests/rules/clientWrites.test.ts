@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { listAllowedCallers } from './accessFixture';
-import { createClientRecords } from './accessTable';
+import { createClientRecords } from './clientRecords';
 import { createRulesEnvironment, isPermitted, type RulesEnvironment } from './rulesEnvironment';
 import { LIMITS } from '../../core/limits';
 

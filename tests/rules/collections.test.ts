@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { listAllowedCallers, setAllConfidential } from './accessFixture';
-import { COLLECTION_ACCESS } from './accessTable';
+import { COLLECTION_ACCESS } from './accessTable/collections';
 import {
   createRulesEnvironment,
   isPermitted,

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { type AccessFixture, createAccessFixture } from './accessFixture';
-import { CALL_ACCESS, FILE_ROUTE_CALLS } from './accessTable';
+import { CALL_ACCESS, FILE_ROUTE_CALLS } from './accessTable/calls';
 import { getMembershipId } from '../../core/schemas/workspace';
 import { fetchFileUrl } from '../../dev/client/postCallable';
 import { fileRoutes } from '../../functions/src/fileRoutes';

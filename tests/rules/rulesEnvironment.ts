@@ -4,7 +4,7 @@ import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/
 import { setLogLevel } from 'firebase/firestore';
 
 import { createAccessFixture } from './accessFixture';
-import { createClientRecords } from './accessTable';
+import { createClientRecords } from './clientRecords';
 import { collections } from '../../core/collections';
 import type { IsolatedServer } from '../support/isolatedServer';
 

@@ -1,68 +1,9 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { MINUTE_MS } from '../../core/durations';
-import { toDocumentRow } from '../../core/engine/projections';
-import { queryOwnedDocuments } from '../../core/queries/succession';
-import { queryFormerMembers } from '../../core/queries/workspaceRecords';
 import { fetchFileUrl } from '../../dev/client/postCallable';
-import { MAX_INLINE_DOCUMENTS } from '../../functions/src/server/deferCleanup';
-import { fetchAllRecords } from '../../functions/src/store/fetchAllRecords';
-import { UnitOfWork } from '../../functions/src/store/UnitOfWork';
-import {
-  processDueSuccessions,
-  SUCCESSION_LEASE_MS,
-} from '../../functions/src/workspaces/succession';
+import { createDeparture } from '../support/departure';
 import { createGuest } from '../support/guests';
-import { createRecordedTeam } from '../support/recordedTeam';
 import { createSequentialStep } from '../support/routes';
-
-const COPIES_PER_BATCH = 250;
-const SCHEDULED_COUNT = MAX_INLINE_DOCUMENTS + 1;
-
-afterEach(() => vi.restoreAllMocks());
-
-/** Lea has sent one document to Sam, and is about to leave. */
-async function createDeparture({ isConfidential = false } = {}) {
-  const team = await createRecordedTeam(['Lea Leaver', 'Sam Signer', 'Hal Heir']);
-  const { owner: admin, workspaceId, server } = team;
-  const [leaver, signer, heir] = team.members;
-  const steps = [createSequentialStep(['signer', signer])];
-  const documentId = await team.sendDocument(steps, { initiator: leaver, isConfidential });
-  await team.discardMessages();
-
-  /** Stores copies of the document directly, until Lea owns `totalCount`. */
-  async function copyDocument(totalCount: number): Promise<void> {
-    const state = await team.readState(documentId);
-    for (let start = 1; start < totalCount; start += COPIES_PER_BATCH) {
-      const batch = server.db.batch();
-      for (let index = start; index < Math.min(start + COPIES_PER_BATCH, totalCount); index++) {
-        const copy = { ...state, id: `copy${index}` };
-        batch.set(server.db.doc(`documentStates/${copy.id}`), copy);
-        batch.set(server.db.doc(`documents/${copy.id}`), toDocumentRow(copy));
-      }
-      await batch.commit();
-    }
-  }
-
-  return {
-    ...team,
-    team,
-    admin,
-    leaver,
-    signer,
-    heir,
-    steps,
-    documentId,
-    copyDocument,
-    remove: ({ userId } = leaver, successorId?: string) =>
-      admin.call('removeMember', { workspaceId, userId, successorId }),
-    transfer: ({ userId: toUserId } = heir) =>
-      admin.call('transferDocuments', { workspaceId, fromUserId: leaver.userId, toUserId }),
-    countOwned: ({ userId }) =>
-      new UnitOfWork(server.db).count(queryOwnedDocuments({ workspaceId, userId })),
-    listFormerMembers: () => fetchAllRecords(server.parts, queryFormerMembers({ workspaceId })),
-  };
-}
 
 describe('a removal', () => {
   it('is previewed with counts that leave out confidential documents', async () => {
@@ -243,89 +184,6 @@ describe('a transfer', () => {
       expect(docs.map((snapshot) => snapshot.data())).toEqual([
         { ...route, id: expect.stringMatching(`^${heir.userId}_`), userId: heir.userId },
       ]);
-    },
-  );
-
-  it('refuses a second successor while it runs', async () => {
-    const { signer, remove, transfer, copyDocument } = await createDeparture();
-    await copyDocument(SCHEDULED_COUNT);
-    await remove();
-    await transfer();
-
-    await expect(transfer(signer)).rejects.toMatchObject({ code: 'transfer_in_progress' });
-  });
-
-  it('that is interrupted resumes, and logs each document once', async () => {
-    const { server, heir, remove, transfer, copyDocument, countOwned, deliverAfter } =
-      await createDeparture();
-    await copyDocument(SCHEDULED_COUNT);
-    await remove();
-    await transfer();
-    const { commit } = UnitOfWork.prototype;
-    let commitCount = 0;
-    const outage = vi.spyOn(UnitOfWork.prototype, 'commit').mockImplementation(function () {
-      return ++commitCount > 5 ? Promise.reject(new Error('Unavailable')) : commit.call(this);
-    });
-    await expect(processDueSuccessions(server.parts)).rejects.toThrow();
-    outage.mockRestore();
-    expect(await countOwned(heir)).toBe(4);
-
-    await deliverAfter(SUCCESSION_LEASE_MS);
-
-    const events = await server.db
-      .collection('auditEvents')
-      .where('action', '==', 'transferred')
-      .get();
-    expect([await countOwned(heir), events.size]).toEqual([SCHEDULED_COUNT, SCHEDULED_COUNT]);
-  });
-
-  it('whose successor leaves asks the admins again', async () => {
-    const {
-      admin,
-      leaver,
-      heir,
-      remove,
-      transfer,
-      copyDocument,
-      countOwned,
-      deliverAfter,
-      getSubjects,
-    } = await createDeparture();
-    await copyDocument(SCHEDULED_COUNT);
-    await remove();
-    await transfer();
-
-    await remove(heir);
-    await deliverAfter();
-
-    expect(await countOwned(leaver)).toBe(SCHEDULED_COUNT);
-    expect(getSubjects(admin)).toEqual(['Successor needed: Lea Leaver']);
-  });
-
-  it(
-    'of 2,000 documents returns before it starts, finishes by itself, and mails each reader once',
-    { timeout: 5 * MINUTE_MS },
-    async () => {
-      const {
-        signer,
-        heir,
-        remove,
-        transfer,
-        copyDocument,
-        countOwned,
-        deliverAfter,
-        getSubjects,
-      } = await createDeparture();
-      await copyDocument(2000);
-      await remove();
-
-      await transfer();
-      expect(await countOwned(heir)).toBe(0);
-      await deliverAfter();
-
-      expect(await countOwned(heir)).toBe(2000);
-      expect(getSubjects(heir)).toEqual(['Now yours: 2000 documents']);
-      expect(getSubjects(signer)).toEqual(['New owner: 2000 documents']);
     },
   );
 });
