@@ -4,7 +4,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { createURL, getInitialURL, getLinkingURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 
 import type { RootParams, ScreenName, TabParams } from './types';
 import { parseLinkRecipient } from '../../core/links';
@@ -88,7 +88,8 @@ export function resetLaunchUrl(): void {
 async function readLaunchUrlOnce(): Promise<string | null> {
   if (hasReadLaunchUrl) return null;
   hasReadLaunchUrl = true;
-  return getInitialURL();
+  // After Android has killed the app, `getInitialURL` gives the first link of its task, not the new one.
+  return getLinkingURL();
 }
 
 /** A signed-in user sees the link's screen only for another account. `useOwnSignInLink` takes their own. */
@@ -123,7 +124,10 @@ export function createLinking(
 
       const documentId = /^\/?documents\/([\w-]+)/.exec(path)?.[1];
       // A phone passes a link's fragment with its path. A browser leaves it in the address bar.
-      const linkRecipient = parseLinkRecipient(path) ?? parseLinkRecipient(getLinkingURL() ?? '');
+      // On iOS, `getLinkingURL` keeps the first link of the process, which can be for another document.
+      const url = getLinkingURL();
+      const linkRecipient =
+        parseLinkRecipient(path) ?? (url?.includes(path) ? parseLinkRecipient(url) : null);
       if (!documentId || (canOpenDocuments && !linkRecipient))
         return addParentTab(getStateFromPath(path, options));
       // The first link is parsed during a render, in which a store must not be updated.

@@ -5,14 +5,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fetch } from 'expo/fetch';
 import { Directory } from 'expo-file-system';
+import { clearInitialURL } from 'expo-linking';
 import { deleteItemAsync } from 'expo-secure-store';
 import { AccessibilityInfo, Appearance, BackHandler } from 'react-native';
 
-import { advanceTime, expectScreenWithText, launchApp, pressControl } from './support/app';
+import {
+  advanceTime,
+  expectScreenWithText,
+  launchApp,
+  launchAppWithUrl,
+  pressControl,
+  restartKilledApp,
+} from './support/app';
 import { createNativeResponse } from './support/nativeResponse';
 import { COMPLETED, DRAFT, OWNER, readStoredFile, SIGNED, SIGNER } from './support/recordedData';
 import { APP_URL, findRecord } from './support/recordedServices';
 import { emitUrl } from './support/systemEvents';
+import { getRecipientLink } from '../../core/links';
 import { phoneFileAccess } from '../../src/device/phone/fileAccess';
 import { writeTemporaryFile } from '../../src/device/phone/temporaryFiles';
 import { signOutUser } from '../../src/services/authService';
@@ -50,6 +59,29 @@ it("verifies the signed-in user's own sign-in link without leaving the screen", 
 it('opens a link that arrives while the app runs', async () => {
   await launchApp('account');
   await screen.findByText('Sign out');
+  act(() => emitUrl(`${APP_URL}/documents/${COMPLETED.id}`));
+  await advanceTime(100);
+  await screen.findByRole('heading', { name: COMPLETED.title });
+});
+
+it("opens the link that restarts a killed Android app, and not its task's first link", async () => {
+  await restartKilledApp({
+    first: `${APP_URL}/documents/${DRAFT.id}`,
+    latest: `${APP_URL}/documents/${COMPLETED.id}`,
+  });
+  await screen.findByRole('heading', { name: COMPLETED.title });
+});
+
+it('leaves no link for the next Android activity of the process', async () => {
+  await launchApp('account');
+  screen.unmount();
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
+});
+
+it("does not apply the launch link's recipient to a later link", async () => {
+  const recipient = { workspaceId: 'other', email: 'other@example.com' };
+  await launchAppWithUrl(getRecipientLink(APP_URL, DRAFT.id, recipient));
+  await pressControl('Stay signed in');
   act(() => emitUrl(`${APP_URL}/documents/${COMPLETED.id}`));
   await advanceTime(100);
   await screen.findByRole('heading', { name: COMPLETED.title });

@@ -9,7 +9,13 @@ import {
   getSharedPayloads,
 } from 'expo-sharing';
 
-import { expectScreenWithText, launchApp, launchAppWithUrl, pressControl } from './support/app';
+import {
+  expectScreenWithText,
+  launchApp,
+  launchAppWithUrl,
+  pressControl,
+  restartKilledApp,
+} from './support/app';
 import { OWNER } from './support/recordedData';
 import { emitUserId } from './support/recordedServices';
 import { emitUrl } from './support/systemEvents';
@@ -67,6 +73,19 @@ it('starts New document from a share that launches the app', async () => {
   simulateShare({ 'Акт сверки №7.pdf': PDF_CONTENT });
   await launchAppWithUrl(SHARE_URL);
   expect(await screen.findByDisplayValue('Акт сверки №7')).toBeOnTheScreen();
+});
+
+it('takes a share that restarts a killed Android app', async () => {
+  simulateShare({ 'Lease.pdf': PDF_CONTENT });
+  await restartKilledApp({ first: null, latest: null });
+  expect(await screen.findByDisplayValue('Lease')).toBeOnTheScreen();
+});
+
+it("prefers a file that restarts a killed Android app to its task's earlier share", async () => {
+  simulateShare({ 'Earlier.pdf': PDF_CONTENT });
+  const { uri } = writeFile(new File(Paths.document, 'Inbox', 'Lease.pdf'), PDF_CONTENT);
+  await restartKilledApp({ first: SHARE_URL, latest: uri });
+  expect(await screen.findByDisplayValue('Lease')).toBeOnTheScreen();
 });
 
 it('uploads the bytes that were shared', async () => {

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import { dequeueFiles, subscribeToQueuedFiles } from './incomingFiles';
+import { dequeueFiles, subscribeToQueuedFiles } from './incomingQueue';
 import { withSaveDirectory } from './saveDirectory';
 import { saveFile } from './saveFile';
 import { deleteIfExists, deleteTemporaryFiles, writeTemporaryFile } from './temporaryFiles';

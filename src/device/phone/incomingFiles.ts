@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, getInitialURL, getLinkingURL } from 'expo-linking';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
@@ -7,50 +7,18 @@ import {
 } from 'expo-sharing';
 import { t } from 'i18next';
 
-import { allocateCacheFile, deleteIfExists, listFiles, writeTemporaryFile } from './temporaryFiles';
-import { HOUR_MS } from '../../../core/durations';
+import { clearQueue, deleteExpiredFiles, enqueueFile, notifyQueueListener } from './incomingQueue';
+import { listFiles } from './temporaryFiles';
 import { toSafeFileName } from '../../../core/fileNames';
 import { LIMITS } from '../../../core/limits';
 import { showToast } from '../../stores/toastStore';
-import { compareNames } from '../../utils/compareNames';
+import { detectFileType } from '../../utils/detectFileType';
 import { DeviceError } from '../DeviceError';
 import type { Bytes } from '../fileAccess';
-
-/** PDFs from other apps wait on disk, because the app can be killed while its user fetches a sign-in code. */
-const QUEUE_DIRECTORY_NAME = 'incoming';
-const QUEUE_LIFETIME_MS = HOUR_MS;
-const PDF_HEADER_SEARCH_BYTES = 1024;
 
 interface IncomingSource {
   uri: string | null;
   name: string | null;
-}
-
-let queueListener: (() => void) | undefined;
-
-function listQueuedFiles(): File[] {
-  return listFiles(new Directory(Paths.cache, QUEUE_DIRECTORY_NAME));
-}
-
-function notifyQueueListener(): void {
-  if (listQueuedFiles().length > 0) queueListener?.();
-}
-
-/** Calls `listener` whenever files are waiting, including those that arrived before this call. */
-export function subscribeToQueuedFiles(listener: () => void): () => void {
-  queueListener = listener;
-  // The subscriber's effect runs before that of its navigator, which accepts no action until then.
-  queueMicrotask(notifyQueueListener);
-  return () => {
-    if (queueListener === listener) queueListener = undefined;
-  };
-}
-
-/** Moves the waiting files to the temporary directory. */
-export function dequeueFiles(): File[] {
-  const files = listQueuedFiles().sort((first, second) => compareNames(first.name, second.name));
-  for (const file of files) file.moveSync(allocateCacheFile(file.name));
-  return files;
 }
 
 /** Checks the content, because another app can state any name and type. */
@@ -59,8 +27,7 @@ async function readPdf(uri: string | null): Promise<Bytes> {
   const file = new File(uri);
   if (file.size > LIMITS.fileBytes) throw new DeviceError('errors.file_too_large');
   const bytes = await file.bytes();
-  const header = String.fromCharCode(...bytes.subarray(0, PDF_HEADER_SEARCH_BYTES));
-  if (!header.includes('%PDF-')) throw new DeviceError('phone.incoming.notPdf');
+  if (detectFileType(bytes) !== 'pdf') throw new DeviceError('phone.incoming.notPdf');
   return bytes;
 }
 
@@ -70,12 +37,12 @@ function describeRefusal(error: unknown): string {
 
 /** The latest arrival replaces an earlier one, because Android repeats the launch intent of a killed app. */
 async function replaceQueue(sources: IncomingSource[]): Promise<void> {
-  deleteIfExists(new Directory(Paths.cache, QUEUE_DIRECTORY_NAME));
+  clearQueue();
   const refusals: string[] = [];
   for (const { uri, name } of sources) {
     try {
       const fileName = toSafeFileName(name ?? t('phone.incoming.defaultName'), 'pdf');
-      writeTemporaryFile(fileName, await readPdf(uri), QUEUE_DIRECTORY_NAME);
+      enqueueFile(fileName, await readPdf(uri));
     } catch (error) {
       refusals.push(name ? `${name}: ${describeRefusal(error)}` : describeRefusal(error));
     }
@@ -117,19 +84,30 @@ async function receiveOpenedFile(uri: string): Promise<void> {
 }
 
 async function receiveUrl(url: string): Promise<void> {
-  try {
-    if (url.endsWith('://expo-sharing')) await receiveSharedFiles();
-    else if (/^(file|content):/.test(url)) await receiveOpenedFile(url);
-  } catch (error) {
-    showToast(describeRefusal(error));
-  }
+  if (url.endsWith('://expo-sharing')) await receiveSharedFiles();
+  else if (/^(file|content):/.test(url)) await receiveOpenedFile(url);
+}
+
+/**
+ * Android restarts a killed app with the first intent of its task, and React Native drops the new
+ * intent that follows (ReactHostImpl.kt). Only expo-linking and expo-sharing record that one.
+ */
+async function receiveLaunchFiles(): Promise<void> {
+  const latestUrl = getLinkingURL();
+  const firstUrl = await getInitialURL();
+  if (latestUrl !== null && latestUrl !== firstUrl) await receiveUrl(latestUrl);
+  else if (getSharedPayloads().length > 0) await receiveSharedFiles();
+  else if (firstUrl !== null) await receiveUrl(firstUrl);
+}
+
+function showRefusal(error: unknown): void {
+  showToast(describeRefusal(error));
 }
 
 /** Queues the PDFs that other apps send, until the returned function is called. */
 export function receiveIncomingFiles(): () => void {
-  for (const file of listQueuedFiles())
-    if (Date.now() - (file.lastModified ?? 0) > QUEUE_LIFETIME_MS) file.delete();
-  void getInitialURL().then((url) => receiveUrl(url ?? ''));
-  const subscription = addEventListener('url', ({ url }) => void receiveUrl(url));
+  deleteExpiredFiles();
+  receiveLaunchFiles().catch(showRefusal);
+  const subscription = addEventListener('url', ({ url }) => receiveUrl(url).catch(showRefusal));
   return () => subscription.remove();
 }

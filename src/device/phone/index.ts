@@ -1,6 +1,8 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
+import { clearInitialURL } from 'expo-linking';
+
 import type { Device } from '../device';
 import { hideContentInAppSwitcher } from './appSwitcher';
 import { captureFocus } from './captureFocus';
@@ -32,7 +34,12 @@ export function createDevice(): Device {
     captureFocus,
     attachToWindow() {
       void hideContentInAppSwitcher();
-      return receiveIncomingFiles();
+      const stopReceivingFiles = receiveIncomingFiles();
+      return () => {
+        stopReceivingFiles();
+        // `getLinkingURL` would otherwise give this window's last link to the next Android activity.
+        clearInitialURL();
+      };
     },
   };
 }

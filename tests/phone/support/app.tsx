@@ -4,7 +4,7 @@ import './nativeModules';
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { getInitialURL } from 'expo-linking';
+import { getInitialURL, getLinkingURL } from 'expo-linking';
 
 import { simulateKeyStore } from './keyStore';
 import { OWNER, WORKSPACE_ID } from './recordedData';
@@ -37,16 +37,32 @@ afterEach(() => {
   expect(consoleError).not.toHaveBeenCalled();
 });
 
-/** Starts the app as the system does for `url`. */
-export async function launchAppWithUrl(
-  url: string,
-  userId: string | null = OWNER.userId,
+async function startApp(
+  urls: { first: string | null; latest: string | null },
+  userId: string | null,
 ): Promise<void> {
   clearFileCache();
   await simulateSession(userId);
-  jest.mocked(getInitialURL).mockResolvedValue(url);
+  jest.mocked(getInitialURL).mockResolvedValue(urls.first);
+  jest.mocked(getLinkingURL).mockReturnValue(urls.latest);
   render(<App parts={{ device: createDevice(), crashReporter }} />);
   await advanceTime(0);
+}
+
+/** Starts the app as the system does for `url`. */
+export function launchAppWithUrl(url: string, userId: string | null = OWNER.userId): Promise<void> {
+  return startApp({ first: url, latest: url }, userId);
+}
+
+/**
+ * Starts the app as Android does after it has killed the process and kept the task: IntentModule.kt
+ * gives the task's first URL, ReactHostImpl.kt emits no event, and expo-linking records the latest.
+ */
+export function restartKilledApp(urls: {
+  first: string | null;
+  latest: string | null;
+}): Promise<void> {
+  return startApp(urls, OWNER.userId);
 }
 
 export function launchApp(path: string, userId?: string | null): Promise<void> {

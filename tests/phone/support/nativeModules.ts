@@ -25,9 +25,10 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image', () => ({}));
 jest.mock('expo-linking', () => ({
   addEventListener: jest.requireActual('react-native').Linking.addEventListener,
+  clearInitialURL: jest.fn(),
   createURL: () => 'quillane://',
   getInitialURL: jest.fn(),
-  getLinkingURL: () => null,
+  getLinkingURL: jest.fn(),
 }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
