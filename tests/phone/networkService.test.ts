@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { enableNetwork } from 'firebase/firestore';
 import { NativeModules } from 'react-native';
 
-import { emitAppState } from './support/systemEvents';
+import { emitAppState, emitUrl } from './support/systemEvents';
 import { subscribeToNetwork } from '../../src/services/networkService';
 import { configureReachability } from '../../src/services/reachability';
 import { useNetworkStore } from '../../src/stores/networkStore';
@@ -75,6 +75,15 @@ it('reconnects Firestore when our server answers again', async () => {
 
 it('reconnects Firestore when the app returns from the background', async () => {
   emitAppState('background');
+  emitAppState('active');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(enableNetwork).toHaveBeenCalledTimes(1);
+});
+
+it("reconnects Firestore before a link's screen starts its listeners, and not again", async () => {
+  emitAppState('background');
+  emitUrl('https://sign.example.com/documents/lease');
+  expect(enableNetwork).toHaveBeenCalledTimes(1);
   emitAppState('active');
   await jest.advanceTimersByTimeAsync(0);
   expect(enableNetwork).toHaveBeenCalledTimes(1);
