@@ -178,6 +178,13 @@ it('draws thumbnails by zero-based index, once the document is on screen', async
   expect(thumbnail.props).toMatchObject({ page: 0, source: pdf.props.source.uri });
 });
 
+it('removes a thumbnail that fails, whose recycled view can hold a page of another file', async () => {
+  const pdf = await phonePdfRenderer.openPdf(FILE);
+  render(<pdf.Thumbnail pageNumber={1} width={56} height={78} />);
+  fireEvent(screen.getByTestId('thumbnail'), 'error');
+  expect(screen.queryByTestId('thumbnail')).toBeNull();
+});
+
 it('opens a web link only after showing its address', async () => {
   fireEvent(await openViewer(), 'pressLink', 'https://example.com/terms');
   expect(screen.getByText('https://example.com/terms')).toBeOnTheScreen();

@@ -1,8 +1,9 @@
-import { PdfUtil, PdfView } from 'react-native-pdf-light';
+import { PdfUtil } from 'react-native-pdf-light';
 
 import type { Size } from '../../../core/scan/geometry';
 import type { PdfRenderer } from '../pdfRenderer';
 import { PdfPages } from './PdfPages';
+import { PdfThumbnail } from './PdfThumbnail';
 import { deleteIfExists, writeTemporaryFile } from './temporaryFiles';
 
 export const phonePdfRenderer: PdfRenderer = {
@@ -14,14 +15,7 @@ export const phonePdfRenderer: PdfRenderer = {
     let pageSizes: Size[] | undefined;
     return {
       Pages: (props) => <PdfPages {...props} uri={file.uri} />,
-      Thumbnail: ({ pageNumber, width, height }) => (
-        <PdfView
-          source={file.uri}
-          page={pageNumber - 1}
-          resizeMode="contain"
-          style={{ width, height }}
-        />
-      ),
+      Thumbnail: (props) => <PdfThumbnail {...props} uri={file.uri} />,
       async getPageSize(pageNumber) {
         pageSizes ??= await PdfUtil.getPageSizes(file.uri);
         const size = pageSizes[pageNumber - 1];
