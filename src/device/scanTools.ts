@@ -1,4 +1,5 @@
 import type { CameraView } from 'expo-camera';
+import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 import type { Bytes } from './fileAccess';
@@ -36,6 +37,8 @@ export interface CameraTraits {
 export interface ScanTools {
   /** `quarterTurns` is the clockwise rotation that makes the photo match the viewfinder. */
   takePhoto(camera: CameraView): Promise<{ uri: string; quarterTurns: number }>;
+  /** Present on Android, where `takePhoto` needs it mounted while the camera is ready. */
+  TiltTracker?: ComponentType;
   /** Applies the EXIF orientation. If the result has another `uri`, the caller deletes `sourceUri`. */
   importPhoto(sourceUri: string, sampleSide: number): Promise<ScanPhoto>;
   renderPage(photo: ScanPhoto, plan: RenderPlan): Promise<PageImage>;

@@ -2,10 +2,12 @@ import { File, Paths } from 'expo-file-system';
 import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
 import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { drawPage, encodeJpeg, readPixels, withImageFile } from './scanCanvas';
 import { takePhoto } from './takePhoto';
 import { deleteIfExists, writeTemporaryFile } from './temporaryFiles';
+import { TiltTracker } from './TiltTracker';
 import { withScreenAwake } from './withScreenAwake';
 import { encodePage } from '../../../core/scan/encodePage';
 import { limitSize, type Size } from '../../../core/scan/geometry';
@@ -80,6 +82,7 @@ async function renderPage(photo: ScanPhoto, plan: RenderPlan): Promise<PageImage
 
 export const phoneScanTools: ScanTools = {
   takePhoto,
+  TiltTracker: Platform.OS === 'android' ? TiltTracker : undefined,
   importPhoto: (sourceUri, sampleSide) => withScreenAwake(() => importPhoto(sourceUri, sampleSide)),
   renderPage: (photo, plan) => withScreenAwake(() => renderPage(photo, plan)),
   readImage: (uri) => new File(uri).bytes(),

@@ -75,6 +75,7 @@ export function Viewfinder({
               strokeLinecap="round"
             />
           </Svg>
+          {traits && scanTools.TiltTracker && <scanTools.TiltTracker />}
           {!traits && (
             <ActivityIndicator
               aria-label={t('common.loading')}
