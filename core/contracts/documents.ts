@@ -60,7 +60,15 @@ export const documentContracts = {
       revision: z.int().nonnegative(),
     }),
   ),
-  deleteDraft: defineDocumentMutation({}),
+  deleteDraft: defineContract(
+    'mutation',
+    {
+      documentId: idSchema,
+      /** A draft that has a file is kept, and `isDeleted` is then false. */
+      onlyWithoutFile: allowAbsent(z.boolean()),
+    },
+    z.object({ isDeleted: z.boolean() }),
+  ),
   moveDocument: defineDocumentMutation({ folderId: allowAbsent(idSchema) }),
   setConfidential: defineDocumentMutation({ isConfidential: z.boolean() }),
   /** `message` goes to every participant, guests included. */

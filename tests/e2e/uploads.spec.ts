@@ -62,6 +62,30 @@ test.describe('New document', () => {
     await expect(getStepCard(page, 1)).toContainText('Olivia Owner');
   });
 
+  test('leaves no draft after Cancel, and keeps the route', async ({ openApp }) => {
+    const { team, page } = await openNewDocument(openApp);
+    await buildRouteDuringUpload(page);
+    await getButton(page, 'Cancel the transfer').click();
+    await expect.poll(() => listDocumentRows(team)).toEqual([]);
+
+    await expect(getButton(page, 'Change')).toBeEnabled();
+    await getButton(page, 'Continue').click();
+    await expect(getStepCard(page, 1)).toContainText('Olivia Owner');
+  });
+
+  test('keeps a draft whose file is stored when Back precedes the reply', async ({ openApp }) => {
+    const { team, page } = await openNewDocument(openApp);
+    await page.route('**/files/**', (route) => route.fetch());
+    await getButton(page, 'Continue').click();
+    await page.getByText('File hash').waitFor();
+
+    const cleanupReply = page.waitForResponse('**/deleteDraft');
+    await getButton(page, 'Back').click();
+    await cleanupReply;
+
+    expect(await listDocumentRows(team)).toMatchObject([{ title: 'Lease', status: 'draft' }]);
+  });
+
   test('leaves no draft after Back and Discard during the upload', async ({ openApp }) => {
     const { team, page } = await openNewDocument(openApp);
     await holdUploads(page);

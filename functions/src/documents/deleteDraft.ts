@@ -31,7 +31,7 @@ async function finishDraftDeletion(parts: ServerParts, documentId: string): Prom
   await parts.db.collection('draftDeletions').doc(documentId).delete();
 }
 
-/** Finishes the deletions whose call broke off after its commit. */
+/** Finishes the deletions whose call was interrupted after its commit. */
 export function finishDueDraftDeletions(parts: ServerParts): Promise<void> {
   return forEachRecord(parts, queryDueDraftDeletions({ now: parts.clock.now() }), ({ id }) =>
     finishDraftDeletion(parts, id),
@@ -41,5 +41,8 @@ export function finishDueDraftDeletions(parts: ServerParts): Promise<void> {
 export const deleteDraft: CallHandler<'deleteDraft'> = async (context) => {
   const state = await loadDocument(context, context.input.documentId);
   assertAllowed(state, context.caller.id, 'delete');
+  // The deletion fails if an upload attaches a file after this read, and the handler then runs again.
+  if (context.input.onlyWithoutFile && state.file) return { isDeleted: false };
   await stageDraftDeletion(context, state);
+  return { isDeleted: true };
 };
