@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { toServerError } from './callService';
 import { createConnectionError } from './networkService';
+import { BODY_LENGTH_HEADER } from '../../core/contracts/fileHeaders';
 import { SECOND_MS } from '../../core/durations';
 import { AppError } from '../../core/errors';
 import type { Bytes, LocalFile, TransferOptions } from '../device/fileAccess';
@@ -79,19 +80,20 @@ async function readBody(
   { body, headers }: Pick<Response, 'body' | 'headers'>,
   onProgress: (fraction: number) => void,
 ): Promise<Bytes> {
-  if (!body) throw new Error('The response has no body');
-  const contentLength = Number(headers.get('Content-Length'));
+  if (!body || !headers.has(BODY_LENGTH_HEADER))
+    throw new Error(`The response has no body or no ${BODY_LENGTH_HEADER} header`);
+  const bodyLength = Number(headers.get(BODY_LENGTH_HEADER));
   const reader = body.getReader();
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     chunks.push(chunk.value);
     byteCount += chunk.value.length;
-    onProgress(Math.min(1, byteCount / contentLength));
+    onProgress(Math.min(1, byteCount / bodyLength));
   }
   // On Android, `expo/fetch` ends an interrupted body as if it were whole (NativeResponse.kt).
-  if (byteCount < contentLength)
-    throw new Error(`The body ended after ${byteCount} bytes; Content-Length is ${contentLength}`);
+  if (byteCount < bodyLength)
+    throw new Error(`The body ended after ${byteCount} of ${bodyLength} bytes`);
   return concatBytes(...chunks) as Bytes;
 }
 

@@ -37,8 +37,14 @@ describe('a download', () => {
     expect(onProgress).toHaveBeenCalledWith(0.5);
   });
 
-  it('that ends before Content-Length is a connection failure', async () => {
+  it('that ends before its stated length is a connection failure', async () => {
     jest.mocked(fetch).mockResolvedValue(createNativeResponse(CHUNKS, 8));
+    await expect(downloadBytes(FILE_URL)).rejects.toMatchObject(CONNECTION_ERROR);
+  });
+
+  it('that states no length, as the page of a captive portal, is a connection failure', async () => {
+    const response = { ...createNativeResponse(CHUNKS, 4), headers: new Map() };
+    jest.mocked(fetch).mockResolvedValue(response);
     await expect(downloadBytes(FILE_URL)).rejects.toMatchObject(CONNECTION_ERROR);
   });
 

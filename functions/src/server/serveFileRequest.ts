@@ -1,6 +1,7 @@
 import { create as createContentDisposition } from 'content-disposition';
 import type { HttpsFunction } from 'firebase-functions/https';
 
+import { BODY_LENGTH_HEADER } from '../../../core/contracts/fileHeaders';
 import { assertThat } from '../../../core/errors';
 import { fileRoutes } from '../fileRoutes';
 import { authenticateSession } from './authentication';
@@ -23,7 +24,7 @@ export async function serveFileRequest(
     sendResult(response, await executeFileRoute(parts, request));
   } catch (error) {
     const { httpErrorCode, details } = toHttpsError(error);
-    response.status(httpErrorCode.status).json(details);
+    sendJson(response.status(httpErrorCode.status), details);
   }
 }
 
@@ -47,15 +48,22 @@ async function readBody(request: Request): Promise<Buffer> {
 }
 
 function sendResult(response: Response, result: FileResponse): void {
-  if ('json' in result) {
-    response.json(result.json);
-    return;
-  }
-  // One raw body with a length: a streamed response is limited to 10 MB.
+  if ('json' in result) return sendJson(response, result.json);
+  response.set('Content-Disposition', createContentDisposition(result.fileName));
+  sendBytes(response, result.bytes, result.contentType);
+}
+
+function sendJson(response: Response, value: unknown): void {
+  sendBytes(response, Buffer.from(JSON.stringify(value)), 'application/json');
+}
+
+/** One raw body with a length: a streamed response is limited to 10 MB. */
+function sendBytes(response: Response, bytes: Uint8Array, contentType: string): void {
   response.set({
-    'Content-Type': result.contentType,
-    'Content-Length': String(result.bytes.length),
-    'Content-Disposition': createContentDisposition(result.fileName),
+    'Content-Type': contentType,
+    'Content-Length': String(bytes.length),
+    [BODY_LENGTH_HEADER]: String(bytes.length),
+    'Access-Control-Expose-Headers': BODY_LENGTH_HEADER,
   });
-  response.end(result.bytes);
+  response.end(bytes);
 }

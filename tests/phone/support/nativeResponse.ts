@@ -1,13 +1,15 @@
 import { ReadableStream } from 'node:stream/web';
 
+import { BODY_LENGTH_HEADER } from '../../../core/contracts/fileHeaders';
+
 /**
- * A response of `expo/fetch`. As in expo's NativeResponse.kt, a body that is shorter than
- * `contentLength` closes with no error. With `stallSignal` it never ends, and fails only at an
- * abort, as in expo's FetchResponse.ts.
+ * A response of `expo/fetch`, through a proxy that has dropped Content-Length. As in expo's
+ * NativeResponse.kt, a body that is shorter than `bodyLength` closes with no error. With
+ * `stallSignal` it never ends, and fails only at an abort, as in expo's FetchResponse.ts.
  */
 export function createNativeResponse(
   chunks: Uint8Array[],
-  contentLength: number,
+  bodyLength: number,
   stallSignal?: AbortSignal,
 ) {
   const body = new ReadableStream({
@@ -19,5 +21,5 @@ export function createNativeResponse(
       );
     },
   });
-  return { ok: true, body, headers: new Map([['Content-Length', String(contentLength)]]) };
+  return { ok: true, body, headers: new Map([[BODY_LENGTH_HEADER, String(bodyLength)]]) };
 }
