@@ -7,21 +7,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { LeaveGuard } from './LeaveGuard';
 import { ScreenBody } from './ScreenBody';
+import { DiscardSheet } from './sheet/DiscardSheet';
 import { ToastAnchor } from './ToastAnchor';
 import { LAYOUT, SPACE } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { IsLockedContext } from '../hooks/useIsLocked';
 import { useScreenOffset, useTopInset } from '../hooks/useLayout';
-import type { LeaveGuardOptions } from '../hooks/useLeaveGuard';
+import { type ScreenGuardOptions, useLeaveGuard } from '../hooks/useLeaveGuard';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 
 const MAX_WIDTHS = { form: LAYOUT.formWidth, content: LAYOUT.contentWidth, full: undefined };
 /** A longer title gets smaller type, so that its words do not break on a phone. */
 const MAX_LARGE_TITLE_LENGTH = 17;
 
-interface ScreenLayoutProps extends LeaveGuardOptions {
+export interface ScreenGuardProps extends ScreenGuardOptions {
+  /** Says what Discard deletes, if that is more than the typed input. */
+  discardMessage?: string;
+}
+
+interface ScreenLayoutProps extends ScreenGuardProps {
   title: string;
   subtitle?: string;
   /** Icon buttons at the end of the header. */
@@ -49,8 +54,9 @@ export function Screen({
   isHeaderHidden,
   width = 'form',
   action,
-  hasUnsavedInput,
+  discardMessage,
   children,
+  ...guardOptions
 }: ScreenLayoutProps) {
   const { t } = useTranslation();
   const { isDark } = useTheme();
@@ -60,6 +66,7 @@ export function Screen({
   const topInset = useTopInset();
   const screenOffset = useScreenOffset();
   const { bottom: bottomInset } = useSafeAreaInsets();
+  const guard = useLeaveGuard({ action, ...guardOptions });
   const maxWidth = MAX_WIDTHS[width];
   const isTitleLarge = subtitle === undefined && title.length <= MAX_LARGE_TITLE_LENGTH;
 
@@ -97,7 +104,7 @@ export function Screen({
           </AppText>
           {subtitle !== undefined && (
             <AppText variant="caption" isSecondary numberOfLines={1} ellipsizeMode="middle">
-              {subtitle}
+              {guard.isAwaitingSave ? t('common.saving') : subtitle}
             </AppText>
           )}
         </View>
@@ -111,7 +118,7 @@ export function Screen({
           <View style={[styles.footerContent, { maxWidth }]}>{footer}</View>
         </ToastAnchor>
       ) : null}
-      <LeaveGuard action={action} hasUnsavedInput={hasUnsavedInput} />
+      {guard.question && <DiscardSheet {...guard.question} message={discardMessage} />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from './useAction';
@@ -22,11 +22,18 @@ export interface DiscardQuestion {
   onKeep: () => void;
 }
 
-export interface LeaveGuardHandlers {
+export interface ScreenGuardOptions extends LeaveGuardOptions {
+  /** An edit is being saved in the background. Leaving waits for its result. */
+  isSaving?: boolean;
   /** Takes over Back while the screen has an earlier step of its own to return to. */
   onBack?: () => void;
   /** Deletes what the discarded input has already left on the server. */
   onDiscard?: () => void;
+}
+
+interface PendingExit {
+  leave: () => void;
+  waitsFor: 'save' | 'answer';
 }
 
 interface ActiveGuard {
@@ -35,25 +42,28 @@ interface ActiveGuard {
   discardInput: () => void;
 }
 
-/** Each active guard of a screen and its sheets receives the same event. The last one asks for all. */
+/** A screen and each sheet above it receive the same event. The topmost active guard asks for all. */
 const guardsByEvent = new WeakMap<object, ActiveGuard[]>();
 
 /** Decides each attempt to leave: by Back, by another navigation, or by `requestLeave`. */
 export function useLeaveGuard({
   action,
   hasUnsavedInput = false,
+  isSaving = false,
   onBack,
   onDiscard,
-}: LeaveGuardOptions & LeaveGuardHandlers) {
+}: ScreenGuardOptions) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { guardUnload } = useDevice();
-  const [pendingExit, setPendingExit] = useState<{ leave: () => void } | null>(null);
+  const [pendingExit, setPendingExit] = useState<PendingExit | null>(null);
   const isBlocking = action?.isBusy === true && !action.cancel;
-  const isActive = isBlocking || hasUnsavedInput;
+  const isActive = isBlocking || isSaving || hasUnsavedInput;
+  const isAsking = pendingExit?.waitsFor === 'answer';
+  const isAwaitingSave = pendingExit?.waitsFor === 'save';
 
   // An upload can pass the point of cancellation, or finish, while the question is open.
-  if (pendingExit && (isBlocking || !hasUnsavedInput)) setPendingExit(null);
+  if ((pendingExit && isBlocking) || (isAsking && !hasUnsavedInput)) setPendingExit(null);
 
   const closeQuestion = () => setPendingExit(null);
 
@@ -70,9 +80,15 @@ export function useLeaveGuard({
 
   function requestLeave(leave: () => void): void {
     if (isBlocking) showToast(t('common.cannotStop'));
-    else if (hasUnsavedInput) setPendingExit({ leave });
+    else if (isSaving) setPendingExit({ leave, waitsFor: 'save' });
+    else if (hasUnsavedInput) setPendingExit({ leave, waitsFor: 'answer' });
     else discardAndLeave(leave);
   }
+
+  const resumeExit = useEffectEvent(() => {
+    if (isAwaitingSave && !isSaving) requestLeave(pendingExit.leave);
+  });
+  useEffect(() => resumeExit(), [isSaving]);
 
   useEffect(() => (isActive ? guardUnload?.() : undefined), [isActive, guardUnload]);
 
@@ -93,10 +109,12 @@ export function useLeaveGuard({
     else if (!earlierGuards.some((guard) => guard.isBlocking)) requestLeave(leaveScreen);
   });
 
-  const question: DiscardQuestion | null = pendingExit && {
-    isOutcomeUnknown: hasErrorCode(action?.error, 'connection_needed'),
-    onDiscard: () => discardAndLeave(pendingExit.leave),
-    onKeep: closeQuestion,
-  };
-  return { isActive, isBlocking, question, requestLeave };
+  const question: DiscardQuestion | null = isAsking
+    ? {
+        isOutcomeUnknown: hasErrorCode(action?.error, 'connection_needed'),
+        onDiscard: () => discardAndLeave(pendingExit.leave),
+        onKeep: closeQuestion,
+      }
+    : null;
+  return { isActive, isBlocking, isAwaitingSave, question, requestLeave };
 }

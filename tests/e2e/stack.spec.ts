@@ -1,4 +1,4 @@
-import { holdUploads } from './support/connection';
+import { abortUploads, holdUploads } from './support/connection';
 import { buildRoute, getButton, getStepCard } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { listMail } from '../support/mailbox';
@@ -105,6 +105,36 @@ test('a stack whose files are all refused returns to the form, with its files an
   await getButton(page, 'Continue').click();
   await expect(getStepCard(page, 1)).toContainText('Olivia Owner');
   await expect(messageField).toHaveValue('For March');
+});
+
+test('Retry repeats the interrupted uploads of a stack', async ({ openApp }) => {
+  const { page } = await pickStack(openApp, await createInvoices(2));
+  await abortUploads(page);
+  await getButton(page, 'Continue').click();
+  await page.getByText('2 documents have a problem').waitFor();
+  await page.unrouteAll();
+
+  await getButton(page, 'Retry the upload').click();
+
+  await expect(page.getByText('Ready to send')).toHaveCount(2);
+});
+
+test('Send attempts each cancelled upload of a stack once', async ({ openApp }) => {
+  const { page } = await pickStack(openApp, await createInvoices(2));
+  await holdUploads(page);
+  await getButton(page, 'Continue').click();
+  await buildRoute(page, [{ participants: [['signer', 'Olivia Owner']] }]);
+  await getButton(page, 'Cancel the transfer').click();
+  await getButton(page, 'Retry the upload').waitFor();
+  await abortUploads(page);
+  const uploads = [];
+  page.on('request', (request) => request.method() === 'PUT' && uploads.push(request));
+
+  await getButton(page, 'Send 2 documents').click();
+  await page.getByText('2 documents have a problem').waitFor();
+  await getButton(page, 'Retry the upload').waitFor();
+
+  expect(uploads).toHaveLength(2);
 });
 
 test('a discarded stack leaves no drafts', async ({ openApp }) => {

@@ -21,10 +21,10 @@ export function useStack() {
   const items = useStore(stack.store, (state) => state.items);
   const upload = useAction((_input: void, transfer) => stack.uploadItems(transfer));
 
-  const send = useAction(async (route: StackRoute, transfer) => {
+  const send = useAction(async (route: StackRoute) => {
+    // Unless the uploads are still running, this repeats those that were interrupted or cancelled.
+    upload.run();
     await upload.waitForSuccess();
-    // Repeats the uploads that were interrupted.
-    await stack.uploadItems(transfer);
     const sentCount = await stack.sendItems(route, randomUUID());
     if (sentCount > 0) playSuccessHaptic();
   });
@@ -39,7 +39,7 @@ export function useStack() {
     refusal: !hasAcceptedItems && firstError instanceof Error ? firstError : null,
     clearItems: stack.clearItems,
     upload,
-    send,
+    send: { ...send, cancel: upload.cancel },
     startStack(files: LocalFile[], details: DraftDetails): void {
       stack.setItems(files, details);
       upload.run();

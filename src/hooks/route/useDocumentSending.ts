@@ -7,7 +7,7 @@ import { type AwaitableAction, useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useIdempotentCaller } from '../useIdempotentCaller';
 
-/** Sends a document once `upload` has stored its file, and then shows it. */
+/** Sends a document once `upload` has stored its file, and then shows it. Cancelling `upload` stops both. */
 export function useDocumentSending(
   { id: documentId, file }: DocumentState,
   upload?: AwaitableAction,
@@ -31,5 +31,5 @@ export function useDocumentSending(
     if (send.error) send.reset();
   });
   useEffect(() => clearError(), [file?.fileId]);
-  return send;
+  return { ...send, cancel: upload?.cancel };
 }

@@ -17,6 +17,7 @@ export const common = {
   pages_one: '{{count}} page',
   pages_other: '{{count}} pages',
   offline: 'You are offline. Saved lists are read-only.',
+  saving: 'Saving…',
   cannotStop: 'This cannot be stopped now. Wait for the result.',
   cancelTransfer: 'Cancel the transfer',
   downloading: 'Downloading',

@@ -46,6 +46,7 @@ export const compose = {
     outcome: '{{sentCount}} of {{totalCount}} sent',
     failed_one: '{{count}} document has a problem. The list says why.',
     failed_other: '{{count}} documents have a problem. The list says why.',
+    retry: 'Retry the upload',
     discard_one: '{{count}} document is not sent. Its draft will be deleted.',
     discard_other: '{{count}} documents are not sent. Their drafts will be deleted.',
     draftsKept: 'Some drafts could not be deleted. You will find them under “Sent by me”.',

@@ -1,7 +1,6 @@
 export const route = {
   title: 'Route',
   send: 'Send',
-  saving: 'Saving…',
   undo: 'Undo',
   preview: 'Preview the file',
   checkStep: 'Check step {{stepNumber}} before you send.',

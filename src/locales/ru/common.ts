@@ -19,6 +19,7 @@ export const common = {
   pages_many: '{{count}} страниц',
   pages_other: '{{count}} страницы',
   offline: 'Нет сети. Списки доступны только для чтения.',
+  saving: 'Сохраняем…',
   cannotStop: 'Это уже нельзя остановить. Дождитесь результата.',
   cancelTransfer: 'Отмена передачи файла',
   downloading: 'Скачивание',

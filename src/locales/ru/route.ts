@@ -1,7 +1,6 @@
 export const route = {
   title: 'Маршрут',
   send: 'Отправить',
-  saving: 'Сохраняем…',
   undo: 'Вернуть',
   preview: 'Посмотреть файл',
   checkStep: 'Перед отправкой проверьте шаг {{stepNumber}}.',

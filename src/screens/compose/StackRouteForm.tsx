@@ -5,9 +5,8 @@ import { StackResult } from './StackResult';
 import { UploadStatus } from './UploadStatus';
 import type { Plan } from '../../../core/engine/planEditing';
 import { FieldError } from '../../components/FieldError';
-import { LeaveGuard } from '../../components/LeaveGuard';
+import { InlineButton } from '../../components/InlineButton';
 import { Progress } from '../../components/Progress';
-import { TransferProgress } from '../../components/TransferProgress';
 import type { Stack } from '../../hooks/compose/useStack';
 import type { MembersById } from '../../hooks/route/useMembersById';
 import type { Loadable } from '../../types/loadable';
@@ -34,6 +33,8 @@ export function StackRouteForm({
   const unsentItems = items.filter(({ status }) => status === 'queued' || status === 'uploaded');
   const sentCount = items.filter(({ status }) => status === 'sent').length;
   const failedCount = items.filter(({ error }) => error).length;
+  const canRetryUpload =
+    !upload.isBusy && !send.isBusy && items.some(({ status }) => status === 'queued');
   const summary = t('compose.stack.outcome', { sentCount, totalCount: items.length });
   const [firstUnsentItem] = unsentItems;
   if (!firstUnsentItem) return <StackResult items={items} summary={summary} />;
@@ -41,35 +42,31 @@ export function StackRouteForm({
   const status = (
     <>
       <UploadStatus action={upload} />
-      {send.cancel && <TransferProgress label={t('compose.uploading')} action={send} />}
       {sentCount > 0 && <Progress label={summary} fraction={sentCount / items.length} />}
       {failedCount > 0 && (
         <FieldError message={t('compose.stack.failed', { count: failedCount })} />
       )}
+      {canRetryUpload && <InlineButton label={t('compose.stack.retry')} onPress={upload.retry} />}
     </>
   );
   return (
-    <>
-      <RouteForm
-        subtitle={t('compose.stack.title', { count: items.length })}
-        kind={firstUnsentItem.details.kind}
-        isConfidential={firstUnsentItem.details.isConfidential === true}
-        members={members}
-        plan={plan}
-        messageDraft={messageDraft}
-        status={status}
-        sendLabel={t('compose.stack.send', { count: unsentItems.length })}
-        action={send}
-        onPlanChange={onPlanChange}
-        onSend={(message) => send.run({ ...plan, message })}
-      >
-        <StackItemList items={items} />
-      </RouteForm>
-      <LeaveGuard
-        hasUnsavedInput={!send.isBusy || send.cancel !== undefined}
-        message={t('compose.stack.discard', { count: unsentItems.length })}
-        onDiscard={discardDrafts}
-      />
-    </>
+    <RouteForm
+      subtitle={t('compose.stack.title', { count: items.length })}
+      kind={firstUnsentItem.details.kind}
+      isConfidential={firstUnsentItem.details.isConfidential === true}
+      members={members}
+      plan={plan}
+      messageDraft={messageDraft}
+      status={status}
+      sendLabel={t('compose.stack.send', { count: unsentItems.length })}
+      action={send}
+      hasUnsavedInput
+      discardMessage={t('compose.stack.discard', { count: unsentItems.length })}
+      onDiscard={discardDrafts}
+      onPlanChange={onPlanChange}
+      onSend={(message) => send.run({ ...plan, message })}
+    >
+      <StackItemList items={items} />
+    </RouteForm>
   );
 }

@@ -7,8 +7,6 @@ import { UnsavedPlanNotice } from './UnsavedPlanNotice';
 import type { Plan } from '../../../core/engine/planEditing';
 import type { DocumentState } from '../../../core/schemas/document';
 import { IconButton } from '../../components/IconButton';
-import { LeaveGuard } from '../../components/LeaveGuard';
-import { useDeferredLeave } from '../../hooks/route/useDeferredLeave';
 import { useDocumentSending } from '../../hooks/route/useDocumentSending';
 import type { MembersById } from '../../hooks/route/useMembersById';
 import { useStoredPlan } from '../../hooks/route/useStoredPlan';
@@ -45,7 +43,6 @@ export function DocumentRouteForm({ state, members, newDraft }: DocumentRouteFor
   // The state can show the file although the upload's reply was lost.
   const upload = file ? undefined : newDraft?.upload;
   const isUploadUnfinished = Boolean(upload?.isBusy || upload?.error);
-  const isLeaving = useDeferredLeave(stored.isSaving && !isUploadUnfinished, hasUnsavedEdit);
   const send = useDocumentSending(state, upload);
 
   const restoreInitialPlan = useEffectEvent(() => {
@@ -74,37 +71,34 @@ export function DocumentRouteForm({ state, members, newDraft }: DocumentRouteFor
       onPress={() => navigation.navigate('EditDocument', { documentId })}
     />
   );
+  const guardProps = isUploadUnfinished
+    ? {
+        hasUnsavedInput: true,
+        discardMessage: t('compose.discardUpload'),
+        onDiscard: newDraft?.onDiscard,
+      }
+    : { hasUnsavedInput: hasUnsavedEdit, isSaving: stored.isSaving };
 
   return (
-    <>
-      <RouteForm
-        subtitle={isLeaving ? t('route.saving') : state.title}
-        headerActions={editButton}
-        kind={state.kind}
-        isConfidential={state.isConfidential}
-        members={members}
-        plan={plan}
-        messageDraft={newDraft?.messageDraft}
-        status={status}
-        sendLabel={t('route.send')}
-        action={send}
-        hasUnsavedInput={hasUnsavedEdit && !isUploadUnfinished}
-        onPlanChange={changePlan}
-        onSend={(message) => send.run({ documentId, ...plan, basePlanHashes, message })}
-      >
-        {file && (
-          <PlacementRow documentId={documentId} steps={plan.steps} disabled={hasUnsavedEdit} />
-        )}
-        {file && <DraftCard state={state} />}
-      </RouteForm>
-      {isUploadUnfinished && !send.isBusy && (
-        <LeaveGuard
-          action={upload}
-          hasUnsavedInput
-          message={t('compose.discardUpload')}
-          onDiscard={newDraft?.onDiscard}
-        />
+    <RouteForm
+      {...guardProps}
+      subtitle={state.title}
+      headerActions={editButton}
+      kind={state.kind}
+      isConfidential={state.isConfidential}
+      members={members}
+      plan={plan}
+      messageDraft={newDraft?.messageDraft}
+      status={status}
+      sendLabel={t('route.send')}
+      action={send}
+      onPlanChange={changePlan}
+      onSend={(message) => send.run({ documentId, ...plan, basePlanHashes, message })}
+    >
+      {file && (
+        <PlacementRow documentId={documentId} steps={plan.steps} disabled={hasUnsavedEdit} />
       )}
-    </>
+      {file && <DraftCard state={state} />}
+    </RouteForm>
   );
 }

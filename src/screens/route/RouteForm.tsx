@@ -13,13 +13,12 @@ import { FieldError } from '../../components/FieldError';
 import { FooterButton } from '../../components/FooterButton';
 import { FormTextField } from '../../components/FormTextField';
 import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
+import { Screen, type ScreenGuardProps } from '../../components/Screen';
 import type { MembersById } from '../../hooks/route/useMembersById';
 import { usePlanValidation } from '../../hooks/route/usePlanValidation';
 import type { Action } from '../../hooks/useAction';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useIsWide } from '../../hooks/useLayout';
-import type { LeaveGuardOptions } from '../../hooks/useLeaveGuard';
 import type { Loadable } from '../../types/loadable';
 
 const messageFormSchema = z.object({ message: optionalCommentSchema });
@@ -30,7 +29,7 @@ export interface MessageDraft {
   saveText: (text: string) => void;
 }
 
-interface RouteFormProps extends LeaveGuardOptions {
+interface RouteFormProps extends ScreenGuardProps {
   subtitle: string;
   headerActions?: ReactNode;
   kind: DocumentKind;
