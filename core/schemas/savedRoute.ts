@@ -4,8 +4,6 @@ import { documentKindSchema } from './document';
 import { idSchema, nameSchema, timestampSchema } from './fields';
 import { routePlanSchema } from './route';
 
-export const savedRouteNameSchema = z.object({ name: nameSchema });
-
 export const savedRouteSchema = z.object({
   id: idSchema,
   userId: idSchema,

@@ -148,7 +148,7 @@ const SHEET_CASES: SheetCase[] = [
   },
   { names: ['FilingOutcomeSheet'], path: FILING_PATH, steps: ['Record the answer'] },
   {
-    names: ['CreateFolderSheet', 'FolderNameSheet', 'FormSheet'],
+    names: ['CreateFolderSheet', 'NameSheet', 'FormSheet'],
     path: 'folders',
     steps: ['New folder'],
   },

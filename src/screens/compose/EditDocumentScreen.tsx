@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailsFields } from './DetailsFields';
 import { FileField } from './FileField';
-import { UploadStatus } from './UploadStatus';
+import { UploadFooter } from './UploadFooter';
 import { countPlacements } from '../../../core/engine/placements';
 import type { DocumentState } from '../../../core/schemas/document';
 import { Callout } from '../../components/Callout';
-import { FooterButton } from '../../components/FooterButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TwoColumns } from '../../components/TwoColumns';
@@ -37,17 +36,6 @@ function DocumentEditor({ state }: { state: DocumentState }) {
   const navigation = useAppNavigation();
   const { form, selection, submission, hasUnsavedInput } = useDocumentEditing(state);
 
-  const footer = (
-    <>
-      <UploadStatus action={submission} />
-      <FooterButton
-        label={t('common.save')}
-        needsConnection
-        isBusy={submission.isBusy}
-        onPress={submission.run}
-      />
-    </>
-  );
   const fileSection = (
     <Section
       title={t(state.file ? 'compose.file.replace' : 'document.actions.addFile')}
@@ -68,7 +56,7 @@ function DocumentEditor({ state }: { state: DocumentState }) {
     <Screen
       title={t('compose.editTitle')}
       width="content"
-      footer={footer}
+      footer={<UploadFooter label={t('common.save')} action={submission} />}
       action={submission}
       hasUnsavedInput={hasUnsavedInput}
     >

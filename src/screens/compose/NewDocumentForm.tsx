@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailsFields } from './DetailsFields';
 import { FileField } from './FileField';
-import { UploadStatus } from './UploadStatus';
+import { UploadFooter } from './UploadFooter';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
-import { FooterButton } from '../../components/FooterButton';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TwoColumns } from '../../components/TwoColumns';
@@ -29,13 +28,7 @@ export function NewDocumentForm({ newDocument }: { newDocument: NewDocument }) {
       {isSubmitted && selection.files.length === 0 && (
         <FieldError message={t('compose.file.required')} />
       )}
-      <UploadStatus action={submission} />
-      <FooterButton
-        label={t('compose.continue')}
-        needsConnection
-        isBusy={submission.isBusy}
-        onPress={submission.run}
-      />
+      <UploadFooter label={t('compose.continue')} action={submission} />
     </>
   );
   const fields = (

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Folder, folderDetailsSchema } from '../../../core/schemas/folder';
-import type { ConfirmSheetProps } from '../../components/ConfirmSheet';
-import { FormSheet } from '../../components/FormSheet';
-import { FormTextField } from '../../components/FormTextField';
-import type { Action } from '../../hooks/useAction';
+import type { Folder } from '../../../core/schemas/folder';
+import { NameSheet } from '../../components/NameSheet';
 import { useCall } from '../../hooks/useCall';
-import { useRecordForm } from '../../hooks/useRecordForm';
+import { useNameForm } from '../../hooks/useNameForm';
 import { useMembership } from '../../hooks/useSession';
 
 interface CreateFolderSheetProps {
@@ -18,6 +15,7 @@ interface CreateFolderSheetProps {
 export function CreateFolderSheet({ parent, onCreated, onClose }: CreateFolderSheetProps) {
   const { t } = useTranslation();
   const { workspaceId } = useMembership();
+  const nameForm = useNameForm();
   const creation = useCall('createFolder', {
     onSuccess({ folderId }) {
       onClose();
@@ -25,11 +23,12 @@ export function CreateFolderSheet({ parent, onCreated, onClose }: CreateFolderSh
     },
   });
   return (
-    <FolderNameSheet
+    <NameSheet
       title={t('folders.create.title')}
       message={parent ? t('folders.create.inside', { name: parent.name }) : undefined}
       confirmLabel={t('folders.create.confirm')}
-      storedName=""
+      nameForm={nameForm}
+      field={{ label: t('folders.name') }}
       action={creation}
       onSubmit={(name) => creation.run({ workspaceId, parentId: parent?.id, name })}
       onClose={onClose}
@@ -39,45 +38,17 @@ export function CreateFolderSheet({ parent, onCreated, onClose }: CreateFolderSh
 
 export function RenameFolderSheet({ folder, onClose }: { folder: Folder; onClose: () => void }) {
   const { t } = useTranslation();
+  const nameForm = useNameForm(folder.name);
   const renaming = useCall('renameFolder', { onSuccess: onClose });
-
-  function saveName(name: string): void {
-    if (name === folder.name) onClose();
-    else renaming.run({ folderId: folder.id, name });
-  }
-
   return (
-    <FolderNameSheet
+    <NameSheet
       title={t('folders.rename')}
       confirmLabel={t('common.save')}
-      storedName={folder.name}
+      nameForm={nameForm}
+      field={{ label: t('folders.name') }}
       action={renaming}
-      onSubmit={saveName}
+      onSubmit={(name) => renaming.run({ folderId: folder.id, name })}
       onClose={onClose}
     />
-  );
-}
-
-interface FolderNameSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
-  action: Omit<Action, 'run'>;
-  storedName: string;
-  onSubmit: (name: string) => void;
-}
-
-function FolderNameSheet({ storedName, onSubmit, ...sheetProps }: FolderNameSheetProps) {
-  const { t } = useTranslation();
-  const { form } = useRecordForm(folderDetailsSchema, { name: storedName });
-  const submitName = ({ name }: { name: string }) => onSubmit(name);
-  return (
-    <FormSheet {...sheetProps} form={form} onSubmit={submitName}>
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('folders.name')}
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={form.handleSubmit(submitName)}
-      />
-    </FormSheet>
   );
 }

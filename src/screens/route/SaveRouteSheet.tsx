@@ -1,15 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type SavedRoute, savedRouteNameSchema } from '../../../core/schemas/savedRoute';
+import type { SavedRoute } from '../../../core/schemas/savedRoute';
 import { normalizeSingleLine } from '../../../core/text';
 import { Card } from '../../components/Card';
-import { FormSheet } from '../../components/FormSheet';
-import { FormTextField } from '../../components/FormTextField';
+import { NameSheet } from '../../components/NameSheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useRouteSaving } from '../../hooks/route/useSavedRoutes';
+import { useNameForm } from '../../hooks/useNameForm';
 import { useMemberScope } from '../../hooks/useSession';
 import { showToast } from '../../stores/toastStore';
 
@@ -21,11 +20,8 @@ interface SaveRouteSheetProps extends Pick<SavedRoute, 'kind' | 'steps'> {
 export function SaveRouteSheet({ kind, steps, existingRoutes, onClose }: SaveRouteSheetProps) {
   const { t } = useTranslation();
   const { userId } = useMemberScope();
-  const form = useForm({
-    resolver: zodResolver(savedRouteNameSchema),
-    defaultValues: { name: '' },
-  });
-  const typedName = normalizeSingleLine(useWatch({ control: form.control, name: 'name' }));
+  const nameForm = useNameForm();
+  const typedName = normalizeSingleLine(useWatch({ control: nameForm.form.control, name: 'name' }));
   const replacedRoute = existingRoutes.find(
     (route) => route.userId === userId && route.name === typedName,
   );
@@ -37,30 +33,25 @@ export function SaveRouteSheet({ kind, steps, existingRoutes, onClose }: SaveRou
     onClose();
   });
 
-  function saveRoute({ name }: { name: string }): void {
+  function saveRoute(name: string): void {
     const filledSteps = steps.filter(({ participants }) => participants.length > 0);
     saving.run({ id: replacedRoute?.id, name, kind, isShared, steps: filledSteps });
   }
 
   return (
-    <FormSheet
+    <NameSheet
       title={t('route.saved.save')}
       message={t('route.saved.saveMessage')}
       confirmLabel={t('common.save')}
       action={saving}
-      form={form}
+      nameForm={nameForm}
+      field={{
+        label: t('route.saved.name'),
+        hint: replacedRoute && !saving.isBusy ? t('route.saved.replaces') : undefined,
+      }}
       onSubmit={saveRoute}
       onClose={onClose}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('route.saved.name')}
-        hint={replacedRoute && !saving.isBusy ? t('route.saved.replaces') : undefined}
-        autoFocus
-        returnKeyType="done"
-        onSubmitEditing={form.handleSubmit(saveRoute)}
-      />
       <Card isList>
         <SwitchRow
           icon="people-outline"
@@ -70,6 +61,6 @@ export function SaveRouteSheet({ kind, steps, existingRoutes, onClose }: SaveRou
           onChange={setSharingChoice}
         />
       </Card>
-    </FormSheet>
+    </NameSheet>
   );
 }

@@ -1,11 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { workspaceContracts } from '../../../core/contracts/workspaces';
-import { FormSheet } from '../../components/FormSheet';
-import { FormTextField } from '../../components/FormTextField';
+import { NameSheet } from '../../components/NameSheet';
 import { useCall } from '../../hooks/useCall';
+import { useNameForm } from '../../hooks/useNameForm';
 
 interface CreateWorkspaceSheetProps {
   onCreated: (workspaceId: string) => void;
@@ -14,37 +11,26 @@ interface CreateWorkspaceSheetProps {
 
 export function CreateWorkspaceSheet({ onCreated, onClose }: CreateWorkspaceSheetProps) {
   const { t } = useTranslation();
+  const nameForm = useNameForm();
   const creation = useCall('createWorkspace', {
     onSuccess({ workspaceId }) {
       onClose();
       onCreated(workspaceId);
     },
   });
-  const form = useForm({
-    resolver: zodResolver(workspaceContracts.createWorkspace.input),
-    defaultValues: { name: '' },
-  });
-  const { control } = form;
-
   return (
-    <FormSheet
+    <NameSheet
       title={t('workspaces.create.title')}
       message={t('workspaces.create.message')}
       confirmLabel={t('workspaces.create.submit')}
-      form={form}
+      nameForm={nameForm}
+      field={{
+        label: t('workspaces.create.name'),
+        placeholder: t('workspaces.create.placeholder'),
+      }}
       action={creation}
-      onSubmit={creation.run}
+      onSubmit={(name) => creation.run({ name })}
       onClose={onClose}
-    >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('workspaces.create.name')}
-        placeholder={t('workspaces.create.placeholder')}
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={form.handleSubmit(creation.run)}
-      />
-    </FormSheet>
+    />
   );
 }
