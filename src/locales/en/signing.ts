@@ -24,12 +24,13 @@ export const signing = {
       revoked: 'This device’s key was revoked',
       discarded: 'Your key will be replaced. Past signatures stay valid.',
     },
-    newMessage: 'Signing creates a new key that only you hold.',
     protection: {
-      screenLock: 'The key stays on this phone, behind your face, fingerprint or passcode.',
+      screenLock:
+        'Signing creates a key that only you hold. It stays on this phone, behind your face, fingerprint or passcode.',
       passkey:
-        'The key stays in this browser, behind your face, fingerprint or passcode. Your device will ask to save a passkey for it.',
-      passphrase: 'The key stays in this browser, locked by a passphrase.',
+        'Signing creates a key that only you hold. It stays in this browser, behind your face, fingerprint or passcode. Your device will ask to save a passkey for it.',
+      passphrase:
+        'Signing creates a key that only you hold. It stays in this browser, locked by a passphrase.',
     },
   },
   passkey: { reject: 'Use a passphrase instead', lost: 'Can’t unlock your key?' },

@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 import type { PlanParticipant } from '../../../core/engine/planEditing';
 import { type RouteRole, routeRoleSchema } from '../../../core/schemas/route';
-import { Button } from '../../components/Button';
-import { SPACE } from '../../constants/theme';
-import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { LAYOUT, RADIUS, SPACE } from '../../constants/theme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 
 interface AddParticipantButtonsProps {
   excludedUserIds: string[];
@@ -16,23 +18,25 @@ interface AddParticipantButtonsProps {
 
 export function AddParticipantButtons({ excludedUserIds, onAdd }: AddParticipantButtonsProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const [pickedRole, setPickedRole] = useState<RouteRole | null>(null);
 
   return (
     <View style={styles.buttons}>
       {routeRoleSchema.options.map((role) => (
-        <Button
+        <Touchable
           key={role}
-          label={t(`common.role.${role}`)}
           aria-label={t(`route.addRole.${role}`)}
-          icon="add"
-          variant="text"
-          isCompact
           needsConnection
           onPress={() => setPickedRole(role)}
           style={styles.button}
-        />
+        >
+          <Icon name="add-circle-outline" size={16} color={colors.primary} />
+          <AppText variant="label" color={colors.primary}>
+            {t(`common.role.${role}`)}
+          </AppText>
+        </Touchable>
       ))}
       {pickedRole && (
         <ParticipantPickerSheet
@@ -55,9 +59,15 @@ const useStyles = createStylesHook(({ colors }) => ({
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingHorizontal: SPACE.xs,
     borderTopWidth: 1,
     borderColor: colors.outline,
   },
-  button: { flexGrow: 1 },
+  // With each icon beside its label, the three Russian labels would not fit a phone's width.
+  button: {
+    flexGrow: 1,
+    minHeight: LAYOUT.touchTarget,
+    alignItems: 'center',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.md,
+  },
 }));

@@ -14,9 +14,11 @@ import { getUniqueUserIds } from '../../../core/engine/selectors';
 import type { Membership } from '../../../core/schemas/workspace';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import type { MembersById } from '../../hooks/route/useMembersById';
+import { useIsOffline } from '../../stores/networkStore';
 import { formatName } from '../../utils/formatNames';
 
 interface ParticipantRowProps {
@@ -43,6 +45,7 @@ export function ParticipantRow({
   onChange,
 }: ParticipantRowProps) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const [sheet, setSheet] = useState<'options' | 'replacement' | null>(null);
   const index = participants.indexOf(participant);
   const member = members.get(participant.userId);
@@ -60,9 +63,19 @@ export function ParticipantRow({
     applyChange(replaceItem(participants, index, changed));
   }
 
+  const openOptions = () => setSheet('options');
+  const optionsButton = (
+    <IconButton icon="ellipsis-horizontal" label={name} needsConnection onPress={openOptions} />
+  );
+  // A disabled row is dimmed as a whole, and the name must stay readable offline.
+  const controlProps = isOffline
+    ? { trailing: optionsButton }
+    : { trailing: <Icon name="ellipsis-horizontal" />, onPress: openOptions };
+
   return (
     <>
       <ListRow
+        {...controlProps}
         title={name}
         subtitle={details.filter(Boolean).join(' · ')}
         leading={
@@ -72,9 +85,6 @@ export function ParticipantRow({
             <IconTile icon="person-remove-outline" tone="danger" />
           )
         }
-        trailing={<Icon name="ellipsis-horizontal" />}
-        needsConnection
-        onPress={() => setSheet('options')}
       />
       {sheet === 'options' && (
         <ParticipantSheet

@@ -54,6 +54,6 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: 2 },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2, columnGap: SPACE.md },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -32,7 +32,6 @@ export function UnlockFields({ flow }: { flow: UnlockFlow }) {
           tone={newKeyReason === 'missing' ? 'primary' : 'warning'}
           icon="key-outline"
           title={t(`signing.key.newTitle.${newKeyReason}`)}
-          message={t('signing.key.newMessage')}
         >
           {newKeyReason === 'discarded' && (
             <InlineButton

@@ -10,7 +10,7 @@ interface StatusNoteProps {
   tone: Tone;
   title?: string;
   text: string;
-  /** Says what a press leads to. */
+  /** Stands beside `title`, and says what a press leads to. */
   actionLabel?: string;
   icon: IconName;
   /** Present if a press shows the whole text. */
@@ -18,7 +18,7 @@ interface StatusNoteProps {
   onPress: () => void;
 }
 
-/** A note above the page. It takes two lines however long `text` is, and a press leads to the rest. */
+/** A note above the page. It shows two lines of `text`, and a press leads to the rest. */
 export function StatusNote({
   tone,
   title,
@@ -29,7 +29,6 @@ export function StatusNote({
   onPress,
 }: StatusNoteProps) {
   const { text: color, fill } = useTheme().tones[tone];
-  const textLineCount = title === undefined ? 2 : 1;
   return (
     <Touchable
       aria-expanded={isExpanded}
@@ -38,25 +37,24 @@ export function StatusNote({
     >
       <View style={styles.text}>
         {title !== undefined && (
-          <AppText variant="label" color={color}>
-            {title}
-          </AppText>
-        )}
-        <View style={styles.line}>
-          <AppText
-            variant="small"
-            color={color}
-            numberOfLines={isExpanded ? undefined : textLineCount}
-            style={styles.text}
-          >
-            {text}
-          </AppText>
-          {actionLabel !== undefined && (
-            <AppText variant="label" color={color} style={styles.action}>
-              {actionLabel}
+          <View style={styles.heading}>
+            <AppText variant="label" color={color} style={styles.text}>
+              {title}
             </AppText>
-          )}
-        </View>
+            {actionLabel !== undefined && (
+              <AppText variant="label" color={color} style={styles.action}>
+                {actionLabel}
+              </AppText>
+            )}
+          </View>
+        )}
+        <AppText
+          variant={title === undefined ? 'small' : 'caption'}
+          color={color}
+          numberOfLines={isExpanded ? undefined : 2}
+        >
+          {text}
+        </AppText>
       </View>
       <Icon name={icon} size={18} color={color} />
     </Touchable>
@@ -74,6 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   text: { flex: 1 },
-  line: { flexDirection: 'row', gap: SPACE.sm },
+  heading: { flexDirection: 'row', gap: SPACE.sm },
   action: { textDecorationLine: 'underline' },
 });

@@ -60,5 +60,5 @@ export function StatusSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  summary: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
 });
