@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { CardRow } from '../../components/CardRow';
 import { InfoCard } from '../../components/InfoCard';
 import { Screen } from '../../components/Screen';
+import { TransferProgress } from '../../components/TransferProgress';
 import { usePersonalDataExport } from '../../hooks/account/usePersonalDataExport';
 import { useDevice } from '../../hooks/useAppParts';
 
@@ -36,6 +37,7 @@ export function SecurityScreen() {
             isBusy={dataExport.isBusy}
             onPress={dataExport.run}
           />
+          <TransferProgress label={t('common.downloading')} action={dataExport} />
         </InfoCard>
         <InfoCard
           icon="phone-portrait-outline"

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FilingChip } from '../../components/FilingChip';
 import { LabeledValue } from '../../components/LabeledValue';
+import { TransferProgress } from '../../components/TransferProgress';
 import { SPACE } from '../../constants/theme';
 import { useReceiptDownload } from '../../hooks/filing/useReceiptDownload';
 import { useFormat } from '../../hooks/useFormat';
@@ -60,15 +61,18 @@ function ReceiptButton({ filingId, receipt }: { filingId: string; receipt: FileI
   const { formatFileSize } = useFormat();
   const download = useReceiptDownload(filingId, receipt.fileName);
   return (
-    <Button
-      label={t('filing.receipt.save', { size: formatFileSize(receipt.byteCount) })}
-      icon="download-outline"
-      variant="secondary"
-      isCompact
-      isBusy={download.isBusy}
-      needsConnection
-      onPress={download.run}
-    />
+    <>
+      <Button
+        label={t('filing.receipt.save', { size: formatFileSize(receipt.byteCount) })}
+        icon="download-outline"
+        variant="secondary"
+        isCompact
+        isBusy={download.isBusy}
+        needsConnection
+        onPress={download.run}
+      />
+      <TransferProgress label={t('common.downloading')} action={download} />
+    </>
   );
 }
 
