@@ -6,7 +6,7 @@ import { ScreenBody } from './ScreenBody';
 import { hasErrorCode } from '../../core/errors';
 import type { Loadable } from '../types/loadable';
 
-/** Stands in for a file's text while it loads, or when it cannot be had. */
+/** The loading and failed states of a file's text. */
 export function PendingText({ source }: { source: Loadable<unknown> }) {
   const { t } = useTranslation();
   return (

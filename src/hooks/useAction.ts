@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAppParts } from './useAppParts';
-import { AppError, assertThat } from '../../core/errors';
-import { DeviceError } from '../device/DeviceError';
+import { assertThat } from '../../core/errors';
 import type { TransferOptions } from '../device/fileAccess';
 import { useNetworkStore } from '../stores/networkStore';
 import { CancelledError } from '../utils/CancelledError';
+import { isExpectedError } from '../utils/errorHandling';
 import { bypassLeaveGuards } from '../utils/leaveGuardBypass';
 import { roundProgress } from '../utils/roundProgress';
 
@@ -63,8 +63,7 @@ export function useAction<Input = void, Output = void>(
     onSuccess: (output, { input }) => bypassLeaveGuards(() => onSuccess?.(output, input)),
     onError(error) {
       if (error instanceof CancelledError) return;
-      if (!(error instanceof AppError || error instanceof DeviceError))
-        crashReporter.reportError(error);
+      if (!isExpectedError(error)) crashReporter.reportError(error);
       onError?.(error);
     },
     onSettled() {

@@ -2,13 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAppParts } from './useAppParts';
-import { AppError, isTransientError } from '../../core/errors';
-import { DeviceError } from '../device/DeviceError';
 import { syncDeviceRegistration } from '../services/deviceService';
 import { useIsOffline } from '../stores/networkStore';
 import { useSessionStore } from '../stores/sessionStore';
-
-const MAX_RETRY_COUNT = 5;
+import { isExpectedError, shouldRetryInBackground } from '../utils/errorHandling';
 
 /** Syncs at each launch, sign-in, sign-out and reconnect. A failure is not shown. */
 export function useDeviceRegistration(): void {
@@ -19,10 +16,9 @@ export function useDeviceRegistration(): void {
     mutationFn: () => syncDeviceRegistration(parts),
     // Mutations of one scope run in turn, so a sign-out's deletion cannot overtake the next sign-in.
     scope: { id: 'deviceRegistration' },
-    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+    retry: shouldRetryInBackground,
     onError(error) {
-      if (!(error instanceof AppError || error instanceof DeviceError))
-        parts.crashReporter.reportError(error);
+      if (!isExpectedError(error)) parts.crashReporter.reportError(error);
     },
   });
 

@@ -10,7 +10,7 @@ interface ToastState {
   action?: ToastAction;
   /** Differs for each toast, so that one with the same message gets its whole duration. */
   serialNumber: number;
-  /** The window position of the top edge of each `ToastAnchor` on show, by its id. */
+  /** The window position of the top edge of each visible `ToastAnchor`, by its id. */
   anchorTops: Record<string, number>;
 }
 
@@ -32,7 +32,7 @@ export function hideToast(): void {
   useToastStore.setState({ message: null, action: undefined });
 }
 
-/** Hides the toast that offers `action`, if it is still on show. */
+/** Hides the toast that offers `action`, if it is still visible. */
 export function withdrawToastAction(action: ToastAction): void {
   if (useToastStore.getState().action === action) hideToast();
 }

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { AppError } from '../../../core/errors';
 import { DeviceError } from '../../device/DeviceError';
 import type { OpenedPdf, PdfFile } from '../../device/pdfRenderer';
 import type { Loadable } from '../../types/loadable';
+import { isExpectedError } from '../../utils/errorHandling';
 import { useDevice } from '../useAppParts';
 
 interface Result {
@@ -13,8 +13,7 @@ interface Result {
 }
 
 function toViewerError(cause: unknown): Error {
-  if (cause instanceof AppError || cause instanceof DeviceError) return cause;
-  return new DeviceError('viewer.openFailed', { cause });
+  return isExpectedError(cause) ? cause : new DeviceError('viewer.openFailed', { cause });
 }
 
 /** Opens a file in the device's renderer, and closes it when the file changes or at unmount. */

@@ -12,7 +12,7 @@ export function listBarActions({ state, userId, isFileChanged }: ActionContext):
     if (canPerform('recall')) return ['recheckFile', 'recall'];
     if (canPerform('requestChanges')) return ['recheckFile', 'requestChanges'];
     if (canPerform('return')) return ['recheckFile', 'return'];
-    // Decline is final and a resend can mend the file, so Decline moves to the menu.
+    // Decline is final and a resend can replace the file, so Decline moves to the menu.
     if (canPerform('decline') && canPerform('comment')) return ['recheckFile', 'comment'];
     return ['verify', 'recheckFile'];
   }
