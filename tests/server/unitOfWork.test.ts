@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 
 import { createScratchProjectId } from '../../dev/server/serveFunctions';
 import { getAdminDb } from '../../dev/stack/adminApp';
@@ -6,6 +6,7 @@ import { UnitOfWork } from '../../functions/src/store/UnitOfWork';
 
 const db = getAdminDb(createScratchProjectId());
 afterAll(() => db.terminate());
+afterEach(() => vi.restoreAllMocks());
 
 async function createRecord() {
   const reference = db.collection('folderNames').doc();
@@ -19,6 +20,26 @@ async function readAndRequire(id: string): Promise<UnitOfWork> {
   store.requireUnchanged('folderNames', id);
   return store;
 }
+
+describe('look-ups', () => {
+  it('that run concurrently share one request', async () => {
+    const { id } = await createRecord();
+    const store = new UnitOfWork(db);
+    const requests = vi.spyOn(db, 'getAll');
+
+    const records = await Promise.all([store.get('folders', id), store.get('folderNames', id)]);
+
+    expect(records).toEqual([null, { id, workspaceId: 'first' }]);
+    expect(requests).toHaveBeenCalledOnce();
+  });
+
+  it('of one record give the version that the commit depends on', async () => {
+    const { reference, id } = await createRecord();
+    const store = await readAndRequire(id);
+    await reference.update({ workspaceId: 'second' });
+    expect(await store.get('folderNames', id)).toEqual({ id, workspaceId: 'first' });
+  });
+});
 
 describe('requireUnchanged', () => {
   it('fails the commit after an update', async () => {

@@ -1,12 +1,12 @@
-import { loadDocument, stageTransition } from './changeDocument';
+import { stageTransition } from './changeDocument';
 import { markNoticesRead } from './markNoticesRead';
 import { completeByInitiator } from '../../../core/engine/closing';
-import { requireIntactFile } from '../files/requireIntactFile';
+import { loadIntactDocument } from '../files/loadIntactDocument';
 import type { CallHandler } from '../server/context';
 
 export const completeDocument: CallHandler<'completeDocument'> = async (context) => {
-  const state = await loadDocument(context, context.input.documentId);
-  const checkedState = await requireIntactFile(context, state);
-  await markNoticesRead(context, state.id);
+  const { documentId } = context.input;
+  const { state, checkedState } = await loadIntactDocument(context, documentId);
+  await markNoticesRead(context, documentId);
   stageTransition(context, state, (command) => completeByInitiator(checkedState, command));
 };

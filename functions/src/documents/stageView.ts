@@ -47,8 +47,17 @@ export function commitView(
 ): Promise<void> {
   return runUnitOfWork(requestContext, async ({ store }) => {
     const context = { ...requestContext, store };
-    await stageView(context, await loadDocument(context, documentId, { allowGuest: true }), view);
+    const [state] = await Promise.all([
+      loadDocument(context, documentId, { allowGuest: true }),
+      // Prefetched for `pairWithLoggedView`.
+      store.get('unpairedViews', getViewId(context, documentId, view)),
+    ]);
+    await stageView(context, state, view);
   });
+}
+
+function getViewId({ caller }: CallerContext, documentId: string, { file }: View): string {
+  return `${caller.id}_${file?.fileId ?? documentId}`;
 }
 
 /**
@@ -57,11 +66,13 @@ export function commitView(
  * later read of the file's text.
  */
 async function pairWithLoggedView(
-  { store, caller, clock }: CallerContext,
+  context: CallerContext,
   documentId: string,
-  { source, file, pairsWithDownload }: View,
+  view: View,
 ): Promise<boolean> {
-  const id = `${caller.id}_${file?.fileId ?? documentId}`;
+  const { store, clock } = context;
+  const { source, pairsWithDownload } = view;
+  const id = getViewId(context, documentId, view);
   const loggedView = await store.get('unpairedViews', id);
   const now = clock.now();
   if (source === 'text' && loggedView && loggedView.coversTextUntil > now) return true;

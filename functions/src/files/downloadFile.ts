@@ -11,10 +11,14 @@ export const downloadRoute: FileRoute<{ documentId: string; file: FileInfo }> = 
   name: 'download',
   method: 'GET',
   async handle(context, { documentId, file }) {
-    // No byte is read before the view is in the audit log.
-    await commitView(context, documentId, { source: 'download', file });
+    const viewCommit = commitView(context, documentId, { source: 'download', file });
+    const fileRead = readFile(context, file);
+    // A refusal also waits for the read, so that the instance's concurrency bounds its memory.
+    await Promise.allSettled([viewCommit, fileRead]);
+    // No byte is sent unless the view is in the audit log.
+    await viewCommit;
     return {
-      bytes: await readFile(context, file),
+      bytes: await fileRead,
       contentType: 'application/pdf',
       fileName: toSafeFileName(file.fileName, 'pdf'),
     };

@@ -27,8 +27,7 @@ export const uploadRoute: FileRoute<UploadParams> = {
       // The SDK repeats a commit whose reply was lost, and the repeat then looks like a conflict.
       if (state.file?.fileId === file.fileId) return;
       stageTransition(context, state, (command) => attachFile(state, command, file));
-      await retainFile(context, file.fileId);
-      await releaseUnsentFile(context, state);
+      await Promise.all([retainFile(context, file.fileId), releaseUnsentFile(context, state)]);
     });
     return { json: { sha256: file.sha256, pageCount: file.pageCount } };
   },

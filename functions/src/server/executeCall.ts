@@ -1,9 +1,10 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { z } from 'zod';
 
-import { authenticateSession, readSession } from './authentication';
+import { readSession } from './authentication';
 import type { CallSource, StoreContext } from './context';
 import { hashSource } from './hashSource';
+import { loadCallerContext } from './loadCallerContext';
 import type { ServerParts } from './parts';
 import { runMutation } from './runMutation';
 import { contracts, isCallName } from '../../../core/contracts';
@@ -46,12 +47,12 @@ export async function executeCall(
   const input = parseInput(contract.input, data);
   if (contract.kind === 'query') {
     return runUnitOfWork(parts, async (context) =>
-      handler({ ...(await authenticateSession(context, session)), input, getSourceId }),
+      handler({ ...(await loadCallerContext(context, { session, input })), input, getSourceId }),
     );
   }
 
   const { requestId } = parseInput(requestEnvelopeSchema, data);
-  return runMutation(parts, { session, requestKey: `${name}/${requestId}` }, (context) =>
+  return runMutation(parts, { session, input, requestKey: `${name}/${requestId}` }, (context) =>
     handler({ ...context, input, getSourceId }),
   );
 }

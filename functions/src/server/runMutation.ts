@@ -1,13 +1,12 @@
-import { authenticateSession } from './authentication';
-import type { CallerContext, Session } from './context';
+import type { CallerContext } from './context';
+import { loadCallerContext, type SessionCall } from './loadCallerContext';
 import type { ServerParts } from './parts';
 import { DAY_MS } from '../../../core/durations';
 import { AppError } from '../../../core/errors';
 import { hashText } from '../../../core/hashing';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
-interface MutationRequest {
-  session: Session;
+interface MutationRequest extends SessionCall {
   requestKey: string;
 }
 
@@ -16,16 +15,16 @@ const REQUEST_RESULT_TTL_MS = 30 * DAY_MS;
 /** Runs `mutate` at most once for the caller's `requestKey`. A repeat gives the first result. */
 export async function runMutation<Result>(
   parts: ServerParts,
-  { session, requestKey }: MutationRequest,
+  request: MutationRequest,
   mutate: (context: CallerContext) => Promise<Result>,
 ): Promise<Result> {
-  const { userId } = session;
-  const id = `${userId}_${hashText(requestKey)}`;
+  const { userId } = request.session;
+  const id = `${userId}_${hashText(request.requestKey)}`;
 
   try {
     return await runUnitOfWork(parts, async (context) => {
       const [callerContext, previous] = await Promise.all([
-        authenticateSession(context, session),
+        loadCallerContext(context, request),
         context.store.get('requestResults', id),
       ]);
       if (previous) return previous.result as Result;

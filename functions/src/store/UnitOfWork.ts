@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import DataLoader from 'dataloader';
 import type {
   DocumentReference,
   DocumentSnapshot,
@@ -18,6 +19,8 @@ type StagedWrite = (batch: WriteBatch) => void;
  * Optimistic concurrency over Firestore. Writes are staged and committed atomically, and a write to
  * a record that was read fails if that record has changed since. Unlike a transaction it takes no
  * locks, so concurrent signers of one document do not wait for lock timeouts.
+ *
+ * A record is looked up once, and concurrent look-ups share one request.
  */
 export class UnitOfWork {
   /** After a conflict, `low` waits longer between attempts. */
@@ -25,12 +28,14 @@ export class UnitOfWork {
   private readonly db: Firestore;
   /** Each record as it was at its first read, by path. */
   private readonly snapshots = new Map<string, DocumentSnapshot>();
+  private readonly loader: DataLoader<string, DocumentSnapshot>;
   /** The last write that was staged for each path. */
   private readonly writes = new Map<string, StagedWrite>();
   private readonly afterCommitTasks: (() => Promise<void>)[] = [];
 
   constructor(db: Firestore) {
     this.db = db;
+    this.loader = new DataLoader((paths) => db.getAll(...paths.map((path) => db.doc(path))));
   }
 
   createId(collection: CollectionName): string {
@@ -50,11 +55,10 @@ export class UnitOfWork {
     collection: Name,
     ids: string[],
   ): Promise<RecordOf<Name>[]> {
-    if (ids.length === 0) return [];
-    return this.trackReads(
-      collection,
-      await this.db.getAll(...ids.map((id) => this.getReference(collection, id))),
-    );
+    const paths = ids.map((id) => this.getReference(collection, id).path);
+    // The loader's own cache would delay a hit until the request in progress has finished.
+    const snapshots = paths.map(async (path) => this.snapshots.get(path) ?? this.loader.load(path));
+    return this.trackReads(collection, await Promise.all(snapshots));
   }
 
   async list<Name extends CollectionName>(
