@@ -27,6 +27,7 @@ export const ERROR_STATUSES = {
   member_limit: 'resource-exhausted',
   invitation_limit: 'resource-exhausted',
   invitation_source_limit: 'resource-exhausted',
+  inviter_not_admin: 'failed-precondition',
   workspace_limit: 'resource-exhausted',
   not_a_member: 'failed-precondition',
   still_a_member: 'failed-precondition',
@@ -108,6 +109,7 @@ export const ERROR_STATUSES = {
   signature_time_invalid: 'failed-precondition',
   key_invalid: 'invalid-argument',
   key_limit: 'resource-exhausted',
+  key_source_limit: 'resource-exhausted',
   key_unknown: 'failed-precondition',
   key_revoked: 'failed-precondition',
 } as const;

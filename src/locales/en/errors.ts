@@ -3,7 +3,7 @@ export const errors = {
   unauthenticated: 'Your session has ended. Sign in again.',
   not_found: 'Not found. It may have been deleted, or you may no longer have access.',
   connection_needed: 'Connection needed',
-  server_busy: 'Many people are changing this right now. Try again.',
+  server_busy: 'The server is busy right now. Try again.',
   server_error: 'The server could not finish this. Try again.',
   unexpected: 'Something went wrong. Try again.',
   code_wrong: 'That code is not right. Check the latest e-mail.',
@@ -12,7 +12,7 @@ export const errors = {
   code_resend_too_soon: 'A code has just been sent. Wait 30 seconds before asking again.',
   code_hourly_limit: 'This address has had 5 codes in the last hour. Try again later.',
   code_source_limit:
-    'Too many codes have been requested from your network in the last hour. Try again later, or from another network.',
+    'Too many codes have been requested from your network. Try again later, or from another network.',
   code_link_required: 'After too many wrong codes, only the link in our e-mail can sign you in.',
   sign_in_link_invalid: 'This sign-in link has expired or has been used. Ask for a new one.',
   mail_unavailable: 'We could not send the e-mail just now. Try again in a moment.',
@@ -28,6 +28,8 @@ export const errors = {
   invitation_limit: 'You can send at most {{limits.invitationsPerDay}} invitations a day.',
   invitation_source_limit:
     'Too many invitations have been sent from your network today. Try again tomorrow.',
+  inviter_not_admin:
+    'The person who invited you is no longer an admin of this workspace. Ask an admin to send the invitation again.',
   workspace_limit: 'You can create at most {{limits.workspacesPerDay}} workspaces a day.',
   not_a_member: 'Someone you chose is no longer a member of this workspace.',
   still_a_member: 'This person is a member, so their documents stay with them.',
@@ -119,6 +121,8 @@ export const errors = {
   signature_time_invalid: 'The time on the signature is off. Open the document again and sign.',
   key_invalid: 'This signing key is not valid. Create a new one.',
   key_limit: 'You can create at most {{limits.keysPerDay}} signing keys a day.',
+  key_source_limit:
+    'Too many signing keys have been created from your network today. Try again tomorrow, or from another network.',
   key_unknown: 'This device’s signing key is not registered yet. Sign again to register it.',
   key_revoked: 'This device’s signing key has been revoked. Create a new one to sign.',
 };
