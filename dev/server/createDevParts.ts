@@ -31,6 +31,8 @@ export function createDevParts(): ServerParts {
       signInCodeSecret: 'development-sign-in-code-secret',
     },
     getRequestSource: getDevRequestSource,
+    // The emulator starts a process for each concurrent request, so there are no slots to share.
+    maxFileRequestsPerCaller: Infinity,
     pdfProcessEntry: DEV_PDF_PROCESS,
     getSealCredentials: getDevSealCredentials,
   };

@@ -17,6 +17,7 @@ export function createPdfBudget(parts: ServerParts, source: string): PdfBudget {
   // The `files` function is not given the secret with which calls hash their source.
   const sourceId = hashSource(parts.settings.fileUrlSecret, source);
   return {
+    sourceId,
     async requireCpuTime() {
       const usedSeconds = await runUnitOfWork(parts, (context) =>
         countUses(context, SOURCE_PDF_CPU_LIMIT, sourceId),

@@ -40,6 +40,37 @@ it.each([
   ]);
 });
 
+/** Starts one task for each of `sourceIds` at once, and lists the calls of their budgets in order. */
+async function traceBudgets(sourceIds: string[]): Promise<string[]> {
+  const calls: string[] = [];
+  await Promise.all(
+    sourceIds.map((sourceId) => {
+      const pdfBudget = {
+        sourceId,
+        requireCpuTime: async () => void calls.push(`check ${sourceId}`),
+        chargeCpuTime: async () => void calls.push(`charge ${sourceId}`),
+      };
+      const parts = { pdfProcessEntry: DEV_PDF_PROCESS, pdfBudget };
+      return runPdfTask(parts, 'inspect', createOnePagePdf());
+    }),
+  );
+  return calls;
+}
+
+it('makes a task wait for only one of the tasks of another source', async () => {
+  const calls = await traceBudgets(['stranger', 'stranger', 'stranger', 'office']);
+  expect(calls.filter((call) => call.startsWith('charge')).indexOf('charge office')).toBe(1);
+});
+
+it("charges a source's task before it checks the budget for the next", async () => {
+  expect(await traceBudgets(['office', 'office'])).toEqual([
+    'check office',
+    'charge office',
+    'check office',
+    'charge office',
+  ]);
+});
+
 it('refuses as busy when the process gets no CPU until the timeout', async () => {
   (await findWarmProcess()).kill('SIGSTOP');
   const timeout = AbortSignal.timeout(50);

@@ -14,7 +14,8 @@ import { CPU_LIMIT_SIGNAL, MEMORY_LIMIT_SIGNAL } from './watchdog';
 import { MINUTE_MS, SECOND_MS } from '../../../core/durations';
 import { AppError } from '../../../core/errors';
 import { logFailure } from '../logging/logFailure';
-import type { PdfProcessEntry, ServerParts } from '../server/parts';
+import type { PdfBudget, PdfProcessEntry, ServerParts } from '../server/parts';
+import { runExclusively } from '../store/runExclusively';
 
 /** Includes the wait for earlier tasks. A costly file meets the CPU limit first, so only load reaches this. */
 const TIMEOUT_MS = 2 * MINUTE_MS;
@@ -30,6 +31,8 @@ const EXCEEDED_LIMITS = new Map<NodeJS.Signals | null, 'cpuMs' | 'memoryGrowthBy
   ['SIGABRT', 'memoryGrowthBytes'],
 ]);
 
+type MeasuredOutcome = Pick<PdfTaskReply, 'outcome' | 'cpuMs'>;
+
 const enqueueTask = pLimit(1);
 let warmProcess: ChildProcess | undefined;
 
@@ -43,16 +46,30 @@ export async function runPdfTask<Name extends PdfTaskName>(
   name: Name,
   ...parameters: Parameters<PdfTask<Name>>
 ): Promise<Awaited<ReturnType<PdfTask<Name>>>> {
-  await pdfBudget?.requireCpuTime();
   const timeout = AbortSignal.timeout(TIMEOUT_MS);
-  const { outcome, cpuMs } = await enqueueTask(() =>
-    measureTask(pdfProcessEntry, { name, parameters }, timeout),
-  );
-  await pdfBudget?.chargeCpuTime(cpuMs);
+  const runTask = () =>
+    enqueueTask(() => measureTask(pdfProcessEntry, { name, parameters }, timeout));
+  const { outcome } = await (pdfBudget ? runWithinBudget(pdfBudget, runTask) : runTask());
 
   if ('refusal' in outcome) throw new AppError(outcome.refusal.code, outcome.refusal.message);
   if ('error' in outcome) throw outcome.error;
   return outcome.result as Awaited<ReturnType<PdfTask<Name>>>;
+}
+
+/**
+ * A source has one task in the queue at a time. Another source therefore waits for only one of
+ * them, and each is charged before the next is admitted.
+ */
+function runWithinBudget(
+  budget: PdfBudget,
+  runTask: () => Promise<MeasuredOutcome>,
+): Promise<MeasuredOutcome> {
+  return runExclusively(`pdfTasks/${budget.sourceId}`, async () => {
+    await budget.requireCpuTime();
+    const measured = await runTask();
+    await budget.chargeCpuTime(measured.cpuMs);
+    return measured;
+  });
 }
 
 /** A process that is killed reports no CPU time, so the elapsed time is used instead. */
@@ -60,7 +77,7 @@ async function measureTask(
   entry: PdfProcessEntry,
   request: PdfTaskRequest,
   timeout: AbortSignal,
-): Promise<Pick<PdfTaskReply, 'outcome' | 'cpuMs'>> {
+): Promise<MeasuredOutcome> {
   const startedAt = performance.now();
   try {
     return await runInWarmProcess(entry, request, timeout);

@@ -23,3 +23,6 @@ export const FUNCTION_OPTIONS = {
   dispatchOutbox: { secrets: ['SMTP_PASSWORD'] },
   runSchedule: { secrets: ['SMTP_PASSWORD'] },
 } satisfies Record<string, DeployOptions & { secrets: SecretName[] }>;
+
+/** Leaves a slot of each instance to other callers, and admits the parallel uploads of one stack. */
+export const MAX_FILE_REQUESTS_PER_CALLER = FUNCTION_OPTIONS.files.concurrency - 1;

@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 
 import { createFunctions } from '../createFunctions';
-import { DEFAULT_OPTIONS, FUNCTION_OPTIONS } from './functionOptions';
+import { DEFAULT_OPTIONS, FUNCTION_OPTIONS, MAX_FILE_REQUESTS_PER_CALLER } from './functionOptions';
 import { readRequestSource } from './readRequestSource';
 import { readSecret, readSettings, readSmtpSettings } from './settings';
 import firebaseConfig from '../../../firebase.json';
@@ -42,6 +42,7 @@ function createProductionParts(): ServerParts {
       },
     },
     getRequestSource: ({ rawRequest }) => readRequestSource(rawRequest.headers),
+    maxFileRequestsPerCaller: MAX_FILE_REQUESTS_PER_CALLER,
     pdfProcessEntry: { modulePath: 'pdfProcess.js' },
     getSealCredentials: () => ({
       pkcs12: Buffer.from(readSecret(process.env, 'SEAL_PKCS12_BASE64'), 'base64'),

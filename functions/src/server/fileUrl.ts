@@ -18,7 +18,7 @@ export interface FileRoute<Params> {
   handle: (context: CallerContext, params: Params, body: Buffer) => Promise<FileResponse>;
 }
 
-interface FileUrlClaims {
+export interface FileUrlClaims {
   routeName: string;
   params: unknown;
   session: Session;

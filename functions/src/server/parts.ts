@@ -47,6 +47,7 @@ export interface PdfProcessEntry {
 
 /** The CPU time that the PDF tasks of one source may use. */
 export interface PdfBudget {
+  sourceId: string;
   /** Refuses the request if none is left. */
   requireCpuTime(): Promise<void>;
   chargeCpuTime(cpuMs: number): Promise<void>;
@@ -64,6 +65,8 @@ export interface ServerParts {
   getSealCredentials(): SealCredentials;
   /** The network that a request came from, by which strangers are rate-limited. */
   getRequestSource(request: Pick<CallableRequest<unknown>, 'rawRequest' | 'data'>): string;
+  /** How many requests of one source or account an instance of `files` serves at a time. */
+  maxFileRequestsPerCaller: number;
   /** Set for a file request, not by the entry point: the budget of its source. */
   pdfBudget?: PdfBudget;
   /** Set during bulk work, not by the entry point: the outbox holds messages until that batch ends. */

@@ -1,3 +1,5 @@
+import { finished } from 'node:stream/promises';
+
 import { create as createContentDisposition } from 'content-disposition';
 import type { HttpsFunction } from 'firebase-functions/https';
 
@@ -5,8 +7,9 @@ import { BODY_LENGTH_HEADER } from '../../../core/contracts/fileHeaders';
 import { assertThat } from '../../../core/errors';
 import { fileRoutes } from '../fileRoutes';
 import { authenticateSession } from './authentication';
-import { type FileResponse, verifyFileUrl } from './fileUrl';
+import { type FileResponse, type FileUrlClaims, verifyFileUrl } from './fileUrl';
 import type { ServerParts } from './parts';
+import { reserveRequestSlot } from './reserveRequestSlot';
 import { toHttpsError } from './toHttpsError';
 import { createPdfBudget } from '../pdf/pdfBudget';
 import { UnitOfWork } from '../store/UnitOfWork';
@@ -20,24 +23,35 @@ export async function serveFileRequest(
   response: Response,
 ): Promise<void> {
   response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+  let releaseSlot: (() => void) | undefined;
   try {
-    sendResult(response, await executeFileRoute(parts, request));
+    const claims = verifyFileUrl(parts, request.method, request.path);
+    const source = parts.getRequestSource({ rawRequest: request, data: null });
+    const { userId } = claims.session;
+    releaseSlot = reserveRequestSlot({ source, userId }, parts.maxFileRequestsPerCaller);
+    const pdfBudget = createPdfBudget(parts, source);
+    sendResult(response, await executeFileRoute({ ...parts, pdfBudget }, claims, request));
   } catch (error) {
     const { httpErrorCode, details } = toHttpsError(error);
     sendJson(response.status(httpErrorCode.status), details);
+  } finally {
+    // A slow reader holds the slot until the last byte is sent. A disconnect rejects.
+    await Promise.allSettled([finished(response)]);
+    releaseSlot?.();
   }
 }
 
 /** The route's `store` is never committed. It writes through `runUnitOfWork`, so a retry moves no bytes. */
-async function executeFileRoute(parts: ServerParts, request: Request): Promise<FileResponse> {
-  const { routeName, params, session } = verifyFileUrl(parts, request.method, request.path);
+async function executeFileRoute(
+  parts: ServerParts,
+  { routeName, params, session }: FileUrlClaims,
+  request: Request,
+): Promise<FileResponse> {
   const route = fileRoutes.find(({ name }) => name === routeName);
   assertThat(route, 'file_url_invalid');
 
   const store = new UnitOfWork(parts.db);
-  const source = parts.getRequestSource({ rawRequest: request, data: null });
-  const pdfBudget = createPdfBudget(parts, source);
-  const context = await authenticateSession({ ...parts, store, pdfBudget }, session);
+  const context = await authenticateSession({ ...parts, store }, session);
   // The URL's signature proves that `params` are the ones that `createFileUrl` type-checked.
   return route.handle(context, params as never, await readBody(request));
 }
