@@ -15,6 +15,9 @@ const workspaceSchema = z.object({
   createdAt: timestampSchema,
 });
 
+/** The keyed hash of the source that created a workspace, which its members must not read. The id is the workspace's. */
+const workspaceSourceSchema = z.object({ id: idSchema, sourceId: idSchema });
+
 const absenceSchema = z.object({
   deputyId: idSchema,
   /** Identifies the absence: a new deputy starts a new one, and a new `until` does not. */
@@ -33,6 +36,8 @@ const membershipSchema = personSchema.extend({
   isGuest: z.boolean(),
   status: z.enum(['invited', 'active']),
   inviterName: z.string().nullable(),
+  /** Null for a guest, and absent in format 1. */
+  inviterId: idSchema.nullish(),
   /** Why the latest mail to this person did not go out: its address was refused, or it waits for a limit. */
   mailProblem: z.enum(['refused', 'delayed']).nullish(),
   /** Can outlast its `until`. Read it with `findCurrentAbsence`. */
@@ -102,6 +107,7 @@ const workspaceDeletionSchema = z.object({ id: idSchema, dueAt: timestampSchema 
 
 export const workspaceCollections = {
   workspaces: workspaceSchema,
+  workspaceSources: workspaceSourceSchema,
   memberships: membershipSchema,
   memberRemovals: memberRemovalSchema,
   absenceChanges: absenceChangeSchema,

@@ -11,22 +11,17 @@ import {
   SOURCE_WRONG_CODE_LIMIT,
 } from '../../functions/src/accounts/signInLimits';
 import { RecipientRefusedError } from '../../functions/src/mail/recipientRefusal';
-import { hashSource } from '../../functions/src/server/hashSource';
-import type { Quota } from '../../functions/src/server/rateLimit';
 import { SOURCE_INVITATION_LIMIT } from '../../functions/src/workspaces/invitationLimits';
 import { countOutcomes } from '../support/outcomes';
 import { setRemainingQuota } from '../support/quotas';
-import { EMAIL, OFFICE_SOURCE, startSignInServer, STRANGER_SOURCE } from '../support/signInServer';
+import {
+  EMAIL,
+  OFFICE_SOURCE,
+  startNearLimit,
+  startSignInServer,
+  STRANGER_SOURCE,
+} from '../support/signInServer';
 import { createEmail, createTeam } from '../support/team';
-
-/** A server whose calls come from `source`, which has `remainingCount` uses of `quota` left. */
-async function startNearLimit(source: string, quota: Quota, remainingCount: number) {
-  const server = await startSignInServer();
-  server.setSource(source);
-  const sourceId = hashSource(server.parts.settings.signInCodeSecret, source);
-  await setRemainingQuota(server, quota, sourceId, remainingCount);
-  return server;
-}
 
 describe('mail to one address', () => {
   it('is sent once for parallel requests', async () => {

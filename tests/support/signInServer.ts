@@ -1,11 +1,14 @@
 import { expect, onTestFinished, vi } from 'vitest';
 
 import { startIsolatedServer } from './isolatedServer';
+import { setRemainingQuota } from './quotas';
 import { createWrongCode, readSignInCode, readSignInToken } from './signInMail';
 import type { CallInput, CallName, CallOutput } from '../../core/contracts';
 import { HOUR_MS } from '../../core/durations';
 import { postCallable } from '../../dev/client/postCallable';
+import { hashSource } from '../../functions/src/server/hashSource';
 import type { Mail } from '../../functions/src/server/parts';
+import type { Quota } from '../../functions/src/server/rateLimit';
 
 export const EMAIL = 'dana.ek@example.com';
 /** Documentation addresses (RFC 5737), which only label a request's source. */
@@ -65,4 +68,13 @@ export async function startSignInServer() {
     submitWrongCodes,
     createAccount,
   };
+}
+
+/** A server whose calls come from `source`, which has `remainingCount` uses of `quota` left. */
+export async function startNearLimit(source: string, quota: Quota, remainingCount: number) {
+  const server = await startSignInServer();
+  server.setSource(source);
+  const sourceId = hashSource(server.parts.settings.signInCodeSecret, source);
+  await setRemainingQuota(server, quota, sourceId, remainingCount);
+  return server;
 }

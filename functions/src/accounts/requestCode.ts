@@ -8,6 +8,7 @@ import {
   MAILBOX_CODE_LIMIT,
   RESEND_LIMIT,
   SOURCE_ADDRESS_LIMIT,
+  SOURCE_CODE_LIMIT,
   SOURCE_UNUSED_CODE_LIMIT,
 } from './signInLimits';
 import { renderSignInMail } from './signInMail';
@@ -37,7 +38,10 @@ export const requestCode: CallHandler<'requestCode'> = async (callContext) => {
     findUser(callContext, email),
     countUses(callContext, HOURLY_CODE_LIMIT, pairId),
   ]);
-  const sourceUses: LimitUse[] = [[SOURCE_UNUSED_CODE_LIMIT, sourceId]];
+  const sourceUses: LimitUse[] = [
+    [SOURCE_UNUSED_CODE_LIMIT, sourceId],
+    [SOURCE_CODE_LIMIT, sourceId],
+  ];
   if (recentCodeCount === 0) sourceUses.push([SOURCE_ADDRESS_LIMIT, sourceId]);
   const reservations = await reserveUses(callContext, sourceUses);
   const unusedCodeReservations = reservations.slice(0, 1);

@@ -45,6 +45,14 @@ export const SOURCE_UNUSED_CODE_LIMIT: RateLimit = {
   errorCode: 'code_source_limit',
 };
 
+/** Per source: every code, because whoever owns a domain can sign in at any number of addresses. */
+export const SOURCE_CODE_LIMIT: RateLimit = {
+  name: 'sourceCodes',
+  maxCount: 2000,
+  windowMs: DAY_MS,
+  errorCode: 'code_source_limit',
+};
+
 /** Per source. */
 export const SOURCE_WRONG_CODE_LIMIT: RateLimit = {
   name: 'sourceWrongCodes',

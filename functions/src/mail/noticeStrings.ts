@@ -60,7 +60,7 @@ const en = {
     'The stored file is no longer the one that was uploaded, so nobody can approve, sign, complete or export this document. Ask whoever runs the service to restore it, or send the original again.',
   'sentence.filing_rejected': '{{name}} recorded that the authority rejected this filing.',
   'sentence.mail_delayed':
-    '{{name}} has not accepted the invitation yet, and has had all the e-mails that one day allows. This one goes out within a day, or sooner if they accept.',
+    '{{name}} has not accepted the invitation yet, and the e-mail to them is waiting for a daily limit. It goes out within a day.',
   subject: '{{title}}: {{body}}',
   guestName: '{{name}} (guest)',
   delegateName: '{{name}} for {{delegator}}',
@@ -142,7 +142,7 @@ const ru = {
     'Сохранённый файл отличается от загруженного, поэтому документ нельзя согласовать, подписать, завершить или выгрузить. Попросите оператора сервиса восстановить файл или отправьте оригинал заново.',
   'sentence.filing_rejected': '{{name}} отмечает, что госорган не принял документ.',
   'sentence.mail_delayed':
-    'Дневной лимит писем для {{name}} исчерпан, пока приглашение не принято. Письмо уйдёт в течение суток, а если приглашение примут, то раньше.',
+    'Приглашение для {{name}} ещё не принято, а дневной лимит писем исчерпан. Письмо уйдёт в течение суток.',
   subject: '{{title}}: {{body}}',
   guestName: '{{name}} (гость)',
   delegateName: '{{name}} (за: {{delegator}})',

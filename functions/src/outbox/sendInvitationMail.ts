@@ -13,5 +13,7 @@ export async function sendInvitationMail(
   if (!message.membershipId) return sendMail(context, mail);
 
   const membership = await context.store.get('memberships', message.membershipId);
-  return membership?.status === 'invited' ? sendMemberMail(context, membership, mail) : 'obsolete';
+  return membership?.status === 'invited'
+    ? sendMemberMail(context, membership, 'invitation', mail)
+    : 'obsolete';
 }

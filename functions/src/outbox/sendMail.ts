@@ -1,11 +1,11 @@
-import { consumeMailQuota } from './mailQuotas';
+import { type MemberMailKind, reserveMemberMail } from './mailQuotas';
 import { hashText } from '../../../core/hashing';
 import type { Membership } from '../../../core/schemas/workspace';
 import { logFailure } from '../logging/logFailure';
 import { RecipientRefusedError } from '../mail/recipientRefusal';
 import type { StoreContext } from '../server/context';
 import type { Mail } from '../server/parts';
-import { refundQuota } from '../server/rateLimit';
+import { releaseUses } from '../server/reserveUses';
 import { runUnitOfWork } from '../store/runUnitOfWork';
 
 /** One attempt at a queue. Its `store` only reads. */
@@ -42,10 +42,11 @@ export async function sendMail(
 export async function sendMemberMail(
   context: SendContext,
   membership: Membership,
+  kind: MemberMailKind,
   mail: Mail,
 ): Promise<SendOutcome> {
   const { id, status, mailProblem: previousProblem = null } = membership;
-  const outcome = await sendWithinQuota(context, membership, mail);
+  const outcome = await sendWithinQuota(context, membership, kind, mail);
 
   const mailProblem = outcome === 'sent' ? null : outcome;
   await runUnitOfWork(context, async ({ store }) => {
@@ -59,16 +60,15 @@ export async function sendMemberMail(
 async function sendWithinQuota(
   context: SendContext,
   membership: Membership,
+  kind: MemberMailKind,
   mail: Mail,
 ): Promise<'sent' | 'refused' | 'delayed'> {
-  const use = await runUnitOfWork(context, (writeContext) =>
-    consumeMailQuota(writeContext, membership),
-  );
-  if (!use) return 'delayed';
+  const reservations = await reserveMemberMail(context, membership, kind);
+  if (!reservations) return 'delayed';
   try {
     return await sendMail(context, mail);
   } catch (error) {
-    await runUnitOfWork(context, (writeContext) => refundQuota(writeContext, ...use));
+    await releaseUses(context, reservations);
     throw error;
   }
 }

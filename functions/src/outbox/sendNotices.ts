@@ -79,7 +79,7 @@ export async function sendNoticeMail(
   };
   const mail = renderNoticeMail(context.settings.appUrl, reader, messages);
 
-  const outcome = await sendMemberMail(context, membership, mail);
+  const outcome = await sendMemberMail(context, membership, 'notice', mail);
   if (outcome === 'delayed') await reportDelayedMail(context, membership, messages);
   return outcome;
 }

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { ServerParts } from './parts';
-import { createLimitError, getRateLimitId, type LimitUse } from './rateLimit';
+import { createLimitError, getRateLimitId, type LimitUse, type Quota } from './rateLimit';
 import type { Reservation } from '../../../core/schemas/request';
 
 /**
@@ -12,15 +12,27 @@ import type { Reservation } from '../../../core/schemas/request';
 export async function reserveUses(parts: ServerParts, uses: LimitUse[]): Promise<Reservation[]> {
   const reservations: Reservation[] = [];
   for (const [limit, subjectId] of uses) {
-    const reservation = createReservation(parts, [limit, subjectId]);
-    reservations.push(reservation);
-    const earlierCount = await appendUses(parts, reservation, 1, limit.windowMs);
-    if (earlierCount >= limit.maxCount) {
+    const reservation = await tryReserveUse(parts, limit, subjectId);
+    if (!reservation) {
       await releaseUses(parts, reservations);
       throw createLimitError(limit);
     }
+    reservations.push(reservation);
   }
   return reservations;
+}
+
+/** Like `reserveUses` for one quota, but resolves to null if no use is left. */
+export async function tryReserveUse(
+  parts: ServerParts,
+  quota: Quota,
+  subjectId: string,
+): Promise<Reservation | null> {
+  const reservation = createReservation(parts, quota, subjectId);
+  const earlierCount = await appendUses(parts, reservation, 1, quota.windowMs);
+  if (earlierCount < quota.maxCount) return reservation;
+  await releaseUses(parts, [reservation]);
+  return null;
 }
 
 /** Counts uses that have already happened, even past the limit. */
@@ -29,7 +41,7 @@ export async function recordUses(
   [limit, subjectId]: LimitUse,
   useCount: number,
 ): Promise<void> {
-  await appendUses(parts, createReservation(parts, [limit, subjectId]), useCount, limit.windowMs);
+  await appendUses(parts, createReservation(parts, limit, subjectId), useCount, limit.windowMs);
 }
 
 /** Idempotent. */
@@ -44,9 +56,9 @@ export async function releaseUses({ db }: ServerParts, reservations: Reservation
   );
 }
 
-function createReservation({ clock }: ServerParts, [limit, subjectId]: LimitUse): Reservation {
+function createReservation({ clock }: ServerParts, quota: Quota, subjectId: string): Reservation {
   // `arrayUnion` would merge two uses in the same millisecond.
-  return { id: getRateLimitId(limit, subjectId), time: clock.now() + Math.random() };
+  return { id: getRateLimitId(quota, subjectId), time: clock.now() + Math.random() };
 }
 
 /** Resolves to the number of unexpired uses that were appended before these. */

@@ -19,6 +19,14 @@ const KEY_LIMIT: RateLimit = {
   errorCode: 'key_limit',
 };
 
+/** Per source, because accounts cost nothing. The call is refused, since that mail must not wait. */
+export const SOURCE_KEY_LIMIT: RateLimit = {
+  name: 'sourceKeys',
+  maxCount: 1000,
+  windowMs: DAY_MS,
+  errorCode: 'key_source_limit',
+};
+
 export const registerKey: CallHandler<'registerKey'> = async (context) => {
   const { store, caller, session, clock } = context;
   const { publicKey, deviceName, replacedPublicKey } = context.input;
@@ -34,6 +42,7 @@ export const registerKey: CallHandler<'registerKey'> = async (context) => {
   const isFirstKey = caller.publicKey === '';
   if (!isFirstKey) requireRecentSignIn(context);
   await consumeRateLimit(context, KEY_LIMIT, caller.id);
+  await consumeRateLimit(context, SOURCE_KEY_LIMIT, context.getSourceId());
 
   const now = clock.now();
   const replacedKey = replacedPublicKey

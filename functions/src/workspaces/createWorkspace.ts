@@ -25,6 +25,7 @@ export const createWorkspace: CallHandler<'createWorkspace'> = async (context) =
     createdBy: caller.id,
     createdAt,
   });
+  store.save('workspaceSources', { id: workspaceId, sourceId: context.getSourceId() });
   store.save('memberships', {
     ...toPerson(caller),
     id: getMembershipId(workspaceId, caller.id),

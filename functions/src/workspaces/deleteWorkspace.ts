@@ -35,6 +35,7 @@ export const deleteWorkspace: CallHandler<'deleteWorkspace'> = async (context) =
   );
   for (const { id } of members) store.delete('memberships', id);
   store.delete('workspaces', workspaceId);
+  store.delete('workspaceSources', workspaceId);
   store.save('workspaceDeletions', { id: workspaceId, dueAt: clock.now() });
   if (draftCount <= MAX_INLINE_DOCUMENTS)
     deferCleanup(context, () => finishWorkspaceDeletion(context, workspaceId));
