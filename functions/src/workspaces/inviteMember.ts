@@ -52,6 +52,7 @@ export const inviteMember: CallHandler<'inviteMember'> = async (context) => {
     isGuest,
     // A guest reads this record, and learns of no member who is not on their route.
     inviterName: isGuest ? null : inviterName,
+    inviterId: isGuest ? null : caller.id,
     status: 'invited',
     mailProblem: null,
     createdAt: clock.now(),
