@@ -193,6 +193,23 @@ describe('the check of the stored copy', () => {
     expect(await countChunkDownloads(() => signer.act(documentId, 'sign'))).toBe(0);
   });
 
+  it('reads one chunk at a time for a reported failure', async () => {
+    const documentId = await team.sendDocument(createRoute(signer), {
+      bytes: await createPdfOfSize(2_000_000),
+    });
+    await alterFile(documentId);
+    const steps: string[] = [];
+    const { get: readRecord } = DocumentReference.prototype;
+    vi.spyOn(DocumentReference.prototype, 'get').mockImplementation(function () {
+      steps.push('start');
+      return readRecord.call(this).finally(() => steps.push('end'));
+    });
+
+    await signer.call('reportIntegrityFailure', { documentId });
+
+    expect(steps).toEqual(['start', 'end', 'start', 'end', 'start', 'end']);
+  });
+
   it('hashes a restored file once', async () => {
     const documentId = await sendOriginal();
     const restoreFile = await alterFile(documentId);

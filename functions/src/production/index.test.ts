@@ -35,6 +35,10 @@ it.each(endpoints)('$name is deployed with exactly its declared secrets', ({ nam
   expect(secrets).toEqual(FUNCTION_OPTIONS[name]?.secrets ?? []);
 });
 
+it('the connectivity probe is a function of its own, so that no transfer holds its slots', () => {
+  expect(endpoints.map(({ name }) => name)).toContain('health');
+});
+
 it('every trigger listens to the database that firebase.json names', () => {
   const databases = new Set(endpoints.flatMap(({ database }) => database ?? []));
   expect([...databases]).toEqual(['restored']);
