@@ -6,8 +6,8 @@ import ipaddr from 'ipaddr.js';
 const IPV6_PREFIX_LENGTH = 48;
 
 /**
- * The network that a request came from. Google's front end appends the address of its peer to
- * X-Forwarded-For and passes the earlier entries on unverified, so only the last one counts.
+ * The network that a request came from. Each proxy appends its peer to X-Forwarded-For, so only the
+ * last entry cannot be forged. docs/deploy.md has the check that this entry is the client.
  */
 export function readRequestSource(headers: IncomingHttpHeaders): string {
   const lastEntry = String(headers['x-forwarded-for']).split(',').at(-1)?.trim() ?? '';

@@ -2,7 +2,7 @@ import type { GlobalOptions } from 'firebase-functions/options';
 
 export type DeployOptions = Pick<
   GlobalOptions,
-  'secrets' | 'memory' | 'cpu' | 'concurrency' | 'maxInstances'
+  'region' | 'secrets' | 'memory' | 'cpu' | 'concurrency' | 'maxInstances'
 >;
 
 /** What an entry point decides about the functions before any of them runs. */
