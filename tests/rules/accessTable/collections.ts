@@ -139,4 +139,5 @@ export const COLLECTION_ACCESS: Record<string, CollectionRow> = {
   uncountedDocuments: SERVER_ONLY_ROW,
   unpairedViews: SERVER_ONLY_ROW,
   workspaceDeletions: SERVER_ONLY_ROW,
+  workspaceSources: SERVER_ONLY_ROW,
 };
