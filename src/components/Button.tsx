@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
+import { Button as PaperButton } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { ControlFrame } from './ControlFrame';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { FIXED_COLORS, LAYOUT, SPACE, type Theme } from '../constants/theme';
 import type { PressProps } from '../hooks/usePressHandler';
 import { useTheme } from '../hooks/useTheme';
@@ -56,7 +57,7 @@ export function Button({
   const renderContent = () => (
     <View style={styles.row}>
       {isBusy ? (
-        <ActivityIndicator aria-hidden size={20} color={text} />
+        <Spinner aria-hidden size={20} color={text} />
       ) : (
         icon && <Icon name={icon} color={text} />
       )}

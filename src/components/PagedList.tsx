@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { Loaded } from './Loaded';
+import { Spinner } from './Spinner';
 import { StaleWarning } from './StaleWarning';
 import { SPACE } from '../constants/theme';
 import { HeaderScrollContext } from '../hooks/useCollapsingHeader';
@@ -57,7 +57,7 @@ export function PagedList<Item extends { id: string }>({
         {t('list.partial', { rowCount: items.length })}
       </AppText>
     ) : (
-      <ActivityIndicator aria-label={t('common.loading')} />
+      <Spinner aria-label={t('common.loading')} />
     );
 
   return (

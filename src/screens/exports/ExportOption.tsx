@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import type { ExportFormat } from '../../../core/schemas/exportedFile';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { LiveText } from '../../components/LiveText';
+import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
 import type { Appearance } from '../../constants/documentAppearance';
 import { RADIUS, SPACE } from '../../constants/theme';
@@ -49,7 +49,7 @@ export function ExportOption({ format, isBusy, isSaved, ...pressProps }: ExportO
           </LiveText>
         </View>
         {isBusy ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
+          <Spinner aria-hidden />
         ) : (
           <Icon
             name={isSaved ? 'checkmark-circle' : 'download-outline'}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { OwnSignature } from './OwnSignature';
 import { PageImage } from './PageImage';
@@ -10,6 +9,7 @@ import { clamp, fitSize } from '../../../core/scan/geometry';
 import type { Placement } from '../../../core/schemas/signatureMark';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Spinner } from '../../components/Spinner';
 import { FIXED_COLORS } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { type PdfPage, usePdfPage } from '../../hooks/viewer/usePdfPage';
@@ -51,7 +51,7 @@ export function PlacementExcerpt({ file, placement }: { file: CheckedFile; place
       <Button label={t('common.retry')} variant="text" isCompact onPress={source.refetch} />
     </>
   ) : (
-    <ActivityIndicator aria-label={t('viewer.loading')} />
+    <Spinner aria-label={t('viewer.loading')} />
   );
   return (
     <View style={styles.excerpt} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

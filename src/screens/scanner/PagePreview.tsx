@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { StageNotice } from './StageNotice';
 import { Callout } from '../../components/Callout';
+import { Spinner } from '../../components/Spinner';
 import { ZoomableBox } from '../../components/zoom/ZoomableBox';
 import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import { needsCropping, type ScanPage } from '../../stores/scanPage';
@@ -44,7 +44,7 @@ export function PagePreview({ page, pageNumber }: { page: ScanPage; pageNumber: 
       )}
       {status === 'processing' && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <ActivityIndicator
+          <Spinner
             aria-label={t('scanner.thumbnail.processing', { pageNumber })}
             size="large"
             color={FIXED_COLORS.onDark}

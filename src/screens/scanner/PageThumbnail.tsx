@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
 import { Touchable } from '../../components/Touchable';
 import { DARK_THEME, FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useLayout';
@@ -36,7 +36,7 @@ export function PageThumbnail({ page, pageNumber, isSelected, onPress }: PageThu
           style={StyleSheet.absoluteFill}
         />
       )}
-      {state === 'processing' && <ActivityIndicator aria-hidden color={FIXED_COLORS.accent} />}
+      {state === 'processing' && <Spinner aria-hidden color={FIXED_COLORS.accent} />}
       {state === 'failed' && (
         <Icon name="alert-circle" size={24} color={DARK_THEME.colors.danger} />
       )}

@@ -2,11 +2,11 @@ import { CameraView } from 'expo-camera';
 import { type Ref, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 
 import { useIsLandscape } from './ScannerLayout';
 import type { Size } from '../../../core/scan/geometry';
+import { Spinner } from '../../components/Spinner';
 import { FittedBox } from '../../components/zoom/FittedBox';
 import { FIXED_COLORS, RADIUS, SPACE } from '../../constants/theme';
 import type { CameraTraits } from '../../device/scanTools';
@@ -77,11 +77,7 @@ export function Viewfinder({
           </Svg>
           {traits && scanTools.TiltTracker && <scanTools.TiltTracker />}
           {!traits && (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              size="large"
-              color={FIXED_COLORS.onDark}
-            />
+            <Spinner aria-label={t('common.loading')} size="large" color={FIXED_COLORS.onDark} />
           )}
         </View>
       )}

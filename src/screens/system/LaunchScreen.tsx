@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ErrorState } from '../../components/ErrorState';
+import { Spinner } from '../../components/Spinner';
 import { Wordmark } from '../../components/Wordmark';
 import { SPACE } from '../../constants/theme';
 
@@ -12,7 +12,7 @@ export function LaunchScreen({ error, onRetry }: { error?: unknown; onRetry?: ()
   return (
     <View style={styles.screen}>
       <Wordmark />
-      <ActivityIndicator aria-label={t('common.loading')} />
+      <Spinner aria-label={t('common.loading')} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
 import type { FormerMember } from '../../../core/schemas/workspace';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
 
 interface FormerMemberListProps {
   formerMembers: FormerMember[];
@@ -28,7 +28,7 @@ export function FormerMemberList({ formerMembers, onSelect }: FormerMemberListPr
               subtitle={t('continuity.succession.transferring', {
                 name: transfer.successor.fullName,
               })}
-              trailing={<ActivityIndicator aria-label={t('common.loading')} />}
+              trailing={<Spinner aria-label={t('common.loading')} />}
             />
           ) : (
             <ListRow

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import type { MemberScope } from '../../../core/queries/inbox';
 import { ActionError } from '../../components/ActionError';
 import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
+import { Spinner } from '../../components/Spinner';
 import { SPACE } from '../../constants/theme';
 import { useRemovalPreview } from '../../hooks/workspaces/useRemovalPreview';
 
@@ -19,7 +19,7 @@ export function RemovalPreview({ person, counts }: RemovalPreviewProps) {
   const { t } = useTranslation();
   const { data, error, refetch } = useRemovalPreview(person);
   if (error) return <ActionError action={{ error, retry: () => void refetch() }} />;
-  if (!data) return <ActivityIndicator aria-label={t('common.loading')} />;
+  if (!data) return <Spinner aria-label={t('common.loading')} />;
   return (
     <View style={styles.preview}>
       {counts.map((name) => (
