@@ -73,10 +73,13 @@ test.describe('New document', () => {
     await expect(getStepCard(page, 1)).toContainText('Olivia Owner');
   });
 
-  test('keeps a draft whose file is stored when Back precedes the reply', async ({ openApp }) => {
+  test('keeps a draft that has a file when Back aborts its upload', async ({ openApp }) => {
     const { team, page } = await openNewDocument(openApp);
-    await page.route('**/files/**', (route) => route.fetch());
+    const upload = await holdUploads(page);
     await getButton(page, 'Continue').click();
+    await upload.started;
+    const [draft] = await listDocumentRows(team);
+    await team.owner.uploadFile(draft.id, await createPdf());
     await page.getByText('File hash').waitFor();
 
     const cleanupReply = page.waitForResponse('**/deleteDraft');
