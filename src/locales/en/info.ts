@@ -156,7 +156,7 @@ export const info = {
       },
       processors: {
         title: 'Where your data is kept',
-        text: 'Data is kept in Google Firebase by the organisation that runs this service, whose technical staff can access it. It is encrypted in transit and at rest, but not end to end. E-mail, which can quote titles, names and reasons, goes through that organisation’s mail server. Google and Bugsnag see your IP address, and the server briefly keeps a hash of it to limit abuse.',
+        text: 'Data is kept in Google Firebase by the organisation that runs this service, whose technical staff can access it. It is encrypted in transit and at rest, but not end to end. E-mail, which can quote titles, names and reasons, goes through that organisation’s mail server. Google and Bugsnag see your IP address, and the server keeps a hash of it to limit abuse: for a few days, or for as long as a workspace that you created exists.',
       },
       rights: {
         title: 'Your choices',
