@@ -28,7 +28,8 @@ function straightenSample(sample: RgbaImage, corners: Quad, size: Size): RgbaIma
           x: clamp(point.x, 0, sample.width - 1),
           y: clamp(point.y, 0, sample.height - 1),
         });
-      data.set(sample.data.subarray(offset, offset + 4), 4 * (y * size.width + x));
+      for (let channel = 0; channel < 3; channel++)
+        data[4 * (y * size.width + x) + channel] = sample.data[offset + channel] ?? 0;
     }
   }
   return { ...size, data };
@@ -57,11 +58,14 @@ export function estimateLighting(sample: RgbaImage, corners: Quad, size: Size): 
 
   const data = new Uint8ClampedArray(page.data.length).fill(255);
   for (let index = 0; index < size.width * size.height; index++) {
-    const ratios = channels.map(
-      ({ values, paperLevel }) => Math.max(1, values[index] ?? 0) / paperLevel,
-    );
-    const brightness = Math.max(...ratios);
-    const cast = 1 - Math.min(...ratios) / brightness;
+    let brightness = 0;
+    let minRatio = Infinity;
+    for (const { values, paperLevel } of channels) {
+      const ratio = Math.max(1, values[index] ?? 0) / paperLevel;
+      brightness = Math.max(brightness, ratio);
+      minRatio = Math.min(minRatio, ratio);
+    }
+    const cast = 1 - minRatio / brightness;
     const weight = getPaperLikeness(brightness, SHADOW_RANGE) * getPaperLikeness(cast, CAST_RANGE);
     channels.forEach(({ values, paperLevel }, channel) => {
       data[index * 4 + channel] = weight * (values[index] ?? 0) + (1 - weight) * paperLevel;

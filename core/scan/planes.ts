@@ -11,13 +11,7 @@ export interface Plane extends Size {
 }
 
 export type Rgb = readonly [number, number, number];
-type Kernel = (
-  farLeft: number,
-  left: number,
-  center: number,
-  right: number,
-  farRight: number,
-) => number;
+type Kernel = 'blur' | 'max' | 'min';
 
 /** The weighted sum of the red, green and blue channels. */
 export function extractPlane({ width, height, data }: RgbaImage, [red, green, blue]: Rgb): Plane {
@@ -35,6 +29,7 @@ export function getPixelIndex({ width, height }: Size, { x, y }: Point): number 
   return Math.floor(y) * width + Math.floor(x);
 }
 
+/** The kernels are inline, because a callback for each pixel costs more than its arithmetic. */
 function filterRowsAndTranspose({ width, height, values }: Plane, kernel: Kernel): Plane {
   const output = new Int16Array(width * height);
   for (let y = 0; y < height; y++) {
@@ -43,9 +38,11 @@ function filterRowsAndTranspose({ width, height, values }: Plane, kernel: Kernel
     let left = center;
     let farLeft = center;
     let right = row[1] ?? center;
-    for (let x = 0; x < width; x++) {
-      const farRight = row[x + 2] ?? right;
-      output[x * height + y] = kernel(farLeft, left, center, right, farRight);
+    for (let x = 0, index = y; x < width; x++, index += height) {
+      const farRight = x + 2 < width ? (row[x + 2] ?? 0) : right;
+      if (kernel === 'blur') output[index] = (left + 2 * center + right) >> 2;
+      else if (kernel === 'max') output[index] = Math.max(farLeft, left, center, right, farRight);
+      else output[index] = Math.min(farLeft, left, center, right, farRight);
       farLeft = left;
       left = center;
       center = right;
@@ -61,12 +58,12 @@ function filterPlane(plane: Plane, kernel: Kernel): Plane {
 }
 
 export function blurPlane(plane: Plane): Plane {
-  return filterPlane(plane, (_, left, center, right) => (left + 2 * center + right) >> 2);
+  return filterPlane(plane, 'blur');
 }
 
 /** Morphological closing: erases dark strokes up to 4 pixels wide, and leaves wider shapes' edges. */
 export function eraseStrokes(plane: Plane): Plane {
-  return filterPlane(filterPlane(plane, Math.max), Math.min);
+  return filterPlane(filterPlane(plane, 'max'), 'min');
 }
 
 const MAX_QUANTILE_SAMPLES = 2000;

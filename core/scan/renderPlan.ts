@@ -30,10 +30,11 @@ const LIGHTING_SIDE = 100;
 /** A crop is shrunk by this factor, about a millimetre a side, so that no sliver of the desk shows. */
 const TRIM_SCALE = 0.992;
 
-/** An image that is stretched over the page, in a blend mode of the W3C compositing specification. */
+/** A layer over the whole page, in a blend mode of the W3C compositing specification. */
 export interface BlendLayer {
   mode: 'color-dodge' | 'color-burn' | 'saturation';
-  image: RgbaImage;
+  /** An image that is stretched over the page, or a CSS colour, which takes a third of the time. */
+  fill: RgbaImage | string;
 }
 
 /** What a device's graphics library draws: the photo through `pageToPhoto`, then each of `layers`. */
@@ -53,9 +54,9 @@ export interface PageEdits {
   filter: ScanFilter;
 }
 
-function createGrayPixel(brightness: number): RgbaImage {
-  const level = 255 * brightness;
-  return { width: 1, height: 1, data: Uint8ClampedArray.of(level, level, level, 255) };
+function formatGray(brightness: number): string {
+  const level = Math.round(255 * brightness);
+  return `rgb(${level}, ${level}, ${level})`;
 }
 
 function createLayers(
@@ -66,9 +67,9 @@ function createLayers(
   const data = lighting.data.map((level, offset) =>
     offset % 4 === 3 ? 255 : 255 - level * whitePoint,
   );
-  const layers: BlendLayer[] = [{ mode: 'color-dodge', image: { ...lighting, data } }];
-  if (isGray) layers.push({ mode: 'saturation', image: createGrayPixel(0.5) });
-  layers.push({ mode: 'color-burn', image: createGrayPixel(1 - blackPoint) });
+  const layers: BlendLayer[] = [{ mode: 'color-dodge', fill: { ...lighting, data } }];
+  if (isGray) layers.push({ mode: 'saturation', fill: formatGray(0.5) });
+  layers.push({ mode: 'color-burn', fill: formatGray(1 - blackPoint) });
   return layers;
 }
 

@@ -11,12 +11,11 @@ import type { RenderPlan } from '../../core/scan/renderPlan';
 export const MAX_PHOTO_SIDE = 4096;
 export const PHOTO_QUALITY = 0.92;
 export const PREVIEW_SIDE = 1400;
-export const PREVIEW_QUALITY = 0.8;
 
 /** An upright photo that is stored outside the JavaScript heap. */
 export interface ScanPhoto extends Size {
   uri: string;
-  /** A screen-size copy, on which the user drags the corners. */
+  /** The picture on which the user drags the corners. On a phone it is a screen-size copy. */
   previewUri: string;
   /** A small copy, for finding the page and its lighting. */
   sample: RgbaImage;
@@ -33,7 +32,7 @@ export interface CameraTraits {
   frameSize?: Size;
 }
 
-/** The scanner's pixel work and camera quirks. No call leaves a full-size photo decoded. */
+/** The scanner's pixel work and camera quirks. No full-size photo stays decoded after `renderPage`. */
 export interface ScanTools {
   /** `quarterTurns` is the clockwise rotation that makes the photo match the viewfinder. */
   takePhoto(camera: CameraView): Promise<{ uri: string; quarterTurns: number }>;

@@ -1,12 +1,13 @@
-import type { Point, Size } from '../../../core/scan/geometry';
+import { clamp, type Point, type Size } from '../../../core/scan/geometry';
 import { type Homography, projectPoint } from '../../../core/scan/homography';
 import type { RgbaImage } from '../../../core/scan/planes';
-import type { RenderPlan } from '../../../core/scan/renderPlan';
+import type { BlendLayer, RenderPlan } from '../../../core/scan/renderPlan';
 import { FIXED_COLORS } from '../../constants/theme';
 import type { Bytes } from '../fileAccess';
 
-/** Over a tile of this size, an affine transform is within a fraction of a pixel of the perspective. */
-const TILE_SIZE = 32;
+/** How far, in pixels, a tile's affine transform may depart from the perspective. */
+const MAX_TILE_ERROR = 0.2;
+const TILE_SIZES = { min: 32, max: 256 };
 
 type Context = OffscreenCanvasRenderingContext2D;
 
@@ -39,12 +40,28 @@ export function readPixels(source: CanvasImageSource, size: Size): Promise<RgbaI
   });
 }
 
-export function encodeJpeg(source: CanvasImageSource, size: Size, quality: number): Promise<Bytes> {
-  return withCanvas(size, async (context) => {
+async function encodeCanvas(canvas: OffscreenCanvas, quality: number): Promise<Bytes> {
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+export function encodeJpeg(source: OffscreenCanvas, size: Size, quality: number): Promise<Bytes> {
+  if (source.width === size.width && source.height === size.height)
+    return encodeCanvas(source, quality);
+  return withCanvas(size, (context) => {
     drawScaled(context, source);
-    const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });
-    return new Uint8Array(await blob.arrayBuffer());
+    return encodeCanvas(context.canvas, quality);
   });
+}
+
+/** A tile's error grows with the square of its size, and with the relative change of depth per pixel. */
+function getTileSize({ size, pageToPhoto }: RenderPlan): number {
+  const [slopeX, slopeY] = [pageToPhoto[6], pageToPhoto[7]];
+  const minDepth =
+    pageToPhoto[8] + Math.min(0, slopeX * size.width) + Math.min(0, slopeY * size.height);
+  const radius = Math.sqrt((MAX_TILE_ERROR * minDepth) / (Math.abs(slopeX) + Math.abs(slopeY)));
+  // The radius is NaN for corners that are not convex.
+  return clamp(Math.floor(2 * radius) || 0, TILE_SIZES.min, TILE_SIZES.max);
 }
 
 /** The affine transform from the photo to the page that matches the perspective at `center` of the page. */
@@ -57,31 +74,43 @@ function getTileTransform(pageToPhoto: Homography, center: Point): DOMMatrix {
     .invertSelf();
 }
 
-/** A 2D canvas has no perspective transform, and WebGL may be missing, so the page is drawn in tiles. */
-export async function drawPage(
-  context: Context,
-  photo: ImageBitmap,
-  { size, pageToPhoto, layers }: RenderPlan,
-): Promise<void> {
-  for (let top = 0; top < size.height; top += TILE_SIZE) {
-    for (let left = 0; left < size.width; left += TILE_SIZE) {
+/** A 2D canvas has no perspective transform, and WebGL may be missing, so the photo is drawn in tiles. */
+function drawPhoto(context: Context, photo: ImageBitmap, plan: RenderPlan): void {
+  const tileSize = getTileSize(plan);
+  for (let top = 0; top < plan.size.height; top += tileSize) {
+    for (let left = 0; left < plan.size.width; left += tileSize) {
       context.save();
       context.beginPath();
-      context.rect(left, top, TILE_SIZE, TILE_SIZE);
+      context.rect(left, top, tileSize, tileSize);
       context.clip();
       context.setTransform(
-        getTileTransform(pageToPhoto, { x: left + TILE_SIZE / 2, y: top + TILE_SIZE / 2 }),
+        getTileTransform(plan.pageToPhoto, { x: left + tileSize / 2, y: top + tileSize / 2 }),
       );
       context.drawImage(photo, 0, 0);
       context.restore();
     }
   }
-  for (const { mode, image } of layers) {
-    const layer = await createImageBitmap(
-      new ImageData(new Uint8ClampedArray(image.data), image.width),
-    );
-    context.globalCompositeOperation = mode;
-    context.drawImage(layer, 0, 0, size.width, size.height);
-    layer.close();
+}
+
+async function drawLayer(context: Context, { mode, fill }: BlendLayer): Promise<void> {
+  const { width, height } = context.canvas;
+  context.globalCompositeOperation = mode;
+  if (typeof fill === 'string') {
+    context.fillStyle = fill;
+    return context.fillRect(0, 0, width, height);
   }
+  const image = await createImageBitmap(
+    new ImageData(new Uint8ClampedArray(fill.data), fill.width),
+  );
+  context.drawImage(image, 0, 0, width, height);
+  image.close();
+}
+
+export async function drawPage(
+  context: Context,
+  photo: ImageBitmap,
+  plan: RenderPlan,
+): Promise<void> {
+  drawPhoto(context, photo, plan);
+  for (const layer of plan.layers) await drawLayer(context, layer);
 }

@@ -3,16 +3,13 @@ import { encodePage } from '../../../core/scan/encodePage';
 import { limitSize } from '../../../core/scan/geometry';
 import { DeviceError } from '../DeviceError';
 import type { Bytes } from '../fileAccess';
-import {
-  MAX_PHOTO_SIDE,
-  PHOTO_QUALITY,
-  PREVIEW_QUALITY,
-  PREVIEW_SIDE,
-  type ScanTools,
-} from '../scanTools';
+import { MAX_PHOTO_SIDE, PHOTO_QUALITY, type ScanTools } from '../scanTools';
 
 /** Bytes 4 to 12 of a HEIC file: the name of its first box, and its brand (ISO/IEC 23008-12). */
 const HEIC_SIGNATURE_PATTERN = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)$/;
+
+/** A photo is rendered right after its import. Keeping its pixels until then saves a second decoding. */
+let lastImport: { uri: string; bitmap: ImageBitmap } | undefined;
 
 /** Decodes off the main thread, upright by the EXIF orientation. */
 async function decodePhoto(uri: string): Promise<ImageBitmap> {
@@ -28,6 +25,14 @@ async function decodePhoto(uri: string): Promise<ImageBitmap> {
     resizeHeight: height,
     resizeQuality: 'medium',
   }).finally(() => bitmap.close());
+}
+
+/** The caller closes the bitmap. */
+async function acquireBitmap(uri: string): Promise<ImageBitmap> {
+  if (lastImport?.uri !== uri) return decodePhoto(uri);
+  const { bitmap } = lastImport;
+  lastImport = undefined;
+  return bitmap;
 }
 
 function storeJpeg(bytes: Bytes): string {
@@ -47,24 +52,17 @@ export const browserScanTools: ScanTools = {
 
   async importPhoto(uri, sampleSide) {
     const bitmap = await decodePhoto(uri);
-    try {
-      const sample = await readPixels(bitmap, limitSize(bitmap, sampleSide));
-      const preview = await encodeJpeg(bitmap, limitSize(bitmap, PREVIEW_SIDE), PREVIEW_QUALITY);
-      return {
-        uri,
-        width: bitmap.width,
-        height: bitmap.height,
-        previewUri: storeJpeg(preview),
-        sample,
-      };
-    } finally {
-      bitmap.close();
-    }
+    lastImport?.bitmap.close();
+    lastImport = { uri, bitmap };
+    const { width, height } = bitmap;
+    const sample = await readPixels(bitmap, limitSize(bitmap, sampleSide));
+    // A browser scales an image as it shows it, so it needs no smaller copy.
+    return { uri, width, height, previewUri: uri, sample };
   },
 
   renderPage: (photo, plan) =>
     withCanvas(plan.size, async (context) => {
-      const bitmap = await decodePhoto(photo.uri);
+      const bitmap = await acquireBitmap(photo.uri);
       await drawPage(context, bitmap, plan).finally(() => bitmap.close());
       const { jpeg, thumbnail } = await encodePage(plan.size, (size, quality) =>
         encodeJpeg(context.canvas, size, quality),

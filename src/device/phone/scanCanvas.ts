@@ -85,9 +85,19 @@ export function readPixels(image: SkImage, size: Size): RgbaImage {
 }
 
 export function encodeJpeg(image: SkImage, size: Size, quality: number): Bytes {
-  return withSkiaObject(
-    resizeImage(image, size),
-    (resized) => resized.encodeToBytes(ImageFormat.JPEG, Math.round(100 * quality)) as Bytes,
+  const encodeImage = (source: SkImage) =>
+    source.encodeToBytes(ImageFormat.JPEG, Math.round(100 * quality)) as Bytes;
+  const hasSize = image.width() === size.width && image.height() === size.height;
+  return hasSize ? encodeImage(image) : withSkiaObject(resizeImage(image, size), encodeImage);
+}
+
+function drawLayer(canvas: SkCanvas, { mode, fill }: BlendLayer, size: Size): void {
+  if (typeof fill === 'string') return canvas.drawColor(Skia.Color(fill), BLEND_MODES[mode]);
+  const { width, height } = fill;
+  const data = Skia.Data.fromBytes(new Uint8Array(fill.data));
+  withSkiaObject(
+    Skia.Image.MakeImage({ width, height, ...RGBA_FORMAT }, data, 4 * width),
+    (image) => drawScaled(canvas, image, size, BLEND_MODES[mode]),
   );
 }
 
@@ -98,13 +108,6 @@ export function drawPage(photo: SkImage, { size, pageToPhoto, layers }: RenderPl
     canvas.concat(Skia.Matrix(invertHomography(pageToPhoto)));
     canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.None);
     canvas.restore();
-    for (const { mode, image } of layers) {
-      const { width, height } = image;
-      const data = Skia.Data.fromBytes(new Uint8Array(image.data));
-      withSkiaObject(
-        Skia.Image.MakeImage({ width, height, ...RGBA_FORMAT }, data, 4 * width),
-        (layer) => drawScaled(canvas, layer, size, BLEND_MODES[mode]),
-      );
-    }
+    for (const layer of layers) drawLayer(canvas, layer, size);
   });
 }

@@ -17,7 +17,6 @@ import {
   MAX_PHOTO_SIDE,
   type PageImage,
   PHOTO_QUALITY,
-  PREVIEW_QUALITY,
   PREVIEW_SIDE,
   type ScanPhoto,
   type ScanTools,
@@ -25,6 +24,7 @@ import {
 
 /** Android subsamples only by powers of two. This is half the side of a 48-megapixel photo. */
 const MAX_DECODED_SIDE = 4000;
+const PREVIEW_QUALITY = 0.8;
 
 /**
  * The system's decoder reads HEIC, which Skia does not, and runs off the JS thread. expo-image has
