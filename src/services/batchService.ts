@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
 
 import { type CheckedFile, fetchCheckedFile } from './fileService';
 import { createIdempotentCaller } from './idempotentCaller';
@@ -6,38 +7,34 @@ import { createSignatureSender } from './signingService';
 import { assertThat } from '../../core/errors';
 import type { DocumentRow } from '../../core/schemas/document';
 import type { Bytes } from '../device/fileAccess';
-import { CancelledError } from '../utils/CancelledError';
+
+/** Overlaps the documents' round trips, and bounds the files in memory and the actions that outlast a stop. */
+const CONCURRENCY = 3;
 
 export interface BatchEntry {
   row: DocumentRow;
   action: 'approve' | 'sign';
 }
 
-export type FileCheck = Omit<CheckedFile, 'bytes'>;
+/** Starts the entries in order, a few at a time. After `signal` has aborted, no further one starts. */
+export async function runEntries(
+  entries: BatchEntry[],
+  signal: AbortSignal,
+  runEntry: (entry: BatchEntry) => Promise<void>,
+): Promise<void> {
+  await pLimit(CONCURRENCY).map(entries, async (entry) => {
+    if (!signal.aborted) await runEntry(entry);
+  });
+}
 
-async function checkEntryFile({ row }: BatchEntry, signal: AbortSignal): Promise<FileCheck> {
-  if (signal.aborted) throw new CancelledError();
+export async function checkEntryFile(
+  { row }: BatchEntry,
+  signal: AbortSignal,
+): Promise<Omit<CheckedFile, 'bytes'>> {
   assertThat(row.sha256, 'file_missing', `The row of document ${row.id} has no \`sha256\``);
   const reference = { documentId: row.id, sha256: row.sha256 };
   const { sha256, isIntact } = await fetchCheckedFile(reference, { signal });
   return { sha256, isIntact };
-}
-
-/**
- * Yields each entry with the check of its file. The next check starts after this one, and runs while
- * the caller acts on this entry. `signal` aborts the check in progress, and no later one starts.
- */
-export function* checkEntryFiles(entries: BatchEntry[], signal: AbortSignal) {
-  let nextCheck: Promise<FileCheck> | undefined;
-  for (const [index, entry] of entries.entries()) {
-    const fileCheck: Promise<FileCheck> = nextCheck ?? checkEntryFile(entry, signal);
-    const nextEntry = entries[index + 1];
-    nextCheck =
-      nextEntry && Promise.allSettled([fileCheck]).then(() => checkEntryFile(nextEntry, signal));
-    // It can fail before the caller awaits it, or after the batch was stopped.
-    void Promise.allSettled([nextCheck]);
-    yield { entry, fileCheck };
-  }
 }
 
 /** The calls of one batch. An entry that is sent again after a lost reply takes effect once. */

@@ -115,7 +115,9 @@ test('a batch lists first who recalled or declined a document, and why', async (
 
 test('the browser’s Back stops a running batch', async ({ openApp }) => {
   const { team, coordinator, steps, documentId } = await createReview();
-  const laterId = await team.sendDocument(steps, { title: 'Invoice 42' });
+  const documentIds = [documentId];
+  for (const title of ['Invoice 1', 'Invoice 2', 'Invoice 3'])
+    documentIds.push(await team.sendDocument(steps, { title }));
   const page = await openApp({
     user: coordinator,
     workspaceId: team.workspaceId,
@@ -123,18 +125,25 @@ test('the browser’s Back stops a running batch', async ({ openApp }) => {
   });
   await page.getByRole('tab', { name: 'Inbox' }).click();
   await openBatch(page);
-  const firstApproval = await holdCall(page, 'act');
-  await getButton(page, 'Approve 2 documents').click();
-  await firstApproval.started;
+  const approvals = await holdCall(page, 'act');
+  const startedIds = new Set<string>();
+  page.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().endsWith('/act'))
+      startedIds.add(request.postDataJSON().data.documentId);
+  });
+  await getButton(page, 'Approve 4 documents').click();
+  await expect.poll(() => startedIds.size).toBe(3);
 
   await page.goBack();
   await expect(page.getByText('The batch is stopped')).toBeVisible();
-  firstApproval.release();
+  approvals.release();
   await page.goForward();
 
-  await expect(getBatchSheet(page).getByText('1 of 2 done')).toBeVisible();
-  const states = await Promise.all([documentId, laterId].map(team.readState));
+  await expect(getBatchSheet(page).getByText('3 of 4 done')).toBeVisible();
+  const states = await Promise.all(documentIds.map(team.readState));
   expect(states.map(({ steps: [step] }) => step.participants[0].state)).toEqual([
+    'approved',
+    'approved',
     'approved',
     'pending',
   ]);

@@ -6,9 +6,9 @@ import type { DocumentRow } from '../../../core/schemas/document';
 import type { Bytes } from '../../device/fileAccess';
 import {
   type BatchEntry,
-  checkEntryFiles,
+  checkEntryFile,
   createBatchSender,
-  type FileCheck,
+  runEntries,
 } from '../../services/batchService';
 import { CancelledError } from '../../utils/CancelledError';
 import { playSuccessHaptic } from '../../utils/haptics';
@@ -57,12 +57,11 @@ export function useBatch(rows: DocumentRow[]) {
 
   async function runEntry(
     entry: BatchEntry,
-    fileCheck: Promise<FileCheck>,
     secretKey: Bytes | null,
     signal: AbortSignal,
   ): Promise<BatchResult> {
     try {
-      const { sha256, isIntact } = await fileCheck;
+      const { sha256, isIntact } = await checkEntryFile(entry, signal);
       if (!isIntact) reportIntegrityFailure({ documentId: entry.row.id });
       assertThat(
         isIntact,
@@ -83,20 +82,20 @@ export function useBatch(rows: DocumentRow[]) {
     stopControllerRef.current = new AbortController();
     const { signal } = stopControllerRef.current;
     setPhase('running');
-    for (const item of runnableItems) setResult(item, { status: 'queued' });
+    const retriedItems = runnableItems.filter(({ status }) => status !== 'queued');
+    for (const item of retriedItems) setResult(item, { status: 'queued' });
     let succeededCount = 0;
-    for (const { entry, fileCheck } of checkEntryFiles(runnableItems, signal)) {
+    await runEntries(runnableItems, signal, async (entry) => {
       setResult(entry, { status: 'running' });
-      const result = await runEntry(entry, fileCheck, secretKey, signal);
+      const result = await runEntry(entry, secretKey, signal);
       setResult(entry, result);
       if (result.status === 'succeeded') succeededCount += 1;
-      if (signal.aborted) break;
-    }
+    });
     if (succeededCount === runnableItems.length) playSuccessHaptic();
     await sender.finishBatch().finally(() => setPhase('finished'));
   }
 
-  /** Aborts the download in progress. An action that has already been sent still finishes. */
+  /** Aborts the downloads in progress. An action that has already been sent still finishes. */
   const requestStop = useCallback(() => stopControllerRef.current?.abort(), []);
   useEffect(() => requestStop, [requestStop]);
 

@@ -38,6 +38,7 @@ export function BatchSheet({ rows, onClose }: BatchSheetProps) {
   const batch = useBatch(rows);
   const { items, phase, needsKey, flow, isBusy, requestStop } = batch;
   const title = t('signing.batch.title', { count: items.length });
+  const showsFailures = phase === 'finished' && items.some(({ error }) => error !== undefined);
 
   // The browser's Back or a link can hide the sheet, and nothing may be signed without Stop in view.
   const isRunningUnseen = phase === 'running' && !isFocused;
@@ -66,7 +67,8 @@ export function BatchSheet({ rows, onClose }: BatchSheetProps) {
     <Sheet
       title={title}
       action={{ isBusy, cancel: phase === 'running' ? requestStop : undefined }}
-      scrollKey={phase}
+      // A new key remounts every row, so it changes only to bring the failures into view.
+      scrollKey={showsFailures ? 'failures' : 'items'}
       onClose={closeIfIdle}
       footer={<BatchFooter batch={batch} onClose={onClose} />}
     >
@@ -80,7 +82,7 @@ export function BatchSheet({ rows, onClose }: BatchSheetProps) {
       {needsKey && phase !== 'running' && <UnlockFields flow={flow} />}
       <IsLockedContext value={false}>
         <View role="list" style={styles.list}>
-          {(phase === 'finished' ? sortFailuresFirst(items) : items).map((item) => (
+          {(showsFailures ? sortFailuresFirst(items) : items).map((item) => (
             <BatchRow key={item.row.id} item={item} />
           ))}
         </View>
