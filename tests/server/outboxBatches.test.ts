@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { BATCH_HOLD_MS } from '../../functions/src/outbox/enqueueMessages';
+import { BATCH_HOLD_MS } from '../../functions/src/outbox/batches';
 import { MAX_INLINE_DOCUMENTS } from '../../functions/src/server/deferCleanup';
 import { createPendingNotice } from '../support/pendingNotice';
 import { createRecordedTeam } from '../support/recordedTeam';

@@ -1,28 +1,24 @@
 import { listChannels } from './channels';
-import { MINUTE_MS } from '../../../core/durations';
 import type { DocumentState } from '../../../core/schemas/document';
 import type { Notice } from '../../../core/schemas/notice';
 import type { OutboxMessage } from '../../../core/schemas/outbox';
 import type { StoreContext } from '../server/context';
 
-/** How long the messages of a batch are held if the batch is never finished. */
-export const BATCH_HOLD_MS = 5 * MINUTE_MS;
 /** An entry repeats a comment for each reader, and must stay below Firestore's 1 MiB per record. */
 const MAX_EXCERPT_LENGTH = 500;
 
 /** Stages mail and push for delivery after the commit, so that their failure never fails an action. */
 export function enqueueMessages(context: StoreContext, messages: OutboxMessage[]): void {
-  const { store, clock, outboxBatchKey: batchKey = null } = context;
+  const { store, clock, outboxBatch } = context;
   const deliverable = messages.filter((message) => listChannels(context, message).length > 0);
   if (deliverable.length === 0) return;
 
-  const isHeld = batchKey !== null;
   store.save('outbox', {
     id: store.createId('outbox'),
     messages: deliverable,
-    batchKey,
-    isHeld,
-    dueAt: clock.now() + (isHeld ? BATCH_HOLD_MS : 0),
+    batchKey: outboxBatch?.key ?? null,
+    isHeld: outboxBatch !== undefined,
+    dueAt: clock.now() + (outboxBatch?.holdMs ?? 0),
   });
 }
 

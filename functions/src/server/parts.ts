@@ -53,6 +53,12 @@ export interface PdfBudget {
   chargeCpuTime(cpuMs: number): Promise<void>;
 }
 
+interface OutboxBatch {
+  key: string;
+  /** How long its messages are held if the batch is never finished. */
+  holdMs: number;
+}
+
 /** Everything that an entry point hands to the server. */
 export interface ServerParts {
   db: Firestore;
@@ -70,5 +76,5 @@ export interface ServerParts {
   /** Set for a file request, not by the entry point: the budget of its source. */
   pdfBudget?: PdfBudget;
   /** Set during bulk work, not by the entry point: the outbox holds messages until that batch ends. */
-  outboxBatchKey?: string;
+  outboxBatch?: OutboxBatch;
 }

@@ -7,7 +7,7 @@ import { type DocumentState, getRoundId } from '../../../core/schemas/document';
 import type { Person } from '../../../core/schemas/user';
 import { getMembershipId, isColleague } from '../../../core/schemas/workspace';
 import { storeTransition } from '../documents/storeTransition';
-import { runAsBatch } from '../outbox/batches';
+import { runAsResumableBatch } from '../outbox/batches';
 import type { StoreContext } from '../server/context';
 import type { ServerParts } from '../server/parts';
 import { forEachRecord } from '../store/forEachRecord';
@@ -22,7 +22,7 @@ interface Transfer extends MemberScope {
 /** Moves each sent document and team route in a commit of its own. A repeated run moves what is left. */
 export async function runTransfer(parts: ServerParts, transfer: Transfer): Promise<void> {
   const batchKey = `transfer_${getMembershipId(transfer.workspaceId, transfer.userId)}`;
-  await runAsBatch(parts, batchKey, (batchParts) =>
+  await runAsResumableBatch(parts, batchKey, (batchParts) =>
     forEachRecord(parts, queryOwnedDocuments(transfer), ({ id }) =>
       runUnitOfWork(batchParts, (context) => transferDocument(context, transfer, id)),
     ),
