@@ -8,9 +8,10 @@ import type { DocumentState } from '../../../core/schemas/document';
 import { pickPerson, toPerson } from '../../../core/schemas/user';
 import type { Membership } from '../../../core/schemas/workspace';
 import type { CallerContext } from '../server/context';
+import { runUnitOfWork } from '../store/runUnitOfWork';
 import { assertGuestPolicy, type GuestPolicy, requireMembership } from '../workspaces/memberships';
 
-/** The server's twin of the rule for `documents` in firestore.rules. */
+/** Must agree with the rule for `documents` in firestore.rules. */
 function canSeeRow(state: DocumentState, { userId, isGuest }: Membership): boolean {
   if (isGuest) return state.guestIds.includes(userId);
   return isVisibleToMembers(state) || getReaderIds(state).includes(userId);
@@ -65,4 +66,16 @@ export async function changeDocument(
     markNoticesRead(context, documentId),
   ]);
   stageTransition(context, state, (command) => decide(state, command));
+}
+
+/** `changeDocument` in a unit of work of its own, so that a write conflict does not repeat a file route. */
+export function commitDocumentChange(
+  context: CallerContext,
+  documentId: string,
+  decide: (state: DocumentState) => Transition,
+  policy: GuestPolicy,
+): Promise<void> {
+  return runUnitOfWork({ ...context, input: { documentId } }, (writeContext) =>
+    changeDocument(writeContext, decide, policy),
+  );
 }

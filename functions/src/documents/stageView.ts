@@ -45,12 +45,11 @@ export function commitView(
   documentId: string,
   view: View,
 ): Promise<void> {
-  return runUnitOfWork(requestContext, async ({ store }) => {
-    const context = { ...requestContext, store };
+  return runUnitOfWork(requestContext, async (context) => {
     const [state] = await Promise.all([
       loadDocument(context, documentId, { allowGuest: true }),
       // Prefetched for `pairWithLoggedView`.
-      store.get('unpairedViews', getViewId(context, documentId, view)),
+      context.store.get('unpairedViews', getViewId(context, documentId, view)),
     ]);
     await stageView(context, state, view);
   });

@@ -3,17 +3,16 @@ import { loadSigningRecords } from './evidence/signingRecords';
 import type { ParsedCallInput } from '../../../core/contracts';
 import { markGuestCopyExported } from '../../../core/engine/guestView';
 import { assertAllowed } from '../../../core/engine/permissions';
-import { createTransition, type Transition } from '../../../core/engine/transition';
+import { createTransition } from '../../../core/engine/transition';
 import { assertThat } from '../../../core/errors';
 import { getCopyCheckLink } from '../../../core/links';
 import type { DocumentState } from '../../../core/schemas/document';
-import { changeDocument, loadDocument } from '../documents/changeDocument';
+import { commitDocumentChange, loadDocument } from '../documents/changeDocument';
 import { hashBytes } from '../files/hashBytes';
 import { readIntactFile } from '../files/readIntactFile';
 import { runPdfTask } from '../pdf/runPdfTask';
 import type { CallContext, CallHandler } from '../server/context';
 import { createFileUrl, type FileRoute } from '../server/fileUrl';
-import { runUnitOfWork } from '../store/runUnitOfWork';
 
 type ExportContext = CallContext<'getExportUrl'>;
 
@@ -22,16 +21,6 @@ async function loadExportableDocument(context: ExportContext) {
   assertAllowed(state, context.caller.id, 'export');
   assertThat(state.sentFile, 'file_missing');
   return { state, file: state.sentFile };
-}
-
-/** Commits in a unit of work of its own, so that a write conflict does not build the export again. */
-function commitTransition(
-  context: ExportContext,
-  decide: (state: DocumentState) => Transition,
-): Promise<void> {
-  return runUnitOfWork(context, ({ store }) =>
-    changeDocument({ ...context, store }, decide, { allowGuest: true }),
-  );
 }
 
 export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
@@ -64,12 +53,12 @@ export const exportRoute: FileRoute<ParsedCallInput<'getExportUrl'>> = {
       kind: sealedFile.kind,
       exportedAt,
     };
-    await commitTransition(context, (latestState) =>
+    const logExport = (latestState: DocumentState) =>
       createTransition(markGuestCopyExported(latestState, context.caller.id), {
         events: [{ action: 'exported', detail: input.format }],
         records: [{ collection: 'exportedFiles', record }],
-      }),
-    );
+      });
+    await commitDocumentChange(context, state.id, logExport, { allowGuest: true });
     return download;
   },
 };

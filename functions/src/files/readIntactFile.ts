@@ -3,9 +3,8 @@ import { hashBytes } from './hashBytes';
 import { recordIntegrityFailure } from '../../../core/engine/integrity';
 import { AppError } from '../../../core/errors';
 import type { FileInfo } from '../../../core/schemas/file';
-import { changeDocument } from '../documents/changeDocument';
+import { commitDocumentChange } from '../documents/changeDocument';
 import type { CallerContext } from '../server/context';
-import { runUnitOfWork } from '../store/runUnitOfWork';
 
 /** The bytes of `file`, for a file route. If they have changed, it logs the failure and refuses. */
 export async function readIntactFile(
@@ -17,12 +16,11 @@ export async function readIntactFile(
   const storedSha256 = hashBytes(bytes);
   if (storedSha256 === file.sha256) return bytes;
 
-  await runUnitOfWork(context, ({ store }) =>
-    changeDocument(
-      { ...context, store, input: { documentId } },
-      (state) => recordIntegrityFailure(state, file, storedSha256),
-      { allowGuest: true },
-    ),
+  await commitDocumentChange(
+    context,
+    documentId,
+    (state) => recordIntegrityFailure(state, file, storedSha256),
+    { allowGuest: true },
   );
   throw new AppError(
     'file_changed',

@@ -21,8 +21,7 @@ export const uploadRoute: FileRoute<UploadParams> = {
     const file = await storePdf(requestContext, parent, params.fileName, body);
 
     // The engine checks owner and status again, because a Send may have committed during the upload.
-    await runUnitOfWork(requestContext, async ({ store }) => {
-      const context = { ...requestContext, store };
+    await runUnitOfWork(requestContext, async (context) => {
       const state = await loadDocument(context, params.documentId);
       // The SDK repeats a commit whose reply was lost, and the repeat then looks like a conflict.
       if (state.file?.fileId === file.fileId) return;

@@ -28,9 +28,7 @@ export const receiptDownloadRoute: FileRoute<{ filingId: string }> = {
     const { receipt } = await loadReceipt(context, filingId);
     const bytes = await readFile(context, receipt);
     assertThat(hashBytes(bytes) === receipt.sha256, 'receipt_changed');
-    await runUnitOfWork(context, ({ store }) =>
-      logReceiptDownload({ ...context, store }, filingId),
-    );
+    await runUnitOfWork(context, (writeContext) => logReceiptDownload(writeContext, filingId));
     return {
       bytes,
       contentType: 'application/pdf',

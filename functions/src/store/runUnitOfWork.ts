@@ -20,7 +20,8 @@ const BACKOFFS = {
   low: { minTimeout: 100, maxTimeout: 2 * SECOND_MS, factor: 2 },
 };
 
-type Work<Result> = (context: StoreContext) => Promise<Result>;
+/** Gets `parts`, which can be an enclosing context, with a new `store`. */
+type Work<Parts, Result> = (context: Parts & StoreContext) => Promise<Result>;
 
 /** A refusal that keeps the writes staged before it, such as the audit event of a failed check. */
 export class CommittedRefusal extends AppError {}
@@ -35,9 +36,9 @@ class WriteConflictError extends AppError {
 }
 
 /** Runs `work` and commits its writes. After a conflict it runs again, so it must send nothing itself. */
-export async function runUnitOfWork<Result>(
-  parts: ServerParts,
-  work: Work<Result>,
+export async function runUnitOfWork<Parts extends ServerParts, Result>(
+  parts: Parts,
+  work: Work<Parts, Result>,
 ): Promise<Result> {
   const { store, result } = await runAttempt(parts, work).catch((error: unknown) => {
     if (!(error instanceof WriteConflictError)) throw error;
@@ -47,7 +48,10 @@ export async function runUnitOfWork<Result>(
   return result;
 }
 
-async function runAttempt<Result>(parts: ServerParts, work: Work<Result>) {
+async function runAttempt<Parts extends ServerParts, Result>(
+  parts: Parts,
+  work: Work<Parts, Result>,
+) {
   const store = new UnitOfWork(parts.db);
   const result = await work({ ...parts, store }).catch(async (error: unknown) => {
     if (!(error instanceof CommittedRefusal)) throw error;
