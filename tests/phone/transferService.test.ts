@@ -7,7 +7,10 @@ import { downloadBytes, uploadFile } from '../../src/services/transferService';
 import { CancelledError } from '../../src/utils/CancelledError';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
-jest.mock('../../src/services/callService', () => ({}));
+jest.mock('../../src/services/callService', () => {
+  const { AppError } = jest.requireActual('../../core/errors');
+  return { toServerError: ({ code }) => new AppError(code) };
+});
 jest.mock('../../src/services/networkService', () => {
   const { AppError } = jest.requireActual('../../core/errors');
   return { createConnectionError: () => new AppError('connection_needed') };
@@ -103,5 +106,55 @@ describe('an upload', () => {
     onProgress(0.1);
     await jest.advanceTimersByTimeAsync(15_000);
     expect(signal.aborted).toBe(false);
+  });
+});
+
+describe('with a busy server', () => {
+  const BUSY_REPLY = { status: 409, body: '{"code":"server_busy"}' };
+  const PLATFORM_REPLY = { status: 429, body: 'Rate exceeded.' };
+
+  function startUpload(...replies: { status: number; body: string }[]) {
+    const controller = new AbortController();
+    const upload = jest.fn(async () => replies.shift() ?? BUSY_REPLY);
+    const outcome = uploadFile(FILE_URL, { upload }, { signal: controller.signal }).catch(
+      (error) => error,
+    );
+    return { outcome, controller };
+  }
+
+  it('a download is repeated', async () => {
+    const refusal = new TextEncoder().encode(BUSY_REPLY.body);
+    jest
+      .mocked(fetch)
+      .mockResolvedValueOnce({ ...createNativeResponse([refusal], refusal.length), ok: false })
+      .mockResolvedValueOnce(createNativeResponse(CHUNKS, 4));
+    const download = downloadBytes(FILE_URL);
+    await jest.advanceTimersByTimeAsync(2000);
+    expect([...(await download)]).toEqual([1, 2, 3, 4]);
+  });
+
+  it.each([BUSY_REPLY, PLATFORM_REPLY])('an upload is repeated after $status', async (reply) => {
+    const { outcome } = startUpload(reply, { status: 200, body: '{"pageCount":1}' });
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(await outcome).toEqual({ pageCount: 1 });
+  });
+
+  it('a refusal that names a limit is not repeated', async () => {
+    const { outcome } = startUpload({ status: 429, body: '{"code":"pdf_source_limit"}' });
+    expect(await outcome).toMatchObject({ code: 'pdf_source_limit' });
+  });
+
+  it('a transfer fails as busy after a minute', async () => {
+    const { outcome } = startUpload();
+    await jest.advanceTimersByTimeAsync(61_000);
+    expect(await outcome).toMatchObject({ code: 'server_busy' });
+  });
+
+  it('a cancellation ends the retries', async () => {
+    const { outcome, controller } = startUpload();
+    await jest.advanceTimersByTimeAsync(1);
+    controller.abort();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(await outcome).toBeInstanceOf(CancelledError);
   });
 });
