@@ -38,7 +38,8 @@ export function RootNavigator() {
   const [readyStage, setReadyStage] = useState<Stage>();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const email = session?.user.email;
-  const linking = useMemo(() => createLinking(stage === 'inWorkspace', email), [stage, email]);
+  const workspaceId = stage === 'inWorkspace' ? session?.membership?.workspaceId : undefined;
+  const linking = useMemo(() => createLinking(email, workspaceId), [email, workspaceId]);
   const hasRestarted = useCrashStore((store) => store.hasRestarted);
   const screens = Object.entries(getStageScreens(stage, session?.membership?.isGuest === true));
   const startState = { routes: screens.slice(0, 1).map(([name]) => ({ name })) };

@@ -7,7 +7,7 @@ import {
 import { createURL, getLinkingURL } from 'expo-linking';
 
 import type { RootParams, ScreenName, TabParams } from './types';
-import { parseLinkRecipient } from '../../core/links';
+import { type LinkRecipient, parseLinkRecipient } from '../../core/links';
 import { SIGN_IN_LINK_PATH } from '../../core/signIn';
 import { getBackend } from '../services/backend';
 import { usePreferencesStore } from '../stores/preferencesStore';
@@ -102,11 +102,16 @@ function resolveSignInLink(path: string, signedInEmail: string | undefined) {
   return needsScreen ? { routes: [{ name: 'SignInLink' }] } : undefined;
 }
 
-/** While `canOpenDocuments` is false, a link to a document is stored for after sign-in. */
+/** A link to a document is stored for later if it needs a sign-in or another workspace first. */
 export function createLinking(
-  canOpenDocuments: boolean,
   signedInEmail: string | undefined,
+  openWorkspaceId: string | undefined,
 ): LinkingOptions<RootParams> {
+  function canOpenDocument(recipient: LinkRecipient | null): boolean {
+    if (!recipient) return openWorkspaceId !== undefined;
+    return recipient.workspaceId === openWorkspaceId && recipient.email === signedInEmail;
+  }
+
   return {
     prefixes: [createURL('/'), getBackend().settings.appUrl],
     config,
@@ -128,7 +133,7 @@ export function createLinking(
       const url = getLinkingURL();
       const linkRecipient =
         parseLinkRecipient(path) ?? (url?.includes(path) ? parseLinkRecipient(url) : null);
-      if (!documentId || (canOpenDocuments && !linkRecipient))
+      if (!documentId || canOpenDocument(linkRecipient))
         return addParentTab(getStateFromPath(path, options));
       // The first link is parsed during a render, in which a store must not be updated.
       queueMicrotask(() =>
