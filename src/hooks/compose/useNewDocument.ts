@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useDetailsForm } from './useDetailsForm';
 import { useDraftUploader } from './useDraftUploader';
 import { useFileSelection } from './useFileSelection';
+import { useInitialDraftState } from './useInitialDraftState';
 import { useStack } from './useStack';
 import { suggestTitle } from '../../../core/fileNames';
 import { LIMITS } from '../../../core/limits';
@@ -26,6 +27,8 @@ export function useNewDocument(initialFolderId: string | null) {
   });
   const { draftId, uploadDraft, discardDraft } = useDraftUploader();
   const upload = useAction(uploadDraft);
+  const [submittedDetails, setSubmittedDetails] = useState<DraftDetails | null>(null);
+  const draft = useInitialDraftState(draftId, submittedDetails);
   const stack = useStack();
   const suggestedTitleRef = useRef('');
 
@@ -47,6 +50,7 @@ export function useNewDocument(initialFolderId: string | null) {
 
   function startUpload(details: DraftDetails): void {
     const [file, ...otherFiles] = selection.files;
+    setSubmittedDetails(details);
     if (otherFiles.length > 0) stack.startStack(selection.files, details);
     else if (file) upload.run({ file, details });
   }
@@ -76,7 +80,7 @@ export function useNewDocument(initialFolderId: string | null) {
     submission: useFormSubmission(form, formAction, startUpload),
     upload,
     stack,
-    draftId,
+    draft,
     discardDraft,
     openScanner,
   };

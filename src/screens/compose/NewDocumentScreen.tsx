@@ -13,14 +13,14 @@ const EMPTY_PLAN: Plan = { steps: [], deadline: null };
 /** The form, then the route. One screen holds both, so the upload runs on and a refusal returns to the form. */
 export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocument'>) {
   const newDocument = useNewDocument(route.params?.folderId ?? null);
-  const { draftId, upload, discardDraft, stack } = newDocument;
+  const { draft, upload, discardDraft, stack } = newDocument;
   // Loaded while the form is filled in, so the route editor does not wait for them.
   const members = useMembersById();
   const [builtPlan, setBuiltPlan] = useState<Plan | null>(null);
   const [message, setMessage] = useState('');
   const messageDraft = { text: message, saveText: setMessage };
 
-  useEffect(() => navigation.setParams({ draftId: draftId ?? undefined }), [navigation, draftId]);
+  useEffect(() => navigation.setParams({ draftId: draft?.id }), [navigation, draft?.id]);
 
   if (stack.hasAcceptedItems) {
     return (
@@ -33,10 +33,11 @@ export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocumen
       />
     );
   }
-  if (!draftId) return <NewDocumentForm newDocument={newDocument} />;
+  if (!draft) return <NewDocumentForm newDocument={newDocument} />;
   return (
     <DocumentRouteEditor
-      documentId={draftId}
+      documentId={draft.id}
+      initialState={draft}
       members={members}
       newDraft={{
         upload,
