@@ -30,7 +30,7 @@ export function createDevice(): Device {
   // For a link to a document, pdf.js loads while the session is restored.
   if (location.href.startsWith(getDocumentLink(location.origin, ''))) void downloadPdfjs();
   // Otherwise it loads at the first tap, which is after the launch and before the first download ends.
-  else window.addEventListener('pointerdown', () => void downloadPdfjs(), { once: true });
+  else window.addEventListener('click', () => void downloadPdfjs(), { once: true, capture: true });
   return {
     files: browserFileAccess,
     keyVault: browserKeyVault,
