@@ -9,7 +9,7 @@ import { getStatusFileName, type ServerStatus } from '../serverStatus';
 import { getRunDirectory } from '../stack/emulators';
 import { getStackAddresses } from '../stack/environment';
 import { endLeftovers, recordProcessTree } from '../stack/leftovers';
-import { compileBrowserBundle, runMetro } from '../stack/metro';
+import { compileBrowserBundles, runMetro } from '../stack/metro';
 import { assertPortFree } from '../stack/prerequisites';
 import { repeatTask } from '../stack/repeatTask';
 import { type RegisterCleanup, runCommand } from '../stack/runCommand';
@@ -67,10 +67,10 @@ async function prepareFirstScreen(registerCleanup: RegisterCleanup): Promise<voi
     await publishStatus('ready');
   }
 
-  await Promise.all([prepareServer(), compileBrowserBundle()]);
+  const [{ compilePdfViewer }] = await Promise.all([compileBrowserBundles(), prepareServer()]);
   printAddresses();
-  // A cold function only delays its first call, so this leaves the CPU to the steps above.
-  await warmFunctions();
+  // The first screen needs neither of these, so they leave the CPU to the steps above.
+  await Promise.all([warmFunctions(), compilePdfViewer()]);
 }
 
 async function runServerAndApp(registerCleanup: RegisterCleanup): Promise<void> {

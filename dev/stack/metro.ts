@@ -30,10 +30,22 @@ export async function runMetro(registerCleanup: RegisterCleanup): Promise<void> 
   process.exitCode = (await metro).exitCode;
 }
 
-/** Metro compiles a bundle only at its first request, which would otherwise be the browser's. */
-export async function compileBrowserBundle(): Promise<void> {
-  const { appUrl } = getStackAddresses();
-  const html = await (await pRetry(() => fetch(appUrl), START_POLLING)).text();
-  for (const scriptPath of html.match(/(?<=<script src=")[^"]+/g) ?? [])
-    await (await fetch(new URL(scriptPath, appUrl))).body?.cancel();
+/** Requests the bundle of `modulePath`, whose URL stands in the page or bundle `parentText`. */
+async function fetchBundle(parentText: string, modulePath: string): Promise<string> {
+  const bundlePath = new RegExp(`"(/${modulePath}\\.bundle\\?[^"]+)"`).exec(parentText)?.[1];
+  if (!bundlePath) throw new Error(`parentText holds no bundle URL for modulePath ${modulePath}`);
+  return (await fetch(new URL(bundlePath, getStackAddresses().appUrl))).text();
+}
+
+/**
+ * Metro compiles a bundle only at its first request, which would otherwise be the browser's. This
+ * compiles those of the first screen.
+ */
+export async function compileBrowserBundles() {
+  const html = await (await pRetry(() => fetch(getStackAddresses().appUrl), START_POLLING)).text();
+  const appCode = await fetchBundle(html, 'dev/app/index.ts');
+  const deviceCode = await fetchBundle(appCode, 'src/device/browser/index');
+  return {
+    compilePdfViewer: () => fetchBundle(deviceCode, 'src/device/browser/pdf/createPdfOpener'),
+  };
 }
