@@ -1,0 +1,16 @@
+module.exports = {
+  extends: '../../babel.config.cjs',
+  plugins: [
+    // Jest runs CommonJS, which has no `import()`.
+    '@babel/plugin-transform-dynamic-import',
+    // As in a release, only the components in use are loaded.
+    'react-native-paper/babel',
+  ],
+  overrides: [
+    {
+      // React Native's modules are transformed and loaded at first use. Ours load eagerly, as on a phone.
+      test: /node_modules/,
+      presets: [['babel-preset-expo', { lazyImports: () => true }]],
+    },
+  ],
+};
