@@ -134,7 +134,7 @@ export function createLinking(
       const linkRecipient =
         parseLinkRecipient(path) ?? (url?.includes(path) ? parseLinkRecipient(url) : null);
       if (!documentId || canOpenDocument(linkRecipient))
-        return addParentTab(getStateFromPath(path, options));
+        return addParentTab(getStateFromPath(path.replace(/#.*/, ''), options));
       // The first link is parsed during a render, in which a store must not be updated.
       queueMicrotask(() =>
         usePreferencesStore.setState({ pendingDocumentId: documentId, linkRecipient }),

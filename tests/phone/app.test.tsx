@@ -78,6 +78,14 @@ it('leaves no link for the next Android activity of the process', async () => {
   expect(clearInitialURL).toHaveBeenCalledTimes(1);
 });
 
+it('opens a link that was mailed to the user for the open workspace', async () => {
+  const { email } = findRecord('users', OWNER.userId);
+  await launchAppWithUrl(
+    getRecipientLink(APP_URL, COMPLETED.id, { workspaceId: COMPLETED.workspaceId, email }),
+  );
+  await screen.findByRole('heading', { name: COMPLETED.title });
+});
+
 it("does not apply the launch link's recipient to a later link", async () => {
   const recipient = { workspaceId: 'other', email: 'other@example.com' };
   await launchAppWithUrl(getRecipientLink(APP_URL, DRAFT.id, recipient));
