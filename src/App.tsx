@@ -29,7 +29,8 @@ const queryClient = new QueryClient({
 export function App({ parts }: { parts: AppParts }) {
   const isReady = useAppStartup();
   const { Overlay, crashReporter, device } = parts;
-  useEffect(() => device.attachToWindow?.(), [device]);
+  // An incoming file needs the translations, for its default name and for a refusal.
+  useEffect(() => (isReady ? device.attachToWindow?.() : undefined), [device, isReady]);
   if (!isReady) return null;
 
   return (

@@ -1,6 +1,7 @@
 import './support/nativeModules';
 
-import { expect, it, jest } from '@jest/globals';
+import { beforeEach, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import {
@@ -24,6 +25,10 @@ import { LIMITS } from '../../core/limits';
 
 const SHARE_URL = 'quillane://expo-sharing';
 const PDF_CONTENT = '%PDF-1.7';
+
+beforeEach(() => {
+  jest.mocked(getSharedPayloads).mockReturnValue([]);
+});
 
 function writeFile(file: File, content: string): File {
   file.create({ intermediates: true, overwrite: true });
@@ -86,6 +91,13 @@ it("prefers a file that restarts a killed Android app to its task's earlier shar
   const { uri } = writeFile(new File(Paths.document, 'Inbox', 'Lease.pdf'), PDF_CONTENT);
   await restartKilledApp({ first: SHARE_URL, latest: uri });
   expect(await screen.findByDisplayValue('Lease')).toBeOnTheScreen();
+});
+
+it('leaves a share unread until the stored language has loaded', async () => {
+  jest.mocked(AsyncStorage.getItem).mockReturnValueOnce(new Promise(() => undefined));
+  simulateShare({ 'Lease.pdf': PDF_CONTENT });
+  await launchAppWithUrl(SHARE_URL);
+  expect(getSharedPayloads).not.toHaveBeenCalled();
 });
 
 it('uploads the bytes that were shared', async () => {

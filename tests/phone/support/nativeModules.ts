@@ -52,7 +52,7 @@ jest.mock('expo-secure-store', () => ({
 jest.mock('expo-sharing', () => ({
   clearSharedPayloads: jest.fn(),
   getResolvedSharedPayloadsAsync: jest.fn(),
-  getSharedPayloads: jest.fn(),
+  getSharedPayloads: jest.fn(() => []),
   shareAsync: jest.fn(),
 }));
 jest.mock('react-native-pdf', () => jest.requireActual('./NativePdf').NativePdf);
