@@ -66,8 +66,13 @@ function getEvidence({ normal, contrast, lumaChange }: EdgePixel, { direction }:
 
 function createBorder(line: Line, trace: (EdgePixel | null)[]): Border {
   function accumulateTrace(getValue: (pixel: EdgePixel) => number): number[] {
+    const sums = [0];
     let sum = 0;
-    return [0, ...trace.map((pixel) => (sum += pixel ? getValue(pixel) : 0))];
+    for (const pixel of trace) {
+      if (pixel) sum += getValue(pixel);
+      sums.push(sum);
+    }
+    return sums;
   }
   return {
     ...line,

@@ -13,9 +13,10 @@ interface ScannedPage {
 export async function mergePages(pages: ScannedPage[]): Promise<Uint8Array<ArrayBuffer>> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setCreator(BRAND.name);
-  for (const { layout, readJpeg } of pages) {
-    const { sheet, image } = layout;
-    const jpeg = await readJpeg();
+  const readPages = await Promise.all(
+    pages.map(async (page) => ({ ...page.layout, jpeg: await page.readJpeg() })),
+  );
+  for (const { sheet, image, jpeg } of readPages) {
     // embedJpg reads from the start of the underlying buffer, ignoring a view's byteOffset.
     const embedded = await pdf.embedJpg(jpeg.byteOffset === 0 ? jpeg : new Uint8Array(jpeg));
     pdf.addPage([sheet.width, sheet.height]).drawImage(embedded, {
