@@ -26,6 +26,16 @@ const DEVICE_PARTS = {
   message: 'An entry hands device parts in.',
 };
 
+/** These pass the type check and every test, and throw on a phone. */
+const MISSING_ON_PHONES = [
+  { property: 'toSorted' },
+  { property: 'toWellFormed' },
+  { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+].map((member) => ({ ...member, message: 'Hermes or React Native lacks it.' }));
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -85,8 +95,14 @@ export default defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Take the time as a parameter.' },
+        ...MISSING_ON_PHONES,
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/device/browser/**'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_PHONES] },
   },
   {
     files: ['src/**', 'core/**', 'functions/**'],
