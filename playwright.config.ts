@@ -6,8 +6,7 @@ import { getStackAddresses } from './dev/stack/environment';
 import { getChromiumLaunchOptions } from './tests/support/chromium';
 
 export default defineConfig({
-  // One core is left for the emulators.
-  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
+  workers: Math.max(2, Math.min(4, availableParallelism())),
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
@@ -22,7 +21,16 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getChromiumLaunchOptions([
+      '--process-per-site',
+      // `ContextPool` reuses the app's bytecode. Optimized code ends with its page, too soon to pay off.
+      '--js-flags=--no-flush-bytecode --no-maglev --no-turbofan',
+    ]),
+  },
+  webServer: {
+    command: 'node --import tsx tests/e2e/support/serveSetupCalls.ts',
+    // Playwright exports the named group as an environment variable.
+    wait: { stdout: /Serving at (?<QUILLANE_SETUP_FUNCTIONS_URL>\S+)/ },
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },

@@ -1,4 +1,7 @@
+import { availableParallelism } from 'node:os';
+
 import { execa } from 'execa';
+import pLimit from 'p-limit';
 
 import { getChromiumLaunchOptions } from './support/chromium';
 import { clearDatabase, ensureStack, selectTestPorts, serveDevApp } from './support/testStack';
@@ -7,7 +10,7 @@ import { warmFunctions } from '../dev/stack/warmFunctions';
 
 // Usage: npm test [-- <suite> [arguments for its test runner]]
 const SUITES = {
-  unit: { command: ['vitest', 'run', '--project', 'unit'], needsStack: false, needsApp: false },
+  unit: { command: ['vitest', 'run', '--project', 'unit*'], needsStack: false, needsApp: false },
   phone: { command: ['jest'], needsStack: false, needsApp: false },
   server: { command: ['vitest', 'run', '--project', 'server'], needsStack: true, needsApp: false },
   e2e: { command: ['playwright', 'test', '--project=e2e'], needsStack: true, needsApp: true },
@@ -18,11 +21,10 @@ const SUITES = {
   },
 };
 const DEFAULT_SUITES = ['unit', 'phone', 'server', 'e2e'];
-/**
- * The Firestore emulator reruns every listener's query at each commit, so its commits take seconds
- * after a few hundred browser tests. The whole suite runs in shards, each on an empty database.
- */
-const E2E_SHARD_COUNT = 8;
+/** The `maxWorkers` of Vitest and Jest. Playwright takes every core, so it runs alone. */
+const WORKERS_PER_SUITE = 2;
+/** The JVM's optimizing compiler costs the Firestore emulator more CPU time than it saves in one run. */
+const JVM_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:ReservedCodeCacheSize=128m -XX:+UseSerialGC';
 
 runCommand(async (registerCleanup) => {
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
@@ -31,41 +33,38 @@ runCommand(async (registerCleanup) => {
       throw new Error(`Unknown suite "${name}"; expected one of ${Object.keys(SUITES).join(', ')}`);
     return { name, ...SUITES[name as keyof typeof SUITES] };
   });
+  const nodeSuites = suites.filter((suite) => !suite.needsApp);
+  const browserSuite = suites.find((suite) => suite.needsApp);
 
   selectTestPorts();
-  const needsApp = suites.some((suite) => suite.needsApp);
+  process.env.JDK_JAVA_OPTIONS ??= JVM_OPTIONS;
   // Fails before the slow steps if Chromium is missing.
-  if (needsApp) getChromiumLaunchOptions();
+  if (browserSuite) getChromiumLaunchOptions();
   const stackReady = suites.some((suite) => suite.needsStack) && ensureStack(registerCleanup);
-  const appReady = needsApp && serveDevApp(registerCleanup);
+  // With `maxAge: 0`, a file that an earlier test has cached still fails to load offline.
+  const appReady = browserSuite && serveDevApp(registerCleanup, { maxAge: 0 });
 
-  async function runSuites(): Promise<void> {
-    for (const suite of suites) {
-      const stack = suite.needsStack && (await stackReady);
-      if (suite.needsApp) await Promise.all([appReady, warmFunctions()]);
-      const isSharded =
-        suite.name === 'e2e' && runnerArguments.length === 0 && stack && stack.isOwnStack;
-      if (isSharded) await runShards(suite.name, suite.command);
-      else await runSuite(suite.name, [...suite.command, ...runnerArguments]);
-    }
-  }
+  // These suites run while the stack starts and the app is exported.
+  const concurrency = Math.max(1, Math.floor(availableParallelism() / WORKERS_PER_SUITE));
+  const nodeSuitesDone = pLimit(concurrency).map(nodeSuites, async (suite) => {
+    if (suite.needsStack) await stackReady;
+    await runSuite(suite.name, [...suite.command, ...runnerArguments]);
+  });
+  const [stack] = await Promise.all([stackReady, appReady, nodeSuitesDone]);
 
-  // The first suites run while the stack starts and the app is exported.
-  await Promise.all([stackReady, appReady, runSuites()]);
+  if (!browserSuite) return;
+  // The emulator scans a whole collection for each query.
+  if (stack && stack.isOwnStack) await clearDatabase();
+  await warmFunctions();
+  await runSuite(browserSuite.name, [...browserSuite.command, ...runnerArguments]);
 });
-
-async function runShards(name: string, command: string[]): Promise<void> {
-  for (let shardNumber = 1; shardNumber <= E2E_SHARD_COUNT; shardNumber++) {
-    const shard = `${shardNumber}/${E2E_SHARD_COUNT}`;
-    await clearDatabase();
-    await runSuite(`${name} ${shard}`, [...command, `--shard=${shard}`]);
-  }
-}
 
 async function runSuite(name: string, [program, ...programArguments]: string[]): Promise<void> {
   const { failed, durationMs } = await execa(program, programArguments, {
     preferLocal: true,
-    stdio: 'inherit',
+    // Behind a pipe the runners print whole lines, and do not redraw each other's output.
+    stdout: ['pipe', 'inherit'],
+    stderr: ['pipe', 'inherit'],
     reject: false,
   });
   console.log(

@@ -119,7 +119,7 @@ test('no earlier copy is in memory when the next is requested', async ({ openApp
   const team = await createTeam();
   const bytes = await createPdf({ paddingBytes: FILE_BYTES });
   for (const title of ['A', 'B', 'C']) await createSignedDocument(team, { title, bytes });
-  const page = await openApp(getOpenOptions(team));
+  const page = await openApp({ ...getOpenOptions(team), needsOwnContext: true });
   const sheet = await openDownloadAllSheet(page);
   const samples = await sampleBytesBeforeExports(page);
 

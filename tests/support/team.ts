@@ -24,14 +24,23 @@ export function createEmail(): string {
   return `user-${randomUUID().slice(0, 13)}@example.com`;
 }
 
-export function createUser(fullName: string, server = getStackServer()): Promise<UserClient> {
+/** The stack's database, behind `serveSetupCalls` in browser tests and the Functions emulator elsewhere. */
+function getSetupServer(): ServerHandle {
+  const server = getStackServer();
+  return {
+    ...server,
+    functionsUrl: process.env.QUILLANE_SETUP_FUNCTIONS_URL ?? server.functionsUrl,
+  };
+}
+
+export function createUser(fullName: string, server = getSetupServer()): Promise<UserClient> {
   return UserClient.signIn(server, { email: createEmail(), fullName });
 }
 
 /** A new workspace with an admin, `owner`, and one active member for each of `memberNames`. */
 export async function createTeam(
   memberNames: string[] = [],
-  server: ServerHandle = getStackServer(),
+  server: ServerHandle = getSetupServer(),
 ) {
   const owner = await createUser('Olivia Owner', server);
   const { workspaceId } = await owner.call('createWorkspace', { name: 'Test workspace' });

@@ -1,5 +1,16 @@
+import type { BrowserContext } from '@playwright/test';
+
 import { collections } from '../../../core/collections';
 import { getAdminDb } from '../../../dev/stack/adminApp';
+
+/** Reports each user who signs in, whether by a test token, a code or a link. */
+export function watchSignIns(context: BrowserContext, onSignIn: (userId: string) => void): void {
+  context.on('request', (request) => {
+    if (!request.url().includes('accounts:signInWithCustomToken')) return;
+    const [, payload] = request.postDataJSON().token.split('.');
+    onSignIn(JSON.parse(Buffer.from(payload, 'base64url').toString()).uid);
+  });
+}
 
 /**
  * The Firestore emulator keeps query listeners that have ended, and reruns them at every commit,

@@ -10,7 +10,7 @@ import { getChromiumLaunchOptions } from '../../support/chromium';
 import { createPhoto } from '../../support/photos';
 import type { Team } from '../../support/team';
 
-/** Runs in a Chromium whose camera sees an A4 contract on a desk. */
+/** Runs in a Chromium whose camera sees an A4 contract on a desk, and that optimizes the pixel loops. */
 export const test = base.extend({
   launchOptions: [
     async ({ launchOptions }, provideFixture, { project, workerIndex }) => {
