@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useId, useState } from 'react';
 
 import { useBackgroundCall } from './useBackgroundCall';
 import { type CheckedFile, fetchCheckedFile, type FileReference } from '../services/fileService';
@@ -20,7 +20,9 @@ export function useCheckedFile(reference: (FileReference & { fileId: string }) |
   const instanceId = useId();
   const reportIntegrityFailure = useBackgroundCall('reportIntegrityFailure');
   const [progress, setProgress] = useState(0);
-  const onProgress = (fraction: number) => setProgress(roundProgress(fraction));
+  // An urgent render of the whole screen would hold up the next chunk.
+  const onProgress = (fraction: number) =>
+    startTransition(() => setProgress(roundProgress(fraction)));
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['file', instanceId, reference],

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentDetail } from './DocumentDetail';
@@ -22,9 +23,12 @@ function DocumentLoader({ params }: { params: RootParams['Document'] }) {
     : liveSource;
   const file = useVisibleFile(params, source);
   const isStale = useIsStale(source);
+  // The detail's first render is long. A deferred one yields to the requests for the file.
+  const isDetailShown = useDeferredValue(source.data !== undefined);
+  const gateSource = isDetailShown ? source : { ...source, data: undefined };
 
   return (
-    <DocumentGate title={t('document.title')} documentId={params.documentId} source={source}>
+    <DocumentGate title={t('document.title')} documentId={params.documentId} source={gateSource}>
       {(state) => (
         <DocumentDetail state={state} isStale={isStale} file={file} deletion={deletion} />
       )}
