@@ -4,7 +4,6 @@ import type { PdfRenderer } from '../pdfRenderer';
 const ASSETS_PATH = '/pdfjs/';
 
 let downloadPromise: ReturnType<typeof startDownloads> | undefined;
-let openPdf: PdfRenderer['openPdf'] | undefined;
 
 /** Loads pdf.js and its worker in parallel. Resolves to null if a download fails. */
 async function startDownloads() {
@@ -18,7 +17,7 @@ async function startDownloads() {
       import('./pdf/createPdfOpener'),
       workerStarted,
     ]);
-    return { createPdfOpener, worker };
+    return createPdfOpener(worker, new URL(ASSETS_PATH, location.href).href);
   } catch {
     worker.terminate();
     downloadPromise = undefined;
@@ -35,9 +34,8 @@ export function downloadPdfjs() {
 export const browserPdfRenderer: PdfRenderer = {
   hasZoomControl: true,
   async openPdf(file) {
-    const pdfjs = await downloadPdfjs();
-    if (!pdfjs) throw new AppError('connection_needed', 'pdf.js could not be downloaded');
-    openPdf ??= pdfjs.createPdfOpener(pdfjs.worker, new URL(ASSETS_PATH, location.href).href);
+    const openPdf = await downloadPdfjs();
+    if (!openPdf) throw new AppError('connection_needed', 'pdf.js could not be downloaded');
     return openPdf(file);
   },
 };
