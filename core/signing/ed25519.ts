@@ -20,6 +20,11 @@ export function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
   return new Uint8Array(decode(text));
 }
 
+/** The library builds its table of the base point at first use, which costs many signatures' time. */
+export function precomputeSigningTable(): void {
+  ed25519.Point.BASE.multiply(2n);
+}
+
 export function derivePublicKey(secretKey: Uint8Array): string {
   return encodeBase64(ed25519.getPublicKey(secretKey));
 }

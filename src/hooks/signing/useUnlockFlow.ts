@@ -1,6 +1,10 @@
+import { useEffect } from 'react';
+
 import { useDeviceKey } from './useDeviceKey';
 import { hasErrorCode } from '../../../core/errors';
+import { precomputeSigningTable } from '../../../core/signing/ed25519';
 import type { Bytes } from '../../device/fileAccess';
+import { yieldToEvents } from '../../utils/yieldToEvents';
 import { useAction } from '../useAction';
 
 export type UnlockFlow = ReturnType<typeof useUnlockFlow>;
@@ -11,6 +15,8 @@ export type UnlockFlow = ReturnType<typeof useUnlockFlow>;
  */
 export function useUnlockFlow(sign: (secretKey: Bytes) => Promise<void>) {
   const deviceKey = useDeviceKey();
+  // While the signer reads the sheet, and not after their tap.
+  useEffect(() => void yieldToEvents().then(precomputeSigningTable), []);
 
   const action = useAction(async () => {
     try {
