@@ -18,11 +18,11 @@ export interface DevProfile {
 async function signInTestUser(parts: ServerParts, profile: DevProfile) {
   const { fullName, position = null, language = 'en' } = profile;
   const email = emailSchema.parse(profile.email);
-  const user = await runUnitOfWork(parts, async (context) =>
-    getOrCreateUser(context, await resolveEmail(context, email), language),
-  );
-  if (!user.fullName)
-    await parts.db.collection('users').doc(user.id).update({ fullName, position });
+  const user = await runUnitOfWork(parts, async (context) => {
+    const record = await getOrCreateUser(context, await resolveEmail(context, email), language);
+    if (!record.fullName) context.store.save('users', { ...record, fullName, position });
+    return record;
+  });
   return { userId: user.id, token: await createSignInToken(parts, user) };
 }
 

@@ -38,12 +38,13 @@ export const test = base.extend<Fixtures, { contextPool: ContextPool }>({
     const problems: string[] = [];
 
     await provideFixture(
-      async ({ user, workspaceId, path = '/', preparePage, ...contextOptions } = {}) => {
+      async ({ user, workspaceId, path = '/', preparePage, viewport, ...contextOptions } = {}) => {
         const context = await contextPool.acquireContext(contextOptions);
         watchProblems(context, (problem) => problems.push(problem));
         watchSignIns(context, (userId) => userIds.add(userId));
 
         const page = await context.newPage();
+        if (viewport) await page.setViewportSize(viewport);
         await preparePage?.(page);
         await page.goto(user ? getSignedInPath(user, workspaceId, path) : path);
         return page;
