@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from './useAction';
@@ -33,7 +33,7 @@ export interface ScreenGuardOptions extends LeaveGuardOptions {
 
 interface PendingExit {
   leave: () => void;
-  waitsFor: 'save' | 'answer';
+  waitsFor: 'save' | 'answer' | 'nothing';
 }
 
 interface ActiveGuard {
@@ -64,6 +64,8 @@ export function useLeaveGuard({
 
   // An upload can pass the point of cancellation, or finish, while the question is open.
   if ((pendingExit && isBlocking) || (isAsking && !hasUnsavedInput)) setPendingExit(null);
+  else if (isAwaitingSave && !isSaving)
+    setPendingExit({ ...pendingExit, waitsFor: hasUnsavedInput ? 'answer' : 'nothing' });
 
   const closeQuestion = () => setPendingExit(null);
 
@@ -85,10 +87,9 @@ export function useLeaveGuard({
     else discardAndLeave(leave);
   }
 
-  const resumeExit = useEffectEvent(() => {
-    if (isAwaitingSave && !isSaving) requestLeave(pendingExit.leave);
-  });
-  useEffect(() => resumeExit(), [isSaving]);
+  useEffect(() => {
+    if (pendingExit?.waitsFor === 'nothing') pendingExit.leave();
+  }, [pendingExit]);
 
   useEffect(() => (isActive ? guardUnload?.() : undefined), [isActive, guardUnload]);
 
