@@ -78,3 +78,18 @@ describe('a batch', () => {
     expect(second.signature.signedAt).toBeGreaterThanOrEqual(60_000);
   });
 });
+
+it('signs again if the signature of a lost request has expired', async () => {
+  const sender = createBatchSender();
+  const sendEntry = () => sender.sendEntry({ row: ROW, action: 'sign' }, ROW.sha256, SECRET_KEY);
+  vi.mocked(callServer)
+    .mockRejectedValueOnce(new AppError('connection_needed'))
+    .mockRejectedValueOnce(new AppError('signature_time_invalid'));
+  recordServerTime(0);
+  await expect(sendEntry()).rejects.toThrow();
+
+  recordServerTime(600_000);
+  await sendEntry();
+
+  expect(listRequests()[2].signature.signedAt).toBeGreaterThanOrEqual(600_000);
+});

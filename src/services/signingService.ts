@@ -3,6 +3,7 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 import { callServer } from './callService';
 import { createIdempotentCaller } from './idempotentCaller';
 import { getServerTime } from './serverClock';
+import { hasErrorCode } from '../../core/errors';
 import { signDocument } from '../../core/signing/documentSignature';
 import { derivePublicKey, SECRET_KEY_BYTES } from '../../core/signing/ed25519';
 import type { Bytes } from '../device/fileAccess';
@@ -22,10 +23,18 @@ interface SignatureTarget {
  */
 export function createSignatureSender() {
   const sendCall = createIdempotentCaller();
-  return function sendSignature(target: SignatureTarget, secretKey: Bytes): Promise<void> {
-    return sendCall('act', { ...target, action: 'sign' }, () => ({
-      signature: signDocument({ ...target, signedAt: getServerTime() }, secretKey),
-    }));
+  return async function sendSignature(target: SignatureTarget, secretKey: Bytes): Promise<void> {
+    const sendRequest = () =>
+      sendCall('act', { ...target, action: 'sign' }, () => ({
+        signature: signDocument({ ...target, signedAt: getServerTime() }, secretKey),
+      }));
+    try {
+      await sendRequest();
+    } catch (error) {
+      if (!hasErrorCode(error, 'signature_time_invalid')) throw error;
+      // The signature of a request that never arrived has expired. The next request signs again.
+      await sendRequest();
+    }
   };
 }
 
