@@ -23,8 +23,6 @@ const SUITES = {
 const DEFAULT_SUITES = ['unit', 'phone', 'server', 'e2e'];
 /** The `maxWorkers` of Vitest and Jest. Playwright takes every core, so it runs alone. */
 const WORKERS_PER_SUITE = 2;
-/** The JVM's optimizing compiler costs the Firestore emulator more CPU time than it saves in one run. */
-const JVM_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:ReservedCodeCacheSize=128m -XX:+UseSerialGC';
 
 runCommand(async (registerCleanup) => {
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
@@ -37,7 +35,6 @@ runCommand(async (registerCleanup) => {
   const browserSuite = suites.find((suite) => suite.needsApp);
 
   selectTestPorts();
-  process.env.JDK_JAVA_OPTIONS ??= JVM_OPTIONS;
   // Fails before the slow steps if Chromium is missing.
   if (browserSuite) getChromiumLaunchOptions();
   const stackReady = suites.some((suite) => suite.needsStack) && ensureStack(registerCleanup);
