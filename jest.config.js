@@ -30,7 +30,10 @@ export default {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/phone'],
-    setupFiles: ['<rootDir>/tests/phone/support/animationLibraries.ts'],
+    setupFiles: [
+      '<rootDir>/tests/phone/support/animationLibraries.ts',
+      '<rootDir>/tests/phone/support/stackTraceLimit.ts',
+    ],
     // Looking up a global is slow in Jest's sandbox, and React does it for every element.
     sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
     testMatch: ['**/*.test.{ts,tsx}'],

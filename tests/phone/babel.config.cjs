@@ -8,7 +8,7 @@ module.exports = {
   ],
   overrides: [
     {
-      // React Native's modules are transformed and loaded at first use. Ours load eagerly, as on a phone.
+      // React Native's modules are transformed and loaded at first use.
       test: /node_modules/,
       presets: [['babel-preset-expo', { lazyImports: () => true }]],
     },
