@@ -1,4 +1,12 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+/** These replace modules or globals, or start a PDF process of their own, so each file gets a new worker. */
+const ISOLATED_UNIT_TESTS = [
+  'src/{device,services,utils}/**/*.test.ts',
+  'functions/src/exports/pdf/sealValidity.test.ts',
+  'functions/src/production/index.test.ts',
+  'scripts/serverBundle.test.ts',
+];
 
 export default defineConfig({
   test: {
@@ -11,9 +19,13 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{core,src,functions,scripts,tests/unit}/**/*.test.ts'],
+          exclude: [...defaultExclude, ...ISOLATED_UNIT_TESTS],
+          // Loading the PDF libraries and generating the seal once per worker saves seconds per file.
+          isolate: false,
           testTimeout: 60_000,
         },
       },
+      { test: { name: 'unit-isolated', include: ISOLATED_UNIT_TESTS, testTimeout: 60_000 } },
       {
         test: {
           name: 'server',
@@ -22,6 +34,11 @@ export default defineConfig({
           isolate: false,
           // Isolated servers run in the test's process, so this caps them at a function's memory.
           execArgv: ['--max-old-space-size=512'],
+          // As in the Functions emulator. Otherwise each call looks up its user in Auth, which production does not.
+          env: {
+            FIREBASE_DEBUG_MODE: 'true',
+            FIREBASE_DEBUG_FEATURES: JSON.stringify({ skipTokenVerification: true }),
+          },
           // The emulator starts a process for each concurrent call, which takes seconds on a small machine.
           testTimeout: 90_000,
           hookTimeout: 90_000,

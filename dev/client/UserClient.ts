@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { fetchFileUrl, postCallable } from './postCallable';
+import { fetchFileUrl, postCallable, putPdf } from './postCallable';
 import type { CallInput, CallName, CallOutput } from '../../core/contracts';
 import type { DocumentState } from '../../core/schemas/document';
 import type { RouteAction } from '../../core/schemas/route';
@@ -68,12 +68,7 @@ export class UserClient {
 
   async uploadFile(documentId: string, bytes: Uint8Array, fileName = 'document.pdf') {
     const { url } = await this.call('getUploadUrl', { documentId, fileName });
-    const response = await fetchFileUrl(url, {
-      method: 'PUT',
-      headers: { 'Content-Type': 'application/pdf' },
-      body: new Uint8Array(bytes),
-    });
-    return (await response.json()) as { sha256: string; pageCount: number };
+    return putPdf(url, bytes);
   }
 
   async downloadFile(documentId: string, round?: number): Promise<Buffer> {

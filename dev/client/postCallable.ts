@@ -44,3 +44,12 @@ export async function fetchFileUrl(url: string, init?: RequestInit): Promise<Res
   const { code } = (await response.json()) as { code?: string };
   throw new CallFailure(`File request refused with code ${code}`, code, response.status);
 }
+
+export async function putPdf(uploadUrl: string, bytes: Uint8Array) {
+  const response = await fetchFileUrl(uploadUrl, {
+    method: 'PUT',
+    headers: { 'Content-Type': 'application/pdf' },
+    body: new Uint8Array(bytes),
+  });
+  return (await response.json()) as { sha256: string; pageCount: number };
+}

@@ -107,6 +107,13 @@ it('a saved route holds at most 20 steps', async () => {
   expect(await tryOwnerUpdate('savedRoute', { steps: [...steps, steps[0]] })).toBe(false);
 });
 
+it("only its owner can write a user's drawing", async () => {
+  const allowedCallers = await listAllowedCallers(environment, (caller) =>
+    isPermitted(environment.clients[caller].doc(paths.user).update({ drawing: 'M1 1L2 2' })),
+  );
+  expect(allowedCallers).toEqual(new Set(['initiator']));
+});
+
 it("nobody else can list a user's private details", async () => {
   const allowedCallers = await listAllowedCallers(environment, (caller) =>
     isPermitted(environment.clients[caller].collection(`${paths.user}/private`).get()),

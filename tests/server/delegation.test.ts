@@ -16,7 +16,7 @@ async function createPendingDocument() {
   const [signer, deputy] = team.members;
   const steps = [createSequentialStep(['signer', signer])];
   const documentId = await team.sendDocument(steps);
-  await team.discardMessages();
+  await team.clearOutbox();
   return {
     team,
     signer,

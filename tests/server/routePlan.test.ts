@@ -1,18 +1,22 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { hashPlan, type Plan } from '../../core/engine/planEditing';
 import { countOutcomes } from '../support/outcomes';
+import { startIsolatedServer } from '../support/isolatedServer';
 import { createSequentialStep } from '../support/routes';
 import { createTeam, type Team } from '../support/team';
 
 const EMPTY_PLAN: Plan = { steps: [], deadline: null };
+
+const server = await startIsolatedServer();
+afterAll(() => server.close());
 
 let team: Team;
 let firstPlan: Plan;
 let secondPlan: Plan;
 
 beforeAll(async () => {
-  team = await createTeam(['Ada', 'Ben']);
+  team = await createTeam(['Ada', 'Ben'], server);
   [firstPlan, secondPlan] = team.members.map((signer) => ({
     steps: [createSequentialStep(['signer', signer])],
     deadline: null,

@@ -13,14 +13,14 @@ async function createPendingDocuments(documentCount: number) {
   const documentIds = await Promise.all(
     Array.from({ length: documentCount }, () => team.sendDocument(steps, { deadline })),
   );
-  await team.discardMessages();
+  await team.clearOutbox();
   return { team, signer, documentIds };
 }
 
 async function createSignedDocuments(documentCount: number) {
   const { team, signer, documentIds } = await createPendingDocuments(documentCount);
   for (const documentId of documentIds) await signer.act(documentId, 'sign');
-  await team.discardMessages();
+  await team.clearOutbox();
   return { team, signer, documentIds };
 }
 

@@ -15,7 +15,7 @@ export async function createDeparture({ isConfidential = false } = {}) {
   const [leaver, signer, heir] = team.members;
   const steps = [createSequentialStep(['signer', signer])];
   const documentId = await team.sendDocument(steps, { initiator: leaver, isConfidential });
-  await team.discardMessages();
+  await team.clearOutbox();
 
   /** Stores copies of the document directly, until Lea owns `totalCount`. */
   async function copyDocument(totalCount: number): Promise<void> {

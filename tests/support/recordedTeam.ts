@@ -38,6 +38,15 @@ export async function createRecordedTeam(memberNames: string[]) {
     await server.runSchedule();
   }
 
+  /** Deletes the unsent messages, which takes far fewer requests than a run of the schedule. */
+  async function clearOutbox(): Promise<void> {
+    const { docs } = await server.db.collection('outbox').get();
+    const batch = server.db.batch();
+    for (const { ref } of docs) batch.delete(ref);
+    await batch.commit();
+  }
+
+  /** Sends what is due, and resets the recordings. */
   async function discardMessages(): Promise<void> {
     await server.runSchedule();
     mails.length = 0;
@@ -47,7 +56,7 @@ export async function createRecordedTeam(memberNames: string[]) {
 
   const team = await createTeam(memberNames, server);
   await Promise.all(team.members.map((member) => member.registerKey()));
-  await discardMessages();
+  await clearOutbox();
 
   const getMails = ({ profile }: UserClient) => mails.filter(({ to }) => to === profile.email);
   return {
@@ -56,6 +65,7 @@ export async function createRecordedTeam(memberNames: string[]) {
     beforeMail,
     beforePush,
     deliverAfter,
+    clearOutbox,
     discardMessages,
     getMails,
     getSubjects: (user: UserClient) => getMails(user).map(({ subject }) => subject),
