@@ -60,6 +60,7 @@ async function resetContext(context: BrowserContext): Promise<void> {
   await context.clearPermissions();
   // The app uses no other storage that outlives a page.
   await emptyPage.evaluate(() => localStorage.clear());
+  // Mailed links open the app at this second origin.
   const session = await context.newCDPSession(emptyPage);
   await session.send('Storage.clearDataForOrigin', {
     origin: toLocalhostUrl(),
