@@ -1,12 +1,10 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from '@playwright/test';
 
 import { getStackAddresses } from './dev/stack/environment';
-import { getChromiumLaunchOptions } from './tests/support/chromium';
+import { BROWSER_WORKER_COUNT, getChromiumLaunchOptions } from './tests/support/chromium';
 
 export default defineConfig({
-  workers: Math.max(2, Math.min(4, availableParallelism())),
+  workers: BROWSER_WORKER_COUNT,
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',

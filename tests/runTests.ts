@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { execa } from 'execa';
 import pLimit from 'p-limit';
 
-import { getChromiumLaunchOptions } from './support/chromium';
+import { BROWSER_WORKER_COUNT, getChromiumLaunchOptions } from './support/chromium';
 import { clearDatabase, ensureStack, selectTestPorts, serveDevApp } from './support/testStack';
 import { runCommand } from '../dev/stack/runCommand';
 import { warmFunctions } from '../dev/stack/warmFunctions';
@@ -52,7 +52,7 @@ runCommand(async (registerCleanup) => {
   if (!browserSuite) return;
   // The emulator scans a whole collection for each query.
   if (stack && stack.isOwnStack) await clearDatabase();
-  await warmFunctions();
+  await warmFunctions(BROWSER_WORKER_COUNT);
   await runSuite(browserSuite.name, [...browserSuite.command, ...runnerArguments]);
 });
 

@@ -1,5 +1,9 @@
+import { availableParallelism } from 'node:os';
+
 import { HOST } from '../../dev/addresses';
 import { requireProgram } from '../../dev/stack/prerequisites';
+
+export const BROWSER_WORKER_COUNT = Math.max(2, Math.min(4, availableParallelism()));
 
 const DISABLED_FEATURES = [
   // Each new context would preload these browser pages, at more than a second of CPU.
