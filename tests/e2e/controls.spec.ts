@@ -39,6 +39,7 @@ test('Escape closes a menu, and returns the focus to its button', async ({ openA
 test('offline, a tap on a disabled button says that it needs a connection', async ({ openApp }) => {
   const { owner, workspaceId } = await createTeam();
   const page = await openApp({ user: owner, workspaceId, path: '/folders' });
+  await page.getByText('No folders yet').waitFor();
   await expect(getButton(page, 'New folder')).toBeEnabled();
   await disconnectPage(page);
   await expect(getButton(page, 'New folder')).toBeDisabled();
