@@ -27,8 +27,8 @@ interface SoakOptions {
   faultCycleLength: number;
   seed: number;
   hasPlantedFault?: boolean;
-  /** After this time no further document is started. */
-  stopAt?: number;
+  /** This long after the first document, no further one is started. */
+  durationMs?: number;
 }
 
 const DOCUMENT_CONCURRENCY = 6;
@@ -45,7 +45,7 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
     faultCycleLength,
     seed,
     hasPlantedFault = false,
-    stopAt = Infinity,
+    durationMs = Infinity,
   } = options;
   const mailSink = await startMailSink();
   registerCleanup(mailSink.close);
@@ -94,6 +94,7 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
   );
   let killedProcesses = 0;
   const ledgers: DocumentLedger[] = [];
+  const stopAt = Date.now() + durationMs;
   await limit.map(scenarios, async (scenario, index) => {
     if (Date.now() > stopAt) return;
     const ledger = await playScenario(

@@ -33,7 +33,7 @@ runCommand(async (registerCleanup) => {
     faultCycleLength: FAULT_CYCLE_LENGTH,
     documentCount: countSchema.parse(flags.documents),
     seed: countSchema.parse(flags.seed),
-    stopAt: flags.minutes ? Date.now() + countSchema.parse(flags.minutes) * MINUTE_MS : undefined,
+    durationMs: flags.minutes ? countSchema.parse(flags.minutes) * MINUTE_MS : undefined,
     hasPlantedFault: flags['plant-fault'],
   };
 
