@@ -1,2 +1,3 @@
-// React's development build captures a stack for each element. At Jest's 100 frames, that is 30% of a render.
-Error.stackTraceLimit = 3;
+// React's development build captures a stack for each element, which is slow at Jest's 100 frames.
+// jest-expo finds a native module's mock through the stack, so the limit cannot be much lower.
+Error.stackTraceLimit = 10;
