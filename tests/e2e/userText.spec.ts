@@ -13,7 +13,7 @@ const COMMENT = `Remark ${NORMALIZED_TEXT}`;
 let session: OpenOptions;
 let documentPath: string;
 
-test.beforeAll(async () => {
+test.beforeEach(async () => {
   const { owner, members, workspaceId, sendDocument } = await createTeam([NAME]);
   const [initiator] = members;
   const documentId = await sendDocument([createSequentialStep(['signer', owner])], {

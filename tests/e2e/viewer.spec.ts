@@ -23,7 +23,7 @@ const WEB_ADDRESS = `${getStackAddresses().appUrl}/help`;
 let team: Team;
 let linkedDocumentId: string;
 
-test.beforeAll(async () => {
+test.beforeEach(async () => {
   team = await createTeam();
   linkedDocumentId = await team.createDraft({ bytes: await createLinkedPdf(WEB_ADDRESS) });
 });

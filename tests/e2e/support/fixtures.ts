@@ -1,7 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { type ContextOptions, ContextPool } from './ContextPool';
-import { dropListeners, watchSignIns } from './dropListeners';
+import { endSessions, watchSignIns } from './sessions';
 import { watchProblems } from './watchProblems';
 import type { UserClient } from '../../../dev/client/UserClient';
 
@@ -53,7 +53,7 @@ export const test = base.extend<Fixtures, { contextPool: ContextPool }>({
 
     const problemsBeforeClose = [...problems];
     await contextPool.releaseContexts();
-    await dropListeners([...userIds]);
+    await endSessions(userIds);
     expect(problemsBeforeClose).toEqual([]);
   },
 });
