@@ -1,6 +1,7 @@
 import { alterStoredFile } from '../../../dev/client/alterStoredFile';
 import { createParallelStep, createSequentialStep } from '../../support/routes';
 import { createTeam } from '../../support/team';
+import { expectInbox } from '../support/accounts';
 import {
   approveOpenDocument,
   buildRoute,
@@ -24,10 +25,12 @@ test('on a sequential route the signer sees the document only after the approval
     'Ben Okafor',
   ]);
   const documentId = await createDraft();
-  const [initiatorPage, coordinatorPage, signerPage] = await Promise.all([
-    openApp({ user: owner, workspaceId, path: `/documents/${documentId}/route` }),
-    ...members.map((user) => openApp({ user, workspaceId })),
-  ]);
+  const coordinatorPage = await openApp({ user: members[0], workspaceId });
+  await expectInbox(coordinatorPage);
+  const signerPage = await openApp({ user: members[1], workspaceId });
+  await expectInbox(signerPage);
+  const path = `/documents/${documentId}/route`;
+  const initiatorPage = await openApp({ user: owner, workspaceId, path });
   await buildRoute(initiatorPage, [
     {
       participants: [
@@ -52,9 +55,10 @@ test('a parallel step stays under review until both signers have signed', async 
   const documentId = await sendDocument([
     createParallelStep(['signer', members[0]], ['signer', members[1]]),
   ]);
-  const [firstPage, secondPage] = await Promise.all(
-    members.map((user) => openApp({ user, workspaceId, path: `/documents/${documentId}` })),
-  );
+  const link = { workspaceId, path: `/documents/${documentId}` };
+  const firstPage = await openApp({ user: members[0], ...link });
+  await expectStatus(firstPage, 'Under review');
+  const secondPage = await openApp({ user: members[1], ...link });
 
   await signOpenDocument(firstPage);
   await expect(firstPage.getByText('With Cleo Marsh')).toBeVisible();
@@ -77,11 +81,10 @@ test('a returned document is editable, and its history lists the return with its
   const documentId = await sendDocument([
     createSequentialStep(['coordinator', coordinator], ['signer', owner]),
   ]);
-  const [initiatorPage, coordinatorPage] = await Promise.all(
-    [owner, coordinator].map((user) =>
-      openApp({ user, workspaceId, path: `/documents/${documentId}`, timezoneId: 'UTC' }),
-    ),
-  );
+  const options = { workspaceId, path: `/documents/${documentId}`, timezoneId: 'UTC' };
+  const initiatorPage = await openApp({ user: owner, ...options });
+  await expectStatus(initiatorPage, 'Under review');
+  const coordinatorPage = await openApp({ user: coordinator, ...options });
 
   await returnOpenDocument(coordinatorPage, 'Clause 4 has the old price');
 
