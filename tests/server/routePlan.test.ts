@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { hashPlan, type Plan } from '../../core/engine/planEditing';
-import { countOutcomes } from '../support/outcomes';
 import { startIsolatedServer } from '../support/isolatedServer';
+import { countOutcomes } from '../support/outcomes';
 import { createSequentialStep } from '../support/routes';
 import { createTeam, type Team } from '../support/team';
 
