@@ -23,6 +23,11 @@ const SUITES = {
 const DEFAULT_SUITES = ['unit', 'phone', 'server', 'e2e'];
 /** The `maxWorkers` of Vitest and Jest. Playwright takes every core, so it runs alone. */
 const WORKERS_PER_SUITE = 2;
+/**
+ * The Firestore emulator's commits take seconds after about 200 browser tests, and only clearing its
+ * database restores them. So the suite runs in shards, each on an empty database.
+ */
+const E2E_SHARD_COUNT = 4;
 
 runCommand(async (registerCleanup) => {
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
@@ -50,11 +55,22 @@ runCommand(async (registerCleanup) => {
   const [stack] = await Promise.all([stackReady, appReady, nodeSuitesDone]);
 
   if (!browserSuite) return;
-  // The emulator scans a whole collection for each query.
-  if (stack && stack.isOwnStack) await clearDatabase();
   await warmFunctions(BROWSER_WORKER_COUNT);
-  await runSuite(browserSuite.name, [...browserSuite.command, ...runnerArguments]);
+  const { name, command } = browserSuite;
+  const isSharded = name === 'e2e' && runnerArguments.length === 0 && stack && stack.isOwnStack;
+  if (isSharded) await runShards(name, command);
+  else await runSuite(name, [...command, ...runnerArguments]);
 });
+
+async function runShards(name: string, command: string[]): Promise<void> {
+  for (let shardNumber = 1; shardNumber <= E2E_SHARD_COUNT; shardNumber++) {
+    const shard = `${shardNumber}/${E2E_SHARD_COUNT}`;
+    // Playwright empties its output directory at each start.
+    const flags = [`--shard=${shard}`, `--output=test-results/shard-${shardNumber}`];
+    await clearDatabase();
+    await runSuite(`${name} ${shard}`, [...command, ...flags]);
+  }
+}
 
 async function runSuite(name: string, [program, ...programArguments]: string[]): Promise<void> {
   const { failed, durationMs } = await execa(program, programArguments, {

@@ -16,6 +16,9 @@ import { type RegisterCleanup, runCommand } from '../stack/runCommand';
 import { startStack } from '../stack/startStack';
 import { warmFunctions } from '../stack/warmFunctions';
 
+/** The JVM's optimizing compiler slows the Firestore emulator's start, and pays off only under load. */
+const JVM_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:ReservedCodeCacheSize=128m -XX:+UseSerialGC';
+
 const { values: flags } = parseArgs({
   options: { 'server-only': { type: 'boolean' }, empty: { type: 'boolean' } },
 });
@@ -76,6 +79,7 @@ async function prepareFirstScreen(registerCleanup: RegisterCleanup): Promise<voi
 async function runServerAndApp(registerCleanup: RegisterCleanup): Promise<void> {
   await assertPortFree('app', ports.app);
   await publishStatus('starting');
+  process.env.JDK_JAVA_OPTIONS ??= JVM_OPTIONS;
   const metroExit = runMetro(registerCleanup);
   // Metro's exit ends the command, also while the server is still starting.
   await Promise.race([metroExit, prepareFirstScreen(registerCleanup)]);

@@ -13,9 +13,6 @@ import { SetupError } from './prerequisites';
 import type { RegisterCleanup } from './runCommand';
 import { promoteStagedExport, startAutosave } from './savedData';
 
-/** The JVM's optimizing compiler costs the Firestore emulator more CPU time than it saves in one run. */
-const JVM_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:ReservedCodeCacheSize=128m -XX:+UseSerialGC';
-
 interface EmulatorOptions {
   functionsDirectory: string;
   /** Where data is kept between runs. Without it the emulators start empty. */
@@ -76,7 +73,6 @@ export async function startEmulators(
     env: {
       TMPDIR: temporaryDirectory,
       METADATA_SERVER_DETECTION: 'none',
-      JDK_JAVA_OPTIONS: JVM_OPTIONS,
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       // These two skip the CLI's update checks.
       CI: 'true',
