@@ -4,7 +4,12 @@ import { execa } from 'execa';
 import pLimit from 'p-limit';
 
 import { BROWSER_WORKER_COUNT, getChromiumLaunchOptions } from './support/chromium';
-import { clearDatabase, ensureStack, selectTestPorts, serveDevApp } from './support/testStack';
+import {
+  ensureStack,
+  resetFirestoreEmulator,
+  selectTestPorts,
+  serveDevApp,
+} from './support/testStack';
 import { runCommand } from '../dev/stack/runCommand';
 import { warmFunctions } from '../dev/stack/warmFunctions';
 
@@ -24,10 +29,10 @@ const DEFAULT_SUITES = ['unit', 'phone', 'server', 'e2e'];
 /** The `maxWorkers` of Vitest and Jest. Playwright takes every core, so it runs alone. */
 const WORKERS_PER_SUITE = 2;
 /**
- * The Firestore emulator's commits take seconds after about 200 browser tests, and only clearing its
- * database restores them. So the suite runs in shards, each on an empty database.
+ * The Firestore emulator's queries get slower with use, even after its data is deleted: twenty times
+ * over the whole browser suite. So that suite runs in shards, with a reset before each.
  */
-const E2E_SHARD_COUNT = 4;
+const E2E_SHARD_COUNT = 3;
 
 runCommand(async (registerCleanup) => {
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
@@ -55,11 +60,10 @@ runCommand(async (registerCleanup) => {
   const [stack] = await Promise.all([stackReady, appReady, nodeSuitesDone]);
 
   if (!browserSuite) return;
-  await warmFunctions(BROWSER_WORKER_COUNT);
   const { name, command } = browserSuite;
   const isSharded = name === 'e2e' && runnerArguments.length === 0 && stack && stack.isOwnStack;
   if (isSharded) await runShards(name, command);
-  else await runSuite(name, [...command, ...runnerArguments]);
+  else await runBrowserSuite(name, [...command, ...runnerArguments]);
 });
 
 async function runShards(name: string, command: string[]): Promise<void> {
@@ -67,9 +71,14 @@ async function runShards(name: string, command: string[]): Promise<void> {
     const shard = `${shardNumber}/${E2E_SHARD_COUNT}`;
     // Playwright empties its output directory at each start.
     const flags = [`--shard=${shard}`, `--output=test-results/shard-${shardNumber}`];
-    await clearDatabase();
-    await runSuite(`${name} ${shard}`, [...command, ...flags]);
+    await resetFirestoreEmulator();
+    await runBrowserSuite(`${name} ${shard}`, [...command, ...flags]);
   }
+}
+
+async function runBrowserSuite(name: string, command: string[]): Promise<void> {
+  await warmFunctions(BROWSER_WORKER_COUNT);
+  await runSuite(name, command);
 }
 
 async function runSuite(name: string, [program, ...programArguments]: string[]): Promise<void> {

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import sirv, { type Options as SirvOptions } from 'sirv';
 
 import { readSecurityHeaders } from './securityHeaders';
-import { HOST, PROJECT_ID } from '../../dev/addresses';
+import { HOST } from '../../dev/addresses';
 import { getStackAddresses } from '../../dev/stack/environment';
 import { isStackRunning } from '../../dev/stack/isStackRunning';
 import { assertPortFree } from '../../dev/stack/prerequisites';
@@ -27,13 +27,17 @@ export async function ensureStack(
   return { isOwnStack: true };
 }
 
-export async function clearDatabase(): Promise<void> {
+async function sendEmulatorRequest(method: string, port: number, path: string): Promise<void> {
+  const { ok, status } = await fetch(`http://${HOST}:${port}${path}`, { method });
+  if (!ok) throw new Error(`${method} ${path} on port ${port} failed with status ${status}`);
+}
+
+/** A reset also drops the triggers. Enabling them registers them again, and ends the function processes. */
+export async function resetFirestoreEmulator(): Promise<void> {
   const { ports } = getStackAddresses();
-  const path = `emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-  const { ok, status } = await fetch(`http://${HOST}:${ports.firestore}/${path}`, {
-    method: 'DELETE',
-  });
-  if (!ok) throw new Error(`DELETE ${path} failed with status ${status}`);
+  await sendEmulatorRequest('PUT', ports.hub, '/functions/disableBackgroundTriggers');
+  await sendEmulatorRequest('POST', ports.firestore, '/reset');
+  await sendEmulatorRequest('PUT', ports.hub, '/functions/enableBackgroundTriggers');
 }
 
 interface StaticFileOptions extends SirvOptions {
