@@ -3,8 +3,6 @@ module.exports = {
   plugins: [
     // Jest runs CommonJS, which has no `import()`.
     '@babel/plugin-transform-dynamic-import',
-    // As in a release, only the components in use are loaded.
-    'react-native-paper/babel',
   ],
   overrides: [
     {
