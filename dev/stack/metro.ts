@@ -11,12 +11,13 @@ const START_POLLING = { retries: Infinity, factor: 1, minTimeout: 200 };
 /** Serves the dev entry, and resolves when Metro exits. Metro reads Ctrl-C from the terminal itself. */
 export async function runMetro(registerCleanup: RegisterCleanup): Promise<void> {
   const projectDirectory = resolveFromRoot('dev');
-  await copyPdfjsAssets(projectDirectory);
   const port = String(getStackAddresses().ports.app);
   const metro = execa('expo', ['start', '--dev-client', '--localhost', '--port', port], {
     cwd: projectDirectory,
     env: {
       ...EXPO_ENVIRONMENT,
+      // Babel makes many short-lived objects, which a larger young generation collects less often.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128`,
       // The root's tsconfig.json covers this directory, so Expo must not generate another.
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       // Otherwise Expo downloads a desktop debugger at the start, even when it is offline.
@@ -27,6 +28,7 @@ export async function runMetro(registerCleanup: RegisterCleanup): Promise<void> 
     reject: false,
   });
   registerCleanup(() => metro.kill());
+  await copyPdfjsAssets(projectDirectory);
   process.exitCode = (await metro).exitCode;
 }
 
