@@ -1,21 +1,21 @@
-import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { getAppAddresses } from './appAddresses';
 import { LANGUAGE_EVENT } from './languageEvent';
 import { localPushGateway } from './localPushGateway';
 import { PushBanner } from './PushBanner';
 import { signInFromUrl } from './testLogin';
 import { TestLoginPanel } from './TestLoginPanel';
-import { waitForServer } from './waitForServer';
+import { waitWhileServerIs } from './waitForServer';
 import type { Language } from '../../core/schemas/fields';
 import { App } from '../../src/App';
 import { initializeBackend } from '../../src/services/backend';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
 import type { AppParts } from '../../src/types/appParts';
-import { DEFAULT_PORTS, getAddresses, HOST, PROJECT_ID } from '../addresses';
+import { HOST, PROJECT_ID } from '../addresses';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -33,14 +33,8 @@ async function createDevAppParts(): Promise<AppParts> {
     ? import('../../src/device/browser')
     : import('../../src/device/phone'));
 
-  // The port that serves the app tells which stack it belongs to.
-  const appHost = isBrowser ? location.host : Constants.expoConfig?.hostUri;
-  const appPort = Number(appHost?.split(':')[1] ?? DEFAULT_PORTS.app);
-  const { portOffset, ports, appUrl, authUrl, functionsUrl } = getAddresses(
-    appPort - DEFAULT_PORTS.app,
-  );
-  // An export of this entry, which the tests use, is opened only once its server is ready.
-  if (__DEV__) await waitForServer(isBrowser ? location.origin : appUrl, portOffset);
+  const { portOffset, ports, appUrl, authUrl, functionsUrl } = getAppAddresses();
+  await waitWhileServerIs('starting');
 
   const { auth, db } = initializeBackend(
     { projectId: PROJECT_ID, databaseId: '(default)', apiKey: 'demo', functionsUrl, appUrl },

@@ -1,5 +1,6 @@
 import { httpsCallableFromURL } from 'firebase/functions';
 
+import { waitWhileServerIs } from './waitForServer';
 import { signInWithToken } from '../../src/services/authService';
 import { getBackend } from '../../src/services/backend';
 import { selectWorkspace } from '../../src/stores/preferencesStore';
@@ -7,6 +8,8 @@ import { useSessionStore } from '../../src/stores/sessionStore';
 import type { DevProfile } from '../server/createDevFunctions';
 
 export async function signInAsTestUser(profile: DevProfile): Promise<void> {
+  // The seed creates the demo's users, and would fail if one of them already existed.
+  await waitWhileServerIs('seeding');
   const { functions, settings } = getBackend();
   const requestToken = httpsCallableFromURL<DevProfile, { token: string }>(
     functions,

@@ -66,6 +66,7 @@ async function runServerOnly(registerCleanup: RegisterCleanup): Promise<void> {
 async function prepareFirstScreen(registerCleanup: RegisterCleanup): Promise<void> {
   async function prepareServer(): Promise<void> {
     await startServer(registerCleanup);
+    await publishStatus('seeding');
     if (!flags.empty) await seedDemoWorkspace();
     await publishStatus('ready');
   }
