@@ -45,11 +45,12 @@ export async function fetchFileUrl(url: string, init?: RequestInit): Promise<Res
   throw new CallFailure(`File request refused with code ${code}`, code, response.status);
 }
 
+export function createUploadInit(bytes: Uint8Array): RequestInit {
+  const headers = { 'Content-Type': 'application/pdf' };
+  return { method: 'PUT', headers, body: new Uint8Array(bytes) };
+}
+
 export async function putPdf(uploadUrl: string, bytes: Uint8Array) {
-  const response = await fetchFileUrl(uploadUrl, {
-    method: 'PUT',
-    headers: { 'Content-Type': 'application/pdf' },
-    body: new Uint8Array(bytes),
-  });
+  const response = await fetchFileUrl(uploadUrl, createUploadInit(bytes));
   return (await response.json()) as { sha256: string; pageCount: number };
 }
