@@ -33,6 +33,10 @@ export async function callServer<Name extends CallName>(
     await waitForIdToken();
     return (await callable(request)).data;
   } catch (error) {
-    throw toServerError((error as FunctionsError).details);
+    const { code, details } = error as FunctionsError;
+    // The platform itself answers 429, with no details, when every instance is full.
+    if (code === 'functions/resource-exhausted' && !details)
+      throw new AppError('server_busy', `The platform refused call "${name}" with status 429`);
+    throw toServerError(details);
   }
 }
