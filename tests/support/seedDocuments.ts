@@ -74,3 +74,21 @@ export async function seedDocuments(
     await batch.commit();
   }
 }
+
+/** Writes copies of a document's state and row directly, until there are `totalCount` with the original. */
+export async function seedCopies(
+  { server: { db }, readState }: Team,
+  documentId: string,
+  totalCount: number,
+): Promise<void> {
+  const state = await readState(documentId);
+  for (let start = 1; start < totalCount; start += DOCUMENTS_PER_BATCH) {
+    const batch = db.batch();
+    for (let index = start; index < Math.min(start + DOCUMENTS_PER_BATCH, totalCount); index++) {
+      const copy = { ...state, id: `${documentId}-${index}` };
+      batch.set(db.doc(`documentStates/${copy.id}`), copy);
+      batch.set(db.doc(`documents/${copy.id}`), toDocumentRow(copy));
+    }
+    await batch.commit();
+  }
+}
