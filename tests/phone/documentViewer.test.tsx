@@ -191,6 +191,7 @@ it('opens a web link only after showing its address', async () => {
   expect(Linking.openURL).not.toHaveBeenCalled();
 
   fireEvent.press(screen.getByText('Open link'));
+  await waitFor(() => expect(screen.queryByText('Open link')).toBeNull());
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/terms');
 });
 
