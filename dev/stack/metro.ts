@@ -16,8 +16,6 @@ export async function runMetro(registerCleanup: RegisterCleanup): Promise<void> 
     cwd: projectDirectory,
     env: {
       ...EXPO_ENVIRONMENT,
-      // Babel makes many short-lived objects, which a larger young generation collects less often.
-      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128`,
       // The root's tsconfig.json covers this directory, so Expo must not generate another.
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       // Otherwise Expo downloads a desktop debugger at the start, even when it is offline.
