@@ -21,16 +21,18 @@ import {
 const WEB_ADDRESS = `${getStackAddresses().appUrl}/help`;
 
 let team: Team;
-let linkedDocumentId: string;
 
 test.beforeEach(async () => {
   team = await createTeam();
-  linkedDocumentId = await team.createDraft({ bytes: await createLinkedPdf(WEB_ADDRESS) });
 });
 
 function getFileOptions(documentId: string, query = '') {
   const path = `/documents/${documentId}/file${query}`;
-  return { user: team.owner, workspaceId: team.workspaceId, path, hasTouch: true };
+  return { user: team.owner, workspaceId: team.workspaceId, path };
+}
+
+async function createLinkedFileOptions() {
+  return getFileOptions(await team.createDraft({ bytes: await createLinkedPdf(WEB_ADDRESS) }));
 }
 
 function getBounds(locator: Locator): Promise<DOMRect> {
@@ -72,7 +74,7 @@ test('only the pages near the screen exist in the longest file', async ({ openAp
 });
 
 test('a pinch zooms about the fingers, and the page is drawn sharp', async ({ openApp }) => {
-  const page = await openApp(getFileOptions(linkedDocumentId));
+  const page = await openApp({ ...(await createLinkedFileOptions()), hasTouch: true });
   const firstPage = await waitForDrawnPage(page);
   const before = await getBounds(firstPage);
   const center = { x: 200, y: 300 };
@@ -91,7 +93,7 @@ test('a pinch zooms about the fingers, and the page is drawn sharp', async ({ op
 });
 
 test('a double tap zooms in, and Ctrl with the wheel zooms out', async ({ openApp }) => {
-  const page = await openApp(getFileOptions(linkedDocumentId));
+  const page = await openApp({ ...(await createLinkedFileOptions()), hasTouch: true });
   await waitForDrawnPage(page);
   const session = await page.context().newCDPSession(page);
 
@@ -110,7 +112,7 @@ test('a double tap zooms in, and Ctrl with the wheel zooms out', async ({ openAp
 });
 
 test('each of two quick taps on a zoom button counts', async ({ openApp }) => {
-  const page = await openApp(getFileOptions(linkedDocumentId));
+  const page = await openApp(await createLinkedFileOptions());
   await waitForDrawnPage(page);
 
   await page.getByRole('button', { name: 'Zoom in' }).dblclick({ delay: 50 });
@@ -119,7 +121,7 @@ test('each of two quick taps on a zoom button counts', async ({ openApp }) => {
 });
 
 test('the keyboard turns pages', async ({ openApp }) => {
-  const page = await openApp(getFileOptions(linkedDocumentId));
+  const page = await openApp(await createLinkedFileOptions());
   await waitForDrawnPage(page);
 
   await page.keyboard.press('End');
@@ -131,11 +133,12 @@ test('the keyboard turns pages', async ({ openApp }) => {
 });
 
 test('a web link shows its address before it opens', async ({ openApp }) => {
-  const page = await openApp(getFileOptions(linkedDocumentId));
+  const page = await openApp(await createLinkedFileOptions());
 
+  const pagesBefore = page.context().pages();
   await page.getByRole('link', { name: WEB_ADDRESS }).click();
   await expect(page.getByRole('dialog')).toContainText(WEB_ADDRESS);
-  expect(page.context().pages()).toHaveLength(1);
+  expect(page.context().pages()).toHaveLength(pagesBefore.length);
 
   const opening = page.context().waitForEvent('page');
   await page.getByRole('button', { name: 'Open link' }).click();
@@ -147,7 +150,7 @@ test('an internal link jumps to its page, and the script in the file never runs'
 }) => {
   const dialogMessages: string[] = [];
   const page = await openApp({
-    ...getFileOptions(linkedDocumentId),
+    ...(await createLinkedFileOptions()),
     preparePage: async (newPage) =>
       newPage.on('dialog', (dialog) => dialogMessages.push(dialog.message())),
   });
@@ -160,7 +163,7 @@ test('an internal link jumps to its page, and the script in the file never runs'
 
 test('Retry draws the file after the renderer failed to download', async ({ openApp }) => {
   const page = await openApp({
-    ...getFileOptions(linkedDocumentId),
+    ...(await createLinkedFileOptions()),
     preparePage: (newPage) => newPage.route('**/pdf.worker.min.mjs', (route) => route.abort()),
   });
   await expect(page.getByText('Connection needed')).toBeVisible();

@@ -23,6 +23,7 @@ async function arrangeTeam(path: string) {
   };
 }
 
+// The dates are in winter, when the tests' time zone is UTC+0.
 export const CONTINUITY_FORMS: HazardTable = {
   async 'Pass my turn'() {
     const { signer, deputy, workspaceId, sendToSigner, readState, remove } = await arrangeTeam('/');
@@ -43,7 +44,7 @@ export const CONTINUITY_FORMS: HazardTable = {
     const { signer, openOptions, sendToSigner, readState } = await arrangeTeam('/');
     const documentId = await sendToSigner({ deadline: DEADLINE });
     return {
-      openOptions: { ...openOptions, path: `/documents/${documentId}`, timezoneId: 'UTC' },
+      openOptions: { ...openOptions, path: `/documents/${documentId}` },
       openers: ['More actions', 'Change the deadline'],
       field: { label: 'Deadline', values: ['2099-02-01T10:00', '2099-03-01T10:00'] },
       confirm: 'Save',
@@ -58,7 +59,7 @@ export const CONTINUITY_FORMS: HazardTable = {
   async 'Away until'() {
     const { team, owner, deputy, openOptions, remove } = await arrangeTeam('/account');
     return {
-      openOptions: { ...openOptions, timezoneId: 'UTC' },
+      openOptions,
       openers: [/^Away until/],
       completeForm: (sheet) => pickMember(sheet, 'Deputy', 'Dee Deputy'),
       field: { label: 'Last day away', values: ['2099-02-01', '2099-03-01'] },

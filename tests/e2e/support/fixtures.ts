@@ -38,8 +38,17 @@ export const test = base.extend<Fixtures, { contextPool: ContextPool }>({
     const problems: string[] = [];
 
     await provideFixture(
-      async ({ user, workspaceId, path = '/', preparePage, viewport, ...contextOptions } = {}) => {
+      async ({
+        user,
+        workspaceId,
+        path = '/',
+        preparePage,
+        viewport,
+        permissions,
+        ...contextOptions
+      } = {}) => {
         const context = await contextPool.acquireContext(contextOptions);
+        if (permissions) await context.grantPermissions(permissions);
         watchProblems(context, (problem) => problems.push(problem));
         watchSignIns(context, (userId) => userIds.add(userId));
 
