@@ -1,10 +1,24 @@
 import { defineConfig } from '@playwright/test';
 
 import { getStackAddresses } from './dev/stack/environment';
-import { BROWSER_WORKER_COUNT, getChromiumLaunchOptions } from './tests/support/chromium';
+import { findFastestChromium, getChromiumLaunchOptions } from './tests/support/chromium';
+import { STACK_WORKER_COUNT } from './tests/support/workerCount';
+
+const V8_FLAGS = [
+  // `ContextPool` reuses the app's bytecode, which streaming would compile again at each load.
+  '--no-flush-bytecode',
+  '--no-script-streaming',
+  // Optimized code ends with its page, too soon to pay off.
+  '--no-maglev',
+  '--no-turbofan',
+];
+const launchOptions = getChromiumLaunchOptions([
+  '--process-per-site',
+  `--js-flags=${V8_FLAGS.join(' ')}`,
+]);
 
 export default defineConfig({
-  workers: BROWSER_WORKER_COUNT,
+  workers: STACK_WORKER_COUNT,
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
@@ -19,11 +33,7 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions([
-      '--process-per-site',
-      // `ContextPool` reuses the app's bytecode. Optimized code ends with its page, too soon to pay off.
-      '--js-flags=--no-flush-bytecode --no-maglev --no-turbofan',
-    ]),
+    launchOptions,
   },
   webServer: {
     command: 'node --import tsx tests/e2e/support/serveSetupCalls.ts',
@@ -31,7 +41,11 @@ export default defineConfig({
     wait: { stdout: /Serving at (?<QUILLANE_SETUP_FUNCTIONS_URL>\S+)/ },
   },
   projects: [
-    { name: 'e2e', testDir: 'tests/e2e' },
+    {
+      name: 'e2e',
+      testDir: 'tests/e2e',
+      use: { launchOptions: { ...launchOptions, executablePath: findFastestChromium() } },
+    },
     { name: 'demo', testDir: 'tests/screenshots', testMatch: 'demo.setup.ts' },
     // One worker, because its tests share the demo's users, whose sessions end with each test.
     {

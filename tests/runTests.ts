@@ -3,13 +3,14 @@ import { availableParallelism } from 'node:os';
 import { execa } from 'execa';
 import pLimit from 'p-limit';
 
-import { BROWSER_WORKER_COUNT, getChromiumLaunchOptions } from './support/chromium';
+import { getChromiumLaunchOptions } from './support/chromium';
 import {
   ensureStack,
   resetFirestoreEmulator,
   selectTestPorts,
   serveDevApp,
 } from './support/testStack';
+import { STACK_WORKER_COUNT } from './support/workerCount';
 import { runCommand } from '../dev/stack/runCommand';
 import { warmFunctions } from '../dev/stack/warmFunctions';
 
@@ -17,7 +18,11 @@ import { warmFunctions } from '../dev/stack/warmFunctions';
 const SUITES = {
   unit: { command: ['vitest', 'run', '--project', 'unit*'], needsStack: false, needsApp: false },
   phone: { command: ['jest'], needsStack: false, needsApp: false },
-  server: { command: ['vitest', 'run', '--project', 'server'], needsStack: true, needsApp: false },
+  server: {
+    command: ['vitest', 'run', '--project', 'server', `--maxWorkers=${STACK_WORKER_COUNT}`],
+    needsStack: true,
+    needsApp: false,
+  },
   e2e: { command: ['playwright', 'test', '--project=e2e'], needsStack: true, needsApp: true },
   screenshots: {
     command: ['playwright', 'test', '--project=screenshots'],
@@ -26,13 +31,14 @@ const SUITES = {
   },
 };
 const DEFAULT_SUITES = ['unit', 'phone', 'server', 'e2e'];
-/** The `maxWorkers` of Vitest and Jest. Playwright takes every core, so it runs alone. */
+/** The `maxWorkers` of the unit and phone suites. Playwright takes every core, so it runs alone. */
 const WORKERS_PER_SUITE = 2;
 /**
- * The Firestore emulator's queries get slower with use, even after its data is deleted: twenty times
- * over the whole browser suite. So that suite runs in shards, with a reset before each.
+ * The Firestore emulator's queries get slower with each document, even after it is deleted. So the
+ * browser suite runs in shards, with a reset between them. A reset restarts the function processes,
+ * which costs more than a third shard would save.
  */
-const E2E_SHARD_COUNT = 3;
+const E2E_SHARD_COUNT = 2;
 
 runCommand(async (registerCleanup) => {
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
@@ -57,13 +63,15 @@ runCommand(async (registerCleanup) => {
     if (suite.needsStack) await stackReady;
     await runSuite(suite.name, [...suite.command, ...runnerArguments]);
   });
-  const [stack] = await Promise.all([stackReady, appReady, nodeSuitesDone]);
+  const functionsWarm =
+    browserSuite && stackReady && stackReady.then(() => warmFunctions(STACK_WORKER_COUNT));
+  const [stack] = await Promise.all([stackReady, appReady, functionsWarm, nodeSuitesDone]);
 
   if (!browserSuite) return;
   const { name, command } = browserSuite;
   const isSharded = name === 'e2e' && runnerArguments.length === 0 && stack && stack.isOwnStack;
   if (isSharded) await runShards(name, command);
-  else await runBrowserSuite(name, [...command, ...runnerArguments]);
+  else await runSuite(name, [...command, ...runnerArguments]);
 });
 
 async function runShards(name: string, command: string[]): Promise<void> {
@@ -71,14 +79,12 @@ async function runShards(name: string, command: string[]): Promise<void> {
     const shard = `${shardNumber}/${E2E_SHARD_COUNT}`;
     // Playwright empties its output directory at each start.
     const flags = [`--shard=${shard}`, `--output=test-results/shard-${shardNumber}`];
-    await resetFirestoreEmulator();
-    await runBrowserSuite(`${name} ${shard}`, [...command, ...flags]);
+    if (shardNumber > 1) {
+      await resetFirestoreEmulator();
+      await warmFunctions(STACK_WORKER_COUNT);
+    }
+    await runSuite(`${name} ${shard}`, [...command, ...flags]);
   }
-}
-
-async function runBrowserSuite(name: string, command: string[]): Promise<void> {
-  await warmFunctions(BROWSER_WORKER_COUNT);
-  await runSuite(name, command);
 }
 
 async function runSuite(name: string, [program, ...programArguments]: string[]): Promise<void> {

@@ -1,4 +1,4 @@
-import { disconnectPage } from './support/connection';
+import { disconnectPage, setPageOffline } from './support/connection';
 import { expectStatus } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { getFolderRow, openFoldersTab } from './support/folders';
@@ -74,7 +74,7 @@ test('an open document is marked as out of date while Firestore is unreachable',
   // A reconnection replaces the open channel, which a route would not interrupt.
   await disconnectPage(page);
   await page.route(FIRESTORE_URL_PATTERN, (route) => route.abort());
-  await page.context().setOffline(false);
+  await setPageOffline(page, false);
 
   await expect(page.getByText('this status may be out of date')).toBeVisible();
 });

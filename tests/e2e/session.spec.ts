@@ -14,6 +14,7 @@ import {
   sendCode,
   signInByCode,
 } from './support/accounts';
+import { setPageOffline } from './support/connection';
 import { expect, test } from './support/fixtures';
 import { readDeviceStorage } from './support/offline';
 import { installSigningKey } from './support/signing';
@@ -142,11 +143,11 @@ test('the push token of an offline sign-out is deleted at the next connection', 
   const page = await openApp({ user });
   await expect.poll(countTokens).toBe(1);
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.context().setOffline(true);
+  await setPageOffline(page, true);
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Continue with e-mail' })).toBeVisible();
 
-  await page.context().setOffline(false);
+  await setPageOffline(page, false);
 
   await expect.poll(countTokens).toBe(0);
 });

@@ -1,9 +1,7 @@
-import { availableParallelism } from 'node:os';
-
 import { HOST } from '../../dev/addresses';
 import { requireProgram } from '../../dev/stack/prerequisites';
 
-export const BROWSER_WORKER_COUNT = Math.max(2, Math.min(4, availableParallelism()));
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const DISABLED_FEATURES = [
   // Each new context would preload these browser pages, at more than a second of CPU.
@@ -26,11 +24,18 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+function findChromium(commands = CHROMIUM_COMMANDS): string {
+  return process.env.CHROMIUM_PATH ?? requireProgram('Chromium', commands);
+}
+
+/** Prefers the headless shell, which opens a page without building a browser window for it. */
+export function findFastestChromium(): string {
+  return findChromium(['chromium-headless-shell', ...CHROMIUM_COMMANDS]);
+}
+
 export function getChromiumLaunchOptions(extraArguments: string[] = []) {
   return {
-    executablePath:
-      process.env.CHROMIUM_PATH ??
-      requireProgram('Chromium', ['chromium', 'chromium-browser', 'google-chrome']),
+    executablePath: findChromium(),
     args: [
       '--disable-gpu',
       '--disable-quic',

@@ -11,9 +11,15 @@ export async function abortUploads(page: Page): Promise<void> {
   );
 }
 
+export async function setPageOffline(page: Page, isOffline: boolean): Promise<void> {
+  await page.context().setOffline(isOffline);
+  // The full browser sends this event itself, and the headless shell does not.
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
+
 /** Takes the page offline, and waits until the app has noticed. */
 export async function disconnectPage(page: Page): Promise<void> {
-  await page.context().setOffline(true);
+  await setPageOffline(page, true);
   await page.getByText('You are offline').waitFor();
 }
 

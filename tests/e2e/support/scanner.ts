@@ -10,7 +10,10 @@ import { getChromiumLaunchOptions } from '../../support/chromium';
 import { createPhoto } from '../../support/photos';
 import type { Team } from '../../support/team';
 
-/** Runs in a Chromium whose camera sees an A4 contract on a desk, and that optimizes the pixel loops. */
+/**
+ * Runs in a Chromium whose camera sees an A4 contract on a desk, and that optimizes the pixel loops.
+ * It is the full browser, because the headless shell opens no camera.
+ */
 export const test = base.extend({
   launchOptions: [
     async ({ launchOptions }, provideFixture, { project, workerIndex }) => {
