@@ -99,6 +99,20 @@ test('a lost request offers Retry', async ({ openApp }) => {
   await expect(sheet).toContainText('Downloaded 1 of 1');
 });
 
+test('a busy server ends the run at the first document', async ({ openApp }) => {
+  const team = await createTeam();
+  for (const title of ['Lease', 'Loan']) await createSignedDocument(team, { title });
+  const page = await openApp(getOpenOptions(team));
+  const sheet = await openDownloadAllSheet(page);
+  await page.route('**/getExportUrl', (route) => route.fulfill({ status: 429 }), { times: 1 });
+
+  await getButton(sheet, 'Download 2 signed copies').click();
+
+  await expect(getButton(sheet, 'Retry')).toBeVisible();
+  await expect(sheet).toContainText('The server is busy');
+  await expect(sheet).toContainText('Downloaded 0 of 2');
+});
+
 test('an altered file is named, and does not stop the rest', async ({ openApp }) => {
   const team = await createTeam();
   await createSignedDocument(team, { title: 'Rent' });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SignedCopyList } from '../../../core/contracts/search';
-import { AppError, isTransientError } from '../../../core/errors';
+import { AppError, type ErrorCode, isTransientError } from '../../../core/errors';
 import { toSafeFileName } from '../../../core/fileNames';
 import type { SearchCriteria } from '../../../core/schemas/searchEntry';
 import type { SaveInDirectory, TransferOptions } from '../../device/fileAccess';
@@ -17,6 +17,9 @@ import { useDevice } from '../useAppParts';
 type SignedDocument = SignedCopyList['documents'][number];
 type Outcome = 'saved' | AppError;
 export type DownloadAll = ReturnType<typeof useDownloadAll>;
+
+/** The next document would fail in the same way. */
+const RUN_ENDING_CODES: ErrorCode[] = ['connection_needed', 'server_busy'];
 
 /** Saves the signed copy of each match, one file at a time. Another run continues with what is left. */
 export function useDownloadAll(criteria: SearchCriteria) {
@@ -51,7 +54,7 @@ export function useDownloadAll(criteria: SearchCriteria) {
       await saveFile({ name, mimeType: 'application/pdf', bytes });
       return 'saved';
     } catch (error) {
-      if (error instanceof AppError && error.code !== 'connection_needed') return error;
+      if (error instanceof AppError && !RUN_ENDING_CODES.includes(error.code)) return error;
       throw error;
     }
   }
