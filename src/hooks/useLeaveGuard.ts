@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from './useAction';
 import { useAppNavigation } from './useAppNavigation';
 import { useDevice } from './useAppParts';
-import { hasErrorCode } from '../../core/errors';
+import { isTransientError } from '../../core/errors';
 import { showToast } from '../stores/toastStore';
 import { areLeaveGuardsBypassed } from '../utils/leaveGuardBypass';
 
@@ -112,7 +112,7 @@ export function useLeaveGuard({
 
   const question: DiscardQuestion | null = isAsking
     ? {
-        isOutcomeUnknown: hasErrorCode(action?.error, 'connection_needed'),
+        isOutcomeUnknown: isTransientError(action?.error),
         onDiscard: () => discardAndLeave(pendingExit.leave),
         onKeep: closeQuestion,
       }

@@ -21,6 +21,7 @@ import { createNativeResponse } from './support/nativeResponse';
 import { COMPLETED, DRAFT, OWNER, readStoredFile, SIGNED, SIGNER } from './support/recordedData';
 import { APP_URL, findRecord } from './support/recordedServices';
 import { emitUrl } from './support/systemEvents';
+import { AppError } from '../../core/errors';
 import { getRecipientLink } from '../../core/links';
 import { phoneFileAccess } from '../../src/device/phone/fileAccess';
 import { writeTemporaryFile } from '../../src/device/phone/temporaryFiles';
@@ -207,6 +208,22 @@ describe('an open sheet', () => {
     act(() => showToast('Connection needed'));
     expect(screen.getByText('Connection needed')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['connection_needed', /may or may not have been saved/],
+  ['server_busy', /may or may not have been saved/],
+  ['folder_name_taken', /has not been saved/],
+])('closing a form after %s asks with %s', async (code, question) => {
+  await launchApp('folders');
+  await pressControl('New folder');
+  fireEvent.changeText(screen.getByLabelText('Folder name'), 'Leases');
+  jest.mocked(callServer).mockRejectedValueOnce(new AppError(code));
+  await pressControl('Create');
+
+  await pressControl('Cancel');
+
+  expect(screen.getByText(question)).toBeOnTheScreen();
 });
 
 describe('deleting the account', () => {

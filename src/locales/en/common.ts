@@ -25,7 +25,7 @@ export const common = {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
     outcomeUnknown:
-      'No answer came from the server, so what you sent may or may not have been saved. Check once you are connected.',
+      'The server has not confirmed what you sent, so it may or may not have been saved. Check before you send it again.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
