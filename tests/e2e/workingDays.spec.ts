@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expectStatus, getButton, pickPdf, sendRoute } from './support/documents';
+import { expectStatus, getButton, getStatusSummary, pickPdf, sendRoute } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { expectInboxCount, getDocumentCard, openBatch } from './support/inbox';
 import { getNoticeCards } from './support/notices';
@@ -51,6 +51,7 @@ test('an accountant sends the usual route in three taps, and the signer gets a m
   });
 
   expect(tapCount).toBe(3);
+  await expect(getStatusSummary(page)).toContainText('With Ben Okafor');
   await expect
     .poll(() => listMailContaining(signer, 'Invoice 102'))
     .toMatchObject([{ text: expect.stringContaining(page.url()), attachments: [] }]);
