@@ -35,8 +35,8 @@ const DEFAULT_SUITES = ['unit', 'phone', 'server', 'e2e'];
 const WORKERS_PER_SUITE = 2;
 /**
  * The Firestore emulator's queries get slower with each document, even after it is deleted. So the
- * browser suite runs in shards, with a reset between them. A reset restarts the function processes,
- * which costs more than a third shard would save.
+ * browser suite runs in shards, with a reset between them. Each reset also restarts the function
+ * processes, so the shards are few.
  */
 const E2E_SHARD_COUNT = 2;
 
