@@ -1,7 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
-import { BATCH_HOLD_MS } from '../../functions/src/outbox/batches';
+import { BATCH_HOLD_MS, runAsBatch } from '../../functions/src/outbox/batches';
+import { sendDueMessages } from '../../functions/src/outbox/sendDueMessages';
 import { MAX_INLINE_DOCUMENTS } from '../../functions/src/server/deferCleanup';
+import { interceptNextCommit } from '../support/commits';
 import { createPendingNotice } from '../support/pendingNotice';
 import { createRecordedTeam } from '../support/recordedTeam';
 import { createSequentialStep } from '../support/routes';
@@ -65,6 +67,20 @@ describe('bulk work', () => {
     await team.deliverAfter();
 
     expect(team.getSubjects(team.owner)).toEqual([`Returned: ${documentIds.length} documents`]);
+  });
+
+  test('a batch that is dispatched during its release leaves no entry', async () => {
+    const { db, parts } = (await createPendingNotice()).team.server;
+    const [entry] = (await db.collection('outbox').get()).docs;
+    await entry.ref.update({ batchKey: 'bulk' });
+    interceptNextCommit(async (commit) => {
+      await sendDueMessages(parts);
+      await commit();
+    });
+
+    await runAsBatch(parts, 'bulk', async () => {});
+
+    expect((await db.collection('outbox').get()).docs.map(({ id }) => id)).toEqual([]);
   });
 
   test('a batch that takes several commits to dispatch makes one mail', async () => {

@@ -34,7 +34,10 @@ export async function runAsResumableBatch(
 function releaseHeldEntries(parts: ServerParts, batchKey: string): Promise<void> {
   return runUnitOfWork(parts, async (context) => {
     const [heldEntry] = await context.store.list(queryBatchEntries({ batchKey }), 1);
-    if (heldEntry) releaseBatch(context, batchKey);
+    if (!heldEntry) return;
+    // A concurrent dispatch can take the batch first, and then leaves nothing to release.
+    context.store.requireUnchanged('outbox', heldEntry.id);
+    releaseBatch(context, batchKey);
   });
 }
 
