@@ -39,8 +39,15 @@ const WORKERS_PER_SUITE = 2;
  * processes, so the shards are few.
  */
 const E2E_SHARD_COUNT = 2;
+/** Each runner ends its output with its failed tests. */
+const FAILURE_SUMMARY_LINES = 60;
+
+const failureSummaries: string[] = [];
 
 runCommand(async (registerCleanup) => {
+  // Later suites push a failure out of view, so the output ends with each one again.
+  registerCleanup(() => failureSummaries.forEach((summary) => console.error(summary)));
+
   const [suiteName, ...runnerArguments] = process.argv.slice(2);
   const suites = (suiteName ? [suiteName] : DEFAULT_SUITES).map((name) => {
     if (!(name in SUITES))
@@ -88,15 +95,17 @@ async function runShards(name: string, command: string[]): Promise<void> {
 }
 
 async function runSuite(name: string, [program, ...programArguments]: string[]): Promise<void> {
-  const { failed, durationMs } = await execa(program, programArguments, {
+  const { failed, durationMs, all } = await execa(program, programArguments, {
     preferLocal: true,
+    all: true,
     // Behind a pipe the runners print whole lines, and do not redraw each other's output.
     stdout: ['pipe', 'inherit'],
     stderr: ['pipe', 'inherit'],
     reject: false,
   });
-  console.log(
-    `Suite ${name} ${failed ? 'FAILED' : 'passed'} in ${Math.round(durationMs / 1000)} s\n`,
-  );
-  if (failed) process.exitCode = 1;
+  const verdict = `Suite ${name} ${failed ? 'FAILED' : 'passed'} in ${Math.round(durationMs / 1000)} s\n`;
+  console.log(verdict);
+  if (!failed) return;
+  process.exitCode = 1;
+  failureSummaries.push([...all.split('\n').slice(-FAILURE_SUMMARY_LINES), verdict].join('\n'));
 }
