@@ -14,16 +14,18 @@ export function ToastAnchor(props: Omit<ViewProps, 'onLayout'>) {
   const [layout, setLayout] = useState<LayoutRectangle>();
 
   useEffect(() => {
-    if (!isFocused || message === null) return;
+    if (!isFocused) return;
     let isCurrent = true;
     viewRef.current?.measureInWindow((_left, top, _width, height) => {
-      if (isCurrent && height > 0) setToastAnchor(id, top);
+      if (isCurrent) setToastAnchor(id, height > 0 ? top : null);
     });
     return () => {
       isCurrent = false;
-      setToastAnchor(id, null);
     };
   }, [id, isFocused, message, layout, windowSize]);
+
+  // The position outlasts each measurement, or the toast would cover the controls until the next one.
+  useEffect(() => () => setToastAnchor(id, null), [id, isFocused]);
 
   return (
     <View {...props} ref={viewRef} onLayout={(event) => setLayout(event.nativeEvent.layout)} />
