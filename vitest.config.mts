@@ -7,6 +7,7 @@ const ISOLATED_UNIT_TESTS = [
   'functions/src/production/index.test.ts',
   'scripts/serverBundle.test.ts',
 ];
+const UNIT_TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
 
 export default defineConfig({
   test: {
@@ -22,10 +23,10 @@ export default defineConfig({
           exclude: [...defaultExclude, ...ISOLATED_UNIT_TESTS],
           // Loading the PDF libraries and generating the seal once per worker saves seconds per file.
           isolate: false,
-          testTimeout: 60_000,
+          ...UNIT_TIMEOUTS,
         },
       },
-      { test: { name: 'unit-isolated', include: ISOLATED_UNIT_TESTS, testTimeout: 60_000 } },
+      { test: { name: 'unit-isolated', include: ISOLATED_UNIT_TESTS, ...UNIT_TIMEOUTS } },
       {
         test: {
           name: 'server',

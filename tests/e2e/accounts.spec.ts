@@ -17,6 +17,7 @@ import {
   saveProfile,
   signInByCode,
   signUp,
+  typeIntoFocusedField,
 } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { readDeviceStorage } from './support/offline';
@@ -53,7 +54,7 @@ test('a wrong code shows a field error, and the pasted right one signs in', asyn
   const page = await openApp({ permissions: ['clipboard-read', 'clipboard-write'] });
   const mail = await requestSignInMail(page, createEmail());
 
-  await page.keyboard.type(createWrongCode(mail));
+  await typeIntoFocusedField(page, 'Six-digit code', createWrongCode(mail));
   await expect(page.getByRole('alert')).toContainText('That code is not right');
 
   await page.evaluate(

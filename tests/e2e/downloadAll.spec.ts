@@ -74,6 +74,7 @@ test('after Stop no further copy is saved, and the rest can follow', async ({ op
   firstExport.release();
   await secondExport.started;
   await expect(sheet.getByRole('progressbar', { name: 'Downloaded 1 of 2' })).toBeVisible();
+  await expect.poll(() => downloads).toHaveLength(1);
 
   await getButton(sheet, 'Stop').click();
   secondExport.release();
@@ -134,6 +135,8 @@ test('no earlier copy is in memory when the next is requested', async ({ openApp
   const bytes = await createPdf({ paddingBytes: FILE_BYTES });
   for (const title of ['A', 'B', 'C']) await createSignedDocument(team, { title, bytes });
   const page = await openApp({ ...getOpenOptions(team), needsOwnContext: true });
+  // The first tap starts to load pdf.js, whose source would count as retained bytes.
+  await page.route('**/createPdfOpener-*.js', (route) => route.abort());
   const sheet = await openDownloadAllSheet(page);
   const samples = await sampleBytesBeforeExports(page);
 

@@ -20,7 +20,7 @@ function createInvoices(count: number) {
 }
 
 /** Goes from the Inbox to New document with `files`, for a sender who has sent an invoice before. */
-async function pickStack(openApp, files) {
+async function submitStackPicker(openApp, files) {
   const team = await createTeam(['Sam Hale']);
   const earlierInvoice = {
     title: 'Earlier invoice',
@@ -37,6 +37,12 @@ async function pickStack(openApp, files) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Upload PDF' }).click();
   await (await fileChooser).setFiles(files);
+  return { team, page };
+}
+
+async function pickStack(openApp, files) {
+  const { team, page } = await submitStackPicker(openApp, files);
+  await getButton(page, `Remove ${files[0].name}`).waitFor();
   return { team, page };
 }
 
@@ -148,7 +154,7 @@ test('a discarded stack leaves no drafts', async ({ openApp }) => {
 
 test('a 51st file refuses the pick, naming the limit', async ({ openApp }) => {
   const [invoice] = await createInvoices(1);
-  const { page } = await pickStack(openApp, Array(51).fill(invoice));
+  const { page } = await submitStackPicker(openApp, Array(51).fill(invoice));
   await expect(page.getByText('Choose at most 50 PDFs at a time.')).toBeVisible();
 });
 

@@ -42,8 +42,8 @@ const TURN_NOTICE_ROLES: Partial<Record<NoticeType, string>> = {
   approval_required: 'coordinator',
   signature_required: 'signer',
 };
-/** A title, an address, or base64 JSON as in tokens and file URLs. A random id has only 20 characters. */
-const SENSITIVE_PATTERN = /Document \d+|@example\.com|eyJ[\w-]{20,}/g;
+/** A title, an address, or base64 JSON as in tokens and file URLs. `\b` skips the inside of a random id. */
+const SENSITIVE_PATTERN = /Document \d+|@example\.com|\beyJ[\w-]{20,}/g;
 
 export async function readStoreSnapshot(db: Firestore): Promise<StoreSnapshot> {
   const entries = [];

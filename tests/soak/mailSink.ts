@@ -34,7 +34,8 @@ export async function startMailSink() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo(_address, _session, callback) {
-      if (!status.isDown) return callback();
+      // However short the outage is, the run meets each refusal.
+      if (!status.isDown && refusalCount >= REFUSALS.length) return callback();
       const { counter, responseCode, reply } =
         REFUSALS[refusalCount++ % REFUSALS.length] ?? REFUSALS[0];
       faultCounts[counter]++;

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { createPdf } from '../../support/pdfs';
 import { createEmail, createTeam } from '../../support/team';
 import { createWorkspace, saveProfile, signUp } from '../support/accounts';
-import { getButton, pickPdf, uploadDocument } from '../support/documents';
+import { getButton, submitFilePicker, uploadDocument } from '../support/documents';
 import { expect, test } from '../support/fixtures';
 import { createFolder, getFolderRow, openFoldersTab } from '../support/folders';
 
@@ -51,7 +51,7 @@ test('a 30 MB PDF is refused with the 25 MB limit, and nothing is saved', async 
   const { owner, workspaceId, server } = await createTeam();
   const page = await openApp({ user: owner, workspaceId, path: '/new' });
 
-  await pickPdf(page, {
+  await submitFilePicker(page, {
     name: 'large.pdf',
     bytes: await createPdf({ paddingBytes: 30 * MEGABYTE }),
   });

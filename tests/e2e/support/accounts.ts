@@ -21,6 +21,12 @@ export async function requestSignInMail(page: Page, email: string): Promise<Caug
   return sendCode(page, email);
 }
 
+/** Types with no tap, so the field must get the focus by itself. */
+export async function typeIntoFocusedField(page: Page, label: string, text: string): Promise<void> {
+  await expect(page.getByRole('textbox', { name: label })).toBeFocused();
+  await page.keyboard.type(text);
+}
+
 export async function enterCode(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
 }
