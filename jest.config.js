@@ -1,6 +1,11 @@
-/** Babel takes minutes on a cold cache, so it gets only our own code and the packages that are written in Flow. */
-const ESBUILD_FILES =
-  '/node_modules/(?!(@?react-native|@react-native-community/datetimepicker)/).+\\.[jt]sx?$';
+/**
+ * Babel takes minutes on a cold cache, so it gets only what needs its plugins: the packages that are
+ * written in Flow, the tests, whose mocks it hoists, and the modules that import most of Paper.
+ */
+const ESBUILD_FILES = [
+  '/node_modules/(?!(@?react-native|@react-native-community/datetimepicker)/).+\\.[jt]sx?$',
+  '^(?!.*/(node_modules|tests/phone|src/components|src/constants)/).+\\.tsx?$',
+].join('|');
 
 function createTransforms(platform) {
   const esbuildOptions = {

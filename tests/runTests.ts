@@ -61,8 +61,10 @@ runCommand(async (registerCleanup) => {
   // Fails before the slow steps if Chromium is missing.
   if (browserSuite) getChromiumLaunchOptions();
   const stackReady = suites.some((suite) => suite.needsStack) && ensureStack(registerCleanup);
+  // Each Metro worker loads and optimizes Babel anew, which pays off only on an idle core.
+  const exportFlags = nodeSuites.length > 0 ? ['--max-workers=1'] : [];
   // With `maxAge: 0`, a file that an earlier test has cached still fails to load offline.
-  const appReady = browserSuite && serveDevApp(registerCleanup, { maxAge: 0 });
+  const appReady = browserSuite && serveDevApp(registerCleanup, { exportFlags, maxAge: 0 });
 
   // These suites run while the stack starts and the app is exported.
   const concurrency = Math.max(1, Math.floor(availableParallelism() / WORKERS_PER_SUITE));

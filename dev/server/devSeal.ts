@@ -21,6 +21,8 @@ function createSelfSignedCredentials(): SealCredentials {
 
   const pkcs12 = forge.pkcs12.toPkcs12Asn1(privateKey, certificate, PASSWORD, {
     algorithm: 'aes256',
+    // The password is public, so stretching it would only slow each export.
+    count: 1,
   });
   return { pkcs12: Buffer.from(forge.asn1.toDer(pkcs12).getBytes(), 'binary'), password: PASSWORD };
 }

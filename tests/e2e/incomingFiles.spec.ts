@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { createMarkedPhoto } from '../support/pageImages';
 import { createTeam } from '../support/team';
 import { getButton } from './support/documents';
-import { addPhotos, expect, test } from './support/scanner';
+import { expect, test } from './support/fixtures';
+import { addPhotos } from './support/scanner';
 
 async function dropFile(page: Page, name: string): Promise<void> {
   const dataTransfer = await page.evaluateHandle((fileName) => {
@@ -33,7 +34,7 @@ test('a file that is dropped on the scanner starts its own document, and the sca
   openApp,
 }) => {
   const { owner, workspaceId } = await createTeam();
-  const page = await openApp({ user: owner, workspaceId, path: '/new', permissions: ['camera'] });
+  const page = await openApp({ user: owner, workspaceId, path: '/new' });
   await page.getByRole('button', { name: /^Scan/ }).click();
   await addPhotos(page, [await createMarkedPhoto()]);
   const scannedPage = page.getByRole('button', { name: 'Edit page 1' });

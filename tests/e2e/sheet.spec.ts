@@ -11,7 +11,11 @@ async function openDeclineSheet(openApp) {
   await sendDocument([
     { mode: 'sequential', participants: [{ userId: owner.userId, role: 'signer' }] },
   ]);
-  const page = await openApp({ user: owner, workspaceId, reducedMotion: 'no-preference' });
+  const page = await openApp({
+    user: owner,
+    workspaceId,
+    preparePage: (newPage) => newPage.emulateMedia({ reducedMotion: 'no-preference' }),
+  });
   await getDocumentCard(page, 'Supply contract').click();
   await getButton(page, 'Decline').click();
   return { page, sheet: page.getByRole('dialog', { name: /^Decline/ }) };

@@ -21,7 +21,10 @@ import { createEmail, createTeam, createUser, type Team } from '../support/team'
 
 /** Gives every collection a record, and every stored field a value. */
 export async function fillStore(server: IsolatedServer): Promise<void> {
-  const team = await createTeam(['Ada Byrne', 'Пётр Dvořák 陈', 'Omar Haddad'], server);
+  const team = await createTeam([], server);
+  // They join by invitation, so that the server writes their records.
+  for (const fullName of ['Ada Byrne', 'Пётр Dvořák 陈', 'Omar Haddad'])
+    team.members.push(await createMember(team, fullName));
   await writeClientRecords(team);
   await createDevices(team);
   await createDocumentInEachStatus(team);

@@ -1,31 +1,50 @@
 import type { Team } from './team';
 import { getMembershipId, type Membership } from '../../core/schemas/workspace';
+import type { ServerHandle, UserClient } from '../../dev/client/UserClient';
 
-/** Writes active memberships named "Colleague <n>" directly to the database. They cannot sign in. */
-export async function seedMembers(
-  { server, workspaceId }: Team,
-  memberCount: number,
+type Member = Pick<Membership, 'userId' | 'fullName' | 'email'>;
+
+interface Workspace {
+  server: ServerHandle;
+  workspaceId: string;
+  owner: UserClient;
+}
+
+/** Writes active memberships directly to the database, which saves two calls and a mail for each. */
+export async function insertMemberships(
+  { server, workspaceId, owner }: Workspace,
+  members: Member[],
 ): Promise<void> {
+  if (members.length === 0) return;
   const batch = server.db.batch();
-  for (let index = 1; index <= memberCount; index++) {
-    const userId = `colleague${index}`;
+  for (const member of members) {
     const membership: Membership = {
-      id: getMembershipId(workspaceId, userId),
+      ...member,
+      id: getMembershipId(workspaceId, member.userId),
       workspaceId,
       workspaceName: 'Test workspace',
-      userId,
-      fullName: `Colleague ${index}`,
       position: null,
-      email: `${userId}@example.com`,
       role: 'member',
       isGuest: false,
       status: 'active',
-      inviterName: null,
+      inviterName: owner.profile.fullName,
+      inviterId: owner.userId,
+      mailProblem: null,
       createdAt: server.clock.now(),
     };
     batch.create(server.db.collection('memberships').doc(membership.id), membership);
   }
   await batch.commit();
+}
+
+/** Adds members named "Colleague <n>", who cannot sign in. */
+export function seedMembers(team: Team, memberCount: number): Promise<void> {
+  const members = Array.from({ length: memberCount }, (_, index) => ({
+    userId: `colleague${index + 1}`,
+    fullName: `Colleague ${index + 1}`,
+    email: `colleague${index + 1}@example.com`,
+  }));
+  return insertMemberships(team, members);
 }
 
 export async function readMembership(

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
+import { insertMemberships } from './members';
 import { createPdf } from './pdfs';
 import type { CollectionName, RecordOf } from '../../core/collections';
 import type { DocumentDetails } from '../../core/schemas/document';
@@ -47,11 +48,11 @@ export async function createTeam(
   const owner = await createUser('Olivia Owner', server);
   const { workspaceId } = await owner.call('createWorkspace', { name: 'Test workspace' });
   const members: UserClient[] = [];
-  for (const fullName of memberNames) {
-    const member = await createUser(fullName, server);
-    await owner.addMember(workspaceId, member);
-    members.push(member);
-  }
+  for (const fullName of memberNames) members.push(await createUser(fullName, server));
+  await insertMemberships(
+    { server, workspaceId, owner },
+    members.map(({ userId, profile: { fullName, email } }) => ({ userId, fullName, email })),
+  );
 
   async function createDraft({
     bytes,

@@ -40,20 +40,21 @@ export async function resetFirestoreEmulator(): Promise<void> {
   await sendEmulatorRequest('PUT', ports.hub, '/functions/enableBackgroundTriggers');
 }
 
-interface StaticFileOptions extends SirvOptions {
+interface DevAppOptions extends SirvOptions {
+  exportFlags?: string[];
   prepareFiles?: (directory: string) => Promise<void>;
 }
 
 /** Exports the dev entry as an optimized browser build, and serves it on the stack's app port. */
 export async function serveDevApp(
   registerCleanup: RegisterCleanup,
-  { prepareFiles, ...sirvOptions }: StaticFileOptions = {},
+  { exportFlags = [], prepareFiles, ...sirvOptions }: DevAppOptions = {},
 ): Promise<void> {
   const { ports } = getStackAddresses();
   await assertPortFree('app', ports.app);
   const outputDirectory = resolveFromRoot('dev/dist');
   await copyPdfjsAssets(resolveFromRoot('dev'));
-  await exportApp(resolveFromRoot('dev'), outputDirectory, ['--platform', 'web']);
+  await exportApp(resolveFromRoot('dev'), outputDirectory, ['--platform', 'web', ...exportFlags]);
   await prepareFiles?.(outputDirectory);
 
   const headers = await readSecurityHeaders();

@@ -23,14 +23,6 @@ const FORMS = {
   ...WORKSPACE_FORMS,
 };
 
-async function openFormPage(openApp, { openOptions }: HazardForm): Promise<Page> {
-  const { server, userId } = openOptions.user;
-  const { timezoneId } = test.info().project.use;
-  // The app would otherwise store its zone at launch, with a request that looks like a form's.
-  await server.db.doc(`users/${userId}`).update({ timeZone: timezoneId });
-  return openApp(openOptions);
-}
-
 async function createDriver(page: Page, form: HazardForm) {
   const { openers = [], field, confirm } = form;
   const scope = page.getByRole(openers.length > 0 ? 'dialog' : 'main');
@@ -82,7 +74,7 @@ for (const [name, arrangeForm] of Object.entries(FORMS)) {
   // One test takes a form through these steps, since opening the app costs more than all of them.
   test(`${name} stores only what is on screen, and only once`, async ({ openApp }) => {
     const form = await arrangeForm();
-    const page = await openFormPage(openApp, form);
+    const page = await openApp(form.openOptions);
     const driver = await createDriver(page, form);
     const { scope, confirmButton, textbox, requestUrl, requests } = driver;
     const storedBefore = await form.readStored();
@@ -126,7 +118,7 @@ for (const [name, arrangeForm] of Object.entries(FORMS)) {
 
   test(`${name} keeps a change that a second device makes meanwhile`, async ({ openApp }) => {
     const form = await arrangeForm();
-    const page = await openFormPage(openApp, form);
+    const page = await openApp(form.openOptions);
     const driver = await createDriver(page, form);
     await driver.openForm();
     await driver.fillForm();

@@ -33,7 +33,7 @@ export const test = base.extend<Fixtures, { contextPool: ContextPool }>({
   ],
 
   /** Opens the app in a browser context with empty storage. The test fails on what `watchProblems` reports. */
-  async openApp({ contextPool }, provideFixture) {
+  async openApp({ contextPool, timezoneId }, provideFixture) {
     const userIds = new Set<string>();
     const problems: string[] = [];
 
@@ -47,6 +47,8 @@ export const test = base.extend<Fixtures, { contextPool: ContextPool }>({
         permissions,
         ...contextOptions
       } = {}) => {
+        // The app would otherwise store its zone at each launch, with a request that looks like a form's.
+        await user?.server.db.doc(`users/${user.userId}`).update({ timeZone: timezoneId });
         const context = await contextPool.acquireContext(contextOptions);
         if (permissions) await context.grantPermissions(permissions);
         watchProblems(context, (problem) => problems.push(problem));
