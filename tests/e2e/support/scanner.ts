@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDict, PDFDocument, PDFName, type PDFRawStream } from 'pdf-lib';
 
 import { getButton } from './documents';
 import { test as base, expect } from './fixtures';
@@ -63,6 +63,13 @@ export async function waitForSavedScan(page: Page): Promise<string> {
 export async function saveScan(page: Page, { owner }: Team): Promise<PDFDocument> {
   await getButton(page, 'Done').click();
   return PDFDocument.load(await owner.downloadFile(await waitForSavedScan(page)));
+}
+
+export function listPageJpegs(pdf: PDFDocument): Uint8Array[] {
+  return pdf.getPages().map(({ node }) => {
+    const [reference] = node.Resources()?.lookup(PDFName.of('XObject'), PDFDict).values() ?? [];
+    return (pdf.context.lookup(reference) as PDFRawStream).contents;
+  });
 }
 
 export { expect };
