@@ -13,6 +13,9 @@ import { useCameraAccess } from '../../src/hooks/scanner/useCameraAccess';
 import { AppPartsContext } from '../../src/hooks/useAppParts';
 import { CaptureView } from '../../src/screens/scanner/CaptureView';
 
+// With real timers, `findBy` and `waitFor` would time out on a busy machine.
+jest.useFakeTimers();
+
 jest.mock('expo-camera', () => ({
   PermissionStatus: { DENIED: 'denied' },
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },

@@ -18,6 +18,9 @@ import { captureFocus } from '../../src/device/phone/captureFocus';
 import { phonePdfRenderer } from '../../src/device/phone/pdfRenderer';
 import { AppPartsContext } from '../../src/hooks/useAppParts';
 
+// With real timers, `findBy` and `waitFor` would time out on a busy machine.
+jest.useFakeTimers();
+
 jest.mock('react-native-pdf', () => jest.requireActual('./support/NativePdf').NativePdf);
 jest.mock('react-native-pdf-light', () => {
   const { View } = jest.requireActual('react-native');

@@ -20,6 +20,9 @@ import { SignSheet } from '../../src/screens/signing/SignSheet';
 import { callServer } from '../../src/services/callService';
 import { fetchStoredHash, hashFileBytes } from '../../src/services/fileService';
 
+// With real timers, `findBy` and `waitFor` would time out on a busy machine.
+jest.useFakeTimers();
+
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.fn(), randomUUID: () => 'request' }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
