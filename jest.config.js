@@ -1,6 +1,6 @@
 /**
  * Babel takes minutes on a cold cache, so it gets only what needs its plugins: the packages that are
- * written in Flow, the tests, whose mocks it hoists, and the modules that import most of Paper.
+ * written in Flow, the tests, whose mocks it hoists, and the modules that import Paper.
  */
 const ESBUILD_FILES = [
   '/node_modules/(?!(@?react-native|@react-native-community/datetimepicker)/).+\\.[jt]sx?$',

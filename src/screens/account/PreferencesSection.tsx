@@ -1,11 +1,11 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { type Language, languageSchema } from '../../../core/schemas/fields';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { Section } from '../../components/Section';
 import { SegmentedButtons } from '../../components/SegmentedButtons';
 import { SwitchRow } from '../../components/SwitchRow';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { MatchVerdict } from './MatchVerdict';
 import { OpenDocumentButton } from './OpenDocumentButton';
@@ -8,6 +7,7 @@ import { SignerList } from './SignerList';
 import type { CertifiedCopy, FileMatch } from '../../../core/contracts/exports';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
 import { LabeledValue } from '../../components/LabeledValue';
 import { SPACE } from '../../constants/theme';

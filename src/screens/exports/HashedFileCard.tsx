@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
 import { LabeledHash } from '../../components/LabeledHash';
 import { SPACE } from '../../constants/theme';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import type { CertifiedCopy } from '../../../core/contracts/exports';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { Divider } from '../../components/Divider';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { formatName } from '../../utils/formatNames';

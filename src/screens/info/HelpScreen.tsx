@@ -1,10 +1,10 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import type { SigningKey } from '../../../core/schemas/signature';
 import { getKeyFingerprint } from '../../../core/signing/ed25519';
@@ -8,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
 import { LabeledHash } from '../../components/LabeledHash';
 import { SPACE } from '../../constants/theme';

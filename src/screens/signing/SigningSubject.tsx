@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { SigningFacts } from './SigningFacts';
 import type { DocumentState } from '../../../core/schemas/document';
 import { AppText } from '../../components/AppText';
+import { Divider } from '../../components/Divider';
 import { HashText } from '../../components/HashText';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';

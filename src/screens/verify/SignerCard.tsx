@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import type { PersonLabel } from '../../../core/schemas/user';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { Divider } from '../../components/Divider';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { formatName } from '../../utils/formatNames';

@@ -1,12 +1,12 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
 
 import { getKeyFingerprint } from '../../../core/signing/ed25519';
 import { hasFileChanged, type RoundReport } from '../../../core/signing/roundReport';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Disclosure } from '../../components/Disclosure';
+import { Divider } from '../../components/Divider';
 import { LabeledHash } from '../../components/LabeledHash';
 import type { VerificationReport } from '../../services/verificationService';
 import { formatName } from '../../utils/formatNames';
