@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { createPdf } from '../support/pdfs';
 import { createTeam, listDocumentRows } from '../support/team';
 
-const WORD_FILE = { name: 'Lease.pdf', bytes: Buffer.from('PK\u0003\u0004 word/document.xml') };
+const WORD_FILE = { name: 'Letter.pdf', bytes: Buffer.from('PK\u0003\u0004 word/document.xml') };
 
 async function openNewDocument(openApp, file?) {
   const team = await createTeam();

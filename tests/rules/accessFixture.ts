@@ -4,7 +4,7 @@ import { uploadReceipt } from '../support/receipts';
 import { createParallelStep, createSequentialStep } from '../support/routes';
 import { createTeam, createUser } from '../support/team';
 
-/** One workspace, built through the real calls, with a document in each state and every kind of caller. */
+/** One workspace with a document in each state and every kind of caller. */
 export async function createAccessFixture() {
   const server = await startIsolatedServer();
   const team = await createTeam(

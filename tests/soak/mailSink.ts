@@ -34,8 +34,7 @@ export async function startMailSink() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo(_address, _session, callback) {
-      // However short the outage is, the run meets each refusal.
-      if (!status.isDown && refusalCount >= REFUSALS.length) return callback();
+      if (!status.isDown) return callback();
       const { counter, responseCode, reply } =
         REFUSALS[refusalCount++ % REFUSALS.length] ?? REFUSALS[0];
       faultCounts[counter]++;
@@ -61,6 +60,7 @@ export async function startMailSink() {
     status,
     faultCounts,
     mails,
+    hasGivenEachRefusal: () => refusalCount >= REFUSALS.length,
     close: () => server.close(),
   };
 }

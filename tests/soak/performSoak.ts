@@ -106,7 +106,8 @@ export async function performSoak(options: SoakOptions, registerCleanup: Registe
     );
     const cycleIndex = ledgers.length % faultCycleLength;
     ledgers.push(ledger);
-    mailSink.status.isDown = cycleIndex < faultCycleLength / 2;
+    // A short outage can fall between two mails, so the first one lasts until it has been met.
+    mailSink.status.isDown = cycleIndex < faultCycleLength / 2 || !mailSink.hasGivenEachRefusal();
     if (cycleIndex === faultCycleLength - 1 && (await pool.replaceWorker())) killedProcesses++;
   });
 
