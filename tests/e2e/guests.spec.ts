@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { getRecipientLink } from '../../core/links';
 import { createSignedDocument } from '../support/exports';
 import { createGuest } from '../support/guests';
