@@ -44,10 +44,11 @@ export async function scanPages(page: Page, pageCount: number): Promise<void> {
 }
 
 export async function addPhotos(page: Page, jpegs: Buffer[]): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Add photos').click(),
-  ]);
+  const addButton = getButton(page, 'Add photos');
+  await addButton.waitFor();
+  // If the camera check fails, a wider button replaces this one, and a tap in progress is lost.
+  await expect(page.getByRole('button', { name: 'Take photo', disabled: true })).toBeHidden();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), addButton.click()]);
   await chooser.setFiles(
     jpegs.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
